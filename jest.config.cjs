@@ -1,0 +1,33 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@dr\\.pogodin',
+  'react-error-boundary',
+  'victory[^/]*',
+];
+
+// Tests of dates expect one time zone on every machine.
+process.env.TZ = 'UTC';
+
+function createProject(appName, setupFiles) {
+  return {
+    displayName: appName,
+    preset: '@react-native/jest-preset',
+    roots: [`<rootDir>/apps/${appName}/__tests__`],
+    testMatch: ['**/*.test.js'],
+    setupFiles,
+    transform: {
+      '\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${__dirname}/apps/${appName}/babel.config.cjs` }],
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  };
+}
+
+module.exports = {
+  // The first test of a file also pays for transforming React Native.
+  testTimeout: 60000,
+  projects: [
+    createProject('phone', ['react-native-gesture-handler/jestSetup']),
+    createProject('watch', []),
+  ],
+};
