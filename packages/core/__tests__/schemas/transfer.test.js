@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { createSessionPayload, createSwing } from '../../../../test/factories/session.js';
+import {
+  encodeAckMessage, parseDocument, phoneMessageSchema, sessionPayloadSchema,
+  TRANSFER_SCHEMA_VERSION,
+} from '../../src/index.js';
+
+function parsePayload(payload) {
+  return parseDocument(JSON.stringify(payload), sessionPayloadSchema, TRANSFER_SCHEMA_VERSION);
+}
+
+describe('a session payload', () => {
+  it('parses to the value that was sent', () => {
+    const payload = createSessionPayload({ gameScores: [[11, 7], [3, 2]] });
+
+    expect(parsePayload(payload)).toEqual({ kind: 'valid', value: payload });
+  });
+
+  it('reports a newer schemaVersion', () => {
+    expect(parsePayload({ schemaVersion: 2 })).toEqual({ kind: 'newerVersion', schemaVersion: 2 });
+  });
+
+  it('is invalid when truncated', () => {
+    const text = JSON.stringify(createSessionPayload()).slice(0, -20);
+
+    expect(parseDocument(text, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION).kind).toBe('invalid');
+  });
+
+  it('names the field that is out of range', () => {
+    const payload = createSessionPayload({ swings: [createSwing({ confidence: 2 })] });
+
+    expect(parsePayload(payload).reason).toContain('swings.0.confidence');
+  });
+
+  it('is invalid when a child belongs to another session', () => {
+    const payload = { ...createSessionPayload(), swings: [createSwing({ sessionId: 'other' })] };
+
+    expect(parsePayload(payload).reason).toContain('sessionId');
+  });
+
+  it('is invalid when the session id holds a path separator', () => {
+    expect(parsePayload(createSessionPayload({ id: '../a' })).reason).toContain('session.id');
+  });
+
+  it('is invalid when it ends before it starts', () => {
+    expect(parsePayload(createSessionPayload({ endedAt: 1 })).reason).toContain('endedAt');
+  });
+});
+
+describe('an acknowledgement', () => {
+  it('carries its session ids', () => {
+    const text = encodeAckMessage(['a', 'b']);
+
+    const { value } = parseDocument(text, phoneMessageSchema, TRANSFER_SCHEMA_VERSION);
+
+    expect(value).toMatchObject({ kind: 'ack', sessionIds: ['a', 'b'] });
+  });
+});

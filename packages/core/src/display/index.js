@@ -1,0 +1,3 @@
+export * from './colors.js';
+export * from './fonts.js';
+export * from './units.js';

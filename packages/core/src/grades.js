@@ -1,0 +1,14 @@
+export const MIN_GREEN_SCORE = 80;
+export const MIN_YELLOW_SCORE = 55;
+export const MIN_CONFIDENCE = 0.5;
+
+/** Returns the grade of a swing score or a qualityScore, both integers from 0 to 100. */
+export function getGrade(score) {
+  if (score >= MIN_GREEN_SCORE) return 'green';
+  return score >= MIN_YELLOW_SCORE ? 'yellow' : 'red';
+}
+
+/** Returns whether swing.confidence is high enough for the swing to count in per-type figures. */
+export function isConfidentSwing(swing) {
+  return swing.confidence >= MIN_CONFIDENCE;
+}

@@ -1,0 +1,4 @@
+import terms from './en/terms.js';
+
+/** i18next resources that both apps load, by language and namespace. */
+export const CORE_TRANSLATIONS = { en: { terms } };
