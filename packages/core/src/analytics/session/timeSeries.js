@@ -1,0 +1,35 @@
+import { getRoundedMean } from '../../statistics.js';
+import { sampleEvenly, splitEvenly } from './sampling.js';
+
+/** With its axes and trend line, a chart of this many dots stays under 200 SVG nodes. */
+const MAX_PLOTTED_SWING_COUNT = 140;
+const MAX_TREND_POINT_COUNT = 14;
+const MIN_SWINGS_PER_TREND_POINT = 8;
+const MAX_HEART_RATE_POINT_COUNT = 90;
+
+/**
+ * Returns what a speed chart draws for swings in time order: a bounded sample of the swings, and
+ * `trend`, the mean `{ t, peakSpeed }` of consecutive groups of all of them. With too few swings
+ * for a line, trend is empty.
+ */
+export function createSpeedSeries(swings) {
+  const trendPointCount = Math.min(
+    MAX_TREND_POINT_COUNT,
+    Math.floor(swings.length / MIN_SWINGS_PER_TREND_POINT),
+  );
+  const groups = trendPointCount < 2 ? [] : splitEvenly(swings, trendPointCount);
+  return {
+    plottedSwings: sampleEvenly(swings, MAX_PLOTTED_SWING_COUNT),
+    trend: groups.map((group) => ({
+      t: getRoundedMean(group, 't'), peakSpeed: getRoundedMean(group, 'peakSpeed', 1),
+    })),
+  };
+}
+
+/** Averages heartRateSamples, `[t, bpm]` in time order, into a bounded list of `{ t, bpm }`. */
+export function createHeartRateSeries(heartRateSamples) {
+  const samples = heartRateSamples.map(([t, bpm]) => ({ t, bpm }));
+  return splitEvenly(samples, MAX_HEART_RATE_POINT_COUNT).map((group) => ({
+    t: getRoundedMean(group, 't'), bpm: getRoundedMean(group, 'bpm'),
+  }));
+}
