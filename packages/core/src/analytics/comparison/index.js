@@ -1,1 +1,2 @@
-export {};
+export * from './sessions.js';
+export * from './values.js';
