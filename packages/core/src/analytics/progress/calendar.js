@@ -1,0 +1,21 @@
+import moment from 'moment';
+
+export const DAYS_PER_WEEK = 7;
+
+/** Day 0 of week 0: a Monday that precedes epoch 0 in every UTC offset. Stored rows rely on it. */
+const FIRST_MONDAY = '1969-12-29';
+
+/** Returns the number of calendar days from FIRST_MONDAY to epochMs in utcOffsetMinutes. */
+export function getDayIndex(epochMs, utcOffsetMinutes) {
+  return moment.utc(epochMs).add(utcOffsetMinutes, 'minutes').diff(moment.utc(FIRST_MONDAY), 'days');
+}
+
+/** Returns the Monday-based week of epochMs. Unlike an ISO week number, it never restarts. */
+export function getWeekIndex(epochMs, utcOffsetMinutes) {
+  return Math.floor(getDayIndex(epochMs, utcOffsetMinutes) / DAYS_PER_WEEK);
+}
+
+/** Returns the calendar date of dayIndex as a moment in UTC mode. */
+export function getDayDate(dayIndex) {
+  return moment.utc(FIRST_MONDAY).add(dayIndex, 'days');
+}
