@@ -1,0 +1,55 @@
+import { useQueryClient } from '@tanstack/react-query';
+import PropTypes from 'prop-types';
+import {
+  createContext, useContext, useEffect, useMemo, useSyncExternalStore,
+} from 'react';
+import { AppState } from 'react-native';
+import { invalidateDatabaseQueries } from '../hooks/useDatabaseQuery.js';
+import { useProfiles } from '../hooks/useProfiles.js';
+import { createSyncService } from '../services/sync/syncService.js';
+import { useDatabase } from './DatabaseContext.js';
+import { useServices } from './ServicesContext.js';
+import { useSettings } from './SettingsContext.js';
+
+const SyncContext = createContext(null);
+
+/** Syncs on launch, on foreground and on arrival. It sits above the paywall, for free players. */
+export function SyncProvider({ children }) {
+  const { watchLink, health } = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const { speedUnit } = useSettings();
+  const { data: profiles } = useProfiles();
+
+  const syncService = useMemo(() => createSyncService({
+    database, watchLink, health, onDatabaseChange: () => invalidateDatabaseQueries(queryClient),
+  }), [database, watchLink, health, queryClient]);
+
+  useEffect(() => {
+    syncService.syncNow();
+    const unsubscribeFromWatch = watchLink.onChange(syncService.syncNow);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') syncService.syncNow();
+    });
+    return () => {
+      unsubscribeFromWatch();
+      appStateSubscription.remove();
+    };
+  }, [syncService, watchLink]);
+
+  useEffect(() => {
+    syncService.pushSettings(speedUnit);
+  }, [syncService, speedUnit, profiles]);
+
+  return <SyncContext.Provider value={syncService}>{children}</SyncContext.Provider>;
+}
+
+SyncProvider.propTypes = {
+  children: PropTypes.node.isRequired,
+};
+
+/** Returns the state of createSyncService with syncNow(), which also retries health workouts. */
+export function useSync() {
+  const { subscribe, getState, syncNow } = useContext(SyncContext);
+  return { ...useSyncExternalStore(subscribe, getState), syncNow };
+}

@@ -1,0 +1,69 @@
+import {
+  OWNER_PROFILE_ID, parseDocument, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION,
+} from '@tinless/core';
+import { createProfileMergeStatements } from './profiles.js';
+import { createRecordStatements } from './sessionRecords.js';
+
+/** Receives the sessions of profiles that no longer exist. Created on demand. */
+const UNASSIGNED_PROFILE = { id: 'unassigned', name: 'Unassigned' };
+
+async function getImportFlags(database, session) {
+  const [flags] = await database.executeSql(
+    `SELECT EXISTS (SELECT 1 FROM sessions WHERE id = ?) AS isStored,
+      EXISTS (SELECT 1 FROM tombstones WHERE sessionId = ?) AS isDeleted,
+      EXISTS (SELECT 1 FROM profiles WHERE id = ?) AS hasProfile`,
+    [session.id, session.id, session.profileId],
+  );
+  return flags;
+}
+
+function createUnassignedProfileStatement(session) {
+  return [
+    'INSERT OR IGNORE INTO profiles (id, name, skillLevel, createdAt) VALUES (?, ?, ?, ?)',
+    [UNASSIGNED_PROFILE.id, UNASSIGNED_PROFILE.name, session.skillLevel, session.endedAt],
+  ];
+}
+
+/** A workout stays pending only for the owner's own play, straight from the watch. */
+function getHealthState({ healthState, profileId }, source) {
+  const canWriteWorkout = source === 'watch' && profileId === OWNER_PROFILE_ID;
+  return healthState === 'pending' && !canWriteWorkout ? 'skipped' : healthState;
+}
+
+/**
+ * Stores a validated session record in one transaction. source is 'watch' or 'file', and only a
+ * file overrides a tombstone. A stored session is never changed. Returns
+ * `{ kind: 'imported', profileId }`, `{ kind: 'duplicate' }` or `{ kind: 'deleted' }`.
+ */
+export async function importSessionRecord(database, record, source) {
+  const { session, profileState } = record;
+  const { isStored, isDeleted, hasProfile } = await getImportFlags(database, session);
+  if (isStored) return { kind: 'duplicate' };
+  if (isDeleted && source === 'watch') return { kind: 'deleted' };
+
+  const profileId = hasProfile ? session.profileId : UNASSIGNED_PROFILE.id;
+  const statements = createRecordStatements({
+    ...record,
+    session: {
+      ...session, profileId, healthState: getHealthState(session, source), syncState: 'synced',
+    },
+  });
+  if (!hasProfile) {
+    statements.unshift(createUnassignedProfileStatement(session));
+  } else if (profileState) {
+    const state = { ...profileState, baselinesUpdatedAt: session.endedAt };
+    statements.push(...createProfileMergeStatements(profileId, state));
+  }
+  await database.sqlBatch(statements);
+  return { kind: 'imported', profileId };
+}
+
+/**
+ * Validates and stores one session sent by the watch. Returns the result of importSessionRecord,
+ * or the 'invalid' or 'newerVersion' result of parseDocument.
+ */
+export async function importWatchPayload(database, payloadText) {
+  const document = parseDocument(payloadText, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION);
+  if (document.kind !== 'valid') return document;
+  return importSessionRecord(database, document.value, 'watch');
+}

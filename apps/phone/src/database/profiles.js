@@ -1,0 +1,79 @@
+import { DEFAULT_SKILL_LEVEL, nameSchema, OWNER_PROFILE_ID } from '@tinless/core';
+import * as v from 'valibot';
+
+/** Returns every profile with its baselines and sessionCount: the owner, then others by name. */
+export async function listProfiles(database) {
+  const rows = await database.executeSql(
+    'SELECT * FROM profiles ORDER BY id = ? DESC, name COLLATE NOCASE, id',
+    [OWNER_PROFILE_ID],
+  );
+  return rows.map((row) => ({ ...row, baselines: JSON.parse(row.baselines) }));
+}
+
+/** Returns the id of the new profile. */
+export async function createProfile(database, {
+  id, name, skillLevel = DEFAULT_SKILL_LEVEL, nowMs,
+}) {
+  await database.executeSql(
+    'INSERT INTO profiles (id, name, skillLevel, skillLevelUpdatedAt, createdAt) VALUES (?, ?, ?, ?, ?)',
+    [id, v.parse(nameSchema, name), skillLevel, nowMs, nowMs],
+  );
+  return id;
+}
+
+export async function renameProfile(database, { profileId, name }) {
+  await database.executeSql(
+    'UPDATE profiles SET name = ? WHERE id = ?',
+    [v.parse(nameSchema, name), profileId],
+  );
+}
+
+/** The edit time always increases, so that the watch accepts it even after a clock change. */
+export async function updateSkillLevel(database, { profileId, skillLevel, nowMs }) {
+  await database.executeSql(
+    `UPDATE profiles SET skillLevel = ?, skillLevelUpdatedAt = MAX(?, skillLevelUpdatedAt + 1)
+      WHERE id = ?`,
+    [skillLevel, nowMs, profileId],
+  );
+}
+
+/** Drops the baseline copy. The later styleResetAt tells the watch to drop its learned style. */
+export async function resetProfileStyle(database, { profileId, nowMs }) {
+  await database.executeSql(
+    `UPDATE profiles SET styleResetAt = MAX(?, styleResetAt + 1), baselines = '[]',
+      baselinesUpdatedAt = 0 WHERE id = ?`,
+    [nowMs, profileId],
+  );
+}
+
+/** Deletes a profile with its sessions and achievements. */
+export async function deleteProfile(database, profileId) {
+  if (profileId === OWNER_PROFILE_ID) {
+    throw new RangeError(`profileId "${profileId}" is the owner's and cannot be deleted`);
+  }
+  await database.sqlBatch([
+    ['DELETE FROM sessions WHERE profileId = ?', [profileId]],
+    ['DELETE FROM profiles WHERE id = ?', [profileId]],
+  ]);
+}
+
+/**
+ * Returns the statements that merge a profile's state from the watch or a backup. The later edit
+ * of the level wins. So do the later baselines, unless they were learned before a style reset.
+ */
+export function createProfileMergeStatements(profileId, {
+  skillLevel, skillLevelUpdatedAt, styleResetAt, baselines, baselinesUpdatedAt,
+}) {
+  return [
+    [
+      `UPDATE profiles SET skillLevel = ?2, skillLevelUpdatedAt = ?3
+        WHERE id = ?1 AND skillLevelUpdatedAt < ?3`,
+      [profileId, skillLevel, skillLevelUpdatedAt],
+    ],
+    [
+      `UPDATE profiles SET baselines = ?2, baselinesUpdatedAt = ?3, styleResetAt = ?4
+        WHERE id = ?1 AND (styleResetAt < ?4 OR (styleResetAt = ?4 AND baselinesUpdatedAt < ?3))`,
+      [profileId, JSON.stringify(baselines), baselinesUpdatedAt, styleResetAt],
+    ],
+  ];
+}

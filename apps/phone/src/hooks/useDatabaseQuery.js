@@ -1,0 +1,36 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDatabase } from '../context/DatabaseContext.js';
+
+/** Every query on the database has this prefix, and every write invalidates it. */
+export const DATABASE_QUERY_KEY = ['database'];
+
+/** Local data needs no network and goes stale only when the app writes it. */
+export const DATABASE_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false };
+
+export async function invalidateDatabaseQueries(queryClient) {
+  // Invalidation alone lets a first fetch that began before the write finish with old rows.
+  await queryClient.cancelQueries({ queryKey: DATABASE_QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
+}
+
+/** Returns the query of readData(database). key is the query key without the database prefix. */
+export function useDatabaseQuery(key, readData, options) {
+  const database = useDatabase();
+  return useQuery({
+    ...DATABASE_QUERY_OPTIONS,
+    queryKey: [...DATABASE_QUERY_KEY, ...key],
+    queryFn: () => readData(database),
+    ...options,
+  });
+}
+
+/** Returns the mutation of writeData(database, variables). It settles once queries are fresh. */
+export function useDatabaseMutation(writeData) {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    networkMode: 'always',
+    mutationFn: (variables) => writeData(database, variables),
+    onSettled: () => invalidateDatabaseQueries(queryClient),
+  });
+}

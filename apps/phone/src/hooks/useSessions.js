@@ -1,0 +1,60 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useDatabase } from '../context/DatabaseContext.js';
+import { getSessionRecord } from '../database/sessionRecords.js';
+import {
+  deleteSession, getSession, listSessionPage, moveSession, updateSessionNotes,
+  updateSessionOpponent,
+} from '../database/sessions.js';
+import {
+  DATABASE_QUERY_KEY, DATABASE_QUERY_OPTIONS, useDatabaseMutation, useDatabaseQuery,
+} from './useDatabaseQuery.js';
+
+function flattenPages({ pages }) {
+  return pages.flatMap((page) => page.sessions);
+}
+
+/** data is the loaded sessions, newest first. A null profileId selects every profile. */
+export function useSessionPages(profileId) {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    ...DATABASE_QUERY_OPTIONS,
+    queryKey: [...DATABASE_QUERY_KEY, 'sessionPages', profileId],
+    queryFn: ({ pageParam }) => listSessionPage(database, { profileId, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+/** data is the session with its summary figures, or null once it is deleted. */
+export function useSession(sessionId) {
+  return useDatabaseQuery(['session', sessionId], (database) => getSession(database, sessionId));
+}
+
+/** data is `{ session, swings, games, points, tips }`, or null once the session is deleted. */
+export function useSessionRecord(sessionId) {
+  return useDatabaseQuery(
+    ['sessionRecord', sessionId],
+    (database) => getSessionRecord(database, sessionId),
+  );
+}
+
+/** Takes `{ sessionId, notes }`. */
+export function useUpdateSessionNotes() {
+  return useDatabaseMutation(updateSessionNotes);
+}
+
+/** Takes `{ sessionId, opponentName }`. */
+export function useUpdateSessionOpponent() {
+  return useDatabaseMutation(updateSessionOpponent);
+}
+
+/** Takes `{ sessionId, profileId }`. */
+export function useMoveSession() {
+  return useDatabaseMutation(moveSession);
+}
+
+/** Takes a sessionId. */
+export function useDeleteSession() {
+  return useDatabaseMutation(deleteSession);
+}

@@ -1,0 +1,19 @@
+import SQLite from 'react-native-sqlite-storage';
+
+/** Opens the phone's database file, creating it on first launch. */
+export async function openDatabase() {
+  // The library's promise mode resolves openDatabase before the file is open and hides a failure.
+  const connection = await new Promise((resolve, reject) => {
+    // iOS device backups include the 'Library' location and leave out 'default'.
+    SQLite.openDatabase({ name: 'tinless.db', location: 'Library' }, resolve, reject);
+  });
+
+  return {
+    executeSql: (sql, parameters = []) => new Promise((resolve, reject) => {
+      connection.executeSql(sql, parameters, (result) => resolve(result.rows.raw()), reject);
+    }),
+    sqlBatch: (statements) => new Promise((resolve, reject) => {
+      connection.sqlBatch(statements, resolve, reject);
+    }),
+  };
+}

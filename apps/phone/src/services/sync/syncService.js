@@ -1,0 +1,104 @@
+import { listProfiles } from '../../database/profiles.js';
+import { pullSessions } from './pullSessions.js';
+import { writePendingWorkouts } from './writePendingWorkouts.js';
+
+const INITIAL_STATE = {
+  status: 'syncing',
+  watchStatus: null,
+  lastSyncedAt: null,
+  unreadableCount: 0,
+  newerVersionCount: 0,
+};
+
+function selectWatchFields({
+  id, name, skillLevel, skillLevelUpdatedAt, styleResetAt, baselines,
+}) {
+  return {
+    id, name, skillLevel, skillLevelUpdatedAt, styleResetAt, baselines,
+  };
+}
+
+/**
+ * Keeps the database, the watch and the health store in step. getState() returns status
+ * ('syncing', 'synced' or 'failed'), watchStatus, lastSyncedAt and the counts of sessions that
+ * stay on the watch. onDatabaseChange is called after a sync has written to the database.
+ */
+export function createSyncService({
+  database, watchLink, health, onDatabaseChange,
+}) {
+  const listeners = new Set();
+  let state = INITIAL_STATE;
+  let speedUnit = null;
+  let pushedSettingsText = null;
+  let lastTask = Promise.resolve();
+
+  function updateState(changes) {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function importSessions() {
+    const results = await pullSessions({ database, watchLink }).catch((error) => {
+      // The acknowledgement can fail after sessions were committed.
+      onDatabaseChange();
+      throw error;
+    });
+    const countKind = (kind) => results.filter((result) => result.kind === kind).length;
+    if (countKind('imported') > 0) onDatabaseChange();
+    updateState({ unreadableCount: countKind('invalid'), newerVersionCount: countKind('newerVersion') });
+    const failure = results.find((result) => result.kind === 'failed');
+    if (failure) throw new Error(`Could not store session ${failure.sessionId}: ${failure.reason}`);
+  }
+
+  async function refreshWatchStatus() {
+    const watchStatus = await watchLink.getStatus();
+    // The watch may be new or its app reinstalled, so it needs the settings again.
+    if (watchStatus !== state.watchStatus) pushedSettingsText = null;
+    updateState({ watchStatus });
+  }
+
+  async function pushChangedSettings() {
+    const hasWatchApp = ['connected', 'unreachable'].includes(state.watchStatus);
+    if (speedUnit === null || !hasWatchApp) return;
+    const settings = { speedUnit, profiles: (await listProfiles(database)).map(selectWatchFields) };
+    const settingsText = JSON.stringify(settings);
+    if (settingsText === pushedSettingsText) return;
+    await watchLink.pushSettings(settings);
+    pushedSettingsText = settingsText;
+  }
+
+  async function writeWorkouts() {
+    if (await writePendingWorkouts({ database, health }) > 0) onDatabaseChange();
+  }
+
+  /** Runs every step even when an earlier one fails. The next sync retries whatever is left. */
+  async function runSync() {
+    updateState({ status: 'syncing' });
+    const errors = [];
+    for (const runStep of [importSessions, refreshWatchStatus, pushChangedSettings, writeWorkouts]) {
+      await runStep().catch((error) => errors.push(error));
+    }
+    updateState(errors.length > 0 ? { status: 'failed' } : { status: 'synced', lastSyncedAt: Date.now() });
+  }
+
+  /** Tasks run one at a time, so that no workout is written twice and settings stay in order. */
+  function enqueueTask(runTask) {
+    lastTask = lastTask.then(runTask).catch(() => updateState({ status: 'failed' }));
+    return lastTask;
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Resolves when a sync that started after this call has ended. Never rejects. */
+    syncNow: () => enqueueTask(runSync),
+    /** Sends the profiles and currentSpeedUnit to the watch, unless it already has them. */
+    pushSettings(currentSpeedUnit) {
+      speedUnit = currentSpeedUnit;
+      return enqueueTask(pushChangedSettings);
+    },
+  };
+}
