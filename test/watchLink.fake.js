@@ -24,7 +24,7 @@ export function createFakeWatchLink() {
 
   function deliverSessions() {
     if (!isReachable() || queuedSessions.size === 0) return;
-    queuedSessions.forEach((payloadText, sessionId) => deliveredSessions.set(sessionId, payloadText));
+    queuedSessions.forEach((text, sessionId) => deliveredSessions.set(sessionId, text));
     queuedSessions.clear();
     notifyPhone();
   }

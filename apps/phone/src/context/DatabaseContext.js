@@ -19,7 +19,9 @@ export function DatabaseProvider({ children }) {
 
   if (!connection) return null;
   if (connection.kind !== 'ready') throw new Error(connection.reason ?? connection.kind);
-  return <DatabaseContext.Provider value={connection.database}>{children}</DatabaseContext.Provider>;
+  return (
+    <DatabaseContext.Provider value={connection.database}>{children}</DatabaseContext.Provider>
+  );
 }
 
 DatabaseProvider.propTypes = {

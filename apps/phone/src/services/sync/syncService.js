@@ -75,7 +75,8 @@ export function createSyncService({
   async function runSync() {
     updateState({ status: 'syncing' });
     const errors = [];
-    for (const runStep of [importSessions, refreshWatchStatus, pushChangedSettings, writeWorkouts]) {
+    const steps = [importSessions, refreshWatchStatus, pushChangedSettings, writeWorkouts];
+    for (const runStep of steps) {
       await runStep().catch((error) => errors.push(error));
     }
     updateState(errors.length > 0 ? { status: 'failed' } : { status: 'synced', lastSyncedAt: Date.now() });
