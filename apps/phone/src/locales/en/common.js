@@ -1,1 +1,28 @@
-export default {};
+export default {
+  action: {
+    cancel: 'Cancel',
+    close: 'Close',
+    delete: 'Delete',
+    retry: 'Try again',
+    save: 'Save',
+  },
+  date: { today: 'Today', yesterday: 'Yesterday' },
+  loading: 'Loading',
+  loadError: {
+    title: 'That didn’t load',
+    message: 'Your sessions are safe on this phone. Give it another go.',
+  },
+  saveError: 'That change wasn’t saved. Please try again.',
+  labelledValue: '{{label}}: {{value}}',
+  noValue: 'not recorded',
+  quality: 'Quality',
+  delta: { up: 'Up {{amount}}', down: 'Down {{amount}}', none: 'No change' },
+  gradeMix: '{{greenCount}} best, {{yellowCount}} good, {{redCount}} needs work',
+  matchAgainst: 'Match v {{opponentName}}',
+  noSwings: 'No swings',
+  minuteCount: '{{count, number}} min',
+  sessionCount_one: '{{count, number}} session',
+  sessionCount_other: '{{count, number}} sessions',
+  swingCount_one: '{{count, number}} swing',
+  swingCount_other: '{{count, number}} swings',
+};

@@ -1,0 +1,35 @@
+import PropTypes from 'prop-types';
+import { useEffect, useMemo, useState } from 'react';
+import { loadSettings, saveSettings } from '../services/settings/settingsStore.js';
+import { createRequiredContext } from './createRequiredContext.js';
+import { useServices } from './ServicesContext.js';
+
+const [SettingsContext, useSettings] = createRequiredContext('SettingsProvider');
+
+/**
+ * Provides `{ speedUnit, appearance, updateSettings(changes) }`. updateSettings rejects, and
+ * changes nothing, when the write fails. Children mount after loading, in the stored theme.
+ */
+function SettingsProvider({ children }) {
+  const { keyValueStore } = useServices();
+  const [settings, setSettings] = useState(null);
+
+  useEffect(() => {
+    loadSettings(keyValueStore).then(setSettings);
+  }, [keyValueStore]);
+
+  const value = useMemo(() => ({
+    ...settings,
+    async updateSettings(changes) {
+      const nextSettings = { ...settings, ...changes };
+      await saveSettings(keyValueStore, nextSettings);
+      setSettings(nextSettings);
+    },
+  }), [keyValueStore, settings]);
+
+  return settings && <SettingsContext value={value}>{children}</SettingsContext>;
+}
+
+SettingsProvider.propTypes = { children: PropTypes.node.isRequired };
+
+export { SettingsProvider, useSettings };

@@ -1,0 +1,37 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { CORE_TRANSLATIONS } from '@tinless/core';
+import { createInstance } from 'i18next';
+import common from './en/common.js';
+import compare from './en/compare.js';
+import data from './en/data.js';
+import history from './en/history.js';
+import pro from './en/pro.js';
+import profiles from './en/profiles.js';
+import session from './en/session.js';
+import share from './en/share.js';
+import trends from './en/trends.js';
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  resources: {
+    en: {
+      ...CORE_TRANSLATIONS.en,
+      common,
+      compare,
+      data,
+      history,
+      pro,
+      profiles,
+      session,
+      share,
+      trends,
+    },
+  },
+});

@@ -1,0 +1,24 @@
+import { DEFAULT_SPEED_UNIT, parseDocument, SPEED_UNITS } from '@tinless/core';
+import * as v from 'valibot';
+import { APPEARANCES } from '../../design-system/themes.js';
+
+const STORAGE_KEY = 'settings';
+const SCHEMA_VERSION = 1;
+const DEFAULT_SETTINGS = { speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system' };
+
+const settingsSchema = v.object({
+  speedUnit: v.fallback(v.picklist(SPEED_UNITS), DEFAULT_SETTINGS.speedUnit),
+  appearance: v.fallback(v.picklist(APPEARANCES), DEFAULT_SETTINGS.appearance),
+});
+
+/** Returns the stored settings. A missing or unreadable value gives its default. */
+export async function loadSettings(keyValueStore) {
+  const text = await keyValueStore.getItem(STORAGE_KEY).catch(() => null);
+  const result = parseDocument(text, settingsSchema, SCHEMA_VERSION);
+  return result.kind === 'valid' ? result.value : DEFAULT_SETTINGS;
+}
+
+export function saveSettings(keyValueStore, settings) {
+  const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...settings });
+  return keyValueStore.setItem(STORAGE_KEY, text);
+}

@@ -1,0 +1,44 @@
+import moment from 'moment';
+
+const PATTERN_BY_STYLE = {
+  time: 'HH:mm',
+  month: 'MMM',
+  monthYear: 'MMM YYYY',
+  dayMonth: 'D MMM',
+  dayMonthYear: 'D MMM YYYY',
+  weekdayDayMonth: 'ddd D MMM',
+  weekdayDayMonthYear: 'ddd D MMM YYYY',
+  longDate: 'D MMMM YYYY',
+  longWeekdayDayMonth: 'dddd D MMMM',
+  longWeekdayDayMonthYear: 'dddd D MMMM YYYY',
+};
+
+/** moment#utcOffset reads values from -15 to 15 as hours, so the offset is added instead. */
+function getLocalMoment(epochMs, utcOffsetMinutes = moment(epochMs).utcOffset()) {
+  return moment.utc(epochMs).add(utcOffsetMinutes, 'minutes');
+}
+
+/** Formats epochMs in a style of PATTERN_BY_STYLE, at utcOffsetMinutes (default: the phone's). */
+export function formatDate(epochMs, style, utcOffsetMinutes) {
+  return getLocalMoment(epochMs, utcOffsetMinutes).format(PATTERN_BY_STYLE[style]);
+}
+
+/**
+ * Formats session.startedAt at the session's own UTC offset. Outside the current year, a style
+ * that has a counterpart ending in `Year` gives way to it.
+ */
+export function formatSessionDate({ startedAt, utcOffsetMinutes }, style) {
+  const isCurrentYear = getLocalMoment(startedAt, utcOffsetMinutes).year() === moment().year();
+  const yearStyle = `${style}Year`;
+  const shouldShowYear = !isCurrentYear && yearStyle in PATTERN_BY_STYLE;
+  return formatDate(startedAt, shouldShowYear ? yearStyle : style, utcOffsetMinutes);
+}
+
+/** Returns "Today", "Yesterday" or "Wednesday 6 January" for the session's own calendar day. */
+export function formatSessionDay(session, t) {
+  const sessionDay = getLocalMoment(session.startedAt, session.utcOffsetMinutes).startOf('day');
+  const elapsedDayCount = getLocalMoment(Date.now()).startOf('day').diff(sessionDay, 'days');
+  if (elapsedDayCount === 0) return t('common:date.today');
+  if (elapsedDayCount === 1) return t('common:date.yesterday');
+  return formatSessionDate(session, 'longWeekdayDayMonth');
+}

@@ -1,0 +1,20 @@
+export const MISSING_VALUE = '–';
+
+const MS_PER_MINUTE = 60000;
+const integerFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });
+
+/** Returns value as a grouped integer ("1,186"), or a dash when value is null. */
+export function formatNumber(value) {
+  return Number.isFinite(value) ? integerFormat.format(value) : MISSING_VALUE;
+}
+
+/** Returns durationMs in whole minutes. Any positive duration counts as at least one. */
+export function getDurationMinutes(durationMs) {
+  return durationMs > 0 ? Math.max(1, Math.round(durationMs / MS_PER_MINUTE)) : 0;
+}
+
+/** Returns durationMs as hours and minutes: "2:14". */
+export function formatHoursAndMinutes(durationMs) {
+  const minuteCount = getDurationMinutes(durationMs);
+  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;
+}
