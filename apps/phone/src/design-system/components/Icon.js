@@ -1,0 +1,16 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import PropTypes from 'prop-types';
+import { useTheme } from '../../context/ThemeContext.js';
+import { colorNamePropType } from '../propTypes.js';
+
+/** A decorative Ionicon, hidden from screen readers. */
+export default function Icon({ name, size = 22, color = 'accent' }) {
+  const { foregroundColors } = useTheme();
+  return <Ionicons name={name} size={size} color={foregroundColors[color]} aria-hidden />;
+}
+
+Icon.propTypes = {
+  name: PropTypes.string.isRequired,
+  size: PropTypes.number,
+  color: colorNamePropType,
+};

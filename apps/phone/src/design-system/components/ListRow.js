@@ -1,0 +1,56 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+import { colorNamePropType } from '../propTypes.js';
+import { GUTTER, SPACING } from '../spacing.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import SplitRow from './SplitRow.js';
+import Touchable from './Touchable.js';
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row', alignItems: 'center', gap: GUTTER, minHeight: 54, paddingVertical: SPACING.xs,
+  },
+  content: { flex: 1 },
+  titles: { maxWidth: '100%', paddingVertical: SPACING.xs },
+});
+
+/**
+ * A row of a ListGroup, pressable when onPress is given. leading replaces icon. value and trailing
+ * move under the title when they do not fit beside it. Other props go to the container.
+ */
+export default function ListRow({
+  title, subtitle = null, value = null, icon = null, leading = null, trailing = null,
+  color = 'text', onPress = null, hasChevron = true, ...containerProps
+}) {
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} color={color === 'text' ? 'accent' : color} />)}
+      <SplitRow style={styles.content}>
+        <View style={styles.titles}>
+          <AppText variant={color === 'accent' ? 'heading' : 'body'} color={color}>{title}</AppText>
+          {subtitle && <AppText variant="caption" color="textMuted">{subtitle}</AppText>}
+        </View>
+        {value && <AppText variant="caption" color="textMuted">{value}</AppText>}
+        {trailing}
+      </SplitRow>
+      {onPress && hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
+    </>
+  );
+
+  return onPress
+    ? <Touchable onPress={onPress} style={styles.row} {...containerProps}>{content}</Touchable>
+    : <View style={styles.row} {...containerProps}>{content}</View>;
+}
+
+ListRow.propTypes = {
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
+  value: PropTypes.string,
+  icon: PropTypes.string,
+  leading: PropTypes.node,
+  trailing: PropTypes.node,
+  color: colorNamePropType,
+  onPress: PropTypes.func,
+  hasChevron: PropTypes.bool,
+};

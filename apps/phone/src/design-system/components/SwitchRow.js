@@ -1,0 +1,31 @@
+import PropTypes from 'prop-types';
+import { Switch } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
+import ListRow from './ListRow.js';
+
+const THUMB_COLOR = '#FFFFFF';
+
+export default function SwitchRow({
+  title, subtitle = null, icon = null, isOn, onChange,
+}) {
+  const { colors } = useTheme();
+  const control = (
+    <Switch
+      aria-label={title}
+      value={isOn}
+      onValueChange={onChange}
+      thumbColor={THUMB_COLOR}
+      trackColor={{ false: colors.textMuted, true: colors.accent }}
+      ios_backgroundColor={colors.textMuted}
+    />
+  );
+  return <ListRow title={title} subtitle={subtitle} icon={icon} trailing={control} />;
+}
+
+SwitchRow.propTypes = {
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
+  icon: PropTypes.string,
+  isOn: PropTypes.bool.isRequired,
+  onChange: PropTypes.func.isRequired,
+};

@@ -1,0 +1,52 @@
+import PropTypes from 'prop-types';
+import { Animated } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../createThemedStyles.js';
+import { GUTTER, RADII, SPACING } from '../spacing.js';
+import { useEntranceStyle } from '../useEntranceStyle.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+
+const ICON_BY_KIND = {
+  success: { name: 'checkmark-circle', color: 'green' },
+  info: { name: 'information-circle', color: 'accent' },
+  error: { name: 'alert-circle', color: 'red' },
+};
+
+const useStyles = createThemedStyles(({ colors, outline, isDark }) => ({
+  toast: {
+    ...outline,
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GUTTER,
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
+    boxShadow: '0 6px 24px rgba(4, 6, 16, 0.28)',
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+}));
+
+/** A transient message. It sits at the top, where the keyboard cannot cover it. */
+export default function Toast({ message, kind }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(-SPACING.md);
+  const icon = ICON_BY_KIND[kind];
+
+  return (
+    <Animated.View accessible role="alert" style={[styles.toast, { top: insets.top + SPACING.xs }, entranceStyle]}>
+      <Icon name={icon.name} color={icon.color} />
+      <AppText variant="heading" style={styles.message}>{message}</AppText>
+    </Animated.View>
+  );
+}
+
+Toast.propTypes = {
+  message: PropTypes.string.isRequired,
+  kind: PropTypes.oneOf(Object.keys(ICON_BY_KIND)).isRequired,
+};
