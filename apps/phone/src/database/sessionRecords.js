@@ -1,5 +1,5 @@
 import {
-  countGamesWon, findTopShot, summarizeShots, summarizeSwings,
+  countGamesWon, findTopShot, getWeekIndex, summarizeShots, summarizeSwings,
 } from '@tinless/core';
 import { createInsertStatements } from './insertStatements.js';
 import { decodeSessionRow } from './sessions.js';
@@ -9,7 +9,7 @@ const SUMMARY_COLUMNS = [
   'smoothnessScore', 'speedScore', 'followThroughScore',
 ];
 const SESSION_COLUMNS = [
-  'id', 'profileId', 'kind', 'startedAt', 'endedAt', 'utcOffsetMinutes', 'skillLevel',
+  'id', 'profileId', 'kind', 'startedAt', 'endedAt', 'utcOffsetMinutes', 'weekIndex', 'skillLevel',
   'avgHeartRate', 'calories', 'healthWorkoutId', 'healthState', 'matchFormat', 'matchResult',
   'drillType', 'opponentName', 'notes', 'syncState', 'maxSpeed', 'topShotType', 'myGameCount',
   'oppGameCount', ...SUMMARY_COLUMNS,
@@ -53,6 +53,7 @@ export function createRecordStatements({
     ...summarizeSwings(swings),
     // History is never regraded: the watch's qualityScore, avgSpeed and consistency stand.
     ...session,
+    weekIndex: getWeekIndex(session.startedAt, session.utcOffsetMinutes),
     matchFormat: JSON.stringify(session.matchFormat),
     maxSpeed: findMaxSpeed(swings),
     topShotType: findTopShot(shotSummaries)?.shotType ?? null,

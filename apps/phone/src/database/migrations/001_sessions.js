@@ -24,6 +24,7 @@ export default [
     startedAt INTEGER NOT NULL,
     endedAt INTEGER NOT NULL,
     utcOffsetMinutes INTEGER NOT NULL,
+    weekIndex INTEGER NOT NULL,
     skillLevel TEXT NOT NULL,
     qualityScore INTEGER,
     avgSpeed REAL,
