@@ -1,0 +1,68 @@
+/**
+ * A purchase verifier has two methods, and both reject when the store gives no answer:
+ * - `verifyReceipt(receipt)` resolves to a purchase, or to null when the receipt is invalid.
+ * - `refreshPurchase(purchase)` resolves to the current state of a purchase verified earlier.
+ *
+ * A purchase is `{ storePurchaseId, environment, plan, isGranted, expiresAt, statedAt }`, with
+ * times in epoch milliseconds. The first migration describes the fields.
+ */
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
+import { androidpublisher, auth } from '@googleapis/androidpublisher';
+import { createAppleVerifier } from './apple.verifier.js';
+import { APPLICATION_ID } from './catalog.js';
+import { createGoogleVerifier } from './google.verifier.js';
+
+const GOOGLE_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
+const GOOGLE_SOCKET_TIMEOUT_MS = 10000;
+
+/** Returns `parseText` of the file. The error omits its cause, which may quote the secret. */
+function readSecretFile(path, expectedContent, parseText) {
+  const text = readFileSync(path, 'utf8');
+  try {
+    return parseText(text);
+  } catch {
+    throw new Error(`${path} must contain ${expectedContent}`);
+  }
+}
+
+function parsePrivateKey(text) {
+  return createPrivateKey(text).export({ type: 'pkcs8', format: 'pem' });
+}
+
+function parseServiceAccount(text) {
+  const account = JSON.parse(text);
+  return { email: account.client_email, key: parsePrivateKey(account.private_key) };
+}
+
+function loadAppleVerifier({
+  appAppleId, issuerId, keyId, keyFile, rootCertificateFiles,
+}) {
+  const signingKey = readSecretFile(keyFile, 'a PEM private key', parsePrivateKey);
+  return createAppleVerifier({
+    appAppleId,
+    rootCertificates: rootCertificateFiles.map((path) => readFileSync(path)),
+    createApiClient: (environment) => (
+      new AppStoreServerAPIClient(signingKey, keyId, issuerId, APPLICATION_ID, environment)
+    ),
+  });
+}
+
+function loadGoogleVerifier({ serviceAccountFile }) {
+  const account = readSecretFile(serviceAccountFile, 'a service account key', parseServiceAccount);
+  return createGoogleVerifier(androidpublisher({
+    version: 'v3',
+    auth: new auth.JWT({ ...account, scopes: [GOOGLE_SCOPE] }),
+    timeout: GOOGLE_SOCKET_TIMEOUT_MS,
+    retry: false,
+  }));
+}
+
+/** Returns a verifier for each store, or null for a store without credentials. */
+export function createPurchaseVerifiers({ apple, google }) {
+  return {
+    apple: apple && loadAppleVerifier(apple),
+    google: google && loadGoogleVerifier(google),
+  };
+}

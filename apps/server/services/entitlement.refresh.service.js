@@ -1,0 +1,35 @@
+import { isPurchaseActive } from '../lib/entitlement.js';
+import { claimRefresh, savePurchase } from './purchases.service.js';
+import { queryStore } from './stores.service.js';
+
+const MAX_STATEMENT_AGE_MS = 24 * 60 * 60 * 1000;
+
+/** Protects the stores' API quotas from a lapsed purchase and during an outage. */
+const MIN_REFRESH_INTERVAL_MS = 5 * 60 * 1000;
+
+function isRefreshDue(purchase, nowMs) {
+  const isStale = nowMs - purchase.statedAt >= MAX_STATEMENT_AGE_MS;
+  return (isStale || !isPurchaseActive(purchase, nowMs))
+    && nowMs - purchase.requestedAt >= MIN_REFRESH_INTERVAL_MS;
+}
+
+async function refreshPurchase({ pool, purchaseVerifiers }, purchase) {
+  if (!await claimRefresh(pool, purchase)) return;
+  // Without an answer from the store, the last known state stands.
+  const refreshedPurchase = await queryStore(
+    purchaseVerifiers,
+    purchase.store,
+    (verifier) => verifier.refreshPurchase(purchase),
+  ).catch(() => null);
+  if (refreshedPurchase) await savePurchase(pool, purchase.store, refreshedPurchase);
+}
+
+/**
+ * Asks the stores about each purchase that is inactive or a day old, and saves their answers.
+ * Returns the number of purchases that were due.
+ */
+export async function refreshDuePurchases(dependencies, purchases) {
+  const duePurchases = purchases.filter((purchase) => isRefreshDue(purchase, Date.now()));
+  await Promise.all(duePurchases.map((purchase) => refreshPurchase(dependencies, purchase)));
+  return duePurchases.length;
+}

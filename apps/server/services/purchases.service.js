@@ -1,0 +1,48 @@
+import { runQuery } from '../lib/database.js';
+
+/** Inserts or updates the purchase, unless the stored row holds a newer statement. */
+export async function savePurchase(pool, store, purchase) {
+  await runQuery(pool, {
+    text: `
+      INSERT INTO purchases (
+        store, environment, store_purchase_id, plan, is_granted, expires_at, stated_at, requested_at
+      )
+      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+      ON CONFLICT (store, environment, store_purchase_id) DO UPDATE
+      SET plan = excluded.plan, is_granted = excluded.is_granted, expires_at = excluded.expires_at,
+        stated_at = excluded.stated_at, requested_at = excluded.requested_at
+      WHERE excluded.stated_at > purchases.stated_at`,
+    values: [
+      store,
+      purchase.environment,
+      purchase.storePurchaseId,
+      purchase.plan,
+      purchase.isGranted,
+      purchase.expiresAt === null ? null : new Date(purchase.expiresAt),
+      new Date(purchase.statedAt),
+      new Date(),
+    ],
+  });
+}
+
+export async function linkPurchase(pool, userId, store, purchase) {
+  await runQuery(pool, {
+    text: `
+      INSERT INTO user_purchases (user_id, purchase_id)
+      SELECT $1, id FROM purchases WHERE store = $2 AND environment = $3 AND store_purchase_id = $4
+      ON CONFLICT DO NOTHING`,
+    values: [userId, store, purchase.environment, purchase.storePurchaseId],
+  });
+}
+
+/** Records that the store is being asked. Returns false when another request got there first. */
+export async function claimRefresh(pool, { id, requestedAt }) {
+  const rows = await runQuery(pool, {
+    text: `
+      UPDATE purchases SET requested_at = $3
+      WHERE id = $1 AND date_trunc('milliseconds', requested_at) = $2
+      RETURNING id`,
+    values: [id, new Date(requestedAt), new Date()],
+  });
+  return rows.length > 0;
+}

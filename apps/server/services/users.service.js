@@ -1,0 +1,50 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { runQuery } from '../lib/database.js';
+
+/** 256 random bits cannot be guessed, so a fast unsalted hash protects the stored token. */
+const TOKEN_BYTE_COUNT = 32;
+
+function hashToken(token) {
+  return hash('sha256', token, 'buffer');
+}
+
+function toPurchase(row) {
+  return {
+    id: row.purchase_id,
+    store: row.store,
+    storePurchaseId: row.store_purchase_id,
+    environment: row.environment,
+    plan: row.plan,
+    isGranted: row.is_granted,
+    expiresAt: row.expires_at?.getTime() ?? null,
+    statedAt: row.stated_at.getTime(),
+    requestedAt: row.requested_at.getTime(),
+  };
+}
+
+export async function createAnonymousUser(pool) {
+  const anonymousUserId = randomUUID();
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await runQuery(pool, {
+    text: 'INSERT INTO anonymous_users (id, token_hash) VALUES ($1, $2)',
+    values: [anonymousUserId, hashToken(token)],
+  });
+  return { anonymousUserId, token };
+}
+
+/** Returns `{ id, purchases }` for the holder of `token`, or null, in one round trip. */
+export async function findUserByToken(pool, token) {
+  const rows = await runQuery(pool, {
+    name: 'findUserByToken',
+    text: `
+      SELECT anonymous_users.id, purchase_id, store, store_purchase_id, environment, plan,
+        is_granted, expires_at, stated_at, requested_at
+      FROM anonymous_users
+      LEFT JOIN user_purchases ON user_id = anonymous_users.id
+      LEFT JOIN purchases ON purchases.id = purchase_id
+      WHERE token_hash = $1`,
+    values: [hashToken(token)],
+  });
+  if (rows.length === 0) return null;
+  return { id: rows[0].id, purchases: rows.filter((row) => row.purchase_id).map(toPurchase) };
+}

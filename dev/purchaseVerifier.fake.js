@@ -1,0 +1,33 @@
+import { PLANS, epochMsSchema, idSchema } from '@tinless/core';
+import * as v from 'valibot';
+
+const receiptSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    purchaseId: idSchema,
+    plan: v.picklist(PLANS),
+    expiresAt: v.nullable(epochMsSchema),
+    signedAt: epochMsSchema,
+  }),
+  v.check(({ plan, expiresAt }) => plan === 'lifetime' || expiresAt !== null),
+);
+
+/** Believes the unsigned receipts of billing.fake.js. */
+export const fakePurchaseVerifier = {
+  async verifyReceipt(receipt) {
+    const result = v.safeParse(receiptSchema, receipt);
+    if (!result.success) return null;
+    const transaction = result.output;
+    return {
+      storePurchaseId: transaction.purchaseId,
+      environment: 'sandbox',
+      plan: transaction.plan,
+      isGranted: true,
+      expiresAt: transaction.expiresAt,
+      statedAt: transaction.signedAt,
+    };
+  },
+
+  refreshPurchase: async (purchase) => purchase,
+};
