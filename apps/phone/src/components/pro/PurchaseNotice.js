@@ -1,0 +1,39 @@
+import PropTypes from 'prop-types';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { TipCard } from '../../design-system/index.js';
+
+const FAILURE_ICON = { name: 'alert-circle', color: 'red' };
+const ICON_BY_OUTCOME = {
+  failed: FAILURE_ICON,
+  invalid: FAILURE_ICON,
+  restoreFailed: FAILURE_ICON,
+  pending: { name: 'time', color: 'yellow' },
+  nothingToRestore: { name: 'information-circle', color: 'accent' },
+};
+
+/** Explains the outcome of a purchase or restore. Success and cancellation need no notice. */
+export default function PurchaseNotice({ outcome = null }) {
+  const { t } = useTranslation();
+  const icon = ICON_BY_OUTCOME[outcome];
+  const title = icon && t(`pro:notice.${outcome}.title`);
+
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  if (!icon) return null;
+  return (
+    <TipCard
+      accessible
+      role="alert"
+      icon={icon.name}
+      iconColor={icon.color}
+      title={title}
+      body={t(`pro:notice.${outcome}.body`)}
+    />
+  );
+}
+
+PurchaseNotice.propTypes = { outcome: PropTypes.string };
