@@ -1,0 +1,65 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useServices } from '../../context/ServicesContext.js';
+import ChartCursor from './ChartCursor.js';
+import { chartLayoutPropType, chartPointPropType } from './chartPropTypes.js';
+
+/** Sideways travel that starts a drag. It is below Android's 8 dp scroll slop. */
+const DRAG_START_DISTANCE = 6;
+/** Vertical travel after which the touch belongs to the enclosing scroll view. */
+const SCROLL_START_DISTANCE = 10;
+
+/** Selects the point nearest to a tap or a sideways drag, and leaves vertical drags to scroll. */
+export default function ChartTouchLayer({
+  layout, points, selectedX = null, onSelect = null,
+}) {
+  const { haptics } = useServices();
+  const [touchedX, setTouchedX] = useState(null);
+  const cursorX = touchedX ?? selectedX;
+  const cursorPoint = points.find((point) => point.x === cursorX);
+
+  function findNearestX(touch) {
+    const distances = points.map((point) => Math.abs(layout.scaleX(point.x) - touch.x));
+    return points[distances.indexOf(Math.min(...distances))].x;
+  }
+
+  function moveCursor(touch) {
+    const nearestX = findNearestX(touch);
+    if (nearestX !== cursorX) haptics.playHaptic('selection');
+    setTouchedX(nearestX);
+  }
+
+  // The parent hears only where a touch ends, so that a drag redraws nothing but the cursor.
+  function finishTouch(touch) {
+    moveCursor(touch);
+    if (!onSelect) return;
+    onSelect(findNearestX(touch));
+    setTouchedX(null);
+  }
+
+  const drag = Gesture.Pan()
+    .withTestId('chartDrag')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
+    .failOffsetY([-SCROLL_START_DISTANCE, SCROLL_START_DISTANCE])
+    .onUpdate(moveCursor)
+    .onEnd(finishTouch);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_START_DISTANCE).onStart(finishTouch);
+
+  return (
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {cursorPoint && <ChartCursor layout={layout} point={cursorPoint} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+ChartTouchLayer.propTypes = {
+  layout: chartLayoutPropType.isRequired,
+  points: PropTypes.arrayOf(chartPointPropType).isRequired,
+  selectedX: PropTypes.number,
+  onSelect: PropTypes.func,
+};

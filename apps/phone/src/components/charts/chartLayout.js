@@ -1,0 +1,74 @@
+import { TYPOGRAPHY } from '../../design-system/index.js';
+
+/** Tick labels have a fixed amount of room, so they follow the system text size only this far. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+/** Mean advance of a digit or letter of Inter, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.62;
+const LABEL_GAP = 8;
+/** Room for a marker drawn on the top or right edge of the plot. */
+const MARKER_MARGIN = 8;
+const TICK_STEPS = [2, 5, 10, 20, 25, 50, 100, 200, 500];
+const MAX_INTERVAL_COUNT = 3;
+
+/** Returns evenly spaced round tick values that enclose values, which are from 0 to 1,000. */
+export function getRoundTicks(values) {
+  const minimum = Math.min(...values);
+  const maximum = Math.max(...values);
+  const countIntervals = (step) => Math.ceil(maximum / step) - Math.floor(minimum / step);
+  const step = TICK_STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT);
+  const intervalCount = countIntervals(step);
+  // A narrow spread is widened to two intervals, starting one step lower.
+  const firstStepIndex = Math.max(0, Math.floor(minimum / step) - (intervalCount < 2 ? 1 : 0));
+  const tickCount = Math.max(2, intervalCount) + 1;
+  return Array.from({ length: tickCount }, (_, index) => (firstStepIndex + index) * step);
+}
+
+function createLinearScale([domainStart, domainEnd], [rangeStart, rangeEnd]) {
+  const slope = (rangeEnd - rangeStart) / (domainEnd - domainStart);
+  return (value) => rangeStart + (value - domainStart) * slope;
+}
+
+/** Returns the ticks whose labels fit inside width without touching, keeping an even stride. */
+function selectFittingTicks(ticks, { width, scaleX, measureLabel }) {
+  const getLeft = (tick) => scaleX(tick.value) - measureLabel(tick.label) / 2;
+  const getRight = (tick) => scaleX(tick.value) + measureLabel(tick.label) / 2;
+  const visibleTicks = ticks.filter((tick) => getLeft(tick) >= 0 && getRight(tick) <= width);
+  const takeEvery = (stride) => visibleTicks.filter((_, index) => index % stride === 0);
+  const hasOverlap = (candidates) => candidates.slice(1)
+    .some((tick, index) => getLeft(tick) < getRight(candidates[index]) + LABEL_GAP / 2);
+
+  let stride = 1;
+  while (hasOverlap(takeEvery(stride))) stride += 1;
+  return takeEvery(stride);
+}
+
+/** Returns a chart's padding, ticks and scales, in points. */
+export function createChartLayout({
+  width, height, fontScale, xDomain, xTicks, yValues, yUnit,
+}) {
+  const fontSize = TYPOGRAPHY.footnote.fontSize * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  const measureLabel = (label) => String(label).length * fontSize * CHARACTER_WIDTH_RATIO;
+  const labelRowHeight = fontSize + LABEL_GAP;
+  const yTicks = getRoundTicks(yValues);
+  const yDomain = [yTicks[0], yTicks[yTicks.length - 1]];
+  const padding = {
+    left: measureLabel(yDomain[1]) + LABEL_GAP + 1,
+    right: MARKER_MARGIN,
+    top: MARKER_MARGIN + (yUnit ? labelRowHeight : 0),
+    bottom: labelRowHeight + LABEL_GAP / 2,
+  };
+  const scaleX = createLinearScale(xDomain, [padding.left, width - padding.right]);
+  const scaleY = createLinearScale(yDomain, [height - padding.bottom, padding.top]);
+  return {
+    width,
+    height,
+    padding,
+    fontSize,
+    labelGap: LABEL_GAP,
+    domain: { x: xDomain, y: yDomain },
+    xTicks: selectFittingTicks(xTicks, { width, scaleX, measureLabel }),
+    yTicks,
+    scaleX,
+    scaleY,
+  };
+}
