@@ -1,5 +1,8 @@
 import { MIN_GREEN_SCORE } from '../../grades.js';
 
+/** About five minutes of play. A shorter session does not count toward bestQualityScore. */
+export const MIN_BEST_QUALITY_SWING_COUNT = 50;
+
 /** An achievement unlocks when the profile's metric reaches target. Stored rows refer to code. */
 export const ACHIEVEMENTS = [
   { code: 'firstSession', metric: 'sessionCount', target: 1 },

@@ -3,11 +3,11 @@ import moment from 'moment';
 export const DAYS_PER_WEEK = 7;
 
 /** Day 0 of week 0: a Monday that precedes epoch 0 in every UTC offset. Stored rows rely on it. */
-const FIRST_MONDAY = '1969-12-29';
+const FIRST_MONDAY_MS = Date.UTC(1969, 11, 29);
 
-/** Returns the number of calendar days from FIRST_MONDAY to epochMs in utcOffsetMinutes. */
+/** Returns the number of calendar days from FIRST_MONDAY_MS to epochMs in utcOffsetMinutes. */
 export function getDayIndex(epochMs, utcOffsetMinutes) {
-  return moment.utc(epochMs).add(utcOffsetMinutes, 'minutes').diff(moment.utc(FIRST_MONDAY), 'days');
+  return moment.utc(epochMs).add(utcOffsetMinutes, 'minutes').diff(moment.utc(FIRST_MONDAY_MS), 'days');
 }
 
 /** Returns the Monday-based week of epochMs. Unlike an ISO week number, it never restarts. */
@@ -17,5 +17,5 @@ export function getWeekIndex(epochMs, utcOffsetMinutes) {
 
 /** Returns the calendar date of dayIndex as a moment in UTC mode. */
 export function getDayDate(dayIndex) {
-  return moment.utc(FIRST_MONDAY).add(dayIndex, 'days');
+  return moment.utc(FIRST_MONDAY_MS).add(dayIndex, 'days');
 }

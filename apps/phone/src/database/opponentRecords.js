@@ -1,0 +1,28 @@
+import { decodeSessionRow } from './sessions.js';
+
+const NO_LIMIT = -1;
+const LATEST_MATCH_COUNT = 20;
+
+/** Returns up to maxCount records against named opponents, most recently played first. */
+export function listOpponentRecords(database, profileId, maxCount = NO_LIMIT) {
+  return database.executeSql(
+    `SELECT * FROM opponentRecords WHERE profileId = ?
+      ORDER BY lastPlayedAt DESC LIMIT CAST(? AS INTEGER)`,
+    [profileId, maxCount],
+  );
+}
+
+/** Returns the record against opponentName with its latest sessions, or null without a match. */
+export async function loadHeadToHead(database, { profileId, opponentName }) {
+  const [record] = await database.executeSql(
+    'SELECT * FROM opponentRecords WHERE profileId = ? AND opponentName = ?',
+    [profileId, opponentName],
+  );
+  if (!record) return null;
+  const rows = await database.executeSql(
+    `SELECT * FROM sessions WHERE profileId = ? AND opponentName = ? COLLATE NOCASE
+      ORDER BY startedAt DESC LIMIT ${LATEST_MATCH_COUNT}`,
+    [profileId, opponentName],
+  );
+  return { record, sessions: rows.map(decodeSessionRow) };
+}
