@@ -4,9 +4,9 @@ import { APPEARANCES } from '../../design-system/themes.js';
 
 const STORAGE_KEY = 'settings';
 const SCHEMA_VERSION = 1;
-const DEFAULT_SETTINGS = { speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system' };
+export const DEFAULT_SETTINGS = { speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system' };
 
-const settingsSchema = v.object({
+export const settingsSchema = v.object({
   speedUnit: v.fallback(v.picklist(SPEED_UNITS), DEFAULT_SETTINGS.speedUnit),
   appearance: v.fallback(v.picklist(APPEARANCES), DEFAULT_SETTINGS.appearance),
 });

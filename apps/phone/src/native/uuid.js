@@ -1,0 +1,7 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+import { v4 } from 'uuid';
+
+export function createUuid() {
+  return v4();
+}
