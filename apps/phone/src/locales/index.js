@@ -9,6 +9,7 @@ import history from './en/history.js';
 import pro from './en/pro.js';
 import profiles from './en/profiles.js';
 import session from './en/session.js';
+import settings from './en/settings.js';
 import share from './en/share.js';
 import trends from './en/trends.js';
 
@@ -30,6 +31,7 @@ i18n.init({
       pro,
       profiles,
       session,
+      settings,
       share,
       trends,
     },

@@ -42,3 +42,11 @@ export function formatSessionDay(session, t) {
   if (elapsedDayCount === 1) return t('common:date.yesterday');
   return formatSessionDate(session, 'longWeekdayDayMonth');
 }
+
+/** Returns "just now", "2 min ago" or "3 h ago". */
+export function formatElapsedTime(elapsedMs, t) {
+  const duration = moment.duration(elapsedMs);
+  if (duration.asMinutes() < 1) return t('common:date.justNow');
+  if (duration.asHours() < 1) return t('common:date.minutesAgo', { count: duration.minutes() });
+  return t('common:date.hoursAgo', { count: Math.floor(duration.asHours()) });
+}

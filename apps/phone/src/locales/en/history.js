@@ -1,1 +1,13 @@
-export default {};
+export default {
+  synced: 'Synced',
+  empty: {
+    title: 'The court is yours',
+    message: 'Play a session on your watch to see it here.',
+  },
+  delete: {
+    title: 'Delete this session?',
+    message: '{{title}} on {{date}} will be deleted for good, with its swings, scores and notes. A workout saved to your health app stays there.',
+    success: 'Session deleted',
+    failure: 'The session wasn’t deleted. Please try again.',
+  },
+};

@@ -1,0 +1,111 @@
+import { useScrollToTop } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  RefreshControl, SectionList, StyleSheet, View,
+} from 'react-native';
+import { useSync } from '../../context/SyncContext.js';
+import { useTheme } from '../../context/ThemeContext.js';
+import {
+  AppText, ErrorState, GUTTER, Skeleton, SPACING, SplitRow,
+} from '../../design-system/index.js';
+import { useSessionPages } from '../../hooks/useSessions.js';
+import { formatSessionDay } from '../../utils/formatDates.js';
+import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
+import SyncFailureNotice from '../sync/SyncFailureNotice.js';
+import SyncStatusLabel from '../sync/SyncStatusLabel.js';
+import UnreadableSessionNotices from '../sync/UnreadableSessionNotices.js';
+import EmptyHistory from './EmptyHistory.js';
+import SessionRow from './SessionRow.js';
+
+/** A day takes at least three cells (heading, row, footer), and six days fill a screen. */
+const INITIAL_CELL_COUNT = 18;
+const RENDERED_SCREEN_COUNT = 7;
+const ROW_HEIGHT = 76;
+const FIRST_PAGE_SKELETON_HEIGHTS = [160, ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT];
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.sm },
+  header: { gap: GUTTER, paddingBottom: SPACING.sm },
+  dayHeading: { paddingVertical: SPACING.sm },
+  row: { paddingBottom: SPACING.sm },
+});
+
+function renderSession({ item }) {
+  return <View style={styles.row}><SessionRow session={item} /></View>;
+}
+
+function renderFooter(query) {
+  if (query.isError) {
+    const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+    return <ErrorState onRetry={retry} />;
+  }
+  if (query.isPending) return <Skeleton heights={FIRST_PAGE_SKELETON_HEIGHTS} />;
+  return query.hasNextPage ? <Skeleton heights={[ROW_HEIGHT]} /> : null;
+}
+
+/** The sessions of profileId by day, loaded a page at a time. Pulling down syncs. */
+export default function SessionList({ profileId }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { syncNow } = useSync();
+  const query = useSessionPages(profileId);
+  const sections = useMemo(() => groupSessionsByDay(query.data ?? []), [query.data]);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const refreshSessions = async () => {
+    setIsRefreshing(true);
+    await syncNow();
+    setIsRefreshing(false);
+  };
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  };
+
+  const renderDayHeading = ({ section }) => (
+    <SplitRow style={styles.dayHeading}>
+      <AppText variant="overline" color="textMuted" role="heading">
+        {formatSessionDay(section.data[0], t)}
+      </AppText>
+      {section.key === sections[0].key && <SyncStatusLabel />}
+    </SplitRow>
+  );
+
+  return (
+    <SectionList
+      ref={listRef}
+      testID="session-list"
+      sections={sections}
+      renderItem={renderSession}
+      renderSectionHeader={renderDayHeading}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
+      onEndReached={loadNextPage}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={(
+        <View style={styles.header}>
+          <SyncFailureNotice />
+          <UnreadableSessionNotices />
+        </View>
+      )}
+      ListEmptyComponent={query.isSuccess ? <EmptyHistory /> : null}
+      ListFooterComponent={renderFooter(query)}
+      refreshControl={(
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshSessions}
+          tintColor={colors.textMuted}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+        />
+      )}
+    />
+  );
+}
+
+SessionList.propTypes = { profileId: PropTypes.string.isRequired };

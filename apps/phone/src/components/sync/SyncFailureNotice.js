@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { useSync } from '../../context/SyncContext.js';
+import { AppText, TipCard } from '../../design-system/index.js';
+
+export default function SyncFailureNotice() {
+  const { t } = useTranslation();
+  const { status, syncNow } = useSync();
+  if (status !== 'failed') return null;
+
+  return (
+    <TipCard
+      icon="alert-circle"
+      iconColor="red"
+      title={t('sync.failureTitle')}
+      body={t('sync.advice.failed')}
+      onPress={syncNow}
+    >
+      <AppText variant="label" color="accent">{t('action.retry')}</AppText>
+    </TipCard>
+  );
+}

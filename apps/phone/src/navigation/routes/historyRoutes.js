@@ -1,0 +1,3 @@
+import HistoryScreen from '../../screens/history/HistoryScreen.js';
+
+export default [{ name: 'History', component: HistoryScreen, titleKey: 'common:tab.history' }];
