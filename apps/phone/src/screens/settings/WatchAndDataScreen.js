@@ -1,0 +1,24 @@
+import HealthCard from '../../components/settings/HealthCard.js';
+import SpeedUnitRow from '../../components/settings/SpeedUnitRow.js';
+import WatchCard from '../../components/settings/WatchCard.js';
+import YourDataRow from '../../components/settings/YourDataRow.js';
+import UnreadableSessionNotices from '../../components/sync/UnreadableSessionNotices.js';
+import { ListGroup, QueryContent, Screen } from '../../design-system/index.js';
+import { useHealthPermission } from '../../hooks/useHealthPermission.js';
+
+export default function WatchAndDataScreen() {
+  const permissionQuery = useHealthPermission();
+  return (
+    <Screen>
+      <WatchCard />
+      <UnreadableSessionNotices />
+      <QueryContent query={permissionQuery} skeletonHeights={[128]}>
+        {(status) => <HealthCard status={status} />}
+      </QueryContent>
+      <ListGroup>
+        <SpeedUnitRow />
+        <YourDataRow />
+      </ListGroup>
+    </Screen>
+  );
+}
