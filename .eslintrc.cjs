@@ -44,6 +44,7 @@ module.exports = {
     'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
     'no-await-in-loop': 'off',
     'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
+    'react/jsx-no-bind': ['error', { allowArrowFunctions: true, allowFunctions: true }],
     // React 19 ignores defaultProps on function components.
     'react/require-default-props': ['error', { functions: 'defaultArguments' }],
   },
@@ -58,6 +59,11 @@ module.exports = {
       files: ['apps/phone/**', 'apps/watch/**'],
       excludedFiles: ['**/src/native/**', ...TEST_FILES],
       rules: { 'no-restricted-imports': ['error', ...DEVICE_LIBRARIES] },
+    },
+    {
+      // Base components forward their remaining props to the React Native component they wrap.
+      files: ['apps/phone/src/design-system/**'],
+      rules: { 'react/jsx-props-no-spreading': 'off' },
     },
     { files: ['dev/preview/**', 'test/acceptance/**', 'tools/screenshots/**'], env: { browser: true } },
     { files: ['apps/*/__tests__/**'], env: { jest: true } },
