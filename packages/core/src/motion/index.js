@@ -1,1 +1,6 @@
-export {};
+export {
+  createPlayerStyle, learningDataSchema, playerStyleSchema, updatePlayerStyle,
+} from './playerStyle.js';
+export { VALUES_PER_SAMPLE } from './sampleBuffer.js';
+export { createSwingAnalyzer } from './swingAnalyzer.js';
+export { decodeWristPath, encodeWristPath, WRIST_PATH_CONTACT_INDEX } from './wristPath.js';

@@ -1,0 +1,102 @@
+import {
+  CONTACT_INDEX, FRAME_COUNT, FRAME_SECONDS, getFrameIndex,
+} from './resample.js';
+import {
+  clamp, DEGREES_PER_RADIAN, getRangeMean, getRangeSum,
+} from './signal.js';
+import { getDotProduct } from './vectors.js';
+
+/** From the swing's centre of rotation to the racket head: 0.45 m of arm and 0.6 m of racket. */
+const SWING_RADIUS_METERS = 1.05;
+const KMH_PER_METER_PER_SECOND = 3.6;
+
+/** An 80 ms mean, which suppresses the ringing after ball contact. */
+const SPEED_FRAME_COUNT = 8;
+const SPEED_SEARCH_RANGE = [getFrameIndex(-160), getFrameIndex(0)];
+
+/** The slowest recorded downswings last 400 ms. */
+const EARLIEST_TOP_INDEX = getFrameIndex(-500);
+/** Ringing starts up to 20 ms before the estimated contact. */
+const RINGING_START_INDEX = getFrameIndex(-20);
+const CONTACT_RANGE = [getFrameIndex(-80), getFrameIndex(60)];
+const FINISH_INDEX = getFrameIndex(200);
+
+function getSweepRates({ gy, gz }) {
+  const sweepRates = new Float64Array(FRAME_COUNT);
+  for (let index = EARLIEST_TOP_INDEX; index < FRAME_COUNT; index += 1) {
+    sweepRates[index] = Math.sqrt(gy[index] * gy[index] + gz[index] * gz[index]);
+  }
+  return sweepRates;
+}
+
+function getPeakSweepRate(sweepRates) {
+  let peakRate = 0;
+  for (let index = SPEED_SEARCH_RANGE[0]; index <= SPEED_SEARCH_RANGE[1]; index += 1) {
+    peakRate = Math.max(peakRate, getRangeMean(sweepRates, index, index + SPEED_FRAME_COUNT));
+  }
+  return peakRate;
+}
+
+function getAngleDegrees(firstDirection, secondDirection) {
+  const cosine = getDotProduct(firstDirection, secondDirection);
+  return Math.acos(clamp(cosine, -1, 1)) * DEGREES_PER_RADIAN;
+}
+
+/** Returns the index at which the forearm points furthest from its contact direction. */
+function findFurthestIndex(forearmDirections, startIndex, endIndex) {
+  const contactDirection = forearmDirections[CONTACT_INDEX];
+  let furthestIndex = startIndex;
+  let minCosine = Infinity;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const cosine = getDotProduct(forearmDirections[index], contactDirection);
+    if (cosine < minCosine) {
+      minCosine = cosine;
+      furthestIndex = index;
+    }
+  }
+  return furthestIndex;
+}
+
+/** Returns the rate lost and then regained during the downswing, as a share of its highest rate. */
+function getHesitation(sweepRates, topIndex) {
+  let highestRate = sweepRates[topIndex];
+  let pendingLoss = 0;
+  let regainedRate = 0;
+  for (let index = topIndex + 1; index < RINGING_START_INDEX; index += 1) {
+    const change = sweepRates[index] - sweepRates[index - 1];
+    if (change > 0) regainedRate += Math.min(change, pendingLoss);
+    highestRate = Math.max(highestRate, sweepRates[index]);
+    pendingLoss = highestRate - sweepRates[index];
+  }
+  return regainedRate / (highestRate || 1);
+}
+
+/** Returns what a coach would say of a swing, as numbers. */
+export function extractFeatures(motionWindow, { forearmDirections, up }) {
+  const sweepRates = getSweepRates(motionWindow);
+  const topIndex = findFurthestIndex(forearmDirections, EARLIEST_TOP_INDEX, CONTACT_INDEX);
+  const finishIndex = findFurthestIndex(forearmDirections, CONTACT_INDEX + 1, FRAME_COUNT);
+  const getArcDegrees = (index) => (
+    getAngleDegrees(forearmDirections[index], forearmDirections[CONTACT_INDEX])
+  );
+  const getElevationDegrees = (index) => 90 - getAngleDegrees(forearmDirections[index], up);
+  const getTurnDegrees = (rates) => (
+    getRangeSum(rates, ...CONTACT_RANGE) * FRAME_SECONDS * DEGREES_PER_RADIAN
+  );
+  const pronationDegrees = getTurnDegrees(motionWindow.gx);
+  const isForehand = pronationDegrees - getTurnDegrees(motionWindow.gy) / 2 > 0;
+
+  return {
+    topIndex,
+    finishIndex,
+    strokeSide: isForehand ? 'forehand' : 'backhand',
+    peakSpeed: getPeakSweepRate(sweepRates) * SWING_RADIUS_METERS * KMH_PER_METER_PER_SECOND,
+    contactElevationDegrees: getElevationDegrees(CONTACT_INDEX),
+    liftDegrees: getElevationDegrees(FINISH_INDEX) - getElevationDegrees(CONTACT_INDEX),
+    backswingDegrees: getArcDegrees(topIndex),
+    followThroughDegrees: getArcDegrees(finishIndex),
+    hasFollowThrough: motionWindow.endIndex > FINISH_INDEX,
+    faceRotationDegrees: isForehand ? pronationDegrees : -pronationDegrees,
+    hesitation: getHesitation(sweepRates, topIndex),
+  };
+}

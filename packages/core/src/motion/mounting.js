@@ -1,0 +1,57 @@
+import { getFrameIndex } from './resample.js';
+import { clamp, getRangeDotProduct, getRangeMean } from './signal.js';
+
+const GRAVITY = 9.81;
+
+const PREPARATION = [getFrameIndex(-1000), getFrameIndex(-250)];
+const DOWNSWING = [getFrameIndex(-150), getFrameIndex(-20)];
+const CONTACT = [getFrameIndex(-100), getFrameIndex(100)];
+const SWING = [getFrameIndex(-200), getFrameIndex(100)];
+
+/** The share of a vote that survives each swing, so that a moved watch is followed within three. */
+const VOTE_RETENTION = 0.75;
+
+/** Running votes. Positive means +x towards the elbow, and the right wrist. */
+export const UNKNOWN_MOUNTING = { elbowVote: 0, wristVote: 0 };
+
+function negateChannels(motionWindow, channels) {
+  const entries = channels.map((name) => [name, motionWindow[name].map((value) => -value)]);
+  return { ...motionWindow, ...Object.fromEntries(entries) };
+}
+
+/** Centripetal acceleration points to the elbow. */
+function getElbowEvidence({ ax }) {
+  return clamp(getRangeMean(ax, ...SWING) / (2 * GRAVITY), -1, 1);
+}
+
+/** Averages three cues, each from -1 for a left wrist to 1 for a right wrist. */
+function getWristEvidence({
+  ay, gx, gy, gz,
+}) {
+  const getNorm = (values, range) => Math.sqrt(getRangeDotProduct(values, values, ...range));
+  // A racket is carried with the thumb side of the wrist upwards.
+  const thumbUp = clamp(-getRangeMean(ay, ...PREPARATION) / GRAVITY, -1, 1);
+  // The little-finger side leads the downswing.
+  const downswingGz = getRangeMean(gz, ...DOWNSWING);
+  const edgeLeading = -downswingGz / (Math.hypot(downswingGz, getRangeMean(gy, ...DOWNSWING)) || 1);
+  // The forearm pronates while the palm leads, and supinates while the back of the hand leads.
+  const rollCoupling = -getRangeDotProduct(gx, gy, ...CONTACT)
+    / (getNorm(gx, CONTACT) * Math.hypot(getNorm(gy, CONTACT), getNorm(gz, CONTACT)) || 1);
+  return (thumbUp + edgeLeading + rollCoupling) / 3;
+}
+
+/**
+ * Returns motionWindow as a right wrist with +x towards the elbow would have measured it, and
+ * mounting with this window's votes added.
+ */
+export function normalizeMounting(motionWindow, mounting) {
+  const elbowVote = VOTE_RETENTION * mounting.elbowVote + getElbowEvidence(motionWindow);
+  const alignedWindow = elbowVote < 0
+    ? negateChannels(motionWindow, ['ax', 'ay', 'gx', 'gy'])
+    : motionWindow;
+  const wristVote = VOTE_RETENTION * mounting.wristVote + getWristEvidence(alignedWindow);
+  return {
+    motionWindow: wristVote < 0 ? negateChannels(alignedWindow, ['ay', 'gx', 'gz']) : alignedWindow,
+    mounting: { elbowVote, wristVote },
+  };
+}

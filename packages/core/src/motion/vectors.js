@@ -1,0 +1,23 @@
+/** Three-dimensional vectors, as { x, y, z }. */
+
+export function getDotProduct(first, second) {
+  return first.x * second.x + first.y * second.y + first.z * second.z;
+}
+
+export function getCrossProduct(first, second) {
+  return {
+    x: first.y * second.z - first.z * second.y,
+    y: first.z * second.x - first.x * second.z,
+    z: first.x * second.y - first.y * second.x,
+  };
+}
+
+export function subtractVectors(first, second) {
+  return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
+}
+
+/** Returns vector scaled to length 1. The zero vector stays zero. */
+export function normalizeVector({ x, y, z }) {
+  const length = Math.hypot(x, y, z) || 1;
+  return { x: x / length, y: y / length, z: z / length };
+}

@@ -1,0 +1,78 @@
+import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
+import { CONTACT_INDEX } from './resample.js';
+import {
+  getCrossProduct, getDotProduct, normalizeVector, subtractVectors,
+} from './vectors.js';
+
+const POINT_COUNT = 16;
+export const WRIST_PATH_CONTACT_INDEX = 8;
+
+const METERS_PER_BYTE = 0.01;
+
+/** From the swing's centre of rotation to the wrist, with the elbow slightly bent. */
+const ARM_RADIUS_METERS = 0.45;
+
+/** Returns points ({ forward, sideways, up }, in metres) as base64 of centimetres in int8. */
+export function encodeWristPath(points) {
+  const coordinates = points.flatMap(({ forward, sideways, up }) => [forward, sideways, up]);
+  return encodeInt8Base64(coordinates, METERS_PER_BYTE);
+}
+
+export function decodeWristPath(wristPath) {
+  const coordinates = decodeInt8Base64(wristPath, METERS_PER_BYTE);
+  return Array.from({ length: Math.floor(coordinates.length / 3) }, (_, index) => {
+    const [forward, sideways, up] = coordinates.slice(3 * index, 3 * index + 3);
+    return { forward, sideways, up };
+  });
+}
+
+/** Returns the stepCount + 1 points that divide the polyline through points into equal lengths. */
+function divideEvenly(points, stepCount) {
+  const segments = points.slice(1).map((point, index) => subtractVectors(point, points[index]));
+  const lengths = segments.map((segment) => Math.sqrt(getDotProduct(segment, segment)));
+  const stepLength = lengths.reduce((sum, length) => sum + length, 0) / stepCount;
+  const dividedPoints = [];
+  let index = 0;
+  let remainingLength = 0;
+  while (dividedPoints.length <= stepCount) {
+    while (index < segments.length - 1 && remainingLength > lengths[index]) {
+      remainingLength -= lengths[index];
+      index += 1;
+    }
+    const fraction = remainingLength / (lengths[index] || 1);
+    dividedPoints.push({
+      x: points[index].x + fraction * segments[index].x,
+      y: points[index].y + fraction * segments[index].y,
+      z: points[index].z + fraction * segments[index].z,
+    });
+    remainingLength += stepLength;
+  }
+  return dividedPoints;
+}
+
+/**
+ * Returns the wrist's path from the top of the backswing to the finish. The origin is the contact
+ * point, forward is the horizontal direction of travel there, and sideways is away from the body,
+ * so that all swings overlay.
+ */
+export function traceWristPath({ forearmDirections, up }, { topIndex, finishIndex }) {
+  const downswing = forearmDirections.slice(topIndex, CONTACT_INDEX + 1);
+  const followThrough = forearmDirections.slice(CONTACT_INDEX, finishIndex + 1);
+  const directions = [
+    ...divideEvenly(downswing, WRIST_PATH_CONTACT_INDEX),
+    ...divideEvenly(followThrough, POINT_COUNT - WRIST_PATH_CONTACT_INDEX - 1).slice(1),
+  ];
+  const [before, contact, after] = directions.slice(WRIST_PATH_CONTACT_INDEX - 1);
+  const left = normalizeVector(getCrossProduct(up, subtractVectors(after, before)));
+  const forward = getCrossProduct(left, up);
+  const outwardSign = getDotProduct(left, contact) < 0 ? -1 : 1;
+
+  return directions.map((direction) => {
+    const offset = subtractVectors(direction, contact);
+    return {
+      forward: ARM_RADIUS_METERS * getDotProduct(offset, forward),
+      sideways: ARM_RADIUS_METERS * getDotProduct(offset, left) * outwardSign,
+      up: ARM_RADIUS_METERS * getDotProduct(offset, up),
+    };
+  });
+}
