@@ -1,0 +1,65 @@
+import { SHOT_SHAPES } from './shotShapes.js';
+
+/** A shot starts and ends in the ready position, this long before and after contact. */
+export const PREPARATION_MS = 1200;
+export const RECOVERY_MS = 800;
+
+const BACKSWING_MS = 600;
+const FINISH_HOLD_END_MS = 300;
+const ROLL_MS = 200;
+
+const READY_POSE = { heading: 0, elevation: -30, roll: -90 };
+/** At contact the palm faces forwards on a forehand, and tilts down on a backhand. */
+const CONTACT_ROLL = { forehand: -90, backhand: -50 };
+
+function clampFraction(fraction) {
+  return Math.min(1, Math.max(0, fraction));
+}
+
+function easeInOut(fraction) {
+  return (1 - Math.cos(Math.PI * clampFraction(fraction))) / 2;
+}
+
+/** Constant acceleration from 0 to 1. A hitch of 1 lurches early and then nearly stops. */
+function getDownswingProgress(fraction, hitch) {
+  const lurch = Math.sin(Math.PI * clampFraction(fraction / 0.7)) ** 2;
+  return clampFraction(fraction) ** 2 + 0.24 * hitch * lurch;
+}
+
+/**
+ * Returns a function from the time since contact, in ms, to a right forearm's heading, elevation
+ * and roll in degrees. A lower quality adds a hitch and cuts the follow-through short.
+ */
+export function createArmMotion({
+  type, strokeSide, quality, speedFactor,
+}) {
+  const shape = SHOT_SHAPES[type];
+  const direction = strokeSide === 'forehand' ? 1 : -1;
+  const [topElevation, contactElevation, finishElevation] = shape.elevations;
+  const downswingMs = shape.downswingMs / speedFactor;
+  const followThrough = shape.followThrough * (0.35 + 0.65 * quality);
+  const followThroughMs = (downswingMs * followThrough) / shape.backswing;
+
+  return (timeMs) => {
+    const backswing = easeInOut((timeMs + downswingMs + BACKSWING_MS) / BACKSWING_MS);
+    const downswing = (timeMs + downswingMs) / downswingMs;
+    const finish = 1 - (1 - clampFraction(timeMs / followThroughMs)) ** 2;
+    const recovery = easeInOut((timeMs - FINISH_HOLD_END_MS) / (RECOVERY_MS - FINISH_HOLD_END_MS));
+
+    const heading = shape.backswing * (getDownswingProgress(downswing, 1 - quality) - 1)
+      + followThrough * finish;
+    const elevation = topElevation
+      + (contactElevation - topElevation) * easeInOut(downswing)
+      + (finishElevation - contactElevation) * easeInOut(timeMs / ROLL_MS);
+    const roll = shape.roll * (easeInOut(timeMs / ROLL_MS + 0.5) - 0.5);
+
+    const blendFromReady = (readyAngle, angle) => (
+      readyAngle + (angle - readyAngle) * backswing * (1 - recovery)
+    );
+    return {
+      heading: blendFromReady(READY_POSE.heading, direction * heading),
+      elevation: blendFromReady(READY_POSE.elevation, elevation),
+      roll: blendFromReady(READY_POSE.roll, CONTACT_ROLL[strokeSide] + direction * roll),
+    };
+  };
+}
