@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 const PATTERN_BY_STYLE = {
+  isoDate: 'YYYY-MM-DD',
   time: 'HH:mm',
   month: 'MMM',
   monthYear: 'MMM YYYY',

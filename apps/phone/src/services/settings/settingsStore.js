@@ -4,11 +4,15 @@ import { APPEARANCES } from '../../design-system/themes.js';
 
 const STORAGE_KEY = 'settings';
 const SCHEMA_VERSION = 1;
-export const DEFAULT_SETTINGS = { speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system' };
+
+export const DEFAULT_SETTINGS = {
+  speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system', hasReadSpeedExplanation: false,
+};
 
 export const settingsSchema = v.object({
   speedUnit: v.fallback(v.picklist(SPEED_UNITS), DEFAULT_SETTINGS.speedUnit),
   appearance: v.fallback(v.picklist(APPEARANCES), DEFAULT_SETTINGS.appearance),
+  hasReadSpeedExplanation: v.fallback(v.boolean(), DEFAULT_SETTINGS.hasReadSpeedExplanation),
 });
 
 /** Returns the stored settings. A missing or unreadable value gives its default. */
