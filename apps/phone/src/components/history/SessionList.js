@@ -18,12 +18,13 @@ import SyncStatusLabel from '../sync/SyncStatusLabel.js';
 import UnreadableSessionNotices from '../sync/UnreadableSessionNotices.js';
 import EmptyHistory from './EmptyHistory.js';
 import SessionRow from './SessionRow.js';
+import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
 /** A day takes at least three cells (heading, row, footer), and six days fill a screen. */
 const INITIAL_CELL_COUNT = 18;
 const RENDERED_SCREEN_COUNT = 7;
 const ROW_HEIGHT = 76;
-const FIRST_PAGE_SKELETON_HEIGHTS = [160, ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT];
+const FIRST_PAGE_SKELETON_HEIGHTS = [WEEK_CARD_HEIGHT, ...Array(4).fill(ROW_HEIGHT)];
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.sm },
@@ -89,6 +90,7 @@ export default function SessionList({ profileId }) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={(
         <View style={styles.header}>
+          {sections.length > 0 && <WeekCard profileId={profileId} />}
           <SyncFailureNotice />
           <UnreadableSessionNotices />
         </View>

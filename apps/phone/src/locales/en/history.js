@@ -1,5 +1,17 @@
 export default {
   synced: 'Synced',
+  week: {
+    title: 'This week',
+    streak: '{{count, number}}-week streak',
+    sessions_one: 'Session',
+    sessions_other: 'Sessions',
+    onCourt: 'On court',
+    hourUnit: 'h',
+    swings_one: 'Swing',
+    swings_other: 'Swings',
+    playedDays_zero: 'No play yet this week',
+    playedDays: 'Played on {{days}}',
+  },
   empty: {
     title: 'The court is yours',
     message: 'Play a session on your watch to see it here.',

@@ -1,0 +1,54 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText, Card, Figure, Icon, QueryContent, SPACING, SplitRow,
+} from '../../design-system/index.js';
+import { useStreak, useWeekSummary } from '../../hooks/useWeeks.js';
+import { formatHoursAndMinutes } from '../../utils/formatNumbers.js';
+import WeekDays from './WeekDays.js';
+
+export const WEEK_CARD_HEIGHT = 160;
+
+const styles = StyleSheet.create({
+  streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});
+
+/** This week at a glance: the streak, the totals and the days played. */
+export default function WeekCard({ profileId }) {
+  const { t } = useTranslation();
+  const weekQuery = useWeekSummary(profileId);
+  const streakWeekCount = useStreak(profileId).data?.currentWeekCount ?? 0;
+
+  return (
+    <QueryContent query={weekQuery} skeletonHeights={[WEEK_CARD_HEIGHT]}>
+      {(week) => (
+        <Card>
+          <SplitRow>
+            <AppText variant="overline" color="textMuted" role="heading">{t('history:week.title')}</AppText>
+            {streakWeekCount > 0 && (
+              <View style={styles.streak}>
+                <Icon name="flame" size={15} />
+                <AppText variant="label" color="accent">
+                  {t('history:week.streak', { count: streakWeekCount })}
+                </AppText>
+              </View>
+            )}
+          </SplitRow>
+          <SplitRow>
+            <Figure label={t('history:week.sessions', { count: week.sessionCount })} value={week.sessionCount} />
+            <Figure
+              label={t('history:week.onCourt')}
+              value={formatHoursAndMinutes(week.durationMs)}
+              unit={t('history:week.hourUnit')}
+            />
+            <Figure label={t('history:week.swings', { count: week.swingCount })} value={week.swingCount} />
+          </SplitRow>
+          <WeekDays playedDays={week.playedDays} />
+        </Card>
+      )}
+    </QueryContent>
+  );
+}
+
+WeekCard.propTypes = { profileId: PropTypes.string.isRequired };
