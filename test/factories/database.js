@@ -22,3 +22,13 @@ export async function importTestSession(database, options) {
   if (result.kind === 'invalid') throw new Error(`options give an invalid payload: ${result.reason}`);
   return result;
 }
+
+/** Returns every row of every table as sorted JSON, so that two databases can be compared. */
+export async function dumpDatabase(database) {
+  const dump = {};
+  for (const { name } of await database.executeSql("SELECT name FROM sqlite_master WHERE type = 'table'")) {
+    const rows = await database.executeSql(`SELECT * FROM ${name}`);
+    dump[name] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return dump;
+}

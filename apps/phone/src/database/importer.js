@@ -1,20 +1,21 @@
 import {
   OWNER_PROFILE_ID, parseDocument, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION,
 } from '@tinless/core';
+import { unlockAchievements } from './achievements.js';
 import { createProfileMergeStatements } from './profiles.js';
 import { createRecordStatements } from './sessionRecords.js';
 
 /** Receives the sessions of profiles that no longer exist. Created on demand. */
 const UNASSIGNED_PROFILE = { id: 'unassigned', name: 'Unassigned' };
 
-async function getImportFlags(database, session) {
-  const [flags] = await database.executeSql(
-    `SELECT EXISTS (SELECT 1 FROM sessions WHERE id = ?) AS isStored,
+async function getStoredState(database, session) {
+  const [state] = await database.executeSql(
+    `SELECT (SELECT profileId FROM sessions WHERE id = ?) AS storedProfileId,
       EXISTS (SELECT 1 FROM tombstones WHERE sessionId = ?) AS isDeleted,
       EXISTS (SELECT 1 FROM profiles WHERE id = ?) AS hasProfile`,
     [session.id, session.id, session.profileId],
   );
-  return flags;
+  return state;
 }
 
 function createUnassignedProfileStatement(session) {
@@ -33,12 +34,16 @@ function getHealthState({ healthState, profileId }, source) {
 /**
  * Stores a validated session record in one transaction. source is 'watch' or 'file', and only a
  * file overrides a tombstone. A stored session is never changed. Returns
- * `{ kind: 'imported', profileId }`, `{ kind: 'duplicate' }` or `{ kind: 'deleted' }`.
+ * `{ kind: 'imported' | 'duplicate' | 'deleted' }`.
  */
 export async function importSessionRecord(database, record, source) {
   const { session, profileState } = record;
-  const { isStored, isDeleted, hasProfile } = await getImportFlags(database, session);
-  if (isStored) return { kind: 'duplicate' };
+  const { storedProfileId, isDeleted, hasProfile } = await getStoredState(database, session);
+  if (storedProfileId) {
+    // The app may have stopped between the first import's commit and its unlockAchievements.
+    await unlockAchievements(database, storedProfileId);
+    return { kind: 'duplicate' };
+  }
   if (isDeleted && source === 'watch') return { kind: 'deleted' };
 
   const profileId = hasProfile ? session.profileId : UNASSIGNED_PROFILE.id;
@@ -55,7 +60,8 @@ export async function importSessionRecord(database, record, source) {
     statements.push(...createProfileMergeStatements(profileId, state));
   }
   await database.sqlBatch(statements);
-  return { kind: 'imported', profileId };
+  await unlockAchievements(database, profileId);
+  return { kind: 'imported' };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { nameSchema, notesSchema } from '@tinless/core';
 import * as v from 'valibot';
+import { unlockAchievements } from './achievements.js';
 
 const SESSION_PAGE_SIZE = 30;
 const FIRST_PAGE_CURSOR = { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
@@ -35,6 +36,21 @@ export async function listSessionPage(database, { profileId = null, cursor = nul
   return { sessions, nextCursor: { startedAt: lastSession.startedAt, id: lastSession.id } };
 }
 
+/** Awaits visitSession(session, visitedFraction) for every session, newest first, page by page. */
+export async function visitSessions(database, visitSession) {
+  const [{ sessionCount }] = await database.executeSql('SELECT COUNT(*) AS sessionCount FROM sessions');
+  let visitedCount = 0;
+  let cursor = null;
+  do {
+    const page = await listSessionPage(database, { cursor });
+    for (const session of page.sessions) {
+      visitedCount += 1;
+      await visitSession(session, Math.min(1, visitedCount / sessionCount));
+    }
+    cursor = page.nextCursor;
+  } while (cursor);
+}
+
 export async function updateSessionNotes(database, { sessionId, notes }) {
   await database.executeSql(
     'UPDATE sessions SET notes = ? WHERE id = ?',
@@ -52,6 +68,7 @@ export async function updateSessionOpponent(database, { sessionId, opponentName 
 
 export async function moveSession(database, { sessionId, profileId }) {
   await database.executeSql('UPDATE sessions SET profileId = ? WHERE id = ?', [profileId, sessionId]);
+  await unlockAchievements(database, profileId);
 }
 
 /** Deletes the session. Foreign keys delete its children, and a trigger writes its tombstone. */

@@ -1,11 +1,13 @@
 import SQLite from 'react-native-sqlite-storage';
 
+export const DATABASE_FILE_NAME = 'tinless.db';
+
 /** Opens the phone's database file, creating it on first launch. */
 export async function openDatabase() {
   // The library's promise mode resolves openDatabase before the file is open and hides a failure.
   const connection = await new Promise((resolve, reject) => {
     // iOS device backups include the 'Library' location and leave out 'default'.
-    SQLite.openDatabase({ name: 'tinless.db', location: 'Library' }, resolve, reject);
+    SQLite.openDatabase({ name: DATABASE_FILE_NAME, location: 'Library' }, resolve, reject);
   });
 
   return {

@@ -3,6 +3,7 @@ import { billing } from './billing.js';
 import { getServerUrl } from './buildSettings.js';
 import { openDatabase } from './database.js';
 import { dialogs } from './dialogs.js';
+import { files } from './files.js';
 import { haptics } from './haptics.js';
 import { health } from './health.js';
 import { imageCapture } from './imageCapture.js';
@@ -17,6 +18,7 @@ export const services = {
   createUuid,
   dialogs,
   fetch,
+  files,
   haptics,
   health,
   imageCapture,

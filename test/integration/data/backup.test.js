@@ -1,0 +1,143 @@
+import {
+  beforeEach, describe, expect, it, vi,
+} from 'vitest';
+import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
+import { renameProfile } from '../../../apps/phone/src/database/profiles.js';
+import { deleteSession, getSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
+import { listPendingWorkoutSessionIds } from '../../../apps/phone/src/database/workouts.js';
+import { writeBackupFile } from '../../../apps/phone/src/services/backup/exportFiles.js';
+import { importSharedSession } from '../../../apps/phone/src/services/backup/importFiles.js';
+import { createFakeFiles } from '../../../dev/files.fake.js';
+import { createCoachDatabase } from '../../factories/coachDatabase.js';
+import { createTestDatabase, dumpDatabase, importTestSession } from '../../factories/database.js';
+import { createBackupBytes, createSessionFileBytes, openFileBytes } from '../../factories/dataFiles.js';
+
+let sourceDatabase;
+let targetDatabase;
+let backupBytes;
+
+beforeEach(async () => {
+  sourceDatabase = await createCoachDatabase();
+  targetDatabase = await createTestDatabase();
+  backupBytes = await createBackupBytes(sourceDatabase);
+});
+
+describe('restoring a backup', () => {
+  it('reproduces every table on another phone', async () => {
+    await openFileBytes(targetDatabase, backupBytes);
+
+    expect(await dumpDatabase(targetDatabase)).toEqual(await dumpDatabase(sourceDatabase));
+  });
+
+  it('changes nothing the second time', async () => {
+    await openFileBytes(targetDatabase, backupBytes);
+    const expectedDump = await dumpDatabase(targetDatabase);
+
+    const result = await openFileBytes(targetDatabase, backupBytes);
+
+    expect(result).toMatchObject({ importedCount: 0, duplicateCount: 2 });
+    expect(await dumpDatabase(targetDatabase)).toEqual(expectedDump);
+  });
+
+  it('reverses deleting all data', async () => {
+    const expectedDump = await dumpDatabase(sourceDatabase);
+    await deleteAllData(sourceDatabase);
+
+    await openFileBytes(sourceDatabase, backupBytes);
+
+    expect(await dumpDatabase(sourceDatabase)).toEqual(expectedDump);
+  });
+
+  it('keeps edits made after the backup', async () => {
+    await updateSessionNotes(sourceDatabase, { sessionId: 'practice', notes: 'Edited' });
+    await renameProfile(sourceDatabase, { profileId: 'student', name: 'Asha K' });
+
+    await openFileBytes(sourceDatabase, backupBytes);
+
+    expect(await getSession(sourceDatabase, 'practice')).toMatchObject({ notes: 'Edited', profileName: 'Asha K' });
+  });
+
+  it('keeps an achievement whose session was deleted before the backup', async () => {
+    await deleteSession(sourceDatabase, 'practice');
+
+    await openFileBytes(targetDatabase, await createBackupBytes(sourceDatabase));
+
+    expect(await targetDatabase.executeSql("SELECT code FROM achievements WHERE profileId = 'student'"))
+      .toEqual([{ code: 'firstSession' }]);
+  });
+
+  it('leaves no workout to write', async () => {
+    await importTestSession(sourceDatabase, { healthState: 'pending' });
+
+    await openFileBytes(targetDatabase, await createBackupBytes(sourceDatabase));
+
+    expect(await listPendingWorkoutSessionIds(targetDatabase)).toEqual([]);
+  });
+
+  it('reports progress that rises to 1', async () => {
+    const fractions = [];
+
+    await openFileBytes(targetDatabase, backupBytes, (fraction) => fractions.push(fraction));
+
+    expect(fractions).toEqual(fractions.toSorted((first, second) => first - second));
+    expect(fractions[0]).toBeLessThan(0.1);
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  it('completes on a second attempt after storage filled up', async () => {
+    await targetDatabase.executeSql(`CREATE TRIGGER fail BEFORE INSERT ON swings
+      WHEN NEW.sessionId = 'practice' BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+    await expect(openFileBytes(targetDatabase, backupBytes)).rejects.toThrow('disk full');
+    await targetDatabase.executeSql('DROP TRIGGER fail');
+
+    const result = await openFileBytes(targetDatabase, backupBytes);
+
+    expect(result).toMatchObject({ importedCount: 1, duplicateCount: 1 });
+  });
+});
+
+describe('writing a backup', () => {
+  it('deletes a file that it could not finish', async () => {
+    const files = createFakeFiles();
+    const onProgress = vi.fn(() => { throw new Error('stopped'); });
+
+    await expect(writeBackupFile({ database: sourceDatabase, files, onProgress })).rejects.toThrow('stopped');
+
+    expect(files.listExportUris()).toEqual([]);
+  });
+});
+
+describe('a session sent to a coach', () => {
+  it('joins the profile that the coach picks', async () => {
+    await importTestSession(targetDatabase, { id: 'sent' });
+    const { record } = await openFileBytes(sourceDatabase, await createSessionFileBytes(targetDatabase, 'sent'));
+
+    await importSharedSession(sourceDatabase, { record, profileId: 'student' });
+
+    expect(await getSession(sourceDatabase, 'sent')).toMatchObject({ profileName: 'Asha', swingCount: 3 });
+  });
+
+  it('carries no link to the health store of its player', async () => {
+    await importTestSession(targetDatabase, { id: 'sent', healthState: 'written', healthWorkoutId: 'private' });
+
+    const { record } = await openFileBytes(sourceDatabase, await createSessionFileBytes(targetDatabase, 'sent'));
+
+    expect(record.session).toMatchObject({ healthState: 'skipped', healthWorkoutId: null });
+  });
+});
+
+describe('deleting all data', () => {
+  it('leaves a new database, apart from the tombstones', async () => {
+    await deleteAllData(sourceDatabase);
+
+    const dump = await dumpDatabase(sourceDatabase);
+
+    expect({ ...dump, tombstones: [] }).toEqual(await dumpDatabase(targetDatabase));
+  });
+
+  it('leaves no deleted text in the database file', async () => {
+    await deleteAllData(sourceDatabase);
+
+    expect(Buffer.from(sourceDatabase.exportBytes()).includes('Volleyed more')).toBe(false);
+  });
+});

@@ -1,0 +1,101 @@
+import { gzipSync } from 'node:zlib';
+import {
+  beforeAll, beforeEach, describe, expect, it, vi,
+} from 'vitest';
+import { getSession } from '../../../apps/phone/src/database/sessions.js';
+import { MAX_FILE_SIZE_BYTES, MAX_LINE_SIZE_BYTES } from '../../../apps/phone/src/services/backup/fileFormat.js';
+import { processPickedFile } from '../../../apps/phone/src/services/backup/inspectFile.js';
+import { createLineReader } from '../../../apps/phone/src/services/backup/lineReader.js';
+import { createFakeFiles } from '../../../dev/files.fake.js';
+import { createCoachDatabase } from '../../factories/coachDatabase.js';
+import { createTestDatabase, dumpDatabase } from '../../factories/database.js';
+import { createBackupBytes, createSessionFileBytes, openFileBytes } from '../../factories/dataFiles.js';
+
+let backupText;
+let sessionFileText;
+let database;
+
+beforeAll(async () => {
+  const sourceDatabase = await createCoachDatabase();
+  backupText = (await createBackupBytes(sourceDatabase)).toString();
+  sessionFileText = (await createSessionFileBytes(sourceDatabase, 'match')).toString();
+});
+beforeEach(async () => { database = await createTestDatabase(); });
+
+const openContent = (content) => openFileBytes(database, Buffer.from(content));
+const replaceFirstSessionLine = (line) => backupText.replace(/^\{"kind":"session".*$/m, line);
+
+describe('a file that cannot be used', () => {
+  it.each([
+    ['an empty file', 'empty', () => ''],
+    ['a spreadsheet', 'foreign', () => 'Date,Time\r\n2027-01-06,18:30\r\n'],
+    ['another app’s JSON', 'foreign', () => '{"schemaVersion":7}'],
+    ['a compressed backup', 'foreign', () => gzipSync(backupText)],
+    ['a later format', 'newerVersion', () => backupText.replace('"schemaVersion":1', '"schemaVersion":2')],
+    ['a backup cut inside a line', 'truncated', () => backupText.slice(0, backupText.length / 2)],
+    ['a backup cut between lines', 'truncated', () => backupText.slice(0, backupText.indexOf('{"kind":"end"'))],
+    ['a backup with a broken header', 'damaged', () => backupText.replace('"createdAt"', '"created"')],
+    ['an edited session file', 'damaged', () => sessionFileText.replace('"score":75', '"score":750')],
+    ['two session files in one', 'damaged', () => sessionFileText.repeat(2)],
+  ])('such as %s is refused as %s, and changes nothing', async (_, cause, createContent) => {
+    const expectedDump = await dumpDatabase(database);
+
+    expect(await openContent(createContent())).toEqual({ kind: 'refused', cause });
+    expect(await dumpDatabase(database)).toEqual(expectedDump);
+  });
+
+  it('is refused before it is copied when it is over the size limit', async () => {
+    const files = createFakeFiles({ chooseFile: () => ({ sizeBytes: MAX_FILE_SIZE_BYTES + 1 }) });
+    vi.spyOn(files, 'openPickedFile');
+
+    expect(await processPickedFile(files, vi.fn())).toEqual({ kind: 'refused', cause: 'tooLarge' });
+    expect(files.openPickedFile).not.toHaveBeenCalled();
+  });
+});
+
+describe('a backup with one bad line', () => {
+  it.each([
+    ['is missing', () => ''],
+    ['is not JSON', () => '{"kind":"session",\u0000\u0000'],
+    ['is deeply nested', () => '['.repeat(1e6) + ']'.repeat(1e6)],
+    ['is over the size limit', () => 'x'.repeat(MAX_LINE_SIZE_BYTES + 1)],
+  ])('restores the rest and counts the session whose line %s', async (_, createLine) => {
+    const result = await openContent(replaceFirstSessionLine(createLine()));
+
+    expect(result).toMatchObject({ importedCount: 1, damagedSessionCount: 1 });
+  });
+
+  it('gives the sessions of a damaged profile to Unassigned', async () => {
+    const result = await openContent(backupText.replace('"name":"Asha"', '"name":""'));
+
+    expect(result).toMatchObject({ importedCount: 2, damagedProfileCount: 1 });
+    expect(await getSession(database, 'practice')).toMatchObject({ profileName: 'Unassigned' });
+  });
+});
+
+describe('a backup saved by a text editor', () => {
+  it.each([
+    ['a byte order mark', () => `\uFEFF${backupText}`],
+    ['Windows line endings', () => backupText.replaceAll('\n', '\r\n')],
+    ['blank lines', () => `\n${backupText.replaceAll('\n', '\n\n')}`],
+    ['no final line feed', () => backupText.trimEnd()],
+  ])('restores in full with %s', async (_, createContent) => {
+    expect(await openContent(createContent())).toEqual({
+      importedCount: 2, duplicateCount: 0, damagedSessionCount: 0, damagedProfileCount: 0,
+    });
+  });
+});
+
+describe('createLineReader', () => {
+  it.each([1, 2, 3, 5])('keeps multi-byte text intact with reads of %i bytes', async (readSizeBytes) => {
+    const bytes = Buffer.from('Zoë 🥶\n壁球\n');
+    const reader = createLineReader({
+      sizeBytes: bytes.length,
+      readBytes: async (position) => bytes.subarray(position, position + readSizeBytes),
+    });
+
+    const lines = [await reader.readLine(), await reader.readLine(), await reader.readLine()];
+
+    expect(lines).toEqual(['Zoë 🥶', '壁球', null]);
+  });
+});
