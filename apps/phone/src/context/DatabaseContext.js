@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
-import { createContext, useContext } from 'react';
 import { connectDatabase } from '../database/connection.js';
+import RecoveryScreen from '../screens/data/RecoveryScreen.js';
+import { createRequiredContext } from './createRequiredContext.js';
 import { useServices } from './ServicesContext.js';
 
-const DatabaseContext = createContext(null);
+const [DatabaseContext, useDatabase] = createRequiredContext('DatabaseProvider');
 
-/** Renders children once the database is open and migrated. */
-export function DatabaseProvider({ children }) {
+/** Renders children once the database is open and migrated, or the recovery screen if it fails. */
+function DatabaseProvider({ children }) {
   const { openDatabase } = useServices();
-  const { data: connection } = useQuery({
+  const { data: connection, isFetching, refetch } = useQuery({
     queryKey: ['connection'],
     queryFn: () => connectDatabase(openDatabase),
     staleTime: Infinity,
@@ -18,16 +19,11 @@ export function DatabaseProvider({ children }) {
   });
 
   if (!connection) return null;
-  if (connection.kind !== 'ready') throw new Error(connection.reason ?? connection.kind);
-  return (
-    <DatabaseContext.Provider value={connection.database}>{children}</DatabaseContext.Provider>
-  );
+  return connection.kind === 'ready'
+    ? <DatabaseContext value={connection.database}>{children}</DatabaseContext>
+    : <RecoveryScreen failure={connection} isRetrying={isFetching} onRetry={() => refetch()} />;
 }
 
-DatabaseProvider.propTypes = {
-  children: PropTypes.node.isRequired,
-};
+DatabaseProvider.propTypes = { children: PropTypes.node.isRequired };
 
-export function useDatabase() {
-  return useContext(DatabaseContext);
-}
+export { DatabaseProvider, useDatabase };

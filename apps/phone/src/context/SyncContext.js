@@ -1,17 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
-import {
-  createContext, useContext, useEffect, useMemo, useSyncExternalStore,
-} from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { invalidateDatabaseQueries } from '../hooks/useDatabaseQuery.js';
 import { useProfiles } from '../hooks/useProfiles.js';
 import { createSyncService } from '../services/sync/syncService.js';
+import { createRequiredContext } from './createRequiredContext.js';
 import { useDatabase } from './DatabaseContext.js';
 import { useServices } from './ServicesContext.js';
 import { useSettings } from './SettingsContext.js';
 
-const SyncContext = createContext(null);
+const [SyncContext, useSyncService] = createRequiredContext('SyncProvider');
 
 /** Syncs on launch, on foreground and on arrival. It sits above the paywall, for free players. */
 export function SyncProvider({ children }) {
@@ -41,7 +40,7 @@ export function SyncProvider({ children }) {
     syncService.pushSettings(speedUnit);
   }, [syncService, speedUnit, profiles]);
 
-  return <SyncContext.Provider value={syncService}>{children}</SyncContext.Provider>;
+  return <SyncContext value={syncService}>{children}</SyncContext>;
 }
 
 SyncProvider.propTypes = {
@@ -50,6 +49,6 @@ SyncProvider.propTypes = {
 
 /** Returns the state of createSyncService with syncNow(), which also retries health workouts. */
 export function useSync() {
-  const { subscribe, getState, syncNow } = useContext(SyncContext);
+  const { subscribe, getState, syncNow } = useSyncService();
   return { ...useSyncExternalStore(subscribe, getState), syncNow };
 }

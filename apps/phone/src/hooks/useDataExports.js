@@ -1,0 +1,49 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useDatabase } from '../context/DatabaseContext.js';
+import { useServices } from '../context/ServicesContext.js';
+import { useSettings } from '../context/SettingsContext.js';
+import { writeCsvFile } from '../services/backup/exportCsv.js';
+import { writeBackupFile } from '../services/backup/exportFiles.js';
+import { loadLastBackupTime, saveLastBackupTime } from '../services/backup/lastBackupStore.js';
+
+const LAST_BACKUP_QUERY_KEY = ['lastBackupTime'];
+
+export function useLastBackupTime() {
+  const { keyValueStore } = useServices();
+  return useQuery({
+    queryKey: LAST_BACKUP_QUERY_KEY,
+    queryFn: () => loadLastBackupTime(keyValueStore),
+    networkMode: 'always',
+  });
+}
+
+/** Each function takes onProgress and resolves to `{ kind: 'shared' | 'cancelled' }`. */
+export function useDataExports() {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const { files, keyValueStore, shareSheet } = useServices();
+  const { speedUnit, appearance } = useSettings();
+  const { t } = useTranslation();
+
+  async function shareBackup(onProgress) {
+    const file = await writeBackupFile({
+      database, files, settings: { speedUnit, appearance }, onProgress,
+    });
+    const kind = await shareSheet.shareFile(file);
+    if (kind === 'shared') {
+      await saveLastBackupTime(keyValueStore, Date.now());
+      await queryClient.invalidateQueries({ queryKey: LAST_BACKUP_QUERY_KEY });
+    }
+    return { kind };
+  }
+
+  async function shareCsv(onProgress) {
+    const file = await writeCsvFile({
+      database, files, speedUnit, t, onProgress,
+    });
+    return { kind: await shareSheet.shareFile(file) };
+  }
+
+  return { shareBackup, shareCsv };
+}

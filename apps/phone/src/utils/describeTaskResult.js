@@ -1,0 +1,52 @@
+import { MAX_FILE_SIZE_BYTES } from '../services/backup/fileFormat.js';
+
+function describeRestore({
+  importedCount, duplicateCount, damagedSessionCount, damagedProfileCount,
+}, t) {
+  const isProblem = damagedSessionCount + damagedProfileCount > 0;
+  const sentences = [
+    importedCount > 0 ? t('data:restore.imported', { count: importedCount }) : t('data:restore.nothingNew'),
+    duplicateCount > 0 && t('data:restore.duplicates', { count: duplicateCount }),
+    damagedSessionCount > 0 && t('data:restore.damagedSessions', { count: damagedSessionCount }),
+    damagedProfileCount > 0 && t('data:restore.damagedProfiles', { count: damagedProfileCount }),
+    isProblem && t('data:restore.tryAnotherCopy'),
+  ];
+  return {
+    title: isProblem ? t('data:restore.partialTitle') : t('data:restore.doneTitle'),
+    message: sentences.filter(Boolean).join(' '),
+    isProblem,
+  };
+}
+
+/**
+ * Returns what to tell the player about the result of a task: `{ title, message, isProblem }`
+ * for a notice, `{ message }` for a toast, or null for nothing.
+ */
+export function describeTaskResult(taskName, result, t) {
+  switch (result.kind) {
+    case 'restored':
+      return describeRestore(result, t);
+    case 'refused':
+      return {
+        title: t(`data:refusal.${result.cause}.title`),
+        message: t(`data:refusal.${result.cause}.message`, { limitGb: MAX_FILE_SIZE_BYTES / 1e9 }),
+        isProblem: true,
+      };
+    case 'failed':
+      return {
+        title: t(`data:failure.${taskName}.title`),
+        message: t(`data:failure.${taskName}.message`),
+        isProblem: true,
+      };
+    case 'stopped':
+      return taskName === 'openFile' ? { message: t('data:restore.stopped') } : null;
+    case 'imported':
+      return { message: t('data:sharedSession.added', { profileName: result.profileName }) };
+    case 'duplicate':
+      return { message: t('data:sharedSession.duplicate') };
+    case 'deleted':
+      return { message: t('data:deleteAll.done') };
+    default:
+      return null;
+  }
+}
