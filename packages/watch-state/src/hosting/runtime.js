@@ -1,0 +1,71 @@
+import { createWatchState } from '../watchState.js';
+
+/**
+ * Connects the state machine to host: forwards its events, runs effects and reports their results.
+ * It lives outside React, so a session goes on with no screen mounted.
+ */
+export function createWatchRuntime(host) {
+  const watchState = createWatchState();
+  const listeners = new Set();
+  const runningTasks = new Set();
+  const lastTaskByQueue = new Map();
+  let unsubscribeFromHost = null;
+  let isStopped = false;
+
+  async function runEffect(effect) {
+    if (isStopped) return { isSuccess: false };
+    try {
+      return { isSuccess: true, value: await host.runEffect(effect) };
+    } catch {
+      return { isSuccess: false };
+    }
+  }
+
+  function scheduleEffect(effect, onResult) {
+    const previousTask = lastTaskByQueue.get(effect.queue);
+    const execute = () => runEffect(effect);
+    const task = (previousTask ? previousTask.then(execute, execute) : execute()).then((result) => {
+      runningTasks.delete(task);
+      onResult({ type: 'effectResult', effectId: effect.id, ...result });
+    });
+    runningTasks.add(task);
+    if (effect.queue) lastTaskByQueue.set(effect.queue, task);
+  }
+
+  function sendEvent(event) {
+    if (isStopped) return;
+    const previousViewModel = watchState.getViewModel();
+    const { viewModel, effects } = watchState.dispatchEvent({ ...host.readClock(), ...event });
+    effects.forEach((effect) => scheduleEffect(effect, sendEvent));
+    if (viewModel !== previousViewModel) listeners.forEach((listener) => listener());
+  }
+
+  async function start() {
+    unsubscribeFromHost = host.subscribe(sendEvent);
+    sendEvent({ type: 'launch', ...await host.getLaunchState() });
+  }
+
+  function stop() {
+    isStopped = true;
+    unsubscribeFromHost?.();
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  /** Resolves when every effect has finished, including those that their results caused. */
+  async function waitUntilIdle() {
+    while (runningTasks.size > 0) await Promise.all(runningTasks);
+  }
+
+  return {
+    start,
+    stop,
+    subscribe,
+    waitUntilIdle,
+    getViewModel: watchState.getViewModel,
+    sendTap: (action) => sendEvent({ type: 'tap', action, uuid: host.createUuid() }),
+  };
+}

@@ -1,0 +1,8 @@
+export { EFFECT_TYPES, HAPTIC_NAMES } from './effects.js';
+export { createWatchRuntime } from './hosting/runtime.js';
+export { createTextDispatcher } from './hosting/textDispatcher.js';
+export {
+  BLOCK_TYPES, COLOR_BY_TOKEN, ICON_NAMES, LAYOUTS,
+} from './views/tokens.js';
+export { listControls } from './views/viewModel.js';
+export { createWatchState } from './watchState.js';

@@ -1,0 +1,28 @@
+import { CORE_TRANSLATIONS } from '@tinless/core';
+import { createInstance } from 'i18next';
+import watch from './en/watch.js';
+
+const MAX_CACHED_TEXT_COUNT = 2000;
+
+/** Returns i18next's `t` with a cache, because each view model repeats most of the last one. */
+export function createTranslator() {
+  const i18n = createInstance();
+  i18n.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    defaultNS: 'watch',
+    resources: { en: { ...CORE_TRANSLATIONS.en, watch } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  const textCache = new Map();
+
+  return function translate(key, options) {
+    const cacheKey = options ? `${key}${JSON.stringify(options)}` : key;
+    if (!textCache.has(cacheKey)) {
+      if (textCache.size >= MAX_CACHED_TEXT_COUNT) textCache.clear();
+      textCache.set(cacheKey, i18n.t(key, options));
+    }
+    return textCache.get(cacheKey);
+  };
+}

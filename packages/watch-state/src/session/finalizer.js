@@ -1,0 +1,84 @@
+import { createPayload } from './payload.js';
+
+const RETRY_INTERVAL_MS = 60000;
+
+/**
+ * Moves saved sessions from their journals to the outbox, one at a time: the workout, then the
+ * style, then the payload. Every step can be repeated after a failure or a crash.
+ */
+export function createFinalizer({
+  effects, clock, t, settings, styles, outbox,
+}) {
+  /** Each job is `{ log, report, isWorkoutClosed }`. */
+  const jobs = [];
+  let isWriting = false;
+  let failedAtMs = null;
+
+  function writePayload({ log: { data }, report }, onResult) {
+    const profile = settings.getProfile(data.setup.profileId);
+    const { baselines } = styles.getPlayerStyle(profile);
+    const tipFormat = { t, speedUnit: settings.getSettings().speedUnit };
+    outbox.addSession(createPayload({
+      data, report, profile, baselines, tipFormat,
+    }), onResult);
+  }
+
+  function writeSession(job, onResult) {
+    const { setup, swings } = job.log.data;
+    styles.learnSession(settings.getProfile(setup.profileId), { ...setup, swings }, (result) => {
+      if (result.isSuccess) writePayload(job, onResult);
+      else onResult(result);
+    });
+  }
+
+  function runNextJob() {
+    const job = jobs.find((candidate) => candidate.isWorkoutClosed);
+    if (isWriting || !job) return;
+    isWriting = true;
+    writeSession(job, ({ isSuccess }) => {
+      isWriting = false;
+      failedAtMs = isSuccess ? null : clock.monotonicMs;
+      if (!isSuccess) return;
+      jobs.splice(jobs.indexOf(job), 1);
+      runNextJob();
+    });
+  }
+
+  /** A workout that the host does not write is left pending, for the phone. */
+  function closeWorkout({ sessionId, data, commitEntry }, onClosed) {
+    if (data.writtenWorkout) {
+      onClosed();
+    } else if (data.shouldWriteWorkout) {
+      effects.requestEffect('saveWorkout', { sessionId, endedAt: data.endedAt }, ({ value }) => {
+        if (value?.isWritten) commitEntry('workout', { workoutId: value.workoutId ?? null }, onClosed);
+        else onClosed();
+      });
+    } else {
+      effects.requestEffect('discardWorkout', { sessionId });
+      onClosed();
+    }
+  }
+
+  /** Takes over a session whose log has a save entry. */
+  function addSession(log, report) {
+    const job = { log, report, isWorkoutClosed: false };
+    jobs.push(job);
+    closeWorkout(log, () => {
+      job.isWorkoutClosed = true;
+      runNextJob();
+    });
+  }
+
+  function retryDueSessions() {
+    if (failedAtMs !== null && clock.monotonicMs - failedAtMs >= RETRY_INTERVAL_MS) runNextJob();
+  }
+
+  return {
+    addSession,
+    retryDueSessions,
+    retryFailedSessions: runNextJob,
+    countSessions: () => jobs.length,
+    hasSession: (sessionId) => jobs.some((job) => job.log.sessionId === sessionId),
+    hasFailed: () => failedAtMs !== null,
+  };
+}

@@ -1,0 +1,21 @@
+/** Replaces a control's fill with its outline, since an OLED pixel draws power only when lit. */
+function dimControl(control) {
+  const textColor = control.textColor === 'onAccent' ? 'accent' : control.textColor;
+  return { ...control, fillColor: 'background', textColor };
+}
+
+function dimBlock(block) {
+  if (block.type === 'button') return { ...block, control: dimControl(block.control) };
+  if (block.type === 'segments') return { ...block, controls: block.controls.map(dimControl) };
+  return block;
+}
+
+/** Returns view in the colours for ambient mode and low battery. */
+export function dimView(view) {
+  if (view.layout === 'list') return { ...view, blocks: view.blocks.map(dimBlock) };
+  return {
+    ...view,
+    ...(view.tiles && { tiles: view.tiles.map(dimControl) }),
+    controls: view.controls.map(dimControl),
+  };
+}

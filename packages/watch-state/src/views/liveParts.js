@@ -1,0 +1,58 @@
+import { isConfidentSwing } from '@tinless/core';
+import { createControl } from './parts.js';
+
+const NO_VALUE = '–';
+
+function createStatusItem(id, text, { icon = null, iconColor = 'text', label = text } = {}) {
+  return {
+    id, icon, iconColor, text, color: 'text', accessibilityLabel: label,
+  };
+}
+
+function createHeartRateItem(bpm, t) {
+  return bpm === null
+    ? createStatusItem('heartRate', NO_VALUE, { icon: 'heart', iconColor: 'textMuted', label: t('live.noHeartRate') })
+    : createStatusItem('heartRate', String(bpm), { icon: 'heart', iconColor: 'red', label: t('live.heartRate', { bpm }) });
+}
+
+/** Returns the most urgent warning, or null. The status line has room for one. */
+function createWarningItem({ device, sessionFlow }, t) {
+  const { journal, data } = sessionFlow.getLog();
+  if (journal.hasFailed()) {
+    return createStatusItem('storage', '', { icon: 'warning', iconColor: 'yellow', label: t('live.storageFullLabel') });
+  }
+  if (data.isAutosaved) {
+    return createStatusItem('battery', t('live.autosaved'), { icon: 'battery', iconColor: 'red', label: t('live.autosavedLabel') });
+  }
+  if (!device.isBatteryLow()) return null;
+  const percent = Math.floor(device.getStatus().batteryPercent);
+  return createStatusItem('battery', t('live.battery', { percent }), {
+    icon: 'battery', iconColor: 'yellow', label: t('live.batteryLabel', { percent }),
+  });
+}
+
+/** Returns the status line: progressText, the heart rate and any warning. */
+export function createStatusItems(model, progressText, t) {
+  return [
+    createStatusItem('progress', progressText),
+    createHeartRateItem(model.sessionFlow.getRecording().vitals.getHeartRate(), t),
+    createWarningItem(model, t),
+  ].filter(Boolean);
+}
+
+export function getLastSwing({ swings }) {
+  return swings[swings.length - 1] ?? null;
+}
+
+/** An unclear swing is named by its side alone. */
+export function formatSwingName(swing, t) {
+  return t(isConfidentSwing(swing) ? `terms:shotType.${swing.type}` : `terms:strokeSide.${swing.strokeSide}`);
+}
+
+export function createFullRing(color = 'surfaceRaised') {
+  return { color, trackColor: 'surfaceRaised', progress: 1 };
+}
+
+export function createEndControl(t) {
+  return createControl('endSession', { icon: 'end', accessibilityLabel: t('live.end') });
+}

@@ -1,0 +1,100 @@
+import { formatTip, PLAYERS, roundTo } from '@tinless/core';
+import { formatCountdown, formatGameCount, joinPhrases } from './format.js';
+import {
+  createEndControl, createFullRing, createStatusItems, formatSwingName, getLastSwing,
+} from './liveParts.js';
+import { createControl, createText } from './parts.js';
+
+/** The highlighted tile marks the server, or the winner once the match is over. */
+function createTiles({ games, server, winner }, t) {
+  const game = games[games.length - 1];
+  return PLAYERS.map((player) => {
+    const points = player === 'me' ? game.myPoints : game.oppPoints;
+    const isSelected = player === (winner ?? server);
+    const control = createControl(`awardPoint:${player}`, {
+      label: t(`terms:player.${player}`),
+      accessibilityLabel: t(`live.tile.${player}`, { points }),
+      variant: isSelected ? 'primary' : 'secondary',
+      isEnabled: !winner,
+      isSelected,
+    });
+    return { ...control, value: String(points) };
+  });
+}
+
+function createBoxControl({ server, box, canChooseBox }, t) {
+  const service = t(`live.service.${server}.${box}`);
+  return createControl('switchBox', {
+    label: t(`live.boxLetter.${box}`),
+    accessibilityLabel: canChooseBox ? t('live.switchBox', { service }) : service,
+    variant: canChooseBox ? 'outlined' : 'marker',
+    isEnabled: canChooseBox,
+  });
+}
+
+function createControls(matchState, scorer, t) {
+  const isEnabled = scorer.canUndo();
+  const undoControl = createControl('undoPoint', {
+    icon: 'undo', accessibilityLabel: t('live.undo'), variant: isEnabled ? 'secondary' : 'disabled', isEnabled,
+  });
+  if (matchState.winner) {
+    return [undoControl, createControl('endSession', { icon: 'check', accessibilityLabel: t('live.end'), variant: 'primary' })];
+  }
+  return [undoControl, createBoxControl(matchState, t), createEndControl(t)];
+}
+
+function createAlertBadge({ alert }, t) {
+  return alert && {
+    text: t(`live.alert.${alert.kind}`),
+    accessibilityLabel: t(`live.alertLabel.${alert.kind}`, { context: alert.player }),
+    fillColor: 'text',
+    textColor: 'onAccent',
+  };
+}
+
+function createHeadline({ device }, data, t) {
+  const { winner } = data.matchState;
+  const swing = getLastSwing(data);
+  if (winner) return createText(t(`live.matchOver.${winner}`));
+  if (!swing) return createText(t(device.canSenseMotion() ? 'live.ready' : 'live.scoreOnly'), 'textMuted');
+  const name = formatSwingName(swing, t);
+  const accessibilityLabel = joinPhrases(name, t(`terms:grade.${swing.grade}`));
+  return createText(joinPhrases(name, t(`shortGrade.${swing.grade}`)), swing.grade, accessibilityLabel);
+}
+
+function createScoreView(model, t) {
+  const { data } = model.sessionFlow.getLog();
+  const { matchState } = data;
+  return {
+    layout: 'score',
+    ring: createFullRing(matchState.winner ? 'accent' : getLastSwing(data)?.grade),
+    headline: createHeadline(model, data, t),
+    statusItems: createStatusItems(model, formatGameCount(matchState, t), t),
+    alert: createAlertBadge(matchState, t),
+    tiles: createTiles(matchState, t),
+    controls: createControls(matchState, model.sessionFlow.getRecording().scorer, t),
+  };
+}
+
+function createRestView({ sessionFlow, settings }, t) {
+  const { match, matchState } = sessionFlow.getLog().data;
+  const { scorer, coach } = sessionFlow.getRecording();
+  const { winner, myPoints, oppPoints } = matchState.games[matchState.games.length - 2];
+  const secondCount = Math.ceil(scorer.getRestRemainingMs() / 1000);
+  const tip = coach.getRestTip();
+  const { speedUnit } = settings.getSettings();
+  return {
+    layout: 'rest',
+    ring: { ...createFullRing('accent'), progress: roundTo(secondCount / match.format.restSeconds, 3) },
+    headline: createText(t(`rest.gameResult.${winner}`, { myPoints, oppPoints })),
+    countdown: createText(formatCountdown(secondCount), 'text', t('rest.remaining', { count: secondCount })),
+    cue: createText(tip ? formatTip(tip, { t, speedUnit }).cue : formatGameCount(matchState, t), 'textMuted'),
+    tiles: createTiles(matchState, t).map((tile) => ({ ...tile, value: null })),
+    controls: createControls(matchState, scorer, t),
+  };
+}
+
+export function createMatchView(model, t) {
+  const isResting = model.sessionFlow.getRecording().scorer.getRestRemainingMs() > 0;
+  return isResting ? createRestView(model, t) : createScoreView(model, t);
+}

@@ -1,0 +1,69 @@
+const COLORS_BY_VARIANT = {
+  primary: { fillColor: 'accent', borderColor: 'accent', textColor: 'onAccent' },
+  secondary: { fillColor: 'surfaceRaised', borderColor: 'surfaceRaised', textColor: 'text' },
+  unselected: { fillColor: 'surfaceRaised', borderColor: 'surfaceRaised', textColor: 'textMuted' },
+  disabled: { fillColor: 'surface', borderColor: 'surface', textColor: 'textDisabled' },
+  outlined: { fillColor: 'background', borderColor: 'accent', textColor: 'accent' },
+  marker: { fillColor: 'background', borderColor: 'surfaceRaised', textColor: 'accent' },
+  link: { fillColor: 'background', borderColor: 'background', textColor: 'accent' },
+  muted: { fillColor: 'background', borderColor: 'background', textColor: 'textMuted' },
+  destructive: { fillColor: 'background', borderColor: 'background', textColor: 'red' },
+};
+
+export function createText(text, color = 'text', accessibilityLabel = text) {
+  return { text, color, accessibilityLabel };
+}
+
+/** A control's id is its action, which it keeps while disabled. */
+export function createControl(action, {
+  label = null, icon = null, accessibilityLabel = label, variant = 'secondary', isEnabled = true,
+  isSelected = false,
+}) {
+  const { fillColor, borderColor, textColor } = COLORS_BY_VARIANT[variant];
+  return {
+    id: action,
+    label,
+    icon,
+    accessibilityLabel,
+    action: isEnabled ? action : null,
+    isSelected,
+    fillColor,
+    borderColor,
+    textColor,
+  };
+}
+
+export function createIconBlock(icon, color = 'accent') {
+  return {
+    id: 'icon', type: 'icon', icon, color,
+  };
+}
+
+export function createTextBlock(id, style, text, color = 'text') {
+  return {
+    id, type: 'text', style, ...createText(text, color),
+  };
+}
+
+export function createLabelBlock(id, text) {
+  return createTextBlock(`${id}Label`, 'label', text, 'textMuted');
+}
+
+export function createButtonBlock(action, { size = 'regular', ...controlOptions }) {
+  return {
+    id: action, type: 'button', size, control: createControl(action, controlOptions),
+  };
+}
+
+export function createPrimaryButtonBlock(action, label) {
+  return createButtonBlock(action, { label, variant: 'primary' });
+}
+
+export function createLinkBlock(action, label, variant = 'link') {
+  return createButtonBlock(action, { label, variant, size: 'small' });
+}
+
+/** Returns a list layout. A falsy item of blocks is left out. */
+export function createListView(blocks, backAction = null) {
+  return { layout: 'list', blocks: blocks.filter(Boolean), backAction };
+}

@@ -1,0 +1,100 @@
+import {
+  formatGameCount, formatGameScore, formatSessionSize, joinPhrases,
+} from './format.js';
+import {
+  createButtonBlock, createIconBlock, createLinkBlock, createListView, createPrimaryButtonBlock,
+  createTextBlock,
+} from './parts.js';
+
+/** Returns an icon above the title and body that are translated under textKey. */
+function createMessageBlocks(textKey, iconBlock, t) {
+  return [
+    iconBlock,
+    createTextBlock('title', 'title', t(`${textKey}.title`)),
+    createTextBlock('body', 'body', t(`${textKey}.body`), 'textMuted'),
+  ];
+}
+
+function createScreenOnBlock(device, t) {
+  return device.getStatus().capabilities.needsWorkoutInBackground
+    && createTextBlock('screenOnOnly', 'body', t('permission.screenOnOnly'), 'textMuted');
+}
+
+function createPermissionBlocks({ name, status }, device, t) {
+  const iconBlock = createIconBlock(name === 'motion' ? 'motion' : 'heart');
+  const skipLabel = t(`permission.${name}.skip`);
+  if (status === 'unavailable') {
+    return [
+      ...createMessageBlocks('permission.noSensor', iconBlock, t),
+      createPrimaryButtonBlock('skipPermission', skipLabel),
+    ];
+  }
+  const actionBlocks = device.getStatus().capabilities.canOpenSettings
+    ? [
+      createPrimaryButtonBlock('openSettings', t('permission.openSettings')),
+      createLinkBlock('skipPermission', skipLabel),
+    ]
+    : [
+      createTextBlock('directions', 'body', t(`permission.${name}.directions`)),
+      createPrimaryButtonBlock('skipPermission', skipLabel),
+    ];
+  return [
+    ...createMessageBlocks(`permission.${name}`, iconBlock, t),
+    name === 'health' && createScreenOnBlock(device, t),
+    ...actionBlocks,
+  ];
+}
+
+export function createPermissionView({ homeFlow, device }, t) {
+  return createListView(createPermissionBlocks(homeFlow.getShownPermission(), device, t), 'openScreen:home');
+}
+
+export function createResumeView({ sessionFlow }, t) {
+  const log = sessionFlow.getLog();
+  const { matchState } = log.data;
+  const progress = matchState
+    ? joinPhrases(formatGameCount(matchState, t), formatGameScore(matchState.games.slice(-1)[0]))
+    : formatSessionSize(log, t);
+  return createListView([
+    createTextBlock('title', 'title', t(matchState ? 'resume.match' : 'resume.practice')),
+    createTextBlock('body', 'body', progress, 'textMuted'),
+    createPrimaryButtonBlock('resumeSession', t('summary.resume')),
+    createButtonBlock('saveSession', { label: t('summary.save') }),
+    createLinkBlock('requestDiscard', t('summary.discard'), 'destructive'),
+  ]);
+}
+
+export function createIdleView(_, t) {
+  return createListView([
+    ...createMessageBlocks('idle', createIconBlock('timer'), t),
+    createPrimaryButtonBlock('resumeSession', t('idle.continue')),
+    createLinkBlock('endSession', t('idle.end')),
+  ]);
+}
+
+export function createWorkoutEndedView({ device }, t) {
+  return createListView([
+    ...createMessageBlocks('workoutEnded', createIconBlock('heart'), t),
+    createScreenOnBlock(device, t),
+    createPrimaryButtonBlock('dismissPrompt', t('workoutEnded.continue')),
+  ]);
+}
+
+export function createConfirmDiscardView(_, t) {
+  return createListView([
+    ...createMessageBlocks('confirmDiscard', createIconBlock('trash', 'red'), t),
+    createPrimaryButtonBlock('dismissPrompt', t('confirmDiscard.keep')),
+    createLinkBlock('discardSession', t('confirmDiscard.discard'), 'destructive'),
+  ], 'dismissPrompt');
+}
+
+export function createSaveFailedView(_, t) {
+  return createListView([
+    ...createMessageBlocks('saveFailed', createIconBlock('warning', 'yellow'), t),
+    createPrimaryButtonBlock('saveSession', t('saveFailed.retry')),
+  ], 'dismissPrompt');
+}
+
+export function createSavingView(_, t) {
+  return createListView([createTextBlock('title', 'title', t('summary.saving'))]);
+}

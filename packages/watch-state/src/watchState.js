@@ -1,0 +1,61 @@
+import { createEffectCollector } from './effects.js';
+import { handleEvent } from './events.js';
+import { createTranslator } from './locales/translator.js';
+import { createModel } from './model.js';
+import { createViewModel, listControls } from './views/viewModel.js';
+
+function assertClockFields({ epochMs, monotonicMs }) {
+  if (!Number.isFinite(epochMs) || !Number.isFinite(monotonicMs)) {
+    throw new TypeError(`epochMs and monotonicMs must be numbers, received ${epochMs} and ${monotonicMs}`);
+  }
+}
+
+/** Returns the wrist app as a state machine. docs/watch-host.md lists its events and effects. */
+export function createWatchState() {
+  const t = createTranslator();
+  const effects = createEffectCollector();
+  const clock = { epochMs: 0, monotonicMs: 0 };
+  const eventsBeforeLaunch = [];
+  let model = null;
+  let viewModel = createViewModel(model, t);
+  let viewModelText = '';
+
+  function refreshViewModel() {
+    const nextViewModel = createViewModel(model, t);
+    const nextText = JSON.stringify(nextViewModel);
+    if (nextText === viewModelText) return;
+    viewModel = nextViewModel;
+    viewModelText = nextText;
+  }
+
+  function isStaleTap({ type, action }) {
+    if (type !== 'tap') return false;
+    return !action || !listControls(viewModel).some((control) => control.action === action);
+  }
+
+  /** Returns whether event may have changed anything visible. */
+  function routeEvent(event) {
+    if (model) return !isStaleTap(event) && handleEvent(model, event);
+    if (event.type !== 'launch') {
+      if (event.type !== 'tap') eventsBeforeLaunch.push(event);
+      return false;
+    }
+    model = createModel(event, { effects, clock, t });
+    model.sessionFlow.recoverSessions(event.files);
+    eventsBeforeLaunch.splice(0).forEach((earlyEvent) => handleEvent(model, earlyEvent));
+    return true;
+  }
+
+  function dispatchEvent(event) {
+    assertClockFields(event);
+    clock.epochMs = Math.max(0, Math.round(event.epochMs));
+    clock.monotonicMs = Math.round(event.monotonicMs);
+    if (routeEvent(event)) {
+      model.runBackgroundWork();
+      refreshViewModel();
+    }
+    return { viewModel, effects: effects.takeEffects() };
+  }
+
+  return { dispatchEvent, getViewModel: () => viewModel };
+}
