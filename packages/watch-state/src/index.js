@@ -1,6 +1,7 @@
 export { EFFECT_TYPES, HAPTIC_NAMES } from './effects.js';
 export { createWatchRuntime } from './hosting/runtime.js';
 export { createTextDispatcher } from './hosting/textDispatcher.js';
+export { createRenderErrorView } from './views/renderErrorView.js';
 export {
   BLOCK_TYPES, COLOR_BY_TOKEN, ICON_NAMES, LAYOUTS,
 } from './views/tokens.js';

@@ -40,6 +40,17 @@ export function createWatchRuntime(host) {
     if (viewModel !== previousViewModel) listeners.forEach((listener) => listener());
   }
 
+  function sendTap(action) {
+    sendEvent({ type: 'tap', action, uuid: host.createUuid() });
+  }
+
+  /** Handles the system back gesture. Returns false when the system should leave the app. */
+  function goBack() {
+    const { backControl, canExit } = watchState.getViewModel();
+    if (backControl) sendTap(backControl.action);
+    return !canExit;
+  }
+
   async function start() {
     unsubscribeFromHost = host.subscribe(sendEvent);
     sendEvent({ type: 'launch', ...await host.getLaunchState() });
@@ -66,6 +77,7 @@ export function createWatchRuntime(host) {
     subscribe,
     waitUntilIdle,
     getViewModel: watchState.getViewModel,
-    sendTap: (action) => sendEvent({ type: 'tap', action, uuid: host.createUuid() }),
+    sendTap,
+    goBack,
   };
 }

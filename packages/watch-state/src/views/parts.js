@@ -49,6 +49,15 @@ export function createLabelBlock(id, text) {
   return createTextBlock(`${id}Label`, 'label', text, 'textMuted');
 }
 
+/** Returns an icon above the title and body that are translated under textKey. */
+export function createMessageBlocks(textKey, iconBlock, t) {
+  return [
+    iconBlock,
+    createTextBlock('title', 'title', t(`${textKey}.title`)),
+    createTextBlock('body', 'body', t(`${textKey}.body`), 'textMuted'),
+  ];
+}
+
 export function createButtonBlock(action, { size = 'regular', ...controlOptions }) {
   return {
     id: action, type: 'button', size, control: createControl(action, controlOptions),

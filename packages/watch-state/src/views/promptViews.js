@@ -2,18 +2,9 @@ import {
   formatGameCount, formatGameScore, formatSessionSize, joinPhrases,
 } from './format.js';
 import {
-  createButtonBlock, createIconBlock, createLinkBlock, createListView, createPrimaryButtonBlock,
-  createTextBlock,
+  createButtonBlock, createIconBlock, createLinkBlock, createListView, createMessageBlocks,
+  createPrimaryButtonBlock, createTextBlock,
 } from './parts.js';
-
-/** Returns an icon above the title and body that are translated under textKey. */
-function createMessageBlocks(textKey, iconBlock, t) {
-  return [
-    iconBlock,
-    createTextBlock('title', 'title', t(`${textKey}.title`)),
-    createTextBlock('body', 'body', t(`${textKey}.body`), 'textMuted'),
-  ];
-}
 
 function createScreenOnBlock(device, t) {
   return device.getStatus().capabilities.needsWorkoutInBackground
@@ -91,7 +82,7 @@ export function createConfirmDiscardView(_, t) {
 export function createSaveFailedView(_, t) {
   return createListView([
     ...createMessageBlocks('saveFailed', createIconBlock('warning', 'yellow'), t),
-    createPrimaryButtonBlock('saveSession', t('saveFailed.retry')),
+    createPrimaryButtonBlock('saveSession', t('tryAgain')),
   ], 'dismissPrompt');
 }
 

@@ -1,6 +1,7 @@
 export default {
   appName: 'TINLESS',
   back: 'Back',
+  tryAgain: 'Try Again',
   speed: '{{speed}} {{unit}}',
   swingCount_one: '{{count}} swing',
   swingCount_other: '{{count}} swings',
@@ -124,6 +125,6 @@ export default {
   saveFailed: {
     title: 'Couldn’t save',
     body: 'Free some space on this watch, then try again.',
-    retry: 'Try Again',
   },
+  renderError: { title: 'Display problem', body: 'Your score and swings are safe.' },
 };
