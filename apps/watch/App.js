@@ -1,0 +1,45 @@
+import PropTypes from 'prop-types';
+import { useSyncExternalStore } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import WatchFace from './src/components/WatchFace.js';
+import { TapContext } from './src/context/TapContext.js';
+import ListScreen from './src/screens/ListScreen.js';
+import PracticeScreen from './src/screens/PracticeScreen.js';
+import RenderErrorScreen from './src/screens/RenderErrorScreen.js';
+import RestScreen from './src/screens/RestScreen.js';
+import ScoreScreen from './src/screens/ScoreScreen.js';
+
+const SCREEN_BY_LAYOUT = {
+  list: ListScreen,
+  score: ScoreScreen,
+  rest: RestScreen,
+  practice: PracticeScreen,
+};
+
+/** Draws the runtime's view model. The session lives in the runtime, not in any component. */
+function App({ services: { runtime } }) {
+  const viewModel = useSyncExternalStore(runtime.subscribe, runtime.getViewModel);
+  const Screen = SCREEN_BY_LAYOUT[viewModel.layout];
+
+  return (
+    <WatchFace>
+      <ErrorBoundary FallbackComponent={RenderErrorScreen} resetKeys={[viewModel]}>
+        <TapContext.Provider value={runtime.sendTap}>
+          <Screen key={viewModel.screen} viewModel={viewModel} />
+        </TapContext.Provider>
+      </ErrorBoundary>
+    </WatchFace>
+  );
+}
+
+App.propTypes = {
+  services: PropTypes.shape({
+    runtime: PropTypes.shape({
+      subscribe: PropTypes.func.isRequired,
+      getViewModel: PropTypes.func.isRequired,
+      sendTap: PropTypes.func.isRequired,
+    }).isRequired,
+  }).isRequired,
+};
+
+export default App;

@@ -1,0 +1,32 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+import { controlPropType, ringPropType } from '../design-system/propTypes.js';
+import RimControls from './RimControls.js';
+import RimRing from './RimRing.js';
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+});
+
+/** The ring and bottom controls of every live layout. children sit directly above the controls. */
+function LiveFrame({ viewModel: { ring, isDimmed, controls }, children }) {
+  return (
+    <View style={styles.frame}>
+      <RimRing ring={ring} isDimmed={isDimmed} />
+      <View style={styles.content}>{children}</View>
+      <RimControls controls={controls} />
+    </View>
+  );
+}
+
+LiveFrame.propTypes = {
+  viewModel: PropTypes.shape({
+    ring: ringPropType.isRequired,
+    isDimmed: PropTypes.bool.isRequired,
+    controls: PropTypes.arrayOf(controlPropType).isRequired,
+  }).isRequired,
+  children: PropTypes.node.isRequired,
+};
+
+export default LiveFrame;

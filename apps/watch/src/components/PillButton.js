@@ -1,0 +1,41 @@
+import PropTypes from 'prop-types';
+import ControlSurface from '../design-system/ControlSurface.js';
+import { controlPropType } from '../design-system/propTypes.js';
+import { createStylesHook } from '../design-system/scale.js';
+import WatchIcon from '../design-system/WatchIcon.js';
+import WatchText from '../design-system/WatchText.js';
+
+const useStyles = createStylesHook({
+  touchArea: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: 2 },
+  pill: {
+    flexDirection: 'row', gap: 5, borderRadius: 22, paddingHorizontal: 8,
+  },
+  large: { width: 148, height: 43 },
+  regular: { width: 132, height: 36 },
+  small: { maxWidth: 164, height: 24, gap: 1 },
+  label: { flexShrink: 1 },
+});
+
+function PillButton({ control, size }) {
+  const styles = useStyles();
+  const { label, icon, textColor: color } = control;
+  const isSmall = size === 'small';
+
+  return (
+    <ControlSurface
+      control={control}
+      style={[styles.pill, styles[size]]}
+      touchAreaStyle={styles.touchArea}
+    >
+      {icon && <WatchIcon icon={icon} color={color} size={isSmall ? 12 : 15} />}
+      <WatchText content={{ text: label, color }} variant={isSmall ? 'buttonSmall' : 'button'} style={styles.label} />
+    </ControlSurface>
+  );
+}
+
+PillButton.propTypes = {
+  control: controlPropType.isRequired,
+  size: PropTypes.oneOf(['large', 'regular', 'small']).isRequired,
+};
+
+export default PillButton;

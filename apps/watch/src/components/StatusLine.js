@@ -1,0 +1,30 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { statusItemPropType } from '../design-system/propTypes.js';
+import { createStylesHook } from '../design-system/scale.js';
+import WatchIcon from '../design-system/WatchIcon.js';
+import WatchText from '../design-system/WatchText.js';
+
+const useStyles = createStylesHook({
+  row: { flexDirection: 'row', gap: 7 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
+
+function StatusLine({ items }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.row}>
+      {items.map((item) => (
+        <View key={item.id} style={styles.item} accessible aria-label={item.accessibilityLabel}>
+          {item.icon && <WatchIcon icon={item.icon} color={item.iconColor} size={11} />}
+          <WatchText content={{ text: item.text, color: item.color }} variant="status" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+StatusLine.propTypes = { items: PropTypes.arrayOf(statusItemPropType).isRequired };
+
+export default StatusLine;

@@ -1,0 +1,20 @@
+import { createRenderErrorView } from '@tinless/watch-state';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { TapContext } from '../context/TapContext.js';
+import ListScreen from './ListScreen.js';
+
+/** Shown when a screen throws. The session goes on in the runtime, so a redraw loses nothing. */
+function RenderErrorScreen({ resetErrorBoundary }) {
+  const [viewModel] = useState(createRenderErrorView);
+
+  return (
+    <TapContext.Provider value={resetErrorBoundary}>
+      <ListScreen viewModel={viewModel} />
+    </TapContext.Provider>
+  );
+}
+
+RenderErrorScreen.propTypes = { resetErrorBoundary: PropTypes.func.isRequired };
+
+export default RenderErrorScreen;
