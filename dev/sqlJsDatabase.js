@@ -2,7 +2,7 @@ const MAX_PARAMETER_COUNT = 999;
 const TYPED_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE)\s/i;
 
 /** Android binds the parameters of every statement but INSERT, UPDATE and DELETE as text. */
-function convertParameters(sql, parameters) {
+export function convertParameters(sql, parameters) {
   if (parameters.length > MAX_PARAMETER_COUNT) {
     throw new RangeError(`parameters must have at most ${MAX_PARAMETER_COUNT} items, received ${parameters.length}`);
   }
