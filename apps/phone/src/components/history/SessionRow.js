@@ -3,9 +3,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../design-system/index.js';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
-import { useDeleteSession } from '../../hooks/useSessions.js';
-import { formatSessionDate } from '../../utils/formatDates.js';
+import { useSessionDeletion } from '../../hooks/useSessionDeletion.js';
 import {
   formatMatchResult, formatSessionDetails, formatSessionTitle,
 } from '../../utils/formatSessions.js';
@@ -25,20 +23,7 @@ function describeSession(session, t) {
 function SessionRow({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runConfirmedAction = useConfirmedAction();
-  const { mutateAsync: deleteSession } = useDeleteSession();
-
-  const confirmDeletion = () => runConfirmedAction({
-    title: t('history:delete.title'),
-    message: t('history:delete.message', {
-      title: formatSessionTitle(session, t),
-      date: formatSessionDate(session, 'longWeekdayDayMonth'),
-    }),
-    confirmLabel: t('action.delete'),
-    runAction: () => deleteSession(session.id),
-    successMessage: t('history:delete.success'),
-    failureMessage: t('history:delete.failure'),
-  });
+  const confirmDeletion = useSessionDeletion(session);
 
   return (
     <SwipeToDeleteCard

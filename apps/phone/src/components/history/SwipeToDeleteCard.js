@@ -69,26 +69,25 @@ export default function SwipeToDeleteCard({
       onSwipeableWillClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      <Card style={styles.card}>
+      <Card
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('action.delete') }]}
+        onAccessibilityAction={runAccessibilityAction}
+        style={styles.card}
+      >
         {/* Unlike a Pressable, a RectButton is cancelled when the swipe begins. */}
         <RectButton
           role="none"
+          importantForAccessibility="no"
           underlayColor={colors.textMuted}
           rippleColor={colors.surfaceRaised}
           onPress={pressCard}
           onLongPress={requestDeletion}
           style={styles.button}
         >
-          <View
-            accessible
-            role="button"
-            aria-label={label}
-            accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('action.delete') }]}
-            onAccessibilityAction={runAccessibilityAction}
-            style={styles.content}
-          >
-            {children}
-          </View>
+          <View style={styles.content}>{children}</View>
         </RectButton>
       </Card>
     </Swipeable>
