@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getSession } from '../../../src/database/sessions.js';
+import { failStatements } from '../../support/failStatements.js';
+import { renderApp } from '../../support/renderApp.js';
+
+const OPTIONS = { sessions: [{ id: 'practice' }] };
+
+async function requestDeletion() {
+  const row = await screen.findByRole('button', { name: /^Practice/ });
+  await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
+}
+
+it('deletes a session through the screen reader action', async () => {
+  await renderApp(OPTIONS);
+
+  await requestDeletion();
+
+  expect(await screen.findByText('The court is yours')).toBeVisible();
+});
+
+it('deletes a session on a long press', async () => {
+  await renderApp(OPTIONS);
+
+  fireEvent(await screen.findByText('Practice'), 'longPress');
+
+  expect(await screen.findByRole('alert', { name: 'Session deleted' })).toBeOnTheScreen();
+});
+
+it('names the session in the confirmation', async () => {
+  const { services } = await renderApp(OPTIONS);
+
+  await requestDeletion();
+
+  expect(services.dialogs.requests[0].message).toMatch(/^Practice on Wednesday 6 January/);
+});
+
+it('keeps the session when the player cancels', async () => {
+  const { services, database } = await renderApp(OPTIONS);
+  services.dialogs.setAnswer(false);
+
+  await requestDeletion();
+
+  expect(await getSession(database, 'practice')).not.toBeNull();
+});
+
+it('reports a failed deletion', async () => {
+  const { database } = await renderApp(OPTIONS);
+  failStatements(database, /DELETE FROM sessions/);
+
+  await requestDeletion();
+
+  expect(await screen.findByRole('alert', { name: /wasn’t deleted/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import { act, screen } from '@testing-library/react-native';
+import { failStatements } from '../../support/failStatements.js';
+import { renderRoute } from '../../support/renderApp.js';
+
+async function typeName(name) {
+  const result = await renderRoute('CreateProfile');
+  await result.user.paste(await screen.findByLabelText('Name'), name);
+  return result;
+}
+
+function submitForm(user) {
+  return user.press(screen.getByRole('button', { name: 'Add player' }));
+}
+
+it('adds a player at the chosen level', async () => {
+  const { user } = await typeName(' Amira ');
+  await user.press(screen.getByRole('radio', { name: /Beginner/ }));
+
+  await submitForm(user);
+
+  expect(await screen.findByRole('button', { name: /Amira/ })).toHaveTextContent(/AmiraBeginner · 0 sessions/);
+});
+
+it('closes without a question after saving', async () => {
+  const { user, services } = await typeName('Amira');
+
+  await submitForm(user);
+
+  await screen.findByRole('heading', { name: 'Profiles' });
+  expect(services.dialogs.requests).toEqual([]);
+});
+
+it.each([
+  ['  ', 'Enter a name of 1 to 40 characters.'],
+  ['me', /^Another player has this name/],
+])('refuses the name "%s"', async (name, expectedMessage) => {
+  const { user } = await typeName(name);
+
+  await submitForm(user);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('keeps the typed name when saving fails', async () => {
+  const { user, database } = await typeName('Amira');
+  failStatements(database, /INSERT INTO profiles/);
+
+  await submitForm(user);
+
+  await screen.findByRole('alert', { name: /wasn’t saved/ });
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amira');
+});
+
+it('stays open when the player chooses to keep editing', async () => {
+  const { navigation, services } = await typeName('Amira');
+  services.dialogs.setAnswer(false);
+
+  await act(async () => navigation.goBack());
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amira');
+});
+
+it('closes when the player chooses to discard', async () => {
+  const { navigation } = await typeName('Amira');
+
+  await act(async () => navigation.goBack());
+
+  expect(navigation.getCurrentRoute().name).toBe('Profiles');
+});
