@@ -1,11 +1,11 @@
 export const MISSING_VALUE = '–';
 
 const MS_PER_MINUTE = 60000;
-const integerFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });
+const integerFormat = new Intl.NumberFormat('en-GB');
 
 /** Returns value as a grouped integer ("1,186"), or a dash when value is null. */
 export function formatNumber(value) {
-  return Number.isFinite(value) ? integerFormat.format(value) : MISSING_VALUE;
+  return Number.isFinite(value) ? integerFormat.format(Math.round(value)) : MISSING_VALUE;
 }
 
 /** Returns durationMs in whole minutes. Any positive duration counts as at least one. */

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { createThemedStyles } from '../createThemedStyles.js';
 import { GUTTER, RADII, SPACING } from '../spacing.js';
@@ -16,8 +16,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: RADII.control,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     backgroundColor: colors.surfaceRaised,
     color: colors.text,
     fontFamily: TYPOGRAPHY.body.fontFamily,
@@ -35,6 +33,10 @@ export default function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   const leaveField = () => {
     setIsFocused(false);
@@ -67,7 +69,7 @@ export default function TextField({
         ]}
         {...inputProps}
       />
-      {error && <AppText variant="caption" color="red" role="alert" aria-live="polite">{error}</AppText>}
+      {error && <AppText variant="caption" color="red" role="alert">{error}</AppText>}
     </View>
   );
 }
