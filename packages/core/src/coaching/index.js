@@ -1,1 +1,2 @@
-export {};
+export * from './formatTip.js';
+export * from './tips.js';

@@ -1,0 +1,21 @@
+import { summarizeSwings } from '../analytics/session/index.js';
+import { MIN_GREEN_SCORE } from '../grades.js';
+import { MIN_BASELINE_SWING_COUNT } from '../motion/grading.js';
+
+/** The gain over baseline.meanScore that counts as an improvement. */
+const MIN_SCORE_GAIN = 3;
+
+/**
+ * Returns `{ code, parameters }` when shotSwings beat their baseline or average a green score,
+ * and null otherwise.
+ */
+export function createPraiseTip(shotSwings, baseline) {
+  const { swingCount, greenCount, qualityScore } = summarizeSwings(shotSwings);
+  const hasBaseline = baseline !== undefined && baseline.n >= MIN_BASELINE_SWING_COUNT;
+  const scoreGain = hasBaseline ? qualityScore - Math.round(baseline.meanScore) : 0;
+  const parameters = {
+    swingCount, greenCount, qualityScore, scoreGain,
+  };
+  if (scoreGain >= MIN_SCORE_GAIN) return { code: 'improved', parameters };
+  return qualityScore >= MIN_GREEN_SCORE ? { code: 'highQuality', parameters } : null;
+}
