@@ -1,4 +1,4 @@
-const VALUES_PER_SAMPLE = 7;
+import { VALUES_PER_SAMPLE } from '@tinless/core';
 
 /** Separates one recording from the next. */
 const RECORDING_GAP_MS = 10;

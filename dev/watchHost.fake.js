@@ -169,6 +169,7 @@ export function createFakeWatchHost({
     setStorageFull: storage.setStorageFull,
     tearNextAppend: storage.tearNextAppend,
     setHeartRate: workout.setHeartRate,
+    setLocked: workout.setLocked,
     setAmbient: (isAmbient) => emitEvent({ type: 'ambient', isAmbient }),
     setPermissionAnswer(status) { permissionAnswer = status; },
     setPermission(name, status) {

@@ -7,6 +7,7 @@ export function createFakeWatchWorkout({ hasHealthStore, isPermitted, getMonoton
   let runningWorkout = null;
   let heartRateBpm = null;
   let nextReadingAtMs = 0;
+  let isLocked = false;
 
   function startWorkout({ sessionId }) {
     if (!isPermitted()) throw new Error('The health permission is not granted');
@@ -25,7 +26,8 @@ export function createFakeWatchWorkout({ hasHealthStore, isPermitted, getMonoton
     }
     discardWorkout({ sessionId });
     const workout = writtenWorkouts.find((candidate) => candidate.sessionId === sessionId);
-    return { isWritten: Boolean(workout), workoutId: workout?.workoutId ?? null };
+    const workoutId = workout && !isLocked ? workout.workoutId : null;
+    return { isWritten: Boolean(workout), workoutId };
   }
 
   function takeDueEvents() {
@@ -48,5 +50,7 @@ export function createFakeWatchWorkout({ hasHealthStore, isPermitted, getMonoton
     getRunningSessionId: () => runningWorkout?.sessionId ?? null,
     takeDueEvents,
     setHeartRate,
+    /** A locked Apple Watch stores a workout without returning its id. */
+    setLocked: (shouldLock) => { isLocked = shouldLock; },
   };
 }

@@ -1,8 +1,6 @@
-import { createSwingAnalyzer, SESSION_LIMITS } from '@tinless/core';
+import { createSwingAnalyzer, SESSION_LIMITS, VALUES_PER_SAMPLE } from '@tinless/core';
 import * as v from 'valibot';
 import { recordedSwingSchema } from '../storage/journalFormat.js';
-
-const VALUES_PER_SAMPLE = 7;
 
 /** Delivery jitter stays below this. More means that the sensor clock paused or restarted. */
 const MAX_CLOCK_DRIFT_MS = 3000;

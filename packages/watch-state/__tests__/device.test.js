@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import { launchWatch } from '../../../test/factories/watch.js';
+
+describe('battery', () => {
+  it.each([[null, 100], [10, 100], [9, 50]])('at %s percent samples at %i Hz', async (percent, sampleRateHz) => {
+    const watch = await launchWatch();
+    await watch.tapControls('startPractice');
+
+    watch.host.setBatteryPercent(percent);
+
+    expect(watch.listEffects('startSensors').at(-1)).toMatchObject({ sampleRateHz, batchIntervalMs: 100 });
+  });
+
+  it('dims the screen below 10 percent, until the session is saved', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('startPractice');
+
+    watch.host.setBatteryPercent(9);
+    await watch.saveSession();
+
+    expect(watch.listEffects('setDimmed')).toMatchObject([{ isDimmed: true }, { isDimmed: false }]);
+  });
+
+  it('writes waiting swings at once below 5 percent', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('startPractice');
+    await watch.playSwings(1);
+
+    watch.host.setBatteryPercent(4);
+    await watch.waitUntilIdle();
+    await watch.host.launchApp();
+
+    const [payload] = await watch.pullPayloads();
+    expect(payload.swings).toHaveLength(1);
+  });
+
+  it('saves later points too when the watch dies after the autosave', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([3, 2]);
+    watch.host.setBatteryPercent(4);
+    await watch.playRallies('me');
+
+    await watch.host.launchApp();
+
+    const [payload] = await watch.pullPayloads();
+    expect(payload.games).toMatchObject([{ myPoints: 4, oppPoints: 2 }]);
+  });
+
+  it('offers to resume when the watch was charged before it crashed', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([3, 2]);
+    watch.host.setBatteryPercent(4);
+    watch.host.setBatteryPercent(20);
+    await watch.waitUntilIdle();
+
+    await watch.host.launchApp();
+
+    expect(watch.getViewModel().screen).toBe('resume');
+  });
+});
+
+describe('ambient mode', () => {
+  it('draws the score tiles as outlines', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch();
+
+    watch.host.setAmbient(true);
+
+    expect(watch.findControl('awardPoint:me')).toMatchObject({
+      fillColor: 'background', borderColor: 'accent', textColor: 'accent',
+    });
+  });
+});
