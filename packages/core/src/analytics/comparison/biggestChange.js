@@ -5,20 +5,16 @@ const MIN_SWING_COUNT = 5;
 /** Rounding alone can put two nearly equal means 1 apart. */
 const MIN_QUALITY_DELTA = 2;
 
-function findComparison(shot, metric) {
-  return shot.comparisons.find((comparison) => comparison.metric === metric);
-}
-
 function hasEnoughSwings(shot) {
-  const { earlierValue, laterValue } = findComparison(shot, 'swingCount');
+  const { earlierValue, laterValue } = shot.comparisonByMetric.swingCount;
   return Math.min(earlierValue, laterValue) >= MIN_SWING_COUNT;
 }
 
 function describeChange(shot) {
-  const quality = findComparison(shot, 'qualityScore');
+  const quality = shot.comparisonByMetric.qualityScore;
   const direction = Math.sign(quality.delta);
   const [leadingComponent] = SCORE_COMPONENTS
-    .map((component) => findComparison(shot, component))
+    .map((component) => shot.comparisonByMetric[component])
     .sort((first, second) => direction * (second.delta - first.delta));
   return { ...quality, shotType: shot.shotType, component: leadingComponent.metric };
 }

@@ -5,6 +5,19 @@ import { compareValues } from './values.js';
 const MS_PER_MINUTE = 60000;
 const FORM_METRICS = ['qualityScore', 'avgSpeed', 'consistency', 'greenPercent'];
 const EFFORT_METRICS = ['swingCount', 'durationMinutes', 'avgHeartRate', 'calories'];
+/** Shots that are played for touch, where a faster swing is not a better one. */
+const TOUCH_SHOT_TYPES = ['serve', 'boast', 'drop', 'lob'];
+
+export const SHOT_METRICS = [
+  'qualityScore', 'avgSpeed', 'consistency', 'greenPercent', 'smoothnessScore', 'speedScore',
+  'followThroughScore', 'swingCount',
+];
+
+/** Returns whether a rise in metric is neither better nor worse, for shotType or for all shots. */
+export function isNeutralMetric(metric, shotType = null) {
+  return EFFORT_METRICS.includes(metric)
+    || (metric === 'avgSpeed' && TOUCH_SHOT_TYPES.includes(shotType));
+}
 
 function readMetric(summary, metric) {
   if (summary === undefined) return metric === 'swingCount' ? 0 : null;
@@ -15,30 +28,33 @@ function readMetric(summary, metric) {
   return summary[metric];
 }
 
+function compareMetric(summaries, metric, speedUnit) {
+  return compareValues(metric, summaries.map((summary) => readMetric(summary, metric)), speedUnit);
+}
+
 /** Returns a comparison for each of metrics that at least one of the two summaries has. */
 function compareMetrics(summaries, metrics, speedUnit) {
   return metrics
-    .map((metric) => {
-      const storedValues = summaries.map((summary) => readMetric(summary, metric));
-      return compareValues(metric, storedValues, speedUnit);
-    })
+    .map((metric) => compareMetric(summaries, metric, speedUnit))
     .filter(({ earlierValue, laterValue }) => earlierValue !== null || laterValue !== null);
 }
 
 function compareShots(sessions, speedUnit) {
-  const metrics = [...FORM_METRICS, ...SCORE_COMPONENTS, 'swingCount'];
   return SHOT_TYPES.flatMap((shotType) => {
     const summaries = sessions.map(
       (session) => session.shotSummaries.find((summary) => summary.shotType === shotType),
     );
     if (!summaries.some(Boolean)) return [];
-    return { shotType, comparisons: compareMetrics(summaries, metrics, speedUnit) };
+    const entries = SHOT_METRICS.map(
+      (metric) => [metric, compareMetric(summaries, metric, speedUnit)],
+    );
+    return { shotType, comparisonByMetric: Object.fromEntries(entries) };
   });
 }
 
 /**
  * Compares two sessions, given in any order, each with its swing summary and shotSummaries.
- * form, technique, effort and shots[].comparisons are lists of compareValues results.
+ * form, technique, effort and shots[].comparisonByMetric hold results of compareValues.
  */
 export function compareSessions(sessionPair, speedUnit) {
   const sessions = [...sessionPair].sort((first, second) => first.startedAt - second.startedAt);

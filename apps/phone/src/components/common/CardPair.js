@@ -1,0 +1,23 @@
+import PropTypes from 'prop-types';
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: GUTTER },
+  column: { gap: GUTTER },
+  half: { flex: 1 },
+});
+
+/** Two cards of equal width, stacked when the text is large. */
+export default function CardPair({ children }) {
+  const isStacked = useIsLargeText();
+  return (
+    <View style={isStacked ? styles.column : styles.row}>
+      {Children.map(children, (card) => <View style={!isStacked && styles.half}>{card}</View>)}
+    </View>
+  );
+}
+
+CardPair.propTypes = { children: PropTypes.node.isRequired };

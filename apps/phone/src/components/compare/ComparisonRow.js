@@ -1,0 +1,73 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText, createThemedStyles, Delta, RADII, SPACING,
+} from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { formatNumber } from '../../utils/formatNumbers.js';
+import { valueComparisonPropType } from './comparePropTypes.js';
+
+const useStyles = createThemedStyles(({ colors }) => {
+  const bar = { height: 6, borderRadius: RADII.pill };
+  return {
+    row: { gap: SPACING.xs },
+    columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    side: { flex: 1 },
+    middle: { alignItems: 'center' },
+    earlierBar: { ...bar, alignSelf: 'flex-end', backgroundColor: colors.textMuted },
+    laterBar: { ...bar, backgroundColor: colors.accent },
+  };
+});
+
+function describeComparison(label, { earlierValue, laterValue, delta }, t) {
+  const values = t('compare:spokenValues', {
+    label, earlierValue: earlierValue ?? t('noValue'), laterValue: laterValue ?? t('noValue'),
+  });
+  if (!delta) return values;
+  return `${values}. ${t(`delta.${delta > 0 ? 'up' : 'down'}`, { amount: Math.abs(delta) })}`;
+}
+
+/** The earlier value on the left and the later on the right, with bars that grow outwards. */
+export default function ComparisonRow({ label, comparison, isNeutral }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { earlierValue, laterValue, delta } = comparison;
+  const fullBarValue = Math.max(earlierValue ?? 0, laterValue ?? 0, 1);
+  const getBarSize = (value) => ({ width: `${((value ?? 0) / fullBarValue) * 100}%` });
+  const getColor = (value) => (value === null ? 'textMuted' : 'text');
+  const labelText = <AppText variant="caption" color="textMuted" align="center">{label}</AppText>;
+
+  return (
+    <View accessible aria-label={describeComparison(label, comparison, t)} style={styles.row}>
+      {isLargeText && labelText}
+      <View style={styles.columns}>
+        <AppText variant="figure" color={getColor(earlierValue)} style={styles.side}>
+          {formatNumber(earlierValue)}
+        </AppText>
+        <View style={styles.middle}>
+          {!isLargeText && labelText}
+          {delta !== null && <Delta value={delta} isNeutral={isNeutral} />}
+        </View>
+        <AppText variant="figure" color={getColor(laterValue)} align="right" style={styles.side}>
+          {formatNumber(laterValue)}
+        </AppText>
+      </View>
+      <View style={styles.columns}>
+        <View style={styles.side}>
+          <View style={[styles.earlierBar, getBarSize(earlierValue)]} />
+        </View>
+        <View style={styles.side}>
+          <View style={[styles.laterBar, getBarSize(laterValue)]} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+ComparisonRow.propTypes = {
+  label: PropTypes.string.isRequired,
+  comparison: valueComparisonPropType.isRequired,
+  isNeutral: PropTypes.bool.isRequired,
+};
