@@ -30,7 +30,7 @@ async function getSessionMeans(database, profileId, period) {
 async function getShotMeans(database, profileId, period, metric) {
   const rows = await database.executeSql(
     `SELECT shotType, AVG(shotSummaries.${metric}) AS mean FROM ${SESSIONS_WITH_SHOTS}
-      WHERE ${IS_IN_PERIOD} GROUP BY shotType`,
+      WHERE ${IS_IN_PERIOD} GROUP BY shotType HAVING mean IS NOT NULL`,
     getPeriodParameters(profileId, period),
   );
   return Object.fromEntries(rows.map(({ shotType, mean }) => [shotType, mean]));
@@ -50,6 +50,7 @@ export async function loadTrends(database, {
   const { bucketUnit } = range;
   const opponentRecords = await listOpponentRecords(database, profileId, RECENT_OPPONENT_COUNT + 1);
   return {
+    profileId,
     range,
     trends: TREND_METRICS.map((metric) => summarizeTrend({
       sessions, metric, speedUnit, previousMean: previousMeans[metric], bucketUnit,

@@ -7,11 +7,11 @@ const CHARACTER_WIDTH_RATIO = 0.62;
 const LABEL_GAP = 8;
 /** Room for a marker drawn on the top or right edge of the plot. */
 const MARKER_MARGIN = 8;
-const TICK_STEPS = [2, 5, 10, 20, 25, 50, 100, 200, 500];
+const TICK_STEPS = [2, 5, 10, 20, 25, 40, 50, 100, 200, 500];
 const MAX_INTERVAL_COUNT = 3;
 
 /** Returns evenly spaced round tick values that enclose values, which are from 0 to 1,000. */
-export function getRoundTicks(values) {
+function getRoundTicks(values) {
   const minimum = Math.min(...values);
   const maximum = Math.max(...values);
   const countIntervals = (step) => Math.ceil(maximum / step) - Math.floor(minimum / step);

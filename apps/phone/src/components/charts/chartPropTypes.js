@@ -7,7 +7,7 @@ export const xTicksPropType = PropTypes.arrayOf(PropTypes.shape({
 
 export const chartPointPropType = PropTypes.shape({
   x: PropTypes.number.isRequired,
-  y: PropTypes.number.isRequired,
+  y: PropTypes.number,
   title: PropTypes.string,
   caption: PropTypes.string,
 });

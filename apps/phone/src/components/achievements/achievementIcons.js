@@ -1,0 +1,18 @@
+export const ICON_BY_ACHIEVEMENT_CODE = {
+  firstSession: 'flag',
+  tenSessions: 'calendar',
+  hundredSessions: 'ribbon',
+  hundredGreens: 'sparkles',
+  thousandGreens: 'diamond',
+  greenSession: 'star',
+  threeWeekStreak: 'flame',
+  tenWeekStreak: 'bonfire',
+  halfYearStreak: 'infinite',
+  firstWin: 'trophy',
+  tenWins: 'medal',
+  straightGamesWin: 'flash',
+  decidingGameWin: 'shield-checkmark',
+  fiveDrills: 'locate',
+  tenThousandSwings: 'pulse',
+  thousandMinutes: 'stopwatch',
+};

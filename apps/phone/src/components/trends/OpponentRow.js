@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import FigureRow from './FigureRow.js';
+import { formatOpponentRecord } from './formatOpponentRecord.js';
+import { opponentRecordPropType } from './trendPropTypes.js';
+
+export default function OpponentRow({ record }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    profileId, opponentName, winCount, lossCount,
+  } = record;
+
+  return (
+    <FigureRow
+      title={opponentName}
+      subtitle={formatOpponentRecord(record, t)}
+      figure={t('trends:opponents.score', { won: winCount, lost: lossCount })}
+      spokenLabel={t('trends:opponents.spokenRecord', { opponentName, winCount, lossCount })}
+      onPress={() => navigation.navigate('HeadToHead', { profileId, opponentName })}
+    />
+  );
+}
+
+OpponentRow.propTypes = { record: opponentRecordPropType.isRequired };

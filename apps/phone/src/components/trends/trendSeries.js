@@ -1,0 +1,39 @@
+import { getDayDate, getDayIndex, splitAtEmptyWeeks } from '@tinless/core';
+import { formatDate, formatSessionDate } from '../../utils/formatDates.js';
+
+const THURSDAY_OFFSET = 3;
+
+/** Returns the dayIndex at which bucket is drawn: its own day, or the middle of its week. */
+export function getBucketX(bucket, range) {
+  return bucket.dayIndex + (range.bucketUnit === 'week' ? THURSDAY_OFFSET : 0);
+}
+
+/** Returns the points of the line through buckets, with a null y wherever it breaks. */
+export function createLineData(buckets, range) {
+  return splitAtEmptyWeeks(buckets).flatMap((segment, index) => {
+    const points = segment.map((bucket) => ({ x: getBucketX(bucket, range), y: bucket.value }));
+    return index === 0 ? points : [{ x: points[0].x - 1, y: null }, ...points];
+  });
+}
+
+/** Returns a tick for each Monday of a range of days, or each first of the month otherwise. */
+export function createDateTicks({ bucketUnit, firstDayIndex, lastDayIndex }) {
+  const [tickUnit, dateStyle] = bucketUnit === 'day' ? ['isoWeek', 'dayMonth'] : ['month', 'month'];
+  const getNextTickDay = (dayIndex) => (
+    getDayIndex(getDayDate(dayIndex).endOf(tickUnit).valueOf(), 0) + 1
+  );
+  const ticks = [];
+  let tickDay = getNextTickDay(firstDayIndex - 1);
+  while (tickDay <= lastDayIndex) {
+    ticks.push({ value: tickDay, label: formatDate(getDayDate(tickDay).valueOf(), dateStyle, 0) });
+    tickDay = getNextTickDay(tickDay);
+  }
+  return ticks;
+}
+
+/** Returns "Wed 6 Jan" or "Week of 4 Jan". */
+export function formatBucketDate(bucket, { bucketUnit }, t) {
+  const start = { startedAt: getDayDate(bucket.dayIndex).valueOf(), utcOffsetMinutes: 0 };
+  const date = formatSessionDate(start, bucketUnit === 'day' ? 'weekdayDayMonth' : 'dayMonth');
+  return t(`trends:bucket.${bucketUnit}`, { date });
+}
