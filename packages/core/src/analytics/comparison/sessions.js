@@ -1,8 +1,8 @@
 import { SCORE_COMPONENTS, SHOT_TYPES } from '../../constants.js';
+import { getDurationMinutes } from '../progress/duration.js';
 import { findBiggestChange } from './biggestChange.js';
 import { compareValues } from './values.js';
 
-const MS_PER_MINUTE = 60000;
 const FORM_METRICS = ['qualityScore', 'avgSpeed', 'consistency', 'greenPercent'];
 const EFFORT_METRICS = ['swingCount', 'durationMinutes', 'avgHeartRate', 'calories'];
 /** Shots that are played for touch, where a faster swing is not a better one. */
@@ -21,7 +21,7 @@ export function isNeutralMetric(metric, shotType = null) {
 
 function readMetric(summary, metric) {
   if (summary === undefined) return metric === 'swingCount' ? 0 : null;
-  if (metric === 'durationMinutes') return (summary.endedAt - summary.startedAt) / MS_PER_MINUTE;
+  if (metric === 'durationMinutes') return getDurationMinutes(summary.endedAt - summary.startedAt);
   if (metric === 'greenPercent') {
     return summary.swingCount === 0 ? null : (summary.greenCount / summary.swingCount) * 100;
   }
