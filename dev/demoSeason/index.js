@@ -1,0 +1,28 @@
+import Chance from 'chance';
+import { importWatchPayload } from '../../apps/phone/src/database/importer.js';
+import { createProfile, listProfiles } from '../../apps/phone/src/database/profiles.js';
+import { createDemoPayload } from './createDemoPayload.js';
+import { DEMO_STUDENT, planSeason } from './schedule.js';
+import { createSwingPool } from './swingPool.js';
+
+const SEED = 2027;
+
+/** Imports weekCount weeks of synthetic play up to nowMs, for the owner and one student. */
+export async function importDemoSeason(database, { weekCount = 30, nowMs = Date.now() } = {}) {
+  const chance = new Chance(SEED);
+  const drawSwingByLevel = {
+    beginner: createSwingPool(chance, 'beginner'),
+    intermediate: createSwingPool(chance, 'intermediate'),
+  };
+  const profiles = await listProfiles(database);
+  if (!profiles.some((profile) => profile.id === DEMO_STUDENT.id)) {
+    await createProfile(database, { ...DEMO_STUDENT, nowMs });
+  }
+
+  for (const plan of planSeason(chance, { weekCount, nowMs })) {
+    const drawSwing = drawSwingByLevel[plan.skillLevel];
+    const payload = createDemoPayload({ chance, drawSwing }, plan);
+    const result = await importWatchPayload(database, JSON.stringify(payload));
+    if (result.kind === 'invalid') throw new Error(`Demo session is invalid: ${result.reason}`);
+  }
+}
