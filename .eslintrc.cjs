@@ -34,8 +34,8 @@ module.exports = {
   rules: {
     // Node's ES module loader needs file extensions.
     'import/extensions': ['error', 'ignorePackages'],
-    // The plugin's resolver does not read the `exports` field of package.json.
-    'import/no-unresolved': ['error', { ignore: ['^[@a-z]'] }],
+    // The plugin's resolver reads neither package.json's `exports` nor Vite's `?raw` suffix.
+    'import/no-unresolved': ['error', { ignore: ['^[@a-z]', '\\?raw$'] }],
     'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
     'import/no-cycle': ['error', { ignoreExternal: true }],

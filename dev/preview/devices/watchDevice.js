@@ -1,0 +1,72 @@
+import { parseRecording } from '../../../tools/recordings/parseRecording.js';
+import { createFakeWatchHost } from '../../watchHost.fake.js';
+import { createStore } from './createStore.js';
+import { waitFor } from './faults.js';
+
+const EVENT_INTERVAL_MS = 100;
+
+/** Varies between 136 and 164 bpm, over a period of about two minutes. */
+function getSimulatedBpm(monotonicMs) {
+  return Math.round(150 + 14 * Math.sin(monotonicMs / 20000));
+}
+
+/** Starts the wrist app on a stand-in watch, and returns the control panel's actions on it. */
+export async function createWatchDevice({
+  settings, storage, watchEndpoint, platform,
+}) {
+  const status = createStore({
+    runtime: null, lastHaptic: null, areSensorsRunning: false, replaySecondsLeft: 0,
+  });
+
+  function observeEffect({ type, haptic }) {
+    if (type === 'playHaptic') status.updateValues({ lastHaptic: haptic });
+    if (type === 'startSensors') status.updateValues({ areSensorsRunning: true });
+    if (type === 'stopSensors') status.updateValues({ areSensorsRunning: false });
+  }
+
+  const host = createFakeWatchHost({
+    files: storage.watchFiles,
+    onFilesChange: storage.scheduleSave,
+    onEffect: observeEffect,
+    watchEndpoint,
+    platform,
+  });
+  settings.observeValue('batteryPercent', (percent) => host.setBatteryPercent(Number(percent)));
+  settings.observeValue('motionPermission', (value) => host.setPermission('motion', value));
+  settings.observeValue('healthPermission', (value) => host.setPermission('health', value));
+
+  async function restartApp() {
+    status.updateValues({ areSensorsRunning: false });
+    status.updateValues({ runtime: await host.launchApp() });
+    settings.updateValues({ wrist: 'raised' });
+  }
+
+  async function runEventLoop() {
+    await waitFor(EVENT_INTERVAL_MS);
+    if (!status.getValues().areSensorsRunning) host.stopRecording();
+    host.setHeartRate(getSimulatedBpm(host.readClock().monotonicMs));
+    host.emitDueEvents();
+    const skippedMs = (Number(settings.getValues().replaySpeed) - 1) * EVENT_INTERVAL_MS;
+    await host.advanceTime(Math.min(skippedMs, host.getRecordingRemainingMs()));
+    const replaySecondsLeft = Math.ceil(host.getRecordingRemainingMs() / 1000);
+    if (replaySecondsLeft !== status.getValues().replaySecondsLeft) {
+      status.updateValues({ replaySecondsLeft });
+    }
+    runEventLoop();
+  }
+
+  function replayRecording(text, fileName) {
+    const samples = parseRecording(text, fileName);
+    if (!status.getValues().areSensorsRunning) {
+      throw new Error('Start a practice or a match on the watch first.');
+    }
+    status.updateValues({ replaySecondsLeft: Math.ceil(host.playRecording(samples) / 1000) });
+  }
+
+  await restartApp();
+  settings.observeValue('wrist', (position) => host.setAmbient(position === 'lowered'));
+  runEventLoop();
+  return {
+    host, status, restartApp, replayRecording,
+  };
+}
