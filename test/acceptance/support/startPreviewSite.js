@@ -1,0 +1,34 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { build, preview } from 'vite';
+import { startDevServer } from '../../../dev/startDevServer.js';
+
+const VITE_CONFIG_PATH = path.resolve(import.meta.dirname, '../../../dev/preview/vite.config.js');
+
+/**
+ * Builds the preview and serves it beside a dev server with a temporary database, on free ports.
+ * Returns `{ previewUrl, serverUrl, stopSite }`.
+ */
+export async function startPreviewSite() {
+  const { serverUrl, stopServer } = await startDevServer();
+  const outDir = await mkdtemp(path.join(tmpdir(), 'tinless-preview-'));
+  const config = {
+    configFile: VITE_CONFIG_PATH,
+    logLevel: 'error',
+    // React's development build reports the warnings that the tests fail on.
+    define: { 'process.env.NODE_ENV': '"development"' },
+    build: { outDir, emptyOutDir: true, minify: false },
+    preview: { host: '127.0.0.1', port: 0 },
+  };
+  await build(config);
+  const previewServer = await preview(config);
+
+  async function stopSite() {
+    await previewServer.close();
+    await stopServer();
+    await rm(outDir, { recursive: true });
+  }
+
+  return { previewUrl: previewServer.resolvedUrls.local[0], serverUrl, stopSite };
+}
