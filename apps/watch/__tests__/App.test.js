@@ -1,0 +1,121 @@
+import {
+  act, fireEvent, render, screen,
+} from '@testing-library/react-native';
+import { launchWatch } from '../../../test/factories/watch.js';
+import App from '../App.js';
+
+function renderApp(watch) {
+  return render(<App services={{ runtime: watch.host.getRuntime() }} />);
+}
+
+async function pressControl(watch, name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(watch.waitUntilIdle);
+}
+
+describe('the wrist app', () => {
+  it('starts a match with the chosen server', async () => {
+    const watch = await launchWatch();
+    renderApp(watch);
+
+    await pressControl(watch, 'Start Match');
+    await pressControl(watch, 'Opponent serves first', 'radio');
+    await pressControl(watch, 'Play');
+
+    expect(screen.getByLabelText(/^Opponent serves from the right/)).toBeOnTheScreen();
+  });
+
+  it('awards a rally from a score tile', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch();
+    renderApp(watch);
+
+    await pressControl(watch, /^Point to me/);
+
+    expect(screen.getByRole('button', { name: 'Point to me. I have 1' })).toBeOnTheScreen();
+  });
+
+  it('disables Undo before the first point', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch();
+
+    renderApp(watch);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  it('says whose game point it is', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([8, 10]);
+
+    renderApp(watch);
+
+    expect(screen.getByLabelText('Game point to opponent')).toHaveTextContent('GAME POINT');
+  });
+
+  it('shows a swing as it happens', async () => {
+    const watch = await launchWatch();
+    renderApp(watch);
+    await pressControl(watch, 'Start Practice');
+
+    await act(() => watch.playSwings(1));
+
+    expect(screen.getByText('Drive')).toBeOnTheScreen();
+  });
+
+  it('returns home from Save with the session pending', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('startPractice');
+    await watch.playSwings(2);
+    renderApp(watch);
+
+    await pressControl(watch, 'End');
+    await pressControl(watch, 'Save');
+
+    expect(screen.getByText('1 session to sync')).toBeOnTheScreen();
+  });
+
+  it('offers a redraw when a screen throws', async () => {
+    const watch = await launchWatch();
+    const brokenViewModel = { screen: 'home', layout: 'list', blocks: null };
+    const runtime = { ...watch.host.getRuntime(), getViewModel: () => brokenViewModel };
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    render(<App services={{ runtime }} />);
+    consoleError.mockRestore();
+
+    expect(screen.getByRole('button', { name: 'Try Again' })).toBeOnTheScreen();
+  });
+});
+
+describe('with the screens unmounted mid-match', () => {
+  async function playWhileUnmounted() {
+    const watch = await launchWatch();
+    await watch.startMatch([10, 7]);
+    const { unmount } = renderApp(watch);
+    await watch.host.advanceTime(1000);
+    await pressControl(watch, /^Point to me/);
+    unmount();
+    await watch.playSwings(3);
+    await watch.host.advanceTime(90000);
+    return watch;
+  }
+
+  it('the rest haptics still play', async () => {
+    const watch = await playWhileUnmounted();
+
+    expect(watch.listHaptics().slice(-2)).toEqual(['restWarning', 'restOver']);
+  });
+
+  it('no point or swing is lost', async () => {
+    const watch = await playWhileUnmounted();
+
+    renderApp(watch);
+    await pressControl(watch, 'End');
+    await pressControl(watch, 'Save');
+
+    const [{ points, swings }] = await watch.pullPayloads();
+    expect(points).toHaveLength(18);
+    expect(swings).toHaveLength(3);
+  });
+});
