@@ -1,16 +1,12 @@
+import { getDurationMinutes } from '@tinless/core';
+
 export const MISSING_VALUE = '–';
 
-const MS_PER_MINUTE = 60000;
 const integerFormat = new Intl.NumberFormat('en-GB');
 
 /** Returns value as a grouped integer ("1,186"), or a dash when value is null. */
 export function formatNumber(value) {
   return Number.isFinite(value) ? integerFormat.format(Math.round(value)) : MISSING_VALUE;
-}
-
-/** Returns durationMs in whole minutes. Any positive duration counts as at least one. */
-export function getDurationMinutes(durationMs) {
-  return durationMs > 0 ? Math.max(1, Math.round(durationMs / MS_PER_MINUTE)) : 0;
 }
 
 /** Returns durationMs as hours and minutes: "2:14". */

@@ -1,5 +1,5 @@
+import { getDurationMinutes } from '@tinless/core';
 import { formatSessionDate } from './formatDates.js';
-import { getDurationMinutes } from './formatNumbers.js';
 
 /** Joins the non-empty parts with middle dots. */
 export function joinWithDots(parts) {

@@ -1,8 +1,7 @@
-import { convertSpeed } from '@tinless/core';
+import { convertSpeed, getDurationMinutes } from '@tinless/core';
 import Papa from 'papaparse';
 import { visitSessions } from '../../database/sessions.js';
 import { formatSessionDate } from '../../utils/formatDates.js';
-import { getDurationMinutes } from '../../utils/formatNumbers.js';
 import { formatSessionKind } from '../../utils/formatSessions.js';
 import { writeExportFile } from './exportFiles.js';
 
