@@ -1,1 +1,3 @@
+export * from './pathPatterns.js';
 export * from './swingSummary.js';
+export * from './timeSeries.js';

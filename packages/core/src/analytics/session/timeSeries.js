@@ -1,8 +1,8 @@
 import { getRoundedMean } from '../../statistics.js';
 import { sampleEvenly, splitEvenly } from './sampling.js';
 
-/** With its axes and trend line, a chart of this many dots stays under 200 SVG nodes. */
-const MAX_PLOTTED_SWING_COUNT = 140;
+/** More dots than this merge into a solid band at the width of a phone. */
+const MAX_PLOTTED_SWING_COUNT = 500;
 const MAX_TREND_POINT_COUNT = 14;
 const MIN_SWINGS_PER_TREND_POINT = 8;
 const MAX_HEART_RATE_POINT_COUNT = 90;
