@@ -1,1 +1,171 @@
-export default {};
+export default {
+  title: 'Session',
+  compare: 'Compare',
+  share: 'Share',
+  deleted: {
+    title: 'This session has gone',
+    message: 'It was deleted from this phone.',
+    back: 'Go back',
+  },
+  versus: 'v {{opponentName}}',
+  game: 'Game {{gameIndex}}',
+  gameShort: 'G{{gameIndex}}',
+  average: { session: 'on your average quality', shot: 'on your average {{shot}}' },
+  figure: {
+    swings: 'Swings',
+    speed: 'Swing speed',
+    speedInUnit: 'Speed, {{unit}}',
+    consistency: 'Consistency',
+    duration: 'Duration',
+    heartRate: 'Heart rate',
+    energy: 'Energy',
+  },
+  unit: { minutes: 'min', heartRate: 'bpm', energy: 'kcal' },
+  noSwings: {
+    title: 'No swings recorded',
+    body: 'To have your swings graded, wear the watch on your racket wrist and allow motion access.',
+  },
+  tips: {
+    showMore_one: '{{count}} more tip',
+    showMore_other: '{{count}} more tips',
+    showFewer: 'Fewer tips',
+  },
+  finding: {
+    longRalliesBetter: {
+      title: 'You won {{first.wonCount}} of {{first.rallyCount}} long rallies',
+      body: 'And {{second.wonCount}} of {{second.rallyCount}} short ones. Find your length first and make your opponent work.',
+    },
+    shortRalliesBetter: {
+      title: 'You won {{second.wonCount}} of {{second.rallyCount}} short rallies',
+      body: 'But {{first.wonCount}} of {{first.rallyCount}} long ones. When a rally drags on, lift the ball and get back to the T.',
+    },
+    serveBetter: {
+      title: 'You won {{first.wonCount}} of {{first.rallyCount}} points on serve',
+      body: 'But {{second.wonCount}} of {{second.rallyCount}} on return. Volley the serve when you can, straight and deep.',
+    },
+    returnBetter: {
+      title: 'You won {{second.wonCount}} of {{second.rallyCount}} points on return',
+      body: 'But {{first.wonCount}} of {{first.rallyCount}} on serve. Aim your serve at the side wall, then step to the T.',
+    },
+    closingQualityFell: {
+      title: 'Your swing slipped from {{closingStagePoints}} points on',
+      body: 'Quality was {{second.mean}} over those {{second.swingCount}} swings, down from {{first.mean}}. Take a breath before the big points.',
+    },
+    closingQualityRose: {
+      title: 'You swung best from {{closingStagePoints}} points on',
+      body: 'Quality was {{second.mean}} over those {{second.swingCount}} swings, up from {{first.mean}}. Bring that focus to the start of a game.',
+    },
+    qualityFell: {
+      title: 'Quality fell from {{first.mean}} to {{second.mean}} by game {{lastGameIndex}}',
+      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. When you tire, get your racket up early.',
+    },
+    qualityRose: {
+      title: 'Quality rose from {{first.mean}} to {{second.mean}} by game {{lastGameIndex}}',
+      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. A longer warm-up may get you there sooner.',
+    },
+    speedFell: {
+      title: 'Your swing slowed from {{firstSpeed}} to {{secondSpeed}} {{speedUnitLabel}}',
+      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. As pace drops, aim higher to keep your length.',
+    },
+    speedRose: {
+      title: 'Your swing sped up from {{firstSpeed}} to {{secondSpeed}} {{speedUnitLabel}}',
+      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. You had more to give, so try raising the pace earlier.',
+    },
+  },
+  shots: {
+    title: 'Shots',
+    columns: 'Count · Quality',
+    row: '{{shot}}: {{swings}}, quality {{qualityScore}}. {{gradeMix}}',
+    unclear_one: '{{count, number}} swing was too unclear to name.',
+    unclear_other: '{{count, number}} swings were too unclear to name.',
+  },
+  shot: {
+    title: 'Shot',
+    components: 'What makes up the score',
+    componentHint: {
+      smoothnessScore: 'One flowing swing into the ball, with no hitch',
+      speedScore: 'The right pace for this shot',
+      followThroughScore: 'How far the racket carries on after contact',
+    },
+    grades: 'Grades',
+    sides: 'Forehand against backhand',
+  },
+  speed: {
+    explain: 'About swing speed',
+    explanation: 'Swing speed is the speed of your racket head, estimated from how fast your arm turns. It isn’t ball speed, so compare it with your own sessions rather than a radar gun.',
+    dismiss: 'Got it',
+    summary: 'Swing speed through the session. Average {{average}} {{unit}}, fastest {{fastest}} {{unit}}.',
+    caption: 'Average {{average}} · Fastest {{fastest}} {{unit}}',
+  },
+  heartRate: {
+    summary: 'Heart rate through the session, from {{lowest}} to {{peak}} bpm.',
+    peak: 'Peak {{peak}} bpm',
+    value: '{{bpm}} bpm',
+  },
+  path: {
+    title: 'Swing path',
+    shotType: 'Shot',
+    pattern: { tight: 'tight', varied: 'varied' },
+    caption: 'Your wrist from backswing (left) to finish. The bold line is your average and the dot is contact.',
+    description: 'Swing path from {{swings}}: {{label}}',
+  },
+  rallies: {
+    title: 'Rally by rally',
+    lead: 'Your lead',
+    gamePicker: 'Game',
+    gameResult: { me: 'Won {{score}}', opp: 'Lost {{score}}', unfinished: 'Unfinished {{score}}' },
+    winner: { me: 'Won', opp: 'Lost' },
+    decider: {
+      gamePoint: {
+        me: { taken: 'Won the game', saved: 'Game point missed' },
+        opp: { taken: 'Lost the game', saved: 'Game point saved' },
+      },
+      matchPoint: {
+        me: { taken: 'Won the match', saved: 'Match point missed' },
+        opp: { taken: 'Lost the match', saved: 'Match point saved' },
+      },
+    },
+    server: { me: 'Your serve', opp: 'Their serve' },
+    box: { left: 'left box', right: 'right box' },
+  },
+  ralliesWon: {
+    title: 'Rallies won',
+    length: { short: 'Short', medium: 'Medium', long: 'Long' },
+    swingRange: '{{minSwingCount}}–{{maxSwingCount}}',
+    openSwingRange: '{{minSwingCount}} or more',
+    onServe: 'On serve',
+    onReturn: 'On return',
+    closingStage: 'From {{points}} points on',
+    byLength: 'By your swings in the rally',
+    count: '{{wonCount}} of {{rallyCount}}',
+    percent: '{{percent}}%',
+  },
+  gameByGame: {
+    title: 'Game by game',
+    closingQuality: 'Quality from {{points}} points on',
+    closingChange: 'on earlier points',
+  },
+  notes: {
+    title: 'Notes',
+    placeholder: 'What worked? What will you try next time?',
+    saveFailed: 'Your notes weren’t saved.',
+    retryHint: 'Not saved yet. Your text is still here.',
+  },
+  opponent: {
+    title: 'Opponent',
+    add: 'Add a name',
+    name: 'Opponent’s name',
+    recent: 'Recent opponents',
+  },
+  move: {
+    row: 'Player',
+    title: 'Who played this?',
+    done: 'Moved to {{name}}',
+  },
+  send: {
+    row: 'Send as a file',
+    hint: 'For a coach or player who has Tinless',
+    failed: 'The file couldn’t be sent. Please try again.',
+  },
+  delete: 'Delete session',
+};

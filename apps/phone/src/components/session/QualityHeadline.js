@@ -1,0 +1,47 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, QualityRing, SPACING } from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { formatSessionDate } from '../../utils/formatDates.js';
+import { joinWithDots } from '../../utils/formatSessions.js';
+import { sessionPropType } from './propTypes.js';
+
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const RING_SIZE = { regular: 114, compact: 92 };
+
+/** A longer title does not fit beside the ring in the hero style. */
+const MAX_HERO_TITLE_LENGTH = 11;
+
+const styles = StyleSheet.create({
+  headline: { columnGap: SPACING.md + SPACING.xs, rowGap: SPACING.md, padding: SPACING.xs },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1, gap: 2 },
+});
+
+/** A quality ring beside the session's date and title. children follow title. */
+export default function QualityHeadline({
+  session, qualityScore = null, title, children,
+}) {
+  const isStacked = useIsLargeText();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isHero = !isCompact && title.length <= MAX_HERO_TITLE_LENGTH;
+  return (
+    <View style={[styles.headline, !isStacked && styles.inline]}>
+      <QualityRing score={qualityScore} size={isCompact ? RING_SIZE.compact : RING_SIZE.regular} />
+      <View style={styles.text}>
+        <AppText variant="overline" color="textMuted">
+          {joinWithDots(['weekdayDayMonth', 'time'].map((style) => formatSessionDate(session, style)))}
+        </AppText>
+        <AppText variant={isHero ? 'hero' : 'subtitle'} role="heading">{title}</AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+QualityHeadline.propTypes = {
+  session: sessionPropType.isRequired,
+  qualityScore: PropTypes.number,
+  title: PropTypes.string.isRequired,
+  children: PropTypes.node.isRequired,
+};

@@ -1,0 +1,50 @@
+import { createHeartRateSeries } from '@tinless/core';
+import PropTypes from 'prop-types';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VictoryArea } from 'victory-native';
+import { useTheme } from '../../../context/ThemeContext.js';
+import { Card } from '../../../design-system/index.js';
+import ChartFrame from '../../charts/ChartFrame.js';
+import { timeAxisPropType } from '../propTypes.js';
+
+const HEIGHT = 140;
+
+function HeartRateCard({ samples, timeAxis }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const series = createHeartRateSeries(samples);
+  const { xDomain, xTicks } = timeAxis.getScale(series.map((sample) => sample.t));
+  const points = series.map((sample) => ({
+    x: timeAxis.getX(sample.t),
+    y: sample.bpm,
+    title: t('session:heartRate.value', { bpm: sample.bpm }),
+    caption: timeAxis.formatTime(sample.t),
+  }));
+  const rates = samples.map(([, bpm]) => Math.round(bpm));
+  const range = { lowest: Math.min(...rates), peak: Math.max(...rates) };
+  const areaStyle = {
+    stroke: colors.accent, strokeWidth: 2, fill: colors.accent, fillOpacity: 0.14,
+  };
+  return (
+    <Card title={t('session:figure.heartRate')} accessory={t('session:heartRate.peak', range)}>
+      <ChartFrame
+        height={HEIGHT}
+        summary={t('session:heartRate.summary', range)}
+        xDomain={xDomain}
+        xTicks={xTicks}
+        yValues={rates}
+        touchPoints={points}
+      >
+        <VictoryArea data={points} interpolation="monotoneX" style={{ data: areaStyle }} />
+      </ChartFrame>
+    </Card>
+  );
+}
+
+HeartRateCard.propTypes = {
+  samples: PropTypes.arrayOf(PropTypes.arrayOf(PropTypes.number)).isRequired,
+  timeAxis: timeAxisPropType.isRequired,
+};
+
+export default memo(HeartRateCard);

@@ -1,0 +1,58 @@
+import { PLAYERS, SERVICE_BOXES } from '@tinless/core';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText, createThemedStyles, ListRow, RADII, SPACING,
+} from '../../../design-system/index.js';
+import { formatGameScores, joinWithDots } from '../../../utils/formatSessions.js';
+import { swingsPropType } from '../propTypes.js';
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  score: {
+    minWidth: 60,
+    padding: SPACING.xs,
+    borderRadius: RADII.segment,
+    backgroundColor: colors.surfaceRaised,
+  },
+  wonScore: { backgroundColor: colors.accent },
+}));
+
+function formatOutcome({ alert, winner }, t) {
+  if (!alert?.player) return t(`session:rallies.winner.${winner}`);
+  const outcome = winner === alert.player ? 'taken' : 'saved';
+  return t(`session:rallies.decider.${alert.kind}.${alert.player}.${outcome}`);
+}
+
+export default function RallyRow({ rally }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWon = rally.winner === 'me';
+  const score = formatGameScores([rally]);
+  const outcome = formatOutcome(rally, t);
+  const service = [t(`session:rallies.server.${rally.server}`), t(`session:rallies.box.${rally.box}`)];
+  const length = rally.swings.length > 0 ? t('swingCount', { count: rally.swings.length }) : null;
+  const scoreBadge = (
+    <View style={[styles.score, isWon && styles.wonScore]}>
+      <AppText variant="figureSmall" color={isWon ? 'onAccent' : 'text'} align="center">{score}</AppText>
+    </View>
+  );
+  return (
+    <ListRow
+      accessible
+      aria-label={[score, outcome, ...service, length].filter(Boolean).join(', ')}
+      leading={scoreBadge}
+      title={outcome}
+      subtitle={joinWithDots([service.join(', '), length])}
+    />
+  );
+}
+
+RallyRow.propTypes = {
+  rally: PropTypes.shape({
+    winner: PropTypes.oneOf(PLAYERS).isRequired,
+    server: PropTypes.oneOf(PLAYERS).isRequired,
+    box: PropTypes.oneOf(SERVICE_BOXES).isRequired,
+    swings: swingsPropType.isRequired,
+  }).isRequired,
+};

@@ -1,0 +1,30 @@
+import { getWinPercent } from '@tinless/core';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import MeterRow from '../MeterRow.js';
+
+/** Rallies won out of rallies played. The percentage is left out for a small sample. */
+export default function WinRateRow({ label, labelNote = null, counts }) {
+  const { t } = useTranslation();
+  const { wonCount, rallyCount } = counts;
+  if (rallyCount === 0) return null;
+  const percent = getWinPercent(counts);
+  return (
+    <MeterRow
+      label={label}
+      labelNote={labelNote}
+      value={t('session:ralliesWon.count', { wonCount, rallyCount })}
+      valueNote={percent === null ? null : t('session:ralliesWon.percent', { percent })}
+      fraction={wonCount / rallyCount}
+    />
+  );
+}
+
+WinRateRow.propTypes = {
+  label: PropTypes.string.isRequired,
+  labelNote: PropTypes.string,
+  counts: PropTypes.shape({
+    wonCount: PropTypes.number.isRequired,
+    rallyCount: PropTypes.number.isRequired,
+  }).isRequired,
+};

@@ -1,0 +1,58 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText, Button, ListGroup, Screen, SegmentedControl, SwitchRow,
+} from '../../design-system/index.js';
+import { usePlayerNames } from '../../hooks/usePlayerNames.js';
+import { useShareImage } from '../../hooks/useShareImage.js';
+import { recordPropType } from '../session/propTypes.js';
+import { CARD_SIZES } from './cardLayout.js';
+import CardPreview from './CardPreview.js';
+import ShareCard from './ShareCard.js';
+
+export default function ShareCardEditor({ record }) {
+  const { t } = useTranslation();
+  const captureRef = useRef(null);
+  const [sizeName, setSizeName] = useState('post');
+  const [shouldShowNames, setShouldShowNames] = useState(false);
+  const names = usePlayerNames(record.session);
+  const shareImage = useShareImage(captureRef);
+  const sizeOptions = Object.keys(CARD_SIZES).map((value) => ({ value, label: t(`share:size.${value}`) }));
+
+  const footer = (
+    <>
+      {shareImage.isError && (
+        <AppText variant="label" color="red" align="center" role="alert" aria-live="polite">
+          {t('share:failed')}
+        </AppText>
+      )}
+      <Button
+        icon="share-outline"
+        label={t('share:send')}
+        isBusy={shareImage.isPending}
+        onPress={() => shareImage.mutate({ ...CARD_SIZES[sizeName], fileName: `tinless-${sizeName}.png` })}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <CardPreview sizeName={sizeName} captureRef={captureRef}>
+        <ShareCard record={record} sizeName={sizeName} names={shouldShowNames ? names : null} />
+      </CardPreview>
+      <SegmentedControl label={t('share:size.label')} options={sizeOptions} value={sizeName} onChange={setSizeName} />
+      {names && (
+        <ListGroup>
+          <SwitchRow
+            icon="person-outline"
+            title={t('share:showNames')}
+            isOn={shouldShowNames}
+            onChange={setShouldShowNames}
+          />
+        </ListGroup>
+      )}
+    </Screen>
+  );
+}
+
+ShareCardEditor.propTypes = { record: recordPropType.isRequired };

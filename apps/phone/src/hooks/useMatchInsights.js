@@ -1,0 +1,11 @@
+import { analyzeMatch } from '@tinless/core';
+import { useMemo } from 'react';
+
+/** Returns analyzeMatch(record). Editing the session's notes or opponent does not recompute it. */
+export function useMatchInsights({
+  session: { matchFormat }, swings, games, points,
+}) {
+  return useMemo(() => analyzeMatch({
+    session: { matchFormat }, swings, games, points,
+  }), [matchFormat, swings, games, points]);
+}
