@@ -1,0 +1,107 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import { STORES } from '@tinless/core';
+import request from 'supertest';
+import {
+  expect, inject, it, onTestFinished,
+} from 'vitest';
+import { createFakeBilling } from '../../../../dev/billing.fake.js';
+import { createSigningAuthority, generateKeyPair } from '../support/certificates.js';
+import { registerUser } from '../support/testApp.js';
+
+const ENTRY_POINT = fileURLToPath(new URL('../../server.js', import.meta.url));
+
+function spawnServer(variables = {}) {
+  // Only PostgreSQL's variables are inherited, so that real store credentials stay out.
+  const postgresEntries = Object.entries(process.env).filter(([name]) => /^(PG|USER$)/.test(name));
+  const env = {
+    ...Object.fromEntries(postgresEntries),
+    DATABASE_URL: inject('databaseUrl'),
+    HOST: '127.0.0.1',
+    PORT: '0',
+    ...variables,
+  };
+  const child = spawn(process.execPath, [ENTRY_POINT], { env });
+  onTestFinished(() => child.kill('SIGKILL'));
+  return child;
+}
+
+function waitForServerUrl(child) {
+  return new Promise((resolve, reject) => {
+    text(child.stderr).then((output) => reject(new Error(`The server exited: ${output}`)));
+    child.stdout.on('data', (chunk) => {
+      const port = String(chunk).match(/Listening on port (\d+)/)?.[1];
+      if (port) resolve(`http://127.0.0.1:${port}`);
+    });
+  });
+}
+
+async function waitForFailure(child) {
+  const [output, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  return { output, exitCode };
+}
+
+function writeTemporaryFile(content) {
+  const directory = mkdtempSync(join(tmpdir(), 'tinless-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const path = join(directory, 'secret');
+  writeFileSync(path, content);
+  return path;
+}
+
+it.each(STORES)('answers a purchase from %s with 503 when started without credentials', async (store) => {
+  const user = await registerUser(await waitForServerUrl(spawnServer({ NODE_ENV: 'development' })));
+  const { receipt } = await createFakeBilling().purchase('yearly');
+
+  expect(await user.submitPurchase({ store, receipt }))
+    .toMatchObject({ status: 503, body: { code: 'storeNotConfigured' } });
+});
+
+it('refuses a fake receipt when started with Apple credentials', async () => {
+  const child = spawnServer({
+    APPLE_APP_ID: '1',
+    APPLE_ISSUER_ID: 'issuer',
+    APPLE_KEY_ID: 'key',
+    APPLE_KEY_FILE: writeTemporaryFile(generateKeyPair().privateKey),
+    APPLE_ROOT_CERTIFICATE_FILES: writeTemporaryFile(createSigningAuthority().rootCertificate),
+  });
+  const user = await registerUser(await waitForServerUrl(child));
+  const { receipt } = await createFakeBilling().purchase('yearly');
+
+  expect((await user.submitPurchase({ store: 'apple', receipt })).status).toBe(422);
+});
+
+it('starts with a Google service account', async () => {
+  const account = { client_email: 'server@example.com', private_key: generateKeyPair().privateKey };
+  const path = writeTemporaryFile(JSON.stringify(account));
+
+  const serverUrl = await waitForServerUrl(spawnServer({ GOOGLE_SERVICE_ACCOUNT_FILE: path }));
+
+  expect((await request(serverUrl).get('/health')).status).toBe(200);
+});
+
+it('names a malformed credentials file without quoting it', async () => {
+  const path = writeTemporaryFile('secret text');
+
+  expect(await waitForFailure(spawnServer({ GOOGLE_SERVICE_ACCOUNT_FILE: path })))
+    .toEqual({ exitCode: 1, output: `${path} must contain a service account key\n` });
+});
+
+it('exits with one line when DATABASE_URL is missing', async () => {
+  expect(await waitForFailure(spawnServer({ DATABASE_URL: '' })))
+    .toEqual({ exitCode: 1, output: 'DATABASE_URL must be set\n' });
+});
+
+it('exits with code 0 on SIGTERM', async () => {
+  const child = spawnServer();
+  await registerUser(await waitForServerUrl(child));
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
