@@ -24,8 +24,10 @@ export function createApp({
   // With false rather than 0, express-rate-limit reports a proxy that was not declared.
   app.set('trust proxy', trustedProxyCount || false);
   app.disable('etag');
+  app.disable('x-powered-by');
 
-  app.use(helmet(), disableCaching);
+  // Helmet's other headers protect HTML documents, and every response here is JSON.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), disableCaching);
   app.use('/entitlement', createEntitlementRouter(rateLimits));
   app.use('/anon', createAnonRouter(rateLimits));
   app.use('/health', createHealthRouter(rateLimits));

@@ -14,7 +14,7 @@ function isRefreshDue(purchase, nowMs) {
 }
 
 async function refreshPurchase({ pool, purchaseVerifiers }, purchase) {
-  if (!await claimRefresh(pool, purchase)) return;
+  if (!await claimRefresh(pool, purchase.id, MIN_REFRESH_INTERVAL_MS)) return;
   // Without an answer from the store, the last known state stands.
   const refreshedPurchase = await queryStore(
     purchaseVerifiers,

@@ -35,14 +35,14 @@ export async function linkPurchase(pool, userId, store, purchase) {
   });
 }
 
-/** Records that the store is being asked. Returns false when another request got there first. */
-export async function claimRefresh(pool, { id, requestedAt }) {
+/**
+ * Records that the store is being asked about the purchase. Returns false when any instance
+ * has already done so within minIntervalMs.
+ */
+export async function claimRefresh(pool, purchaseId, minIntervalMs) {
   const rows = await runQuery(pool, {
-    text: `
-      UPDATE purchases SET requested_at = $3
-      WHERE id = $1 AND date_trunc('milliseconds', requested_at) = $2
-      RETURNING id`,
-    values: [id, new Date(requestedAt), new Date()],
+    text: 'UPDATE purchases SET requested_at = $2 WHERE id = $1 AND requested_at <= $3 RETURNING id',
+    values: [purchaseId, new Date(), new Date(Date.now() - minIntervalMs)],
   });
   return rows.length > 0;
 }

@@ -8,20 +8,6 @@ function hashToken(token) {
   return hash('sha256', token, 'buffer');
 }
 
-function toPurchase(row) {
-  return {
-    id: row.purchase_id,
-    store: row.store,
-    storePurchaseId: row.store_purchase_id,
-    environment: row.environment,
-    plan: row.plan,
-    isGranted: row.is_granted,
-    expiresAt: row.expires_at?.getTime() ?? null,
-    statedAt: row.stated_at.getTime(),
-    requestedAt: row.requested_at.getTime(),
-  };
-}
-
 export async function createAnonymousUser(pool) {
   const anonymousUserId = randomUUID();
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
@@ -37,8 +23,12 @@ export async function findUserByToken(pool, token) {
   const rows = await runQuery(pool, {
     name: 'findUserByToken',
     text: `
-      SELECT anonymous_users.id, purchase_id, store, store_purchase_id, environment, plan,
-        is_granted, expires_at, stated_at, requested_at
+      SELECT anonymous_users.id AS "userId", purchases.id, store, environment, plan,
+        store_purchase_id AS "storePurchaseId",
+        is_granted AS "isGranted",
+        round(date_part('epoch', expires_at) * 1000) AS "expiresAt",
+        round(date_part('epoch', stated_at) * 1000) AS "statedAt",
+        round(date_part('epoch', requested_at) * 1000) AS "requestedAt"
       FROM anonymous_users
       LEFT JOIN user_purchases ON user_id = anonymous_users.id
       LEFT JOIN purchases ON purchases.id = purchase_id
@@ -46,5 +36,5 @@ export async function findUserByToken(pool, token) {
     values: [hashToken(token)],
   });
   if (rows.length === 0) return null;
-  return { id: rows[0].id, purchases: rows.filter((row) => row.purchase_id).map(toPurchase) };
+  return { id: rows[0].userId, purchases: rows.filter(({ id }) => id !== null) };
 }
