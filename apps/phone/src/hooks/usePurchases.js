@@ -17,12 +17,7 @@ async function fetchOffers(billing) {
 /** Loads the store's offers, `{ plan, displayPrice, priceAmount, currencyCode }`, yearly first. */
 export function useOffers() {
   const { billing } = useServices();
-  return useQuery({
-    queryKey: ['billing', 'offers'],
-    queryFn: () => fetchOffers(billing),
-    retry: false,
-    staleTime: 0,
-  });
+  return useQuery({ queryKey: ['billing', 'offers'], queryFn: () => fetchOffers(billing) });
 }
 
 /** Takes a plan. `data` is 'purchased', 'pending', 'cancelled' or 'failed'. */

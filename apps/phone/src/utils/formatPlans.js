@@ -10,7 +10,7 @@ export function formatPlanPrice({ plan, displayPrice }, t) {
 /** Returns the line under a plan's name. A yearly offer is compared with the monthly offer. */
 export function formatPlanDetail(offer, offers, t) {
   const monthlyAmount = offer.priceAmount / MONTHS_PER_YEAR;
-  const monthlyPrice = monthlyAmount.toLocaleString(undefined, {
+  const monthlyPrice = monthlyAmount.toLocaleString('en-GB', {
     style: 'currency', currency: offer.currencyCode,
   });
   const detail = t(`pro:planDetail.${offer.plan}`, { monthlyPrice });
@@ -18,7 +18,7 @@ export function formatPlanDetail(offer, offers, t) {
   if (offer.plan !== 'yearly' || !monthlyOffer) return detail;
 
   // Rounded down, so that the saving is never overstated.
-  const percent = Math.floor(100 * (1 - monthlyAmount / monthlyOffer.priceAmount));
+  const percent = Math.floor(100 - (100 * monthlyAmount) / monthlyOffer.priceAmount);
   return percent > 0 ? t('pro:planDetailWithSaving', { detail, percent }) : detail;
 }
 

@@ -23,8 +23,20 @@ function isCurrent(serverEntitlement, nowMs) {
   return expiresAt === null || nowMs < Math.max(expiresAt, receivedAt + CLOCK_SKEW_ALLOWANCE_MS);
 }
 
+function setVerdict(record, receipt, verdict) {
+  const purchases = record.purchases.map((purchase) => (
+    purchase.receipt === receipt ? { ...purchase, verdict } : purchase
+  ));
+  return { ...record, purchases };
+}
+
 export function getUnverifiedPurchases(record) {
   return record.purchases.filter(({ verdict }) => verdict === 'awaited');
+}
+
+export function selectNewPurchases(record, storePurchases) {
+  const knownReceipts = record.purchases.map(({ receipt }) => receipt);
+  return storePurchases.filter(({ receipt }) => !knownReceipts.includes(receipt));
 }
 
 /** Adds a purchase that the store confirms, unless the server has refused that same receipt. */
@@ -37,17 +49,6 @@ export function addStorePurchase(record, { plan, store, receipt }, nowMs) {
     plan, store, receipt, verdict: 'awaited', provisionalExpiresAt: nowMs + PROVISIONAL_DURATION_MS,
   };
   return { ...record, purchases: [addedPurchase, ...otherPurchases] };
-}
-
-export function removeRefusedPurchases(record) {
-  return { ...record, purchases: record.purchases.filter((purchase) => !isRefused(purchase)) };
-}
-
-export function setVerdict(record, receipt, verdict) {
-  const purchases = record.purchases.map((purchase) => (
-    purchase.receipt === receipt ? { ...purchase, verdict } : purchase
-  ));
-  return { ...record, purchases };
 }
 
 /** A new anonymousUserId owns nothing on the server, so accepted purchases are sent again. */
@@ -63,6 +64,13 @@ export function setAnonymousUserId(record, anonymousUserId) {
 export function setServerEntitlement(record, entitlement, nowMs) {
   if (!entitlement.active && getUnverifiedPurchases(record).length > 0) return record;
   return { ...record, serverEntitlement: { ...entitlement, receivedAt: nowMs } };
+}
+
+/** Stores the server's answer to `receipt`. An answer without an entitlement means "invalid". */
+export function applyVerdict(record, receipt, { entitlement }, nowMs) {
+  if (!entitlement) return setVerdict(record, receipt, 'invalid');
+  const verdict = entitlement.active ? 'active' : 'inactive';
+  return setServerEntitlement(setVerdict(record, receipt, verdict), entitlement, nowMs);
 }
 
 /**

@@ -3,26 +3,21 @@ import { loadEntitlementRecord, saveEntitlementRecord } from './entitlementCache
 import {
   EMPTY_RECORD,
   addStorePurchase,
+  applyVerdict,
   getUnverifiedPurchases,
-  removeRefusedPurchases,
   resolveEntitlement,
+  selectNewPurchases,
   setAnonymousUserId,
   setServerEntitlement,
-  setVerdict,
 } from './entitlementRecord.js';
 import { runWithTimeout } from './runWithTimeout.js';
 
 /** The store's list is on the device, so this only bounds a billing service that hangs. */
-const OWNED_PURCHASES_TIMEOUT_MS = 3000;
+const STORE_TIMEOUT_MS = 3000;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_REFRESH_DELAY_MS = 60 * 60 * 1000;
 
 const LOADING_SNAPSHOT = { status: 'loading', entitlement: null, hasInvalidPurchase: false };
-
-function getVerdict(answer) {
-  if (answer.kind === 'invalid') return 'invalid';
-  return answer.entitlement.active ? 'active' : 'inactive';
-}
 
 /**
  * Decides whether Pro is unlocked, from the cache, the store and the server.
@@ -36,12 +31,18 @@ export function createEntitlementService(services) {
   let record = EMPTY_RECORD;
   let snapshot = LOADING_SNAPSHOT;
   let cacheLoad = null;
-  let refreshQueue = Promise.resolve();
+  let taskQueue = Promise.resolve();
   let refreshTimer = null;
   let retryCount = 0;
   let isStarted = false;
 
   const isActive = () => resolveEntitlement(record, Date.now()).active;
+
+  /** Runs tasks one at a time, so that an old answer never replaces a newer one. */
+  function enqueueTask(task) {
+    taskQueue = taskQueue.then(task, task);
+    return taskQueue;
+  }
 
   function publishRecord() {
     const entitlement = resolveEntitlement(record, Date.now());
@@ -63,28 +64,27 @@ export function createEntitlementService(services) {
     }
   }
 
-  /** Adds the store's on-device list to the record. Returns false when the store gave no answer. */
+  /**
+   * Adds the store's on-device list to the record: all of it when nothing else grants access,
+   * otherwise only new receipts. Returns false when the store gives no answer.
+   */
   async function addOwnedPurchases() {
-    try {
-      addStorePurchases(
-        await runWithTimeout(() => billing.getOwnedPurchases(), OWNED_PURCHASES_TIMEOUT_MS),
-      );
-      return true;
-    } catch {
-      return false;
-    }
+    const purchases = await runWithTimeout(() => billing.getOwnedPurchases(), STORE_TIMEOUT_MS)
+      .catch(() => null);
+    if (!purchases) return false;
+    addStorePurchases(isActive() ? selectNewPurchases(record, purchases) : purchases);
+    return true;
   }
 
-  async function submitUnverifiedPurchases() {
-    for (const purchase of getUnverifiedPurchases(record)) {
+  /** Records the server's verdict on each purchase. Returns false when one gets no verdict. */
+  async function submitPurchases(purchases) {
+    let hasEveryVerdict = true;
+    for (const purchase of purchases) {
       const answer = await api.submitPurchase(purchase);
-      if (answer.kind !== 'unavailable') {
-        record = setVerdict(record, purchase.receipt, getVerdict(answer));
-      }
-      if (answer.kind === 'answered') {
-        record = setServerEntitlement(record, answer.entitlement, Date.now());
-      }
+      if (answer.kind === 'unavailable') hasEveryVerdict = false;
+      else record = applyVerdict(record, purchase.receipt, answer, Date.now());
     }
+    return hasEveryVerdict;
   }
 
   async function synchronizeRecord() {
@@ -94,8 +94,8 @@ export function createEntitlementService(services) {
       record = setAnonymousUserId(record, answer.anonymousUserId);
       record = setServerEntitlement(record, answer.entitlement, Date.now());
     }
-    if (!isActive()) await addOwnedPurchases();
-    if (isServerAvailable) await submitUnverifiedPurchases();
+    await addOwnedPurchases();
+    if (isServerAvailable) await submitPurchases(getUnverifiedPurchases(record));
     await publishRecord();
   }
 
@@ -106,9 +106,9 @@ export function createEntitlementService(services) {
     return remainingMs > 0 ? remainingMs : Infinity;
   }
 
-  /** Asks the server and the store again. Refreshes run one at a time and never reject. */
+  /** Asks the server and the store again in the background, then schedules the next refresh. */
   function refreshEntitlement() {
-    refreshQueue = refreshQueue.then(async () => {
+    enqueueTask(async () => {
       if (!isStarted) return;
       await synchronizeRecord();
       retryCount = getUnverifiedPurchases(record).length > 0 ? retryCount + 1 : 0;
@@ -118,7 +118,6 @@ export function createEntitlementService(services) {
         refreshTimer = setTimeout(refreshEntitlement, delayMs);
       }
     });
-    return refreshQueue;
   }
 
   /**
@@ -142,17 +141,13 @@ export function createEntitlementService(services) {
     await cacheLoad;
     addStorePurchases(purchases);
     await publishRecord();
-  }
-
-  async function acceptPurchase(purchase) {
-    await acceptPurchases([purchase]);
     refreshEntitlement();
   }
 
   /** Resolves to 'purchased', 'pending', 'cancelled' or 'failed'. */
   async function purchasePlan(plan) {
     const result = await billing.purchase(plan).catch(() => ({ kind: 'failed' }));
-    if (result.kind === 'purchased') await acceptPurchase(result);
+    if (result.kind === 'purchased') await acceptPurchases([result]);
     return result.kind;
   }
 
@@ -160,16 +155,15 @@ export function createEntitlementService(services) {
   async function restorePurchases() {
     const purchases = await billing.restore().catch(() => null);
     if (!purchases) return 'restoreFailed';
+    if (purchases.length === 0) return 'nothingToRestore';
     await acceptPurchases(purchases);
-    if (isActive()) {
-      refreshEntitlement();
-    } else if (purchases.length > 0) {
-      // The server refused these receipts before: they unlock only after it is asked again.
-      record = removeRefusedPurchases(record);
-      addStorePurchases(purchases);
-      await refreshEntitlement();
-    }
-    return purchases.length > 0 && isActive() ? 'restored' : 'nothingToRestore';
+    if (isActive()) return 'restored';
+
+    // The server refused these receipts before, so only a new verdict unlocks them.
+    const hasEveryVerdict = await enqueueTask(() => submitPurchases(purchases));
+    await publishRecord();
+    if (isActive()) return 'restored';
+    return hasEveryVerdict ? 'nothingToRestore' : 'restoreFailed';
   }
 
   /** Loads the cache, listens to the store and starts refreshing. Returns the stop function. */
@@ -179,13 +173,13 @@ export function createEntitlementService(services) {
       record = cachedRecord ?? EMPTY_RECORD;
       return cachedRecord !== null;
     });
-    refreshQueue = refreshQueue.then(publishLocalDecision);
+    enqueueTask(publishLocalDecision);
     refreshEntitlement();
-    const unsubscribeFromStore = billing.onEntitlementChange(acceptPurchase);
+    const unsubscribe = billing.onEntitlementChange((purchase) => acceptPurchases([purchase]));
     return () => {
       isStarted = false;
       clearTimeout(refreshTimer);
-      unsubscribeFromStore();
+      unsubscribe();
     };
   }
 
