@@ -1,0 +1,92 @@
+package com.tinless.common
+
+import android.content.Context
+import android.net.Uri
+import com.google.android.gms.wearable.Asset
+import com.google.android.gms.wearable.CapabilityClient
+import com.google.android.gms.wearable.DataClient
+import com.google.android.gms.wearable.DataEvent
+import com.google.android.gms.wearable.DataItem
+import com.google.android.gms.wearable.DataMapItem
+import com.google.android.gms.wearable.PutDataMapRequest
+import com.google.android.gms.wearable.Wearable
+import kotlinx.coroutines.Dispatchers
+import kotlinx.coroutines.channels.awaitClose
+import kotlinx.coroutines.flow.Flow
+import kotlinx.coroutines.flow.callbackFlow
+import kotlinx.coroutines.tasks.await
+import kotlinx.coroutines.withContext
+import java.util.UUID
+
+/**
+ * Exchanges texts with the other device as data items, which wait while it is out of reach.
+ * The suspending functions throw ApiException on a phone without Wear OS support.
+ */
+class DataLayer(context: Context) {
+    private val dataClient = Wearable.getDataClient(context)
+    private val capabilityClient = Wearable.getCapabilityClient(context)
+    private val nodeClient = Wearable.getNodeClient(context)
+
+    suspend fun putText(path: String, text: String) {
+        val request = PutDataMapRequest.create(path)
+        // A data item holds 100 KB. An asset has no such limit.
+        request.dataMap.putAsset(TEXT_KEY, Asset.createFromBytes(text.toByteArray()))
+        // The Data Layer ignores a put that changes nothing, so a repeat needs a new nonce.
+        request.dataMap.putString(NONCE_KEY, UUID.randomUUID().toString())
+        dataClient.putDataItem(request.asPutDataRequest().setUrgent()).await()
+    }
+
+    suspend fun listItems(pathPrefix: String): List<DataItem> {
+        val buffer = dataClient.getDataItems(toUri(pathPrefix), DataClient.FILTER_PREFIX).await()
+        try {
+            return buffer.map { it.freeze() }
+        } finally {
+            buffer.release()
+        }
+    }
+
+    suspend fun readText(item: DataItem): String = withContext(Dispatchers.IO) {
+        val asset = DataMapItem.fromDataItem(item).dataMap.getAsset(TEXT_KEY)
+        requireNotNull(asset) { "Data item ${item.uri} has no asset named $TEXT_KEY" }
+        dataClient.getFdForAsset(asset).await().inputStream.use { it.readBytes().decodeToString() }
+    }
+
+    suspend fun deleteItem(path: String) {
+        dataClient.deleteDataItems(toUri(path), DataClient.FILTER_LITERAL).await()
+    }
+
+    suspend fun hasConnectedNode(): Boolean = nodeClient.connectedNodes.await().isNotEmpty()
+
+    suspend fun isInstalled(capability: String): Boolean =
+        hasCapableNode(capability, CapabilityClient.FILTER_ALL)
+
+    suspend fun isReachable(capability: String): Boolean =
+        hasCapableNode(capability, CapabilityClient.FILTER_REACHABLE)
+
+    /** Emits when an item under [pathPrefix] is created or replaced. */
+    fun observeArrivals(pathPrefix: String): Flow<Unit> = callbackFlow {
+        val listener = DataClient.OnDataChangedListener { events ->
+            if (events.any { it.type == DataEvent.TYPE_CHANGED }) trySend(Unit)
+        }
+        dataClient.addListener(listener, toUri(pathPrefix), DataClient.FILTER_PREFIX)
+        awaitClose { dataClient.removeListener(listener) }
+    }
+
+    /** Emits when a device with [capability] appears or disappears. */
+    fun observeCapability(capability: String): Flow<Unit> = callbackFlow {
+        val listener = CapabilityClient.OnCapabilityChangedListener { trySend(Unit) }
+        capabilityClient.addListener(listener, capability)
+        awaitClose { capabilityClient.removeListener(listener, capability) }
+    }
+
+    private suspend fun hasCapableNode(capability: String, nodeFilter: Int): Boolean =
+        capabilityClient.getCapability(capability, nodeFilter).await().nodes.isNotEmpty()
+
+    /** The wildcard host matches an item whichever device created it. */
+    private fun toUri(path: String): Uri = Uri.parse("wear://*$path")
+
+    private companion object {
+        const val TEXT_KEY = "text"
+        const val NONCE_KEY = "nonce"
+    }
+}
