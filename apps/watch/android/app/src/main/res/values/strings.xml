@@ -1,0 +1,3 @@
+<resources>
+    <string name="session_in_play">Squash session in play</string>
+</resources>

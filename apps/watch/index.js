@@ -1,0 +1,30 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createWatchRuntime } from '@tinless/watch-state';
+import { AppRegistry } from 'react-native';
+import App from './App.js';
+import appConfig from './app.json';
+import BackGestureView from './src/native/BackGestureView.js';
+import { host } from './src/native/host.js';
+import { waitUntilTicksStop } from './src/native/ticks.js';
+
+const runtime = createWatchRuntime(host);
+const services = { runtime };
+
+function Root() {
+  return (
+    <BackGestureView onBack={runtime.goBack}>
+      <App services={services} />
+    </BackGestureView>
+  );
+}
+
+/** The foreground service and its wake lock last until this resolves. */
+async function runSessionTask() {
+  await waitUntilTicksStop();
+  await runtime.waitUntilIdle();
+}
+
+AppRegistry.registerComponent(appConfig.name, () => Root);
+AppRegistry.registerHeadlessTask('TinlessSessionTask', () => runSessionTask);
+runtime.start();
