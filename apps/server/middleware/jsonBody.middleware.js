@@ -7,14 +7,20 @@ const MAX_BODY_BYTES = 16 * 1024;
 
 const parseJson = express.json({ limit: MAX_BODY_BYTES, inflate: false, type: () => true });
 
+function createTooLargeError() {
+  return new HttpError(413, 'bodyTooLarge', `The body must be at most ${MAX_BODY_BYTES} bytes`);
+}
+
 function toHttpError(parserError) {
   return parserError.type === 'entity.too.large'
-    ? new HttpError(413, 'bodyTooLarge', `The body must be at most ${MAX_BODY_BYTES} bytes`)
+    ? createTooLargeError()
     : new HttpError(400, 'invalidBody', 'The body must be an uncompressed JSON object in UTF-8');
 }
 
 /** Parses the body as JSON whatever its Content-Type, so that MAX_BODY_BYTES always applies. */
 export function parseJsonBody(request, response, next) {
+  // The parser would wait for the whole upload before refusing it.
+  if (Number(request.get('Content-Length')) > MAX_BODY_BYTES) throw createTooLargeError();
   parseJson(request, response, (error) => next(error && toHttpError(error)));
 }
 

@@ -1,5 +1,6 @@
 export default {
   name: 'Tinless Pro',
+  checking: 'Checking your plan…',
   paywall: {
     title: 'See what every swing is\u00A0telling you',
     lapsedTitle: 'Pick up where you left\u00A0off',
