@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDatabase } from '../../../../../test/factories/database.js';
 import { createSwings } from '../../../../../test/factories/session.js';
+import { createSessionOn } from '../../../../../test/factories/time.js';
 import { createProfile } from '../../../src/database/profiles.js';
+import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { createSessionOn, fixClock } from '../../support/datedSessions.js';
 
 const LATEST_SESSION = createSessionOn('2027-01-08', 78, {
   swings: createSwings(6, { score: 78, followThroughScore: 90 }), avgHeartRate: null,

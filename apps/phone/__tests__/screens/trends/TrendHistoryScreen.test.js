@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { OWNER_PROFILE_ID } from '@tinless/core';
 import moment from 'moment';
 import { createSwings } from '../../../../../test/factories/session.js';
+import { createSessionOn } from '../../../../../test/factories/time.js';
 import { countSvgNodes, dragChartTo, layOutChart } from '../../support/charts.js';
+import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { createSessionOn, fixClock } from '../../support/datedSessions.js';
 
 const SESSIONS = [
   createSessionOn('2026-11-04', 60, { drillType: 'drop', swings: createSwings(5, { type: 'drop', score: 60 }) }),

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../../../../test/factories/database.js';
+import { createSessionOn } from '../../../../../test/factories/time.js';
 import { dragChartTo, layOutChart } from '../../support/charts.js';
+import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { createSessionOn, fixClock } from '../../support/datedSessions.js';
 
 const SESSIONS = [
   createSessionOn('2026-09-02', 64), createSessionOn('2026-11-04', 70), createSessionOn('2027-01-06', 78),

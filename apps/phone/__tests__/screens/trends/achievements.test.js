@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createSessionOn } from '../../../../../test/factories/time.js';
+import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { createSessionOn, fixClock } from '../../support/datedSessions.js';
 
 const THREE_WEEKS = ['2026-12-23', '2026-12-30', '2027-01-06'].map((date) => createSessionOn(date));
 const CELEBRATION = '2 achievements unlocked';

@@ -43,8 +43,8 @@ export default function StreakCard({ streak }) {
   return (
     <Card style={isInline && styles.inlineCard}>
       <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={28} color={hasStreak ? 'accent' : 'textMuted'} />
-      <View accessible style={isInline && styles.inlineText}>
-        <AppText variant="heading">
+      <View style={isInline && styles.inlineText}>
+        <AppText variant="heading" role="heading">
           {hasStreak ? t('trends:streak.current', { count: currentWeekCount }) : t('trends:streak.none')}
         </AppText>
         {describeStreak(streak, t).map((line) => (

@@ -1,0 +1,78 @@
+import { createSessionOn, FIXED_NOW_MS } from '../../../test/factories/time.js';
+
+const OPPONENT_NAMES = ['Ali', 'Bo', 'Cat', 'Dev', 'Maximiliana Featherstonehaugh-Montgomery'];
+
+function createScene(name, options, playSteps) {
+  return {
+    name,
+    device: 'phone',
+    options: { nowMs: FIXED_NOW_MS, ...options },
+    async playScene(preview) {
+      const pressControl = (role, controlName) => (
+        preview.phone.getByRole(role, { name: controlName }).first().click()
+      );
+      await pressControl('tab', 'Trends');
+      await playSteps({ ...preview, pressControl, goBack: () => pressControl('tab', 'Trends') });
+    },
+  };
+}
+
+export default [
+  createScene('trends-season', { demoWeekCount: 30 }, async ({
+    pressControl, goBack, captureScreen, capturePages,
+  }) => {
+    await captureScreen('trends-many-unlocked');
+    await pressControl('button', 'Close');
+    await capturePages('trends');
+    await pressControl('radio', '4 weeks');
+    await pressControl('img', /^Quality over/);
+    await captureScreen('trends-touched');
+
+    await pressControl('button', /^Average quality/);
+    await pressControl('radio', '3 months');
+    await capturePages('trends-history');
+    await goBack();
+    await pressControl('button', /^Swing speed/);
+    await pressControl('button', 'Shot: All shots');
+    await pressControl('radio', 'Drive');
+    await captureScreen('trends-history-one-shot');
+
+    await goBack();
+    await pressControl('button', 'See all achievements');
+    await capturePages('trends-achievements');
+    await goBack();
+    await pressControl('button', /: won \d+, lost/);
+    await captureScreen('trends-head-to-head');
+  }),
+
+  createScene('trends-years', { demoWeekCount: 110 }, async ({ pressControl, captureScreen }) => {
+    await pressControl('button', 'Close');
+    await pressControl('radio', '1 year');
+    await captureScreen('trends-year');
+    await pressControl('button', /^Average quality/);
+    await captureScreen('trends-year-history');
+  }),
+
+  createScene('trends-first-session', { sessions: [createSessionOn('2027-01-06')] }, async ({
+    pressControl, captureScreen, capturePages,
+  }) => {
+    await capturePages('trends-first-session');
+    await pressControl('button', /^Average quality/);
+    await captureScreen('trends-first-session-history');
+  }),
+
+  createScene('trends-after-a-break', {
+    sessions: OPPONENT_NAMES.map((opponentName, index) => (
+      createSessionOn(`2026-09-1${index}`, 75, { opponentName, gameScores: Array(3).fill([11, 7]) })
+    )),
+  }, async ({ pressControl, captureScreen, capturePages }) => {
+    await pressControl('button', 'Close');
+    await capturePages('trends-no-streak');
+    await pressControl('button', 'See all opponents');
+    await captureScreen('trends-opponents');
+    await pressControl('button', /^Maximiliana/);
+    await captureScreen('trends-head-to-head-long-name');
+  }),
+
+  createScene('trends-empty', {}, ({ captureScreen }) => captureScreen('trends-empty')),
+];
