@@ -74,5 +74,15 @@ export default [
     await captureScreen('trends-head-to-head-long-name');
   }),
 
-  createScene('trends-empty', {}, ({ captureScreen }) => captureScreen('trends-empty')),
+  ...[['empty', 'working'], ['loading', 'slow'], ['error', 'failing']].map(([state, condition]) => ({
+    name: `trends-${state}`,
+    device: 'phone',
+    async playScene({ phone, selectSetting, captureScreen }) {
+      const tab = phone.getByRole('tab', { name: 'Trends' });
+      await tab.waitFor();
+      await selectSetting('database', condition);
+      await tab.click();
+      await captureScreen(`trends-${state}`);
+    },
+  })),
 ];

@@ -24,8 +24,13 @@ const useStyles = createThemedStyles(({ colors, outline }) => ({
   tooltip: {
     ...outline,
     position: 'absolute',
+    top: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 2,
     borderRadius: RADII.segment,
     backgroundColor: colors.surfaceRaised,
   },
@@ -37,16 +42,16 @@ export default function ChartCursor({ layout, point }) {
   const { width, padding } = layout;
   const left = layout.scaleX(point.x);
   const tooltipPosition = left > width / 2
-    ? { top: 0, right: width - left + MARKER_SIZE }
-    : { top: 0, left: left + MARKER_SIZE };
+    ? { right: width - left + SPACING.sm, maxWidth: left - SPACING.sm }
+    : { left: left + SPACING.sm, maxWidth: width - left - SPACING.sm };
 
   return (
     <>
-      <View style={[styles.line, { left: left - 0.5, top: padding.top, bottom: padding.bottom }]} />
+      <View style={[styles.line, { left: left - 0.5, top: 0, bottom: padding.bottom }]} />
       <View style={[styles.marker, { left, top: layout.scaleY(point.y) }]} />
       {point.title && (
         <View style={[styles.tooltip, tooltipPosition]}>
-          <AppText variant="figureSmall" maxFontSizeMultiplier={MAX_FONT_SCALE}>{point.title}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>{point.title}</AppText>
           <AppText variant="footnote" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {point.caption}
           </AppText>

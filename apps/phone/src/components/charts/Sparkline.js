@@ -6,10 +6,10 @@ import { useTheme } from '../../context/ThemeContext.js';
 import { chartPointPropType } from './chartPropTypes.js';
 import { useMeasuredWidth } from './useMeasuredWidth.js';
 
-const HEIGHT = 36;
+const HEIGHT = 30;
 const STROKE_WIDTH = 2;
 /** Added above and below the values, so that a change of 1 does not fill the height. */
-const Y_MARGIN = 1;
+const Y_MARGIN = 2;
 
 const styles = StyleSheet.create({ frame: { height: HEIGHT, pointerEvents: 'none' } });
 
@@ -33,6 +33,7 @@ export default function Sparkline({ data }) {
             padding={STROKE_WIDTH}
             domain={{ y: [Math.min(...values) - Y_MARGIN, Math.max(...values) + Y_MARGIN] }}
             data={data}
+            interpolation="monotoneX"
             groupComponent={<G />}
             style={{ data: lineStyle }}
           />

@@ -7,7 +7,8 @@ const CHARACTER_WIDTH_RATIO = 0.62;
 const LABEL_GAP = 8;
 /** Room for a marker drawn on the top or right edge of the plot. */
 const MARKER_MARGIN = 8;
-const TICK_STEPS = [2, 5, 10, 20, 25, 40, 50, 100, 200, 500];
+const TICK_STEPS = [5, 10, 20, 25, 40, 50, 100, 200, 500];
+const MIN_INTERVAL_COUNT = 2;
 const MAX_INTERVAL_COUNT = 3;
 
 /** Returns evenly spaced round tick values that enclose values, which are from 0 to 1,000. */
@@ -16,11 +17,9 @@ function getRoundTicks(values) {
   const maximum = Math.max(...values);
   const countIntervals = (step) => Math.ceil(maximum / step) - Math.floor(minimum / step);
   const step = TICK_STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT);
-  const intervalCount = countIntervals(step);
-  // A narrow spread is widened to two intervals, starting one step lower.
-  const firstStepIndex = Math.max(0, Math.floor(minimum / step) - (intervalCount < 2 ? 1 : 0));
-  const tickCount = Math.max(2, intervalCount) + 1;
-  return Array.from({ length: tickCount }, (_, index) => (firstStepIndex + index) * step);
+  const intervalCount = Math.max(MIN_INTERVAL_COUNT, countIntervals(step));
+  const firstTick = Math.max(0, Math.ceil(maximum / step) - intervalCount) * step;
+  return Array.from({ length: intervalCount + 1 }, (_, index) => firstTick + index * step);
 }
 
 function createLinearScale([domainStart, domainEnd], [rangeStart, rangeEnd]) {

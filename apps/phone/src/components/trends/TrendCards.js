@@ -21,7 +21,7 @@ export default function TrendCards({ trends, range, onOpen }) {
             <Icon name="chevron-forward" size={16} color="textMuted" />
           </TrendHeadline>
         </Touchable>
-        {mainTrend.buckets.length > 0 && (
+        {mainTrend.buckets.length > 1 && (
           <TrendChart key={range.name} trend={mainTrend} range={range} />
         )}
         <SparseTrendNotice trend={mainTrend} range={range} />

@@ -1,19 +1,19 @@
 import PropTypes from 'prop-types';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
 import { VictoryArea } from 'victory-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import ChartDots from '../charts/ChartDots.js';
 import ChartFrame from '../charts/ChartFrame.js';
+import ChartGradient from '../charts/ChartGradient.js';
 import { rangePropType, trendPropType } from './trendPropTypes.js';
 import {
   createDateTicks, createLineData, formatBucketDate, getBucketX,
 } from './trendSeries.js';
 import { useMetricUnit } from './useMetricUnit.js';
 
-const AREA_STYLE = {
-  fillOpacity: 0.13, strokeWidth: 2.5, strokeLinecap: 'round', strokeLinejoin: 'round',
-};
+const LINE_STYLE = { strokeWidth: 2.25, strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 function describeTrend({ metric, buckets }, range, unit, t) {
   const values = buckets.map((bucket) => bucket.value);
@@ -37,8 +37,10 @@ export default function TrendChart({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const gradientId = useId();
   const unit = useMetricUnit(trend.metric);
   const axisUnit = unit ?? t('trends:chart.scoreUnit');
+  const dotRadius = range.name === 'year' ? 1.75 : 2.75;
   const bucketPoints = trend.buckets.map((bucket) => ({
     x: getBucketX(bucket, range),
     y: bucket.value,
@@ -51,25 +53,27 @@ export default function TrendChart({
 
   return (
     <ChartFrame
-      height={isDetailed ? 220 : 144}
+      height={isDetailed ? 220 : 130}
       summary={describeTrend(trend, range, axisUnit, t)}
       xDomain={[range.firstDayIndex - 1, range.lastDayIndex]}
       xTicks={createDateTicks(range)}
       yValues={[...bucketPoints, ...sessionPoints].map((point) => point.y)}
-      yUnit={axisUnit}
+      yUnit={isDetailed ? axisUnit : unit}
       touchPoints={bucketPoints}
       selectedX={selectedX}
       onSelect={onSelect}
     >
-      <ChartDots data={sessionPoints} color={colors.textMuted} radius={2.5} opacity={0.6} />
+      <ChartGradient gradientId={gradientId} color={colors.accent} />
+      <ChartDots data={sessionPoints} color={colors.textMuted} radius={dotRadius} opacity={0.5} />
       {bucketPoints.length > 1 && (
         <VictoryArea
           data={createLineData(trend.buckets, range)}
+          interpolation="monotoneX"
           groupComponent={<G />}
-          style={{ data: { ...AREA_STYLE, fill: colors.accent, stroke: colors.accent } }}
+          style={{ data: { ...LINE_STYLE, fill: `url(#${gradientId})`, stroke: colors.accent } }}
         />
       )}
-      <ChartDots data={bucketPoints} color={colors.accent} radius={range.name === 'year' ? 2 : 3} />
+      <ChartDots data={bucketPoints} color={colors.accent} radius={dotRadius} />
       <ChartDots data={bucketPoints.slice(-1)} color={colors.accent} radius={5} />
     </ChartFrame>
   );

@@ -66,17 +66,17 @@ export default function TrendHistory({
         <SparseTrendNotice trend={trend} range={range} />
       </Card>
       {hasPoints && (
-        <>
-          <BucketSessionsCard
-            trend={trend}
-            range={range}
-            bucketIndex={bucketIndex}
-            onSelect={(bucket) => setSelectedX(getBucketX(bucket, range))}
-          />
-          <Card title={t('trends:history.highest')}>
-            <TrendPointRow point={findHighestPoint(trend.points)} metric={trend.metric} />
-          </Card>
-        </>
+      <BucketSessionsCard
+        trend={trend}
+        range={range}
+        bucketIndex={bucketIndex}
+        onSelect={(bucket) => setSelectedX(getBucketX(bucket, range))}
+      />
+      )}
+      {trend.points.length > 1 && (
+      <Card title={t('trends:history.highest')}>
+        <TrendPointRow point={findHighestPoint(trend.points)} metric={trend.metric} />
+      </Card>
       )}
     </>
   );

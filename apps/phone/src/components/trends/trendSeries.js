@@ -1,7 +1,11 @@
-import { getDayDate, getDayIndex, splitAtEmptyWeeks } from '@tinless/core';
+import {
+  getDayDate, getDayIndex, getRoundedMean, splitAtEmptyWeeks,
+} from '@tinless/core';
 import { formatDate, formatSessionDate } from '../../utils/formatDates.js';
 
 const THURSDAY_OFFSET = 3;
+/** A sparkline has room for about this many distinct turns. */
+const SPARKLINE_RESOLUTION = 13;
 
 /** Returns the dayIndex at which bucket is drawn: its own day, or the middle of its week. */
 export function getBucketX(bucket, range) {
@@ -14,6 +18,16 @@ export function createLineData(buckets, range) {
     const points = segment.map((bucket) => ({ x: getBucketX(bucket, range), y: bucket.value }));
     return index === 0 ? points : [{ x: points[0].x - 1, y: null }, ...points];
   });
+}
+
+/** Returns line data in which each value is averaged with its neighbours, more so for many. */
+export function createSparklineData(buckets, range) {
+  const radius = Math.round(buckets.length / SPARKLINE_RESOLUTION);
+  const smoothedBuckets = buckets.map((bucket, index) => {
+    const neighbours = buckets.slice(Math.max(0, index - radius), index + radius + 1);
+    return { ...bucket, value: getRoundedMean(neighbours, 'value', 1) };
+  });
+  return createLineData(smoothedBuckets, range);
 }
 
 /** Returns a tick for each Monday of a range of days, or each first of the month otherwise. */

@@ -15,15 +15,16 @@ export default {
   metric: { qualityScore: 'Quality', avgSpeed: 'Swing speed', consistency: 'Consistency' },
   average: {
     qualityScore: 'Average quality',
-    avgSpeed: 'Average swing speed',
+    avgSpeed: 'Average speed',
     consistency: 'Average consistency',
   },
+  zeroDelta: '±0',
   openHistoryHint: 'Opens the detailed chart',
   bucket: { day: '{{date}}', week: 'Week of {{date}}' },
   chart: {
     scoreUnit: 'out of 100',
     summary: '{{metric}} over {{range}}, {{unit}}. From {{first}} to {{last}}. Lowest {{lowest}}, highest {{highest}}.',
-    noPoints: 'No swings in this period. Choose a longer one, or get back on court.',
+    noPoints: 'No swings in this period. Try another, or get back on court.',
     onePoint: {
       day: 'One day isn’t a trend yet. Play again to draw your line.',
       week: 'One week isn’t a trend yet. Play in another week to draw your line.',
