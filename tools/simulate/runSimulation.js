@@ -17,7 +17,7 @@ async function syncWithoutFaults({ watch, link, phone }) {
 
 function endFaults({ watch, link, phone }) {
   watch.host.killApp();
-  watch.setStorageFull(false);
+  watch.fillStorageAfterWrites(Infinity);
   watch.tearNextAppend(null);
   link.setReachable(true);
   phone.setStorageFull(false);

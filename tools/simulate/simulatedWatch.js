@@ -4,6 +4,7 @@ import { createFakeWatchHost, createFixedClock } from '../../dev/watchHost.fake.
 
 const START_EPOCH_MS = Date.parse('2027-01-06T18:30:00Z');
 const JOURNAL_NAME_PATTERN = /^journal-(.+)\.jsonl$/;
+const WRITE_EFFECT_TYPES = ['writeFile', 'appendFile'];
 const SWING_SAMPLES = generateRecording({ seed: 1, shots: [{ type: 'drive', strokeSide: 'forehand' }] }).samples;
 
 /** Longer than the watch's debounce, so that every score tap counts. */
@@ -30,8 +31,9 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
   let playedRecord = null;
   let journaledRecord = null;
   let isDiscarding = false;
-  let isStorageFull = false;
   let isTearPending = false;
+  let remainingWriteCount = Infinity;
+  let host = null;
 
   function getRecord(sessionId) {
     if (!sessionRecords.has(sessionId)) {
@@ -42,6 +44,10 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
 
   function observeEffect(effect) {
     const [, journalSessionId] = JOURNAL_NAME_PATTERN.exec(effect.name) ?? [];
+    if (WRITE_EFFECT_TYPES.includes(effect.type)) {
+      host.setStorageFull(remainingWriteCount <= 0);
+      remainingWriteCount -= 1;
+    }
     if (effect.type === 'startWorkout') playedRecord = getRecord(effect.sessionId);
     if (effect.type === 'appendFile') {
       journaledRecord = getRecord(journalSessionId);
@@ -51,7 +57,7 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
     if (isDiscarding && journalSessionId) getRecord(journalSessionId).isDiscarded = true;
   }
 
-  const host = createFakeWatchHost({
+  host = createFakeWatchHost({
     clock: createFixedClock(START_EPOCH_MS),
     platform: chance.pickone(['wearOs', 'watchOs']),
     createUuid: () => chance.guid({ version: 4 }),
@@ -68,7 +74,7 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
   async function tapAction(action) {
     const runtime = host.getRuntime();
     const [actionName, winner] = action.split(':');
-    const isStorageSound = !isStorageFull && !isTearPending;
+    const isStorageSound = remainingWriteCount > 0 && !isTearPending;
     isDiscarding = actionName === 'discardSession';
     runtime.sendTap(action);
     await runtime.waitUntilIdle();
@@ -102,10 +108,7 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
     tapRandomControl,
     saveInterruptedSessions,
     playSwing: () => host.advanceTime(host.playRecording(SWING_SAMPLES)),
-    setStorageFull(isFull) {
-      isStorageFull = isFull;
-      host.setStorageFull(isFull);
-    },
+    fillStorageAfterWrites(writeCount) { remainingWriteCount = writeCount; },
     /** A null fraction cancels a tear that has not happened yet. */
     tearNextAppend(fraction) {
       isTearPending = fraction !== null;

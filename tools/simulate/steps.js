@@ -1,8 +1,9 @@
 const MINUTE_MS = 60000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-/** About the number of effects in a save, and of service calls in the sync of two sessions. */
+// A fault can strike anywhere in a save on the watch, or in the phone's sync of two sessions.
 const MAX_EFFECT_COUNT = 12;
+const MAX_WRITE_COUNT = 5;
 const MAX_CALL_INDEX = 30;
 
 /** Returns what can happen next, as `[weight, runStep]` by name. */
@@ -25,7 +26,9 @@ export function createSteps({
     suspendWatch: [2, () => host.skipTime(pickInteger(90 * MINUTE_MS))],
     killWatch: [6, () => host.killAfterEffects(pickInteger(MAX_EFFECT_COUNT))],
     tearCheckpoint: [3, () => watch.tearNextAppend(chance.random())],
-    fillWatchStorage: [5, () => watch.setStorageFull(pickFault())],
+    failWrittenCheckpoint: [1, () => watch.tearNextAppend(1)],
+    fillWatchStorage: [3, () => watch.fillStorageAfterWrites(pickInteger(MAX_WRITE_COUNT))],
+    freeWatchStorage: [8, () => watch.fillStorageAfterWrites(Infinity)],
     changeClock: [2, () => host.shiftWallClock(pickInteger(4 * DAY_MS) - 2 * DAY_MS)],
     drainBattery: [2, () => host.setBatteryPercent(pickFault() ? 4 : 80)],
 
@@ -36,7 +39,7 @@ export function createSteps({
 
     syncPhone: [4, () => phone.launchApp()],
     crashPhone: [5, () => phone.launchAndCrash(pickInteger(MAX_CALL_INDEX))],
-    fillPhoneStorage: [2, () => phone.setStorageFull(pickFault())],
+    fillPhoneStorage: [2, () => phone.setStorageFull(chance.bool())],
     failHealthStore: [1, () => phone.health.setFailing(pickFault())],
     addStudent: [1, phone.addStudent],
     deleteSession: [2, () => syncAround(phone.deleteRandomSession)],
