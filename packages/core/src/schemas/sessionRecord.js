@@ -63,7 +63,8 @@ export const swingSchema = v.object({
   speedScore: scoreSchema,
   followThroughScore: scoreSchema,
   peakSpeed: speedSchema,
-  wristPath: v.pipe(v.string(), v.maxLength(256), v.base64()),
+  // 16 points of three int8 coordinates, as base64.
+  wristPath: v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]{64}$/)),
 });
 
 const gameSchema = v.object({
