@@ -4,6 +4,7 @@ import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { loadComparison } from '../../../apps/phone/src/database/comparison.js';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
 import { listOpponentRecords, loadHeadToHead } from '../../../apps/phone/src/database/opponentRecords.js';
+import { getPreviousShotQuality } from '../../../apps/phone/src/database/previousQuality.js';
 import {
   createProfile, deleteProfile, renameProfile, resetProfileStyle, updateSkillLevel,
 } from '../../../apps/phone/src/database/profiles.js';
@@ -67,6 +68,7 @@ async function readData(database) {
   await listOpponentRecords(database, OWNER_PROFILE_ID);
   await loadHeadToHead(database, { ...options, opponentName: 'søren' });
   await loadComparison(database, { ...options, sessionId: 'week-0' });
+  await getPreviousShotQuality(database, { ...options, startedAt: NOW_MS, shotType: 'drive' });
   await dumpDatabase(database);
 }
 
