@@ -47,8 +47,8 @@ export const WATCH_MESSAGES = {
   workoutEnded: { sessionId: 'session-1' },
   runningWorkout: { sessionId: 'session-1' },
   ack: {
-    sessionId: 'session-1',
-    messageText: '{"schemaVersion":1,"kind":"ack","sessionIds":["session-1"]}',
+    sessionId: 'imported-session',
+    messageText: '{"schemaVersion":1,"kind":"ack","sessionIds":["imported-session"]}',
   },
 };
 

@@ -1,0 +1,84 @@
+import { PermissionsAndroid } from 'react-native';
+import { createNativeError, WATCH_MESSAGES } from '../../../../test/factories/androidMessages.js';
+import { TinlessWorkout } from '../support/nativeModules.js';
+import {
+  discardWorkout, reportRecoveredWorkout, saveWorkout, startWorkout,
+} from '../../src/native/workout.js';
+
+describe('with no workout running', () => {
+  it('starts one with heart rate and calories', async () => {
+    await startWorkout({ sessionId: 'session-1' });
+
+    expect(TinlessWorkout.startWorkout).toHaveBeenCalledWith('session-1', ['heartRate', 'calories']);
+  });
+
+  it('measures only what is permitted', async () => {
+    PermissionsAndroid.check.mockImplementation(async (name) => name.endsWith('ACTIVITY_RECOGNITION'));
+
+    await startWorkout({ sessionId: 'session-1' });
+
+    expect(TinlessWorkout.startWorkout).toHaveBeenCalledWith('session-1', ['calories']);
+  });
+
+  it('starts none when nothing is permitted', async () => {
+    PermissionsAndroid.check.mockResolvedValue(false);
+
+    await startWorkout({ sessionId: 'session-1' });
+
+    expect(TinlessWorkout.startWorkout).not.toHaveBeenCalled();
+  });
+
+  it('has nothing to discard', async () => {
+    await discardWorkout({ sessionId: 'session-1' });
+
+    expect(TinlessWorkout.endWorkout).not.toHaveBeenCalled();
+  });
+
+  it('reports no recovery when Health Services fails', async () => {
+    const listener = jest.fn();
+    TinlessWorkout.getRunningWorkout.mockRejectedValue(createNativeError('HealthServicesException', 'Binder died'));
+
+    await reportRecoveredWorkout(listener);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe("with session-1's workout running", () => {
+  beforeEach(() => {
+    TinlessWorkout.getRunningWorkout.mockResolvedValue(WATCH_MESSAGES.runningWorkout);
+  });
+
+  it('reports it as recovered', async () => {
+    const listener = jest.fn();
+
+    await reportRecoveredWorkout(listener);
+
+    expect(listener).toHaveBeenCalledWith({ type: 'workoutRecovered', sessionId: 'session-1' });
+  });
+
+  it('keeps it when session-1 resumes', async () => {
+    await startWorkout({ sessionId: 'session-1' });
+
+    expect(TinlessWorkout.endWorkout).not.toHaveBeenCalled();
+    expect(TinlessWorkout.startWorkout).not.toHaveBeenCalled();
+  });
+
+  it('replaces it when another session starts', async () => {
+    await startWorkout({ sessionId: 'session-2' });
+
+    expect(TinlessWorkout.endWorkout).toHaveBeenCalledTimes(1);
+    expect(TinlessWorkout.startWorkout).toHaveBeenCalledWith('session-2', expect.any(Array));
+  });
+
+  it('keeps it when another session is discarded', async () => {
+    await discardWorkout({ sessionId: 'session-2' });
+
+    expect(TinlessWorkout.endWorkout).not.toHaveBeenCalled();
+  });
+
+  it('ends it on save and leaves the writing to the phone', async () => {
+    expect(await saveWorkout({ sessionId: 'session-1' })).toEqual({ isWritten: false, workoutId: null });
+    expect(TinlessWorkout.endWorkout).toHaveBeenCalledTimes(1);
+  });
+});
