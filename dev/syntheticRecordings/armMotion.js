@@ -7,6 +7,10 @@ export const RECOVERY_MS = 800;
 const BACKSWING_MS = 600;
 const FINISH_HOLD_END_MS = 300;
 const ROLL_MS = 200;
+const HITCH_MS = 160;
+
+/** The share of the downswing that a hitch covers at a quality of 0. */
+const MAX_HITCH = 0.25;
 
 const READY_POSE = { heading: 0, elevation: -30, roll: -90 };
 /** At contact the palm faces forwards on a forehand, and tilts down on a backhand. */
@@ -20,10 +24,9 @@ function easeInOut(fraction) {
   return (1 - Math.cos(Math.PI * clampFraction(fraction))) / 2;
 }
 
-/** Constant acceleration from 0 to 1. A hitch of 1 lurches early and then nearly stops. */
-function getDownswingProgress(fraction, hitch) {
-  const lurch = Math.sin(Math.PI * clampFraction(fraction / 0.7)) ** 2;
-  return clampFraction(fraction) ** 2 + 0.24 * hitch * lurch;
+/** A hitch is a false start at the top of the backswing: forwards, and back again. */
+function getHitch(timeBeforeTopMs) {
+  return Math.sin(Math.PI * clampFraction(timeBeforeTopMs / HITCH_MS)) ** 2;
 }
 
 /**
@@ -45,8 +48,9 @@ export function createArmMotion({
     const downswing = (timeMs + downswingMs) / downswingMs;
     const finish = 1 - (1 - clampFraction(timeMs / followThroughMs)) ** 2;
     const recovery = easeInOut((timeMs - FINISH_HOLD_END_MS) / (RECOVERY_MS - FINISH_HOLD_END_MS));
+    const hitch = MAX_HITCH * (1 - quality) ** 2 * getHitch(-timeMs - downswingMs);
 
-    const heading = shape.backswing * (getDownswingProgress(downswing, 1 - quality) - 1)
+    const heading = shape.backswing * (clampFraction(downswing) ** 2 + hitch - 1)
       + followThrough * finish;
     const elevation = topElevation
       + (contactElevation - topElevation) * easeInOut(downswing)

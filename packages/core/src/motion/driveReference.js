@@ -1,33 +1,48 @@
-import { STROKE_SIDES } from '../constants.js';
 import { getDefaultSpeed } from './grading.js';
 
 /** Medians of the recorded club player's full swings. */
-const DEFAULT_BACKSWING_DEGREES = 110;
-const DEFAULT_FACE_ROTATION_DEGREES = 120;
+const DEFAULT_BACKSWING_DEGREES = 115;
+const DEFAULT_FACE_ROTATION_DEGREES = 160;
 
-/** Each swing's weight, so that the reference follows about the last 30 on its side. */
-const UPDATE_WEIGHT = 1 / 30;
+/** The default counts as this many swings, so a newcomer's own take over within a few rallies. */
+const DEFAULT_SWING_COUNT = 8;
+/** The mean follows about this many recent swings, roughly two games on one side. */
+const MAX_SWING_COUNT = 50;
 
 /** Three in four recorded swings have a longer backswing; drops and blocks do not. */
 const MIN_FULL_BACKSWING_DEGREES = 85;
 
-/** Returns each side's usual full swing for a new player of skillLevel. */
-export function createDriveReferences(skillLevel) {
-  return Object.fromEntries(STROKE_SIDES.map((strokeSide) => [strokeSide, {
+/** The running mean of a player's full ground strokes on one side. */
+export const EMPTY_DRIVE_MEAN = {
+  swingCount: 0, peakSpeed: 0, backswingDegrees: 0, faceRotationDegrees: 0,
+};
+
+function blendStrokes(first, second, secondWeight) {
+  const blendField = (field) => first[field] + secondWeight * (second[field] - first[field]);
+  return {
+    peakSpeed: blendField('peakSpeed'),
+    backswingDegrees: blendField('backswingDegrees'),
+    faceRotationDegrees: blendField('faceRotationDegrees'),
+  };
+}
+
+/** Returns driveMean with stroke added, if it has a drive's shape: a full swing at a low ball. */
+export function updateDriveMean(driveMean, stroke) {
+  const isFullGroundStroke = stroke.backswingDegrees >= MIN_FULL_BACKSWING_DEGREES
+    && stroke.contactElevationDegrees < 0;
+  if (!isFullGroundStroke) return driveMean;
+  const swingCount = driveMean.swingCount + 1;
+  const weight = 1 / Math.min(swingCount, MAX_SWING_COUNT);
+  return { swingCount, ...blendStrokes(driveMean, stroke, weight) };
+}
+
+/** Returns the drive that shots are compared with: skillLevel's default, then the player's own. */
+export function getDriveReference(driveMean, skillLevel) {
+  const defaultDrive = {
     peakSpeed: getDefaultSpeed('drive', skillLevel),
     backswingDegrees: DEFAULT_BACKSWING_DEGREES,
     faceRotationDegrees: DEFAULT_FACE_ROTATION_DEGREES,
-  }]));
-}
-
-/** Returns whether a swing has a drive's shape, whatever its speed: a full swing at a low ball. */
-export function isFullGroundStroke({ backswingDegrees, contactElevationDegrees }) {
-  return backswingDegrees >= MIN_FULL_BACKSWING_DEGREES && contactElevationDegrees < 0;
-}
-
-/** Returns driveReferences with the reference of stroke.strokeSide moved towards stroke. */
-export function updateDriveReferences(driveReferences, stroke) {
-  const entries = Object.entries(driveReferences[stroke.strokeSide])
-    .map(([name, mean]) => [name, mean + UPDATE_WEIGHT * (stroke[name] - mean)]);
-  return { ...driveReferences, [stroke.strokeSide]: Object.fromEntries(entries) };
+  };
+  const ownWeight = driveMean.swingCount / (driveMean.swingCount + DEFAULT_SWING_COUNT);
+  return blendStrokes(defaultDrive, driveMean, ownWeight);
 }

@@ -1,6 +1,8 @@
 import {
-  CONTACT_INDEX, FRAME_COUNT, FRAME_SECONDS, getFrameIndex,
-} from './resample.js';
+  CONTACT_INDEX, FRAME_COUNT, FRAME_SECONDS, getFrameIndex, SWING_START_INDEX,
+} from './frames.js';
+import { getHesitation } from './hesitation.js';
+import { getHorizontalSweepRate } from './orientation.js';
 import {
   clamp, DEGREES_PER_RADIAN, getRangeMean, getRangeSum,
 } from './signal.js';
@@ -14,16 +16,14 @@ const KMH_PER_METER_PER_SECOND = 3.6;
 const SPEED_FRAME_COUNT = 8;
 const SPEED_SEARCH_RANGE = [getFrameIndex(-160), getFrameIndex(0)];
 
-/** The slowest recorded downswings last 400 ms. */
-const EARLIEST_TOP_INDEX = getFrameIndex(-500);
-/** Ringing starts up to 20 ms before the estimated contact. */
-const RINGING_START_INDEX = getFrameIndex(-20);
-const CONTACT_RANGE = [getFrameIndex(-80), getFrameIndex(60)];
+/** The forearm's roll through the ball. */
+const CONTACT_RANGE = [getFrameIndex(-100), getFrameIndex(120)];
+/** The ringing has ended by then, and the arm has not begun to recover. */
 const FINISH_INDEX = getFrameIndex(200);
 
 function getSweepRates({ gy, gz }) {
   const sweepRates = new Float64Array(FRAME_COUNT);
-  for (let index = EARLIEST_TOP_INDEX; index < FRAME_COUNT; index += 1) {
+  for (let index = SWING_START_INDEX; index < FRAME_COUNT; index += 1) {
     sweepRates[index] = Math.sqrt(gy[index] * gy[index] + gz[index] * gz[index]);
   }
   return sweepRates;
@@ -57,46 +57,39 @@ function findFurthestIndex(forearmDirections, startIndex, endIndex) {
   return furthestIndex;
 }
 
-/** Returns the rate lost and then regained during the downswing, as a share of its highest rate. */
-function getHesitation(sweepRates, topIndex) {
-  let highestRate = sweepRates[topIndex];
-  let pendingLoss = 0;
-  let regainedRate = 0;
-  for (let index = topIndex + 1; index < RINGING_START_INDEX; index += 1) {
-    const change = sweepRates[index] - sweepRates[index - 1];
-    if (change > 0) regainedRate += Math.min(change, pendingLoss);
-    highestRate = Math.max(highestRate, sweepRates[index]);
-    pendingLoss = highestRate - sweepRates[index];
-  }
-  return regainedRate / (highestRate || 1);
+/** A right-hander's forehand pronates. It also leads with the palm and sweeps anticlockwise. */
+function getStrokeSide({ gx, gy }, orientation) {
+  const forehandRate = getRangeMean(gx, ...CONTACT_RANGE)
+    - getRangeMean(gy, ...CONTACT_RANGE) / 2
+    + getHorizontalSweepRate(orientation, ...CONTACT_RANGE) / 2;
+  return forehandRate > 0 ? 'forehand' : 'backhand';
 }
 
 /** Returns what a coach would say of a swing, as numbers. */
-export function extractFeatures(motionWindow, { forearmDirections, up }) {
+export function extractFeatures(motionWindow, orientation) {
+  const { forearmDirections, up } = orientation;
   const sweepRates = getSweepRates(motionWindow);
-  const topIndex = findFurthestIndex(forearmDirections, EARLIEST_TOP_INDEX, CONTACT_INDEX);
+  const topIndex = findFurthestIndex(forearmDirections, SWING_START_INDEX, CONTACT_INDEX);
   const finishIndex = findFurthestIndex(forearmDirections, CONTACT_INDEX + 1, FRAME_COUNT);
   const getArcDegrees = (index) => (
     getAngleDegrees(forearmDirections[index], forearmDirections[CONTACT_INDEX])
   );
   const getElevationDegrees = (index) => 90 - getAngleDegrees(forearmDirections[index], up);
-  const getTurnDegrees = (rates) => (
-    getRangeSum(rates, ...CONTACT_RANGE) * FRAME_SECONDS * DEGREES_PER_RADIAN
-  );
-  const pronationDegrees = getTurnDegrees(motionWindow.gx);
-  const isForehand = pronationDegrees - getTurnDegrees(motionWindow.gy) / 2 > 0;
+  const pronationDegrees = getRangeSum(motionWindow.gx, ...CONTACT_RANGE)
+    * FRAME_SECONDS * DEGREES_PER_RADIAN;
+  const strokeSide = getStrokeSide(motionWindow, orientation);
 
   return {
     topIndex,
     finishIndex,
-    strokeSide: isForehand ? 'forehand' : 'backhand',
+    strokeSide,
     peakSpeed: getPeakSweepRate(sweepRates) * SWING_RADIUS_METERS * KMH_PER_METER_PER_SECOND,
     contactElevationDegrees: getElevationDegrees(CONTACT_INDEX),
     liftDegrees: getElevationDegrees(FINISH_INDEX) - getElevationDegrees(CONTACT_INDEX),
     backswingDegrees: getArcDegrees(topIndex),
     followThroughDegrees: getArcDegrees(finishIndex),
     hasFollowThrough: motionWindow.endIndex > FINISH_INDEX,
-    faceRotationDegrees: isForehand ? pronationDegrees : -pronationDegrees,
+    faceRotationDegrees: strokeSide === 'forehand' ? pronationDegrees : -pronationDegrees,
     hesitation: getHesitation(sweepRates, topIndex),
   };
 }

@@ -8,7 +8,7 @@ export const MIN_BASELINE_SWING_COUNT = 20;
  * the others scale them by how each shot is coached. Touch shots are not better for being faster.
  */
 const SHOT_TARGETS = {
-  serve: { speed: 65, followThroughDegrees: 90, isTouchShot: true },
+  serve: { speed: 70, followThroughDegrees: 100, isTouchShot: false },
   drive: { speed: 80, followThroughDegrees: 100, isTouchShot: false },
   crossCourt: { speed: 85, followThroughDegrees: 105, isTouchShot: false },
   boast: { speed: 60, followThroughDegrees: 70, isTouchShot: true },
@@ -25,7 +25,7 @@ const LEVEL_TARGETS = {
   advanced: { speedFactor: 1.2, followThroughFactor: 1.15, maxHesitation: 0.18 },
 };
 
-const COMPONENT_WEIGHTS = { smoothness: 0.35, speed: 0.3, followThrough: 0.35 };
+const COMPONENT_WEIGHTS = { smoothness: 0.3, speed: 0.3, followThrough: 0.4 };
 
 /** Ratios to a target that score 0 and 100. Meeting the target scores 80, the lowest green. */
 const TARGET_RATIO_RAMP = [0.2, 1.2];
@@ -36,21 +36,20 @@ export function getDefaultSpeed(shotType, skillLevel) {
   return SHOT_TARGETS[shotType].speed * LEVEL_TARGETS[skillLevel].speedFactor;
 }
 
-/** Returns the baseline's meanSpeed once its n reaches 20, else the default for skillLevel. */
-export function getReferenceSpeed({ shotType, skillLevel, baselines }) {
-  const baseline = baselines.find((candidate) => candidate.shotType === shotType);
+/** Returns, in km/h, baseline.meanSpeed once baseline.n reaches 20, else skillLevel's default. */
+export function getReferenceSpeed({ baseline, shotType, skillLevel }) {
   const isUsable = baseline?.n >= MIN_BASELINE_SWING_COUNT && baseline.meanSpeed > 0;
   return isUsable ? baseline.meanSpeed : getDefaultSpeed(shotType, skillLevel);
 }
 
 /** Returns a swing's score, its three components (integers from 0 to 100) and its grade. */
-export function gradeSwing(features, { shotType, skillLevel, baselines }) {
+export function gradeSwing(features, { baseline, shotType, skillLevel }) {
   const shotTarget = SHOT_TARGETS[shotType];
   const levelTarget = LEVEL_TARGETS[skillLevel];
 
   const smoothness = getRamp(features.hesitation, levelTarget.maxHesitation, 0);
 
-  const speedRatio = features.peakSpeed / getReferenceSpeed({ shotType, skillLevel, baselines });
+  const speedRatio = features.peakSpeed / getReferenceSpeed({ baseline, shotType, skillLevel });
   const speed = shotTarget.isTouchShot
     ? getRamp(Math.abs(speedRatio - 1), ...TOUCH_DEVIATION_RAMP)
     : getRamp(speedRatio, ...TARGET_RATIO_RAMP);

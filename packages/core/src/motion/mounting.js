@@ -1,15 +1,19 @@
-import { getFrameIndex } from './resample.js';
+import { getFrameIndex } from './frames.js';
+import { GRAVITY } from './orientation.js';
 import { clamp, getRangeDotProduct, getRangeMean } from './signal.js';
 
-const GRAVITY = 9.81;
-
-const PREPARATION = [getFrameIndex(-1000), getFrameIndex(-250)];
+const PREPARATION = [getFrameIndex(-1000), getFrameIndex(-300)];
 const DOWNSWING = [getFrameIndex(-150), getFrameIndex(-20)];
 const CONTACT = [getFrameIndex(-100), getFrameIndex(100)];
 const SWING = [getFrameIndex(-200), getFrameIndex(100)];
 
-/** The share of a vote that survives each swing, so that a moved watch is followed within three. */
-const VOTE_RETENTION = 0.75;
+/** Half a full swing's evidence, so one full swing shows that the watch was turned round. */
+const MAX_ELBOW_VOTE = 0.5;
+/** About eight swings' evidence: a player does not change hands, but some shots mislead. */
+const MAX_WRIST_VOTE = 5;
+
+/** In order of how rarely each cue misleads on recorded strokes. */
+const WRIST_CUE_WEIGHTS = { rollCoupling: 0.5, thumbUp: 0.35, edgeLeading: 0.15 };
 
 /** Running votes. Positive means +x towards the elbow, and the right wrist. */
 export const UNKNOWN_MOUNTING = { elbowVote: 0, wristVote: 0 };
@@ -24,7 +28,7 @@ function getElbowEvidence({ ax }) {
   return clamp(getRangeMean(ax, ...SWING) / (2 * GRAVITY), -1, 1);
 }
 
-/** Averages three cues, each from -1 for a left wrist to 1 for a right wrist. */
+/** Weighs three cues, each from -1 for a left wrist to 1 for a right wrist. */
 function getWristEvidence({
   ay, gx, gy, gz,
 }) {
@@ -37,7 +41,9 @@ function getWristEvidence({
   // The forearm pronates while the palm leads, and supinates while the back of the hand leads.
   const rollCoupling = -getRangeDotProduct(gx, gy, ...CONTACT)
     / (getNorm(gx, CONTACT) * Math.hypot(getNorm(gy, CONTACT), getNorm(gz, CONTACT)) || 1);
-  return (thumbUp + edgeLeading + rollCoupling) / 3;
+  return WRIST_CUE_WEIGHTS.thumbUp * thumbUp
+    + WRIST_CUE_WEIGHTS.edgeLeading * edgeLeading
+    + WRIST_CUE_WEIGHTS.rollCoupling * rollCoupling;
 }
 
 /**
@@ -45,11 +51,13 @@ function getWristEvidence({
  * mounting with this window's votes added.
  */
 export function normalizeMounting(motionWindow, mounting) {
-  const elbowVote = VOTE_RETENTION * mounting.elbowVote + getElbowEvidence(motionWindow);
+  const elbowVote = clamp(mounting.elbowVote, -MAX_ELBOW_VOTE, MAX_ELBOW_VOTE)
+    + getElbowEvidence(motionWindow);
   const alignedWindow = elbowVote < 0
     ? negateChannels(motionWindow, ['ax', 'ay', 'gx', 'gy'])
     : motionWindow;
-  const wristVote = VOTE_RETENTION * mounting.wristVote + getWristEvidence(alignedWindow);
+  const wristVote = clamp(mounting.wristVote, -MAX_WRIST_VOTE, MAX_WRIST_VOTE)
+    + getWristEvidence(alignedWindow);
   return {
     motionWindow: wristVote < 0 ? negateChannels(alignedWindow, ['ay', 'gx', 'gz']) : alignedWindow,
     mounting: { elbowVote, wristVote },

@@ -3,64 +3,71 @@ export const VALUES_PER_SAMPLE = 7;
 
 /** Samples kept when the buffer fills: 2.5 s at 800 Hz, the highest rate of any watch. */
 const RETAINED_LENGTH = 2000 * VALUES_PER_SAMPLE;
-const CAPACITY = 2 * RETAINED_LENGTH;
+export const MAX_BATCH_LENGTH = 1000 * VALUES_PER_SAMPLE;
+const CAPACITY = RETAINED_LENGTH + 2 * MAX_BATCH_LENGTH;
 
-/** Twice the widest watch sensor ranges, 32 g and 4000°/s. A larger magnitude is corrupt. */
+/** Twice the widest watch sensor ranges, 32 g and 2000°/s. A larger magnitude is corrupt. */
 const MAX_SQUARED_ACCELERATION = 630 ** 2;
-const MAX_SQUARED_ROTATION = 140 ** 2;
+const MAX_SQUARED_RATE = 70 ** 2;
+const MAX_TIME_MS = Number.MAX_SAFE_INTEGER;
+
+/** In (rad/s)². 7 rad/s is just under the peak of the softest recorded shots. */
+const MIN_FAST_SQUARED_RATE = 7 ** 2;
 
 /** A timestamp further back than the longest host batch is a new clock, not a repeated sample. */
 const MIN_CLOCK_RESET_MS = 1000;
 
-/** Returns a fixed-size buffer of recent samples: all complete, in strictly increasing time. */
-export function createSampleBuffer() {
+/**
+ * Returns a fixed-size buffer of recent samples, all complete and in strictly increasing time.
+ * It calls onFastSample(timeMs, squaredRate) for each one that rotates fast enough for a swing.
+ */
+export function createSampleBuffer(onFastSample) {
   const values = new Float64Array(CAPACITY);
   const buffer = { values, length: 0, lastTimeMs: -Infinity };
 
+  function discardOldSamples() {
+    values.copyWithin(0, buffer.length - RETAINED_LENGTH, buffer.length);
+    buffer.length = RETAINED_LENGTH;
+  }
+
   /**
-   * Appends the valid samples from startOffset on, and returns the offset that it stopped at:
-   * the end of samples, a clock reset, or the first sample that does not fit.
+   * Appends the valid samples of a batch of at most MAX_BATCH_LENGTH values. Returns the count of
+   * values read, which is less than batch.length when it stops at a clock reset.
+   * This is the only loop that runs for every sample.
    */
-  buffer.appendSamples = (samples, startOffset) => {
-    const endOffset = Math.min(samples.length, startOffset + CAPACITY - buffer.length);
+  buffer.appendBatch = (batch) => {
+    if (buffer.length + batch.length > CAPACITY) discardOldSamples();
+    const startOffset = buffer.length;
+    const endOffset = startOffset + batch.length;
+    values.set(batch.includes(null) ? batch.map((value) => value ?? NaN) : batch, startOffset);
+
     let { length, lastTimeMs } = buffer;
     let offset = startOffset;
     for (; offset < endOffset; offset += VALUES_PER_SAMPLE) {
-      const timeMs = samples[offset] ?? NaN;
-      const ax = samples[offset + 1] ?? NaN;
-      const ay = samples[offset + 2] ?? NaN;
-      const az = samples[offset + 3] ?? NaN;
-      const gx = samples[offset + 4] ?? NaN;
-      const gy = samples[offset + 5] ?? NaN;
-      const gz = samples[offset + 6] ?? NaN;
+      const timeMs = values[offset];
+      const ax = values[offset + 1];
+      const ay = values[offset + 2];
+      const az = values[offset + 3];
+      const gx = values[offset + 4];
+      const gy = values[offset + 5];
+      const gz = values[offset + 6];
+      const squaredRate = gx * gx + gy * gy + gz * gz;
       // Every comparison with NaN is false, so this also rejects missing values.
-      const isValid = timeMs > lastTimeMs && timeMs < Infinity
-        && ax * ax + ay * ay + az * az < MAX_SQUARED_ACCELERATION
-        && gx * gx + gy * gy + gz * gz < MAX_SQUARED_ROTATION;
+      const isValid = timeMs > lastTimeMs && timeMs < MAX_TIME_MS
+        && squaredRate < MAX_SQUARED_RATE
+        && ax * ax + ay * ay + az * az < MAX_SQUARED_ACCELERATION;
       if (isValid) {
-        values[length] = timeMs;
-        values[length + 1] = ax;
-        values[length + 2] = ay;
-        values[length + 3] = az;
-        values[length + 4] = gx;
-        values[length + 5] = gy;
-        values[length + 6] = gz;
+        if (length < offset) values.copyWithin(length, offset, offset + VALUES_PER_SAMPLE);
         length += VALUES_PER_SAMPLE;
         lastTimeMs = timeMs;
+        if (squaredRate > MIN_FAST_SQUARED_RATE) onFastSample(timeMs, squaredRate);
       } else if (lastTimeMs - timeMs > MIN_CLOCK_RESET_MS) {
         break;
       }
     }
     buffer.length = length;
     buffer.lastTimeMs = lastTimeMs;
-    return offset;
-  };
-
-  buffer.isFull = () => buffer.length === CAPACITY;
-
-  buffer.discardOldSamples = () => {
-    values.copyWithin(0, CAPACITY - RETAINED_LENGTH);
-    buffer.length = RETAINED_LENGTH;
+    return offset - startOffset;
   };
 
   buffer.clearSamples = () => {
@@ -69,4 +76,16 @@ export function createSampleBuffer() {
   };
 
   return buffer;
+}
+
+/** Returns the offset of buffer's last sample at or before timeMs, or 0 when there is none. */
+export function findSampleOffset({ values, length }, timeMs) {
+  let lowIndex = 0;
+  let highIndex = length / VALUES_PER_SAMPLE - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    if (values[middleIndex * VALUES_PER_SAMPLE] <= timeMs) lowIndex = middleIndex;
+    else highIndex = middleIndex - 1;
+  }
+  return lowIndex * VALUES_PER_SAMPLE;
 }

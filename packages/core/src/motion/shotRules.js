@@ -5,28 +5,35 @@ import { getRamp } from './signal.js';
  * They put coaching descriptions on the scale of recorded play; no recording labels shot types.
  */
 
-/** A player's shots in a rally are about 3 s apart. */
+/** Walking to the service box takes longer than this. */
 const FIRST_SERVE_PAUSE_MS = [2000, 4000];
-const NEW_RALLY_PAUSE_MS = [6000, 9000];
+/** A player's recorded shots within a rally are 2 s to 4.5 s apart. */
+const NEW_RALLY_PAUSE_MS = [4500, 6500];
 /** The forearm points above the horizontal only for a ball at about chest height or higher. */
 const HIGH_CONTACT_DEGREES = [0, 20];
+/** A serve is a full swing, and a volley a punch. */
 const SERVE_BACKSWING_RATIO = [0.6, 0.75];
-const KILL_SPEED_RATIO = [1.05, 1.25];
+/** A kill is harder than a drive, and hit downwards. */
+const KILL_SPEED_RATIO = [1.05, 1.2];
 const KILL_LIFT_DEGREES = [-10, -35];
-const DROP_SPEED_RATIO = [0.65, 0.45];
+/** Recorded speeds thin out at 0.55 of a drive's, between the soft shots and the rest. */
+const DROP_SPEED_RATIO = [0.6, 0.45];
+/** A lob is slower than a drive, and lifted. */
 const LOB_SPEED_RATIO = [0.8, 0.6];
 const LOB_LIFT_DEGREES = [20, 45];
-/** How far the path and racket face have turned at contact, against the player's own drive. */
-const BOAST_TURN_RATIO = [0.8, 0.65];
-const CROSS_COURT_TURN_RATIO = [1.05, 1.2];
+/** A boast holds the face open: the forearm rolls little for the length of the swing. */
+const BOAST_ROLL_RATIO = [0.75, 0.55];
+/** A cross-court is struck further round the arc, with the face turned further. */
+const CROSS_COURT_TURN_RATIO = [1.03, 1.17];
 
 function getServeMembership({ isHigh, backswingRatio }, { pauseMs, isMyServe, isFirstOfRally }) {
-  const isNewRally = getRamp(pauseMs, ...NEW_RALLY_PAUSE_MS);
-  if (isMyServe === null) {
-    return Math.min(isNewRally, isHigh, getRamp(backswingRatio, ...SERVE_BACKSWING_RATIO));
-  }
-  if (!isMyServe) return 0;
-  return isFirstOfRally ? getRamp(pauseMs, ...FIRST_SERVE_PAUSE_MS) : isNewRally;
+  if (isMyServe === false) return 0;
+  if (isMyServe && isFirstOfRally) return getRamp(pauseMs, ...FIRST_SERVE_PAUSE_MS);
+  return Math.min(
+    getRamp(pauseMs, ...NEW_RALLY_PAUSE_MS),
+    getRamp(backswingRatio, ...SERVE_BACKSWING_RATIO),
+    isHigh,
+  );
 }
 
 /**
@@ -36,8 +43,7 @@ function getServeMembership({ isHigh, backswingRatio }, { pauseMs, isMyServe, is
 export function getRuleProbabilities(features, driveReference, rally) {
   const speedRatio = features.peakSpeed / driveReference.peakSpeed;
   const backswingRatio = features.backswingDegrees / driveReference.backswingDegrees;
-  const turnRatio = (features.backswingDegrees + features.faceRotationDegrees)
-    / (driveReference.backswingDegrees + driveReference.faceRotationDegrees);
+  const faceRotationRatio = features.faceRotationDegrees / driveReference.faceRotationDegrees;
   const isHigh = getRamp(features.contactElevationDegrees, ...HIGH_CONTACT_DEGREES);
   const isLifted = getRamp(features.liftDegrees, ...LOB_LIFT_DEGREES);
   const isDownward = getRamp(features.liftDegrees, ...KILL_LIFT_DEGREES);
@@ -48,8 +54,8 @@ export function getRuleProbabilities(features, driveReference, rally) {
     kill: Math.min(getRamp(speedRatio, ...KILL_SPEED_RATIO), isDownward),
     drop: Math.min(getRamp(speedRatio, ...DROP_SPEED_RATIO), 1 - isLifted),
     lob: Math.min(getRamp(speedRatio, ...LOB_SPEED_RATIO), isLifted),
-    boast: getRamp(turnRatio, ...BOAST_TURN_RATIO),
-    crossCourt: getRamp(turnRatio, ...CROSS_COURT_TURN_RATIO),
+    boast: getRamp(faceRotationRatio / (backswingRatio || 1), ...BOAST_ROLL_RATIO),
+    crossCourt: getRamp((backswingRatio + faceRotationRatio) / 2, ...CROSS_COURT_TURN_RATIO),
     drive: 1,
   };
 

@@ -1,5 +1,5 @@
 import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
-import { CONTACT_INDEX } from './resample.js';
+import { CONTACT_INDEX } from './frames.js';
 import {
   getCrossProduct, getDotProduct, normalizeVector, subtractVectors,
 } from './vectors.js';
@@ -7,7 +7,7 @@ import {
 const POINT_COUNT = 16;
 export const WRIST_PATH_CONTACT_INDEX = 8;
 
-const METERS_PER_BYTE = 0.01;
+const CENTIMETERS_PER_METER = 100;
 
 /** From the swing's centre of rotation to the wrist, with the elbow slightly bent. */
 const ARM_RADIUS_METERS = 0.45;
@@ -15,13 +15,14 @@ const ARM_RADIUS_METERS = 0.45;
 /** Returns points ({ forward, sideways, up }, in metres) as base64 of centimetres in int8. */
 export function encodeWristPath(points) {
   const coordinates = points.flatMap(({ forward, sideways, up }) => [forward, sideways, up]);
-  return encodeInt8Base64(coordinates, METERS_PER_BYTE);
+  return encodeInt8Base64(coordinates.map((meters) => meters * CENTIMETERS_PER_METER));
 }
 
+/** Returns the 16 points of wristPath. A point that the text lacks is at the origin. */
 export function decodeWristPath(wristPath) {
-  const coordinates = decodeInt8Base64(wristPath, METERS_PER_BYTE);
-  return Array.from({ length: Math.floor(coordinates.length / 3) }, (_, index) => {
-    const [forward, sideways, up] = coordinates.slice(3 * index, 3 * index + 3);
+  const coordinates = decodeInt8Base64(wristPath).map((value) => value / CENTIMETERS_PER_METER);
+  return Array.from({ length: POINT_COUNT }, (_, index) => {
+    const [forward = 0, sideways = 0, up = 0] = coordinates.slice(3 * index, 3 * index + 3);
     return { forward, sideways, up };
   });
 }

@@ -1,0 +1,30 @@
+/** A motion window samples each channel at fixed times from contact, called frames. */
+
+const FRAME_MS = 10;
+export const FRAME_SECONDS = FRAME_MS / 1000;
+
+/** Long enough for the arm's own acceleration to average out of the gravity estimate. */
+const LEAD_MS = 1200;
+/** The slowest recorded downswings last this long. Earlier frames only locate gravity. */
+const SWING_LEAD_MS = 400;
+const EARLY_FRAME_MS = 40;
+/** By then a recorded swing has slowed to about a tenth of its peak rate. */
+export const TRAIL_MS = 300;
+
+function listOffsets(startMs, endMs, stepMs) {
+  return Array.from({ length: (endMs - startMs) / stepMs }, (_, index) => startMs + index * stepMs);
+}
+
+export const FRAME_OFFSETS_MS = [
+  ...listOffsets(-LEAD_MS, -SWING_LEAD_MS, EARLY_FRAME_MS),
+  ...listOffsets(-SWING_LEAD_MS, TRAIL_MS, FRAME_MS),
+];
+export const FRAME_COUNT = FRAME_OFFSETS_MS.length;
+
+/** Returns the index of the first frame at least offsetMs after contact. */
+export function getFrameIndex(offsetMs) {
+  return FRAME_OFFSETS_MS.findIndex((frameOffsetMs) => frameOffsetMs >= offsetMs);
+}
+
+export const SWING_START_INDEX = getFrameIndex(-SWING_LEAD_MS);
+export const CONTACT_INDEX = getFrameIndex(0);

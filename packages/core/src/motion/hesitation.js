@@ -1,0 +1,33 @@
+import { getFrameIndex, SWING_START_INDEX } from './frames.js';
+
+/** In recorded swings the ringing of ball contact starts no earlier than this. */
+const END_INDEX = getFrameIndex(-20);
+
+/** In rad/s. Footwork jolts every swing alike, and must not count for more against a slow one. */
+const MIN_REFERENCE_RATE = 12;
+
+/** Returns the total by which sweepRates recover after falling, over a range of frames. */
+function getRegainedRate(sweepRates, startIndex, endIndex) {
+  let highestRate = 0;
+  let previousRate = 0;
+  let regainedRate = 0;
+  for (let index = startIndex + 1; index < endIndex; index += 1) {
+    // A mean of two frames measures 100 Hz and 50 Hz input alike.
+    const rate = (sweepRates[index - 1] + sweepRates[index]) / 2;
+    if (rate > previousRate) regainedRate += Math.min(rate, highestRate) - previousRate;
+    if (rate > highestRate) highestRate = rate;
+    previousRate = rate;
+  }
+  return regainedRate;
+}
+
+/**
+ * Returns the sweep rate lost and then regained before contact, as a share of the highest rate.
+ * Slowing at topIndex, the top of the backswing, is part of every swing and does not count.
+ */
+export function getHesitation(sweepRates, topIndex) {
+  const regainedRate = getRegainedRate(sweepRates, SWING_START_INDEX, topIndex)
+    + getRegainedRate(sweepRates, topIndex, END_INDEX);
+  const highestRate = Math.max(...sweepRates.slice(SWING_START_INDEX, END_INDEX));
+  return regainedRate / Math.max(highestRate, MIN_REFERENCE_RATE);
+}
