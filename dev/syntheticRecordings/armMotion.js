@@ -1,5 +1,3 @@
-import { SHOT_SHAPES } from './shotShapes.js';
-
 /** A shot starts and ends in the ready position, this long before and after contact. */
 export const PREPARATION_MS = 1200;
 export const RECOVERY_MS = 800;
@@ -33,10 +31,7 @@ function getHitch(timeBeforeTopMs) {
  * Returns a function from the time since contact, in ms, to a right forearm's heading, elevation
  * and roll in degrees. A lower quality adds a hitch and cuts the follow-through short.
  */
-export function createArmMotion({
-  type, strokeSide, quality, speedFactor,
-}) {
-  const shape = SHOT_SHAPES[type];
+export function createArmMotion(shape, { strokeSide, quality, speedFactor }) {
   const direction = strokeSide === 'forehand' ? 1 : -1;
   const [topElevation, contactElevation, finishElevation] = shape.elevations;
   const downswingMs = shape.downswingMs / speedFactor;

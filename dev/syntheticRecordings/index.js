@@ -2,11 +2,11 @@ import { roundTo } from '@tinless/core';
 import Chance from 'chance';
 import { createArmMotion, PREPARATION_MS, RECOVERY_MS } from './armMotion.js';
 import { getContactRinging, readSensors } from './sensorModel.js';
+import { createShotShape } from './shotShapes.js';
 
 const DEFAULT_QUALITY = 0.85;
 const RALLY_PAUSE_MS = 800;
 const SERVE_PAUSE_MS = 8000;
-const SPEED_VARIATION = 0.04;
 
 /** One value for each of ax, ay, az, gx, gy, gz. */
 const NOISE_AMPLITUDES = [0.1, 0.1, 0.1, 0.02, 0.02, 0.02];
@@ -32,9 +32,8 @@ export function generateRecording({
   }, shotIndex) => {
     const defaultPauseMs = type === 'serve' && shotIndex > 0 ? SERVE_PAUSE_MS : RALLY_PAUSE_MS;
     const contactTimeMs = timeMs + (pauseMs ?? defaultPauseMs) + PREPARATION_MS;
-    const getPose = createArmMotion({
-      type, strokeSide, quality, speedFactor: speedFactor * (1 + SPEED_VARIATION * getNoise()),
-    });
+    const shape = createShotShape(type, quality, getNoise);
+    const getPose = createArmMotion(shape, { strokeSide, quality, speedFactor });
     contactTimesMs.push(contactTimeMs);
 
     for (; timeMs < contactTimeMs + RECOVERY_MS; timeMs += 1000 / sampleRateHz) {

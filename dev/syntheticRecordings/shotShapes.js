@@ -4,7 +4,7 @@
  * its angle above the horizontal at the top, at contact and at the finish, and roll is how far it
  * turns about its own axis. downswingMs sets the speed.
  */
-export const SHOT_SHAPES = {
+const SHOT_SHAPES = {
   serve: {
     backswing: 110, followThrough: 110, elevations: [25, 35, -10], roll: 110, downswingMs: 155,
   },
@@ -30,3 +30,23 @@ export const SHOT_SHAPES = {
     backswing: 110, followThrough: 115, elevations: [45, -5, -65], roll: 130, downswingMs: 102,
   },
 };
+
+/** How far one swing differs from the next: at a quality of 0, twice as far as at 1. */
+const SPEED_VARIATION = 0.03;
+const FOLLOW_THROUGH_VARIATION = 0.08;
+const ELEVATION_VARIATIONS_DEGREES = [12, 7, 10];
+
+/** Returns the shape of one swing of type. getNoise returns random numbers from -1 to 1. */
+export function createShotShape(type, quality, getNoise) {
+  const shape = SHOT_SHAPES[type];
+  if (!shape) throw new RangeError(`type must be a shot type, received ${type}`);
+  const getVariation = (amplitude) => amplitude * (2 - quality) * getNoise();
+  return {
+    ...shape,
+    downswingMs: shape.downswingMs * (1 + getVariation(SPEED_VARIATION)),
+    followThrough: shape.followThrough * (1 + getVariation(FOLLOW_THROUGH_VARIATION)),
+    elevations: shape.elevations.map((degrees, index) => (
+      degrees + getVariation(ELEVATION_VARIATIONS_DEGREES[index])
+    )),
+  };
+}

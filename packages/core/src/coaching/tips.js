@@ -16,7 +16,7 @@ function filterByShotType(swings, shotType) {
 function reviewShot(shotSwings, skillLevel, baselines) {
   const shotType = shotSwings[0].type;
   const baseline = baselines.find((candidate) => candidate.shotType === shotType);
-  const referenceSpeed = getReferenceSpeed({ shotType, skillLevel, baselines });
+  const referenceSpeed = getReferenceSpeed({ baseline, shotType, skillLevel });
   const addSubject = (tip) => tip && { shotType, level: skillLevel, ...tip };
   return {
     correction: addSubject(createCorrectionTip(shotSwings, referenceSpeed)),

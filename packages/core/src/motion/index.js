@@ -1,4 +1,3 @@
-export { getReferenceSpeed, MIN_BASELINE_SWING_COUNT } from './grading.js';
 export { addExamples, trainPersonalClassifier } from './personalClassifier.js';
 export {
   createPlayerStyle, learningDataSchema, playerStyleSchema, updatePlayerStyle,

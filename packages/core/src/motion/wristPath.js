@@ -18,11 +18,10 @@ export function encodeWristPath(points) {
   return encodeInt8Base64(coordinates.map((meters) => meters * CENTIMETERS_PER_METER));
 }
 
-/** Returns the 16 points of wristPath. A point that the text lacks is at the origin. */
 export function decodeWristPath(wristPath) {
   const coordinates = decodeInt8Base64(wristPath).map((value) => value / CENTIMETERS_PER_METER);
   return Array.from({ length: POINT_COUNT }, (_, index) => {
-    const [forward = 0, sideways = 0, up = 0] = coordinates.slice(3 * index, 3 * index + 3);
+    const [forward, sideways, up] = coordinates.slice(3 * index, 3 * index + 3);
     return { forward, sideways, up };
   });
 }
