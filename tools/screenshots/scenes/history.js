@@ -73,4 +73,16 @@ export default [
       await captureScreen('history-syncing');
     },
   },
+  {
+    name: 'history-first-session',
+    device: 'phone',
+    options: {
+      sessions: [{ startedAt: Date.now(), healthState: 'pending' }],
+      parameters: { healthPermission: 'undetermined' },
+    },
+    async playScene({ phone, captureScreen }) {
+      await phone.getByText('Count squash as a workout').waitFor();
+      await captureScreen('history-first-session');
+    },
+  },
 ];

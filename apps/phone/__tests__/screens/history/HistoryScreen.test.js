@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDatabase } from '../../../../../test/factories/database.js';
 import { parseLocalTime } from '../../../../../test/factories/time.js';
+import { createFakeHealth } from '../../../../../test/health.fake.js';
 import { createCoachDatabase } from '../../support/createCoachDatabase.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderApp, renderRoute } from '../../support/renderApp.js';
@@ -84,6 +85,15 @@ describe('the list', () => {
     expect(await screen.findAllByText('Lob drill')).toHaveLength(2);
     expect(screen.queryByText('Practice')).toBeNull();
   });
+});
+
+it('leads to health access when a workout is waiting for it', async () => {
+  const health = createFakeHealth({ permissionStatus: 'undetermined' });
+  const { user } = await renderApp({ sessions: [{ healthState: 'pending' }], services: { health } });
+
+  await user.press(await screen.findByRole('button', { name: /Count squash as a workout/ }));
+
+  expect(await screen.findByRole('button', { name: 'Allow workouts' })).toBeVisible();
 });
 
 describe('this week', () => {

@@ -8,7 +8,7 @@ import {
 import { useSync } from '../../context/SyncContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import {
-  AppText, ErrorState, GUTTER, Skeleton, SPACING, SplitRow,
+  AppText, ErrorState, GUTTER, QueryContent, Skeleton, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useSessionPages } from '../../hooks/useSessions.js';
 import { formatSessionDay } from '../../utils/formatDates.js';
@@ -17,6 +17,7 @@ import SyncFailureNotice from '../sync/SyncFailureNotice.js';
 import SyncStatusLabel from '../sync/SyncStatusLabel.js';
 import UnreadableSessionNotices from '../sync/UnreadableSessionNotices.js';
 import EmptyHistory from './EmptyHistory.js';
+import HealthAccessNotice from './HealthAccessNotice.js';
 import SessionRow from './SessionRow.js';
 import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
@@ -28,7 +29,8 @@ const FIRST_PAGE_SKELETON_HEIGHTS = [WEEK_CARD_HEIGHT, ...Array(4).fill(ROW_HEIG
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.sm },
-  header: { gap: GUTTER, paddingBottom: SPACING.sm },
+  header: { gap: GUTTER },
+  headerAboveRows: { paddingBottom: SPACING.sm },
   dayHeading: { paddingVertical: SPACING.sm },
   row: { paddingBottom: SPACING.sm },
 });
@@ -37,12 +39,17 @@ function renderSession({ item }) {
   return <View style={styles.row}><SessionRow session={item} /></View>;
 }
 
+function renderEmptyList(query) {
+  return (
+    <QueryContent query={query} skeletonHeights={FIRST_PAGE_SKELETON_HEIGHTS}>
+      {() => <EmptyHistory />}
+    </QueryContent>
+  );
+}
+
 function renderFooter(query) {
-  if (query.isError) {
-    const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
-    return <ErrorState onRetry={retry} />;
-  }
-  if (query.isPending) return <Skeleton heights={FIRST_PAGE_SKELETON_HEIGHTS} />;
+  if (query.isFetchNextPageError) return <ErrorState onRetry={query.fetchNextPage} />;
+  if (query.isRefetchError) return <ErrorState onRetry={query.refetch} />;
   return query.hasNextPage ? <Skeleton heights={[ROW_HEIGHT]} /> : null;
 }
 
@@ -53,6 +60,8 @@ export default function SessionList({ profileId }) {
   const { syncNow } = useSync();
   const query = useSessionPages(profileId);
   const sections = useMemo(() => groupSessionsByDay(query.data ?? []), [query.data]);
+  const hasSessions = sections.length > 0;
+  const hasPendingWorkout = hasSessions && query.data[0].healthState === 'pending';
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -89,13 +98,14 @@ export default function SessionList({ profileId }) {
       onEndReached={loadNextPage}
       contentContainerStyle={styles.content}
       ListHeaderComponent={(
-        <View style={styles.header}>
-          {sections.length > 0 && <WeekCard profileId={profileId} />}
+        <View style={[styles.header, hasSessions && styles.headerAboveRows]}>
+          {hasSessions && <WeekCard profileId={profileId} />}
           <SyncFailureNotice />
           <UnreadableSessionNotices />
+          {hasPendingWorkout && <HealthAccessNotice />}
         </View>
       )}
-      ListEmptyComponent={query.isSuccess ? <EmptyHistory /> : null}
+      ListEmptyComponent={renderEmptyList(query)}
       ListFooterComponent={renderFooter(query)}
       refreshControl={(
         <RefreshControl

@@ -12,6 +12,11 @@ export default {
     playedDays_zero: 'No play yet this week',
     playedDays: 'Played on {{days}}',
   },
+  health: {
+    title: 'Count squash as a workout',
+    body: 'Add your sessions to your health app, with heart rate and calories.',
+    action: 'Set it up',
+  },
   empty: {
     title: 'The court is yours',
     message: 'Play a session on your watch to see it here.',

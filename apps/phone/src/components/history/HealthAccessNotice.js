@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText, TipCard } from '../../design-system/index.js';
+import { useHealthPermission } from '../../hooks/useHealthPermission.js';
+
+/** Offers health access until the player has answered the system's prompt either way. */
+export default function HealthAccessNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: permissionStatus } = useHealthPermission();
+  if (permissionStatus !== 'undetermined') return null;
+
+  return (
+    <TipCard
+      icon="heart"
+      title={t('history:health.title')}
+      body={t('history:health.body')}
+      onPress={() => navigation.navigate('WatchAndData')}
+    >
+      <AppText variant="label" color="accent">{t('history:health.action')}</AppText>
+    </TipCard>
+  );
+}
