@@ -1,5 +1,7 @@
 import PropTypes from 'prop-types';
-import { useEffect, useMemo, useState } from 'react';
+import {
+  useContext, useEffect, useMemo, useState,
+} from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { THEMES } from '../design-system/themes.js';
 import { createRequiredContext } from './createRequiredContext.js';
@@ -8,7 +10,9 @@ import { useSettings } from './SettingsContext.js';
 const [ThemeContext, useTheme] = createRequiredContext('ThemeProvider');
 
 function useIsMotionReduced() {
-  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  // The system answers asynchronously, so a nested provider starts from its parent's answer.
+  const parentTheme = useContext(ThemeContext);
+  const [isMotionReduced, setIsMotionReduced] = useState(parentTheme?.isMotionReduced ?? false);
 
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);

@@ -4,14 +4,19 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from '../design-system/components/Toast.js';
 import { createRequiredContext } from './createRequiredContext.js';
 import { useServices } from './ServicesContext.js';
+import { ThemeProvider, useTheme } from './ThemeContext.js';
 
 const DURATION_MS_BY_KIND = { success: 3000, info: 4000, error: 6000 };
 
 const [ToastContext, useToast] = createRequiredContext('ToastProvider');
 
-/** Provides `showToast(message, kind)`. A new toast replaces the visible one. */
+/**
+ * Provides `showToast(message, kind)`. A new toast replaces the visible one.
+ * It takes the opposite theme, to stand out from the cards under it.
+ */
 function ToastProvider({ children }) {
   const { haptics } = useServices();
+  const { isDark } = useTheme();
   const [toast, setToast] = useState(null);
 
   useEffect(() => {
@@ -31,7 +36,11 @@ function ToastProvider({ children }) {
   return (
     <ToastContext value={value}>
       {children}
-      {toast && <Toast key={toast.message} message={toast.message} kind={toast.kind} />}
+      {toast && (
+        <ThemeProvider fixedThemeName={isDark ? 'light' : 'dark'}>
+          <Toast key={toast.message} message={toast.message} kind={toast.kind} />
+        </ThemeProvider>
+      )}
     </ToastContext>
   );
 }

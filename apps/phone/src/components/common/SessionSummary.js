@@ -2,8 +2,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText, GradeBar, GUTTER, QualityRing, SPACING, SplitRow,
+  AppText, GradeBar, GUTTER, QualityRing, SPACING,
 } from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import {
   formatMatchResult, formatSessionDetails, formatSessionTitle,
 } from '../../utils/formatSessions.js';
@@ -11,32 +12,36 @@ import {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   content: { flex: 1, gap: 2 },
-  titleRow: {
-    flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%',
+  line: {
+    flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs,
   },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1 },
+  result: { flexShrink: 0 },
   gradeBar: { marginTop: SPACING.xs },
 });
 
-/** The content of a session's row in any list. badge follows the title. */
+/** The content of a session's row in any list. badge ends the line of details. */
 export default function SessionSummary({ session, dateStyle = 'time', badge = null }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const result = formatMatchResult(session, t);
 
   return (
     <View style={styles.row}>
       <QualityRing score={session.qualityScore} />
       <View style={styles.content}>
-        <SplitRow>
-          <View style={styles.titleRow}>
-            <AppText variant="heading" style={styles.title}>{formatSessionTitle(session, t)}</AppText>
-            {badge}
-          </View>
-          {result && <AppText variant="figureSmall">{result}</AppText>}
-        </SplitRow>
-        <AppText variant="caption" color="textMuted">
-          {formatSessionDetails(session, dateStyle, t)}
-        </AppText>
+        <View style={!isLargeText && styles.line}>
+          <AppText variant="heading" numberOfLines={isLargeText ? 2 : 1} style={styles.text}>
+            {formatSessionTitle(session, t)}
+          </AppText>
+          {result && <AppText variant="figureSmall" style={styles.result}>{result}</AppText>}
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption" color="textMuted" style={styles.text}>
+            {formatSessionDetails(session, dateStyle, t)}
+          </AppText>
+          {badge}
+        </View>
         {session.swingCount > 0 && <GradeBar counts={session} style={styles.gradeBar} />}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Card, Figure, Icon, QueryContent, SPACING, SplitRow,
 } from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStreak, useWeekSummary } from '../../hooks/useWeeks.js';
 import { formatHoursAndMinutes } from '../../utils/formatNumbers.js';
 import WeekDays from './WeekDays.js';
@@ -12,6 +13,7 @@ export const WEEK_CARD_HEIGHT = 160;
 
 const styles = StyleSheet.create({
   streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  wideFigure: { width: '48%', marginBottom: SPACING.sm },
 });
 
 /** This week at a glance: the streak, the totals and the days played. */
@@ -19,6 +21,7 @@ export default function WeekCard({ profileId }) {
   const { t } = useTranslation();
   const weekQuery = useWeekSummary(profileId);
   const streakWeekCount = useStreak(profileId).data?.currentWeekCount ?? 0;
+  const figureStyle = useIsLargeText() && styles.wideFigure;
 
   return (
     <QueryContent query={weekQuery} skeletonHeights={[WEEK_CARD_HEIGHT]}>
@@ -36,13 +39,22 @@ export default function WeekCard({ profileId }) {
             )}
           </SplitRow>
           <SplitRow>
-            <Figure label={t('history:week.sessions', { count: week.sessionCount })} value={week.sessionCount} />
+            <Figure
+              label={t('history:week.sessions', { count: week.sessionCount })}
+              value={week.sessionCount}
+              style={figureStyle}
+            />
             <Figure
               label={t('history:week.onCourt')}
               value={formatHoursAndMinutes(week.durationMs)}
               unit={t('history:week.hourUnit')}
+              style={figureStyle}
             />
-            <Figure label={t('history:week.swings', { count: week.swingCount })} value={week.swingCount} />
+            <Figure
+              label={t('history:week.swings', { count: week.swingCount })}
+              value={week.swingCount}
+              style={figureStyle}
+            />
           </SplitRow>
           <WeekDays playedDays={week.playedDays} />
         </Card>

@@ -2,10 +2,11 @@ import PropTypes from 'prop-types';
 import { Children } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../createThemedStyles.js';
+import { SPACING } from '../spacing.js';
 import Card from './Card.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { gap: 0, paddingVertical: 0 },
+  group: { gap: 0, paddingVertical: SPACING.xs },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 }));
 

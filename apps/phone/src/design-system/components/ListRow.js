@@ -9,10 +9,10 @@ import Touchable from './Touchable.js';
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row', alignItems: 'center', gap: GUTTER, minHeight: 54, paddingVertical: SPACING.xs,
+    flexDirection: 'row', alignItems: 'center', gap: GUTTER, minHeight: 54, paddingVertical: SPACING.sm,
   },
-  content: { flex: 1 },
-  titles: { maxWidth: '100%', paddingVertical: SPACING.xs },
+  content: { flex: 1, rowGap: 2 },
+  titles: { maxWidth: '100%' },
 });
 
 /**

@@ -9,6 +9,7 @@ import AppText from './AppText.js';
 
 const STROKE_WIDTH_RATIO = 0.09;
 const FONT_SIZE_RATIO = 0.42;
+const THREE_DIGIT_FONT_SIZE_RATIO = 0.36;
 const LINE_HEIGHT_RATIO = 0.5;
 
 const styles = StyleSheet.create({ centered: { alignItems: 'center', justifyContent: 'center' } });
@@ -19,6 +20,7 @@ export default function QualityRing({ score = null, size = 52, tintColor = null 
   const { colors } = useTheme();
   const hasScore = score !== null;
   const grade = getGrade(score ?? 0);
+  const fontSize = size * (score === 100 ? THREE_DIGIT_FONT_SIZE_RATIO : FONT_SIZE_RATIO);
   const spokenValue = hasScore ? `${score}, ${t(`terms:grade.${grade}`)}` : t('noValue');
 
   return (
@@ -42,7 +44,7 @@ export default function QualityRing({ score = null, size = 52, tintColor = null 
           variant="figure"
           color={hasScore ? 'text' : 'textMuted'}
           maxFontSizeMultiplier={1.2}
-          style={{ fontSize: size * FONT_SIZE_RATIO, lineHeight: size * LINE_HEIGHT_RATIO }}
+          style={{ fontSize, lineHeight: size * LINE_HEIGHT_RATIO }}
         >
           {formatNumber(score)}
         </AppText>

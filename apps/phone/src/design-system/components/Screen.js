@@ -19,7 +19,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
-    marginTop: SPACING.sm,
+    marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
   },
   title: { flexShrink: 0 },

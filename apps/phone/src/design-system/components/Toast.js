@@ -13,22 +13,23 @@ const ICON_BY_KIND = {
   error: { name: 'alert-circle', color: 'red' },
 };
 
-const useStyles = createThemedStyles(({ colors, outline, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
-    ...outline,
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    alignSelf: 'center',
+    // Leaves the back button in view.
+    maxWidth: '76%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: GUTTER,
-    padding: SPACING.md,
-    borderRadius: RADII.card,
-    backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: GUTTER,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
     boxShadow: '0 6px 24px rgba(4, 6, 16, 0.28)',
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));
 
 /** A transient message. It sits at the top, where the keyboard cannot cover it. */

@@ -55,7 +55,7 @@ export default {
   loading: 'Loading',
   loadError: {
     title: 'That didn’t load',
-    message: 'Your sessions are safe on this phone. Give it another go.',
+    message: 'Your sessions are still safe on this phone.',
   },
   crash: {
     title: 'That one hit the tin',
