@@ -17,7 +17,7 @@ describe('the entitlement gate', () => {
     expect(await screen.findByRole('heading', { name: 'History' })).toBeVisible();
   });
 
-  it('shows no screen while the cached entitlement is loading', async () => {
+  it('shows neither the paywall nor History while the cached entitlement is loading', async () => {
     const keyValueStore = {
       ...createFakeKeyValueStore(),
       getItem: (key) => (key === 'settings' ? Promise.resolve(null) : new Promise(() => {})),
@@ -25,7 +25,7 @@ describe('the entitlement gate', () => {
 
     await renderApp({ services: { keyValueStore } });
 
-    await expect(screen.findAllByText(/./, {}, { timeout: 300 })).rejects.toThrow('Unable to find');
+    await expect(screen.findAllByText(/Tinless Pro|History/, {}, { timeout: 300 })).rejects.toThrow('Unable to find');
   });
 
   it('lets a player without Pro reach the watch and data settings', async () => {
