@@ -2,7 +2,7 @@ const LOW_BATTERY_PERCENT = 10;
 const CRITICAL_BATTERY_PERCENT = 5;
 const FULL_SAMPLE_RATE_HZ = 100;
 const LOW_BATTERY_SAMPLE_RATE_HZ = 50;
-const BATCH_INTERVAL_MS = 100;
+export const BATCH_INTERVAL_MS = 100;
 const TICK_INTERVAL_MS = 1000;
 
 /** Holds what the host has reported about the watch, and applies the battery policy to it. */

@@ -1,3 +1,4 @@
+export { BATCH_INTERVAL_MS } from './device.js';
 export { EFFECT_TYPES, HAPTIC_NAMES } from './effects.js';
 export { createWatchRuntime } from './hosting/runtime.js';
 export { createTextDispatcher } from './hosting/textDispatcher.js';
