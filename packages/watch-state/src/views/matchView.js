@@ -5,6 +5,8 @@ import {
 } from './liveParts.js';
 import { createControl, createText } from './parts.js';
 
+const scorePartsByMatchState = new WeakMap();
+
 /** The highlighted tile marks the server, or the winner once the match is over. */
 function createTiles({ games, server, winner }, t) {
   const game = games[games.length - 1];
@@ -32,10 +34,9 @@ function createBoxControl({ server, box, canChooseBox }, t) {
   });
 }
 
-function createControls(matchState, scorer, t) {
-  const isEnabled = scorer.canUndo();
+function createControls(matchState, canUndo, t) {
   const undoControl = createControl('undoPoint', {
-    icon: 'undo', accessibilityLabel: t('live.undo'), variant: isEnabled ? 'secondary' : 'disabled', isEnabled,
+    icon: 'undo', accessibilityLabel: t('live.undo'), variant: canUndo ? 'secondary' : 'disabled', isEnabled: canUndo,
   });
   if (matchState.winner) {
     return [undoControl, createControl('endSession', { icon: 'check', accessibilityLabel: t('live.end'), variant: 'primary' })];
@@ -52,6 +53,20 @@ function createAlertBadge({ alert }, t) {
   };
 }
 
+/** Returns the parts that follow the score, which changes far less often than the last swing. */
+function getScoreParts(matchState, canUndo, t) {
+  if (scorePartsByMatchState.get(matchState)?.canUndo !== canUndo) {
+    scorePartsByMatchState.set(matchState, {
+      canUndo,
+      gameCountText: formatGameCount(matchState, t),
+      alert: createAlertBadge(matchState, t),
+      tiles: createTiles(matchState, t),
+      controls: createControls(matchState, canUndo, t),
+    });
+  }
+  return scorePartsByMatchState.get(matchState);
+}
+
 function createHeadline({ device }, data, t) {
   const { winner } = data.matchState;
   const swing = getLastSwing(data);
@@ -65,14 +80,15 @@ function createHeadline({ device }, data, t) {
 function createScoreView(model, t) {
   const { data } = model.sessionFlow.getLog();
   const { matchState } = data;
+  const parts = getScoreParts(matchState, model.sessionFlow.getRecording().scorer.canUndo(), t);
   return {
     layout: 'score',
     ring: createFullRing(matchState.winner ? 'accent' : getLastSwing(data)?.grade),
     headline: createHeadline(model, data, t),
-    statusItems: createStatusItems(model, formatGameCount(matchState, t), t),
-    alert: createAlertBadge(matchState, t),
-    tiles: createTiles(matchState, t),
-    controls: createControls(matchState, model.sessionFlow.getRecording().scorer, t),
+    statusItems: createStatusItems(model, parts.gameCountText, t),
+    alert: parts.alert,
+    tiles: parts.tiles,
+    controls: parts.controls,
   };
 }
 
@@ -81,6 +97,7 @@ function createRestView({ sessionFlow, settings }, t) {
   const { scorer, coach } = sessionFlow.getRecording();
   const { winner, myPoints, oppPoints } = matchState.games[matchState.games.length - 2];
   const secondCount = Math.ceil(scorer.getRestRemainingMs() / 1000);
+  const parts = getScoreParts(matchState, scorer.canUndo(), t);
   const tip = coach.getRestTip();
   const { speedUnit } = settings.getSettings();
   return {
@@ -88,9 +105,9 @@ function createRestView({ sessionFlow, settings }, t) {
     ring: { ...createFullRing('accent'), progress: roundTo(secondCount / match.format.restSeconds, 3) },
     headline: createText(t(`rest.gameResult.${winner}`, { myPoints, oppPoints })),
     countdown: createText(formatCountdown(secondCount), 'text', t('rest.remaining', { count: secondCount })),
-    cue: createText(tip ? formatTip(tip, { t, speedUnit }).cue : formatGameCount(matchState, t), 'textMuted'),
-    tiles: createTiles(matchState, t).map((tile) => ({ ...tile, value: null })),
-    controls: createControls(matchState, scorer, t),
+    cue: createText(tip ? formatTip(tip, { t, speedUnit }).cue : parts.gameCountText, 'textMuted'),
+    tiles: parts.tiles.map((tile) => ({ ...tile, value: null })),
+    controls: parts.controls,
   };
 }
 
