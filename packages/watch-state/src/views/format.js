@@ -1,4 +1,4 @@
-import { convertSpeed } from '@tinless/core';
+import { convertSpeed, getDurationMinutes } from '@tinless/core';
 
 export function joinPhrases(...phrases) {
   return phrases.filter(Boolean).join(' · ');
@@ -35,6 +35,6 @@ export function formatPracticeKind({ drillType }, t) {
 
 /** Returns, for example, "412 swings · 48 min". */
 export function formatSessionSize(log, t) {
-  const minutes = Math.max(1, Math.round((log.getEndTimeMs() - log.data.startedAt) / 60000));
+  const minutes = getDurationMinutes(log.getEndTimeMs() - log.data.startedAt);
   return joinPhrases(t('swingCount', { count: log.data.swings.length }), t('minuteCount', { minutes }));
 }
