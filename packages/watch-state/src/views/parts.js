@@ -7,7 +7,8 @@ const COLORS_BY_VARIANT = {
   marker: { fillColor: 'background', borderColor: 'surfaceRaised', textColor: 'accent' },
   link: { fillColor: 'background', borderColor: 'background', textColor: 'accent' },
   muted: { fillColor: 'background', borderColor: 'background', textColor: 'textMuted' },
-  destructive: { fillColor: 'background', borderColor: 'background', textColor: 'red' },
+  destructive: { fillColor: 'surfaceRaised', borderColor: 'surfaceRaised', textColor: 'red' },
+  destructiveLink: { fillColor: 'background', borderColor: 'background', textColor: 'red' },
 };
 
 export function createText(text, color = 'text', accessibilityLabel = text) {

@@ -51,7 +51,7 @@ export function createResumeView({ sessionFlow }, t) {
     createTextBlock('body', 'body', progress, 'textMuted'),
     createPrimaryButtonBlock('resumeSession', t('summary.resume')),
     createButtonBlock('saveSession', { label: t('summary.save') }),
-    createLinkBlock('requestDiscard', t('summary.discard'), 'destructive'),
+    createLinkBlock('requestDiscard', t('summary.discard'), 'destructiveLink'),
   ]);
 }
 
@@ -71,11 +71,12 @@ export function createWorkoutEndedView({ device }, t) {
   ]);
 }
 
+/** Keep comes last, where Discard just was, so that a bouncing finger cannot confirm. */
 export function createConfirmDiscardView(_, t) {
   return createListView([
     ...createMessageBlocks('confirmDiscard', createIconBlock('trash', 'red'), t),
+    createButtonBlock('discardSession', { label: t('confirmDiscard.discard'), variant: 'destructive' }),
     createPrimaryButtonBlock('dismissPrompt', t('confirmDiscard.keep')),
-    createLinkBlock('discardSession', t('confirmDiscard.discard'), 'destructive'),
   ], 'dismissPrompt');
 }
 

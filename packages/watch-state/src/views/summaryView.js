@@ -83,6 +83,6 @@ export function createSummaryView({ sessionFlow, settings }, t) {
     tipText && createTextBlock('tip', 'body', tipText.body),
     ...(hasSwings ? [...gameBlocks, createAverageBlock(summary, speedUnit, t)] : []),
     createButtonBlock('resumeSession', { label: t('summary.resume') }),
-    createLinkBlock('requestDiscard', t('summary.discard'), 'destructive'),
+    createLinkBlock('requestDiscard', t('summary.discard'), 'destructiveLink'),
   ]);
 }

@@ -120,7 +120,7 @@ export default {
     title: 'Discard session?',
     body: 'Its score and swings will be gone for good.',
     keep: 'Keep It',
-    discard: 'Yes, discard',
+    discard: 'Yes, Discard',
   },
   saveFailed: {
     title: 'Couldn’t save',
