@@ -26,14 +26,19 @@ export function createSwingDetector({ isDrill, onSwing }) {
 
   function examinePeak(peakTimeMs) {
     const timeMs = estimateContactTime(buffer, peakTimeMs);
-    if (timeMs === null || Math.abs(timeMs - previousSwingMs) < MIN_SWING_INTERVAL_MS) return;
+    if (timeMs === null) return;
+    // The intervals are absolute because the sensor clock can restart from an earlier time.
+    const sinceSwingMs = Math.abs(timeMs - previousSwingMs);
+    const sinceFullSwingMs = Math.abs(timeMs - previousFullSwingMs);
+    if (sinceFullSwingMs < MIN_SWING_INTERVAL_MS) return;
 
     const normalized = normalizeMounting(declipWindow(resampleWindow(buffer, timeMs)), mounting);
     const { motionWindow } = normalized;
     const orientation = trackOrientation(motionWindow);
     const swingKind = getSwingKind(motionWindow, orientation);
-    const isInRally = isDrill || Math.abs(timeMs - previousFullSwingMs) < RALLY_TIMEOUT_MS;
-    if (swingKind === 'none' || (swingKind === 'soft' && !isInRally)) return;
+    const isInRally = isDrill || sinceFullSwingMs < RALLY_TIMEOUT_MS;
+    const isSoftShot = swingKind === 'soft' && isInRally && sinceSwingMs >= MIN_SWING_INTERVAL_MS;
+    if (swingKind !== 'full' && !isSoftShot) return;
 
     onSwing({
       timeMs, previousSwingMs, motionWindow, orientation,
