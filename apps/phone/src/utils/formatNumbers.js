@@ -1,5 +1,7 @@
 import { getDurationMinutes } from '@tinless/core';
 
+export { getDurationMinutes };
+
 export const MISSING_VALUE = '–';
 
 const integerFormat = new Intl.NumberFormat('en-GB');
