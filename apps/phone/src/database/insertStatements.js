@@ -9,10 +9,11 @@ export function createInsertStatements(tableName, columns, rows) {
   for (let start = 0; start < rows.length; start += rowsPerStatement) {
     const chunk = rows.slice(start, start + rowsPerStatement);
     const placeholders = chunk.map(() => rowPlaceholder).join(', ');
-    statements.push([
-      `INSERT INTO ${tableName} (${columns.join(', ')}) VALUES ${placeholders}`,
-      chunk.flatMap((row) => columns.map((column) => row[column])),
-    ]);
+    const parameters = [];
+    for (const row of chunk) {
+      for (const column of columns) parameters.push(row[column]);
+    }
+    statements.push([`INSERT INTO ${tableName} (${columns.join(', ')}) VALUES ${placeholders}`, parameters]);
   }
   return statements;
 }
