@@ -30,8 +30,8 @@ function findColumnIndexes(header, columnNames) {
 }
 
 /**
- * Calls onRow(fields, lineNumber) for each data row of comma-separated text, with fields in the
- * order of columnNames. Every error, including one from onRow, starts with fileName and the line.
+ * Calls onRow(fields, lineNumber) for each data row of CSV text, with fields in the order of
+ * columnNames. Every error, including one from onRow, starts with fileName and the line.
  */
 export function parseTable(text, { fileName, columnNames, onRow }) {
   let header = null;
@@ -46,7 +46,8 @@ export function parseTable(text, { fileName, columnNames, onRow }) {
     } else if (record.length === header.length) {
       onRow(columnIndexes.map((index) => record[index]), lineNumber);
     } else {
-      throw new Error(`expected ${header.length} comma-separated fields, received ${record.length}`);
+      const hint = record.length > header.length ? ' (decimals take a point, not a comma)' : '';
+      throw new Error(`expected ${header.length} fields, received ${record.length}${hint}`);
     }
     return null;
   }
@@ -55,6 +56,7 @@ export function parseTable(text, { fileName, columnNames, onRow }) {
     parse(text, {
       bom: true,
       trim: true,
+      delimiter: [',', ';', '\t'],
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       skip_records_with_empty_values: true,

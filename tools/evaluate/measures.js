@@ -1,0 +1,74 @@
+import { GRADES, SHOT_TYPES } from '@tinless/core';
+
+/*
+ * A measure names one figure by its path. `target` is what the product promises. `limit` is the
+ * level reached so far, less a margin for other recordings: a figure beyond it is a regression.
+ */
+
+function defineMeasure(name, path, unit = '%') {
+  return { name, path, unit };
+}
+
+function defineMinimum(name, path, { target, limit }) {
+  return {
+    ...defineMeasure(name, path), bound: 'minimum', target, limit,
+  };
+}
+
+function defineMaximum(name, path, { target, limit, unit }) {
+  return {
+    ...defineMeasure(name, path, unit), bound: 'maximum', target, limit,
+  };
+}
+
+function defineInvariance(name, key, { sameSwings, speedChange, minSameLabels }) {
+  return [
+    defineMinimum(`${name}: same swings and sides`, `invariance.${key}.sameSwings`, sameSwings),
+    defineMaximum(`${name}: median speed change`, `invariance.${key}.speedChange`, speedChange),
+    defineMinimum(`${name}: same type`, `invariance.${key}.sameType`, { limit: minSameLabels }),
+    defineMinimum(`${name}: same grade`, `invariance.${key}.sameGrade`, { limit: minSameLabels }),
+  ];
+}
+
+const MOUNTING_BOUNDS = {
+  sameSwings: { target: 0.98, limit: 0.99 },
+  speedChange: { target: 0.02, limit: 0.01 },
+  minSameLabels: 0.99,
+};
+
+export const MEASURES = [
+  defineMeasure('Squash: labelled strokes', 'squash.strokeCount', ''),
+  defineMinimum('Squash: recall', 'squash.recall', { target: 0.98, limit: 0.985 }),
+  defineMinimum('Squash: side accuracy', 'squash.sideAccuracy', { target: 0.98, limit: 0.99 }),
+  defineMaximum('Squash: count ratio', 'squash.countRatio', { target: 1.5, limit: 1.35, unit: '' }),
+  defineMinimum('Squash: recall at 0.75 speed', 'squash.threeQuarterSpeedRecall', { target: 0.95, limit: 0.97 }),
+  defineMinimum('Squash: recall at half speed', 'squash.halfSpeedRecall', { limit: 0.85 }),
+  defineMeasure('Tennis: labelled strokes', 'tennis.strokeCount', ''),
+  defineMinimum('Tennis: recall', 'tennis.recall', { target: 0.95, limit: 0.95 }),
+  defineMinimum('Tennis: side accuracy', 'tennis.sideAccuracy', { target: 0.9, limit: 0.95 }),
+  defineMinimum('As a first swing: recall', 'firstSwing.recall', { limit: 0.95 }),
+  defineMinimum('As a first swing: side accuracy', 'firstSwing.sideAccuracy', { limit: 0.97 }),
+  defineMaximum('False swings an hour', 'falseSwings.perHour', { target: 4, limit: 3, unit: '' }),
+  ...defineInvariance('Left wrist', 'leftWrist', MOUNTING_BOUNDS),
+  ...defineInvariance('Crown flipped', 'crownFlipped', MOUNTING_BOUNDS),
+  ...defineInvariance('50 Hz', 'halfRate', {
+    sameSwings: { target: 0.95, limit: 0.96 },
+    speedChange: { target: 0.05, limit: 0.04 },
+    minSameLabels: 0.8,
+  }),
+  ...defineInvariance('Low range', 'lowRange', {
+    sameSwings: { target: 0.93, limit: 0.97 },
+    speedChange: { target: 0.15, limit: 0.08 },
+    minSameLabels: 0.7,
+  }),
+  defineMinimum('Personal accuracy', 'personalAccuracy', { target: 0.9, limit: 0.91 }),
+  defineMeasure('Contact to grade: median', 'delay.medianMs', ' ms'),
+  defineMaximum('Contact to grade: longest', 'delay.maxMs', { target: 700, limit: 700, unit: ' ms' }),
+  defineMeasure('Matches: rallies', 'matches.rallyCount', ''),
+  defineMinimum('Matches: right server and box', 'matches.serviceAccuracy', { target: 1, limit: 1 }),
+  defineMinimum('Matches: right game scores', 'matches.gameScoreAccuracy', { target: 1, limit: 1 }),
+  ...SHOT_TYPES.map((type) => defineMeasure(`Squash mix: ${type}`, `mix.types.${type}`)),
+  defineMeasure('Squash mix: below 0.5 confidence', 'mix.unclear'),
+  ...GRADES.map((grade) => defineMeasure(`Squash mix: ${grade}`, `mix.grades.${grade}`)),
+  defineMeasure('Squash mix: median speed', 'mix.medianSpeed', ' km/h'),
+];
