@@ -2,6 +2,31 @@ import { OWNER_PROFILE_ID } from '@tinless/core';
 import { createProfile, renameProfile } from '../../apps/phone/src/database/profiles.js';
 import { createTestDatabase, importTestSession } from './database.js';
 
+export const COACH_MATCH_OPTIONS = {
+  id: 'match',
+  startedAt: Date.parse('2027-01-06T18:30:00Z'),
+  utcOffsetMinutes: 60,
+  gameScores: [[11, 1], [11, 0], [11, 2]],
+  opponentName: 'Søren',
+  notes: 'Cold court 🥶\nVolleyed more',
+  tips: [{
+    shotType: 'drive',
+    level: 'intermediate',
+    text: 'Push through',
+    code: 'followThrough',
+    parameters: {
+      strokeSide: 'forehand', swingCount: 3, faultCount: 3, successCount: 0, componentScore: 75, speed: 80, referenceSpeed: 80,
+    },
+  }],
+  profileState: {
+    skillLevel: 'advanced',
+    skillLevelUpdatedAt: Date.parse('2027-01-06T18:00:00Z'),
+    baselines: [{
+      shotType: 'drive', meanSpeed: 80, meanScore: 75, n: 3,
+    }],
+  },
+};
+
 /** Returns a database with the owner's won match, 'match', and a student's 'practice'. */
 export async function createCoachDatabase() {
   const database = await createTestDatabase();
@@ -9,24 +34,7 @@ export async function createCoachDatabase() {
   await createProfile(database, {
     id: 'student', name: 'Asha', skillLevel: 'beginner', nowMs: Date.parse('2027-01-04T09:00:00Z'),
   });
-  await importTestSession(database, {
-    id: 'match',
-    startedAt: Date.parse('2027-01-06T18:30:00Z'),
-    utcOffsetMinutes: 60,
-    gameScores: [[11, 1], [11, 0], [11, 2]],
-    opponentName: 'Søren',
-    notes: 'Cold court 🥶\nVolleyed more',
-    tips: [{
-      shotType: 'drive', level: 'intermediate', text: 'Push through', code: 'followThrough', parameters: { count: 3 },
-    }],
-    profileState: {
-      skillLevel: 'advanced',
-      skillLevelUpdatedAt: Date.parse('2027-01-06T18:00:00Z'),
-      baselines: [{
-        shotType: 'drive', meanSpeed: 80, meanScore: 75, n: 3,
-      }],
-    },
-  });
+  await importTestSession(database, COACH_MATCH_OPTIONS);
   await importTestSession(database, {
     id: 'practice', profileId: 'student', startedAt: Date.parse('2027-01-05T10:00:00Z'),
   });

@@ -74,7 +74,7 @@ export default {
     },
     truncated: {
       title: 'That file is incomplete',
-      message: 'Its end is missing, usually because a download or copy was cut short. Get it again, then try once more. Nothing on this phone was changed.',
+      message: 'Its end is missing or has been edited. Usually a download or copy was cut short, so get the original again. Nothing on this phone was changed.',
     },
     damaged: {
       title: 'That file is damaged',

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { settingsSchema } from '../settings/settingsStore.js';
 
 // A backup or session file is UTF-8 JSON Lines: a header, profiles, sessions and an end line.
-const FILE_SCHEMA_VERSION = 1;
+export const FILE_SCHEMA_VERSION = 1;
 const FORMAT_NAME = 'tinless';
 const MAX_ACHIEVEMENT_COUNT = 200;
 
