@@ -1,5 +1,5 @@
+import { getDurationMinutes } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
-import { getDurationMinutes } from '../../utils/formatNumbers.js';
 import FigureGrid from './FigureGrid.js';
 import { sessionPropType } from './propTypes.js';
 import { useSwingFigures } from './useSwingFigures.js';

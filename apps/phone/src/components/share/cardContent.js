@@ -1,6 +1,6 @@
-import { GRADES } from '@tinless/core';
+import { getDurationMinutes, GRADES } from '@tinless/core';
 import { formatSessionDate } from '../../utils/formatDates.js';
-import { formatNumber, getDurationMinutes } from '../../utils/formatNumbers.js';
+import { formatNumber } from '../../utils/formatNumbers.js';
 import { formatGameScores, formatSessionKind } from '../../utils/formatSessions.js';
 
 const MAX_FIGURE_COUNT = 3;

@@ -1,3 +1,4 @@
+import { getDurationMinutes } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import {
   AppText, Card, ListGroup, Screen, SegmentedControl, SplitRow,
 } from '../../../design-system/index.js';
 import { useMatchInsights } from '../../../hooks/useMatchInsights.js';
-import { getDurationMinutes } from '../../../utils/formatNumbers.js';
 import { formatGameScores, joinWithDots } from '../../../utils/formatSessions.js';
 import { recordPropType } from '../propTypes.js';
 import LeadChart from './LeadChart.js';
