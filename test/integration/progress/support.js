@@ -1,5 +1,3 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
-import { unlockAchievements } from '../../../apps/phone/src/database/achievements.js';
 import { createTestDatabase, importTestSession } from '../../factories/database.js';
 import { parseLocalTime } from '../../factories/time.js';
 
@@ -12,7 +10,6 @@ export async function createHistory(entries) {
   for (const [index, entry] of entries.entries()) {
     const { localTime, ...options } = typeof entry === 'string' ? { localTime: entry } : entry;
     await importTestSession(database, { id: `session-${index}`, ...parseLocalTime(localTime), ...options });
-    await unlockAchievements(database, OWNER_PROFILE_ID);
   }
   return database;
 }

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Card, Delta, GUTTER, ProgressBar, SPACING, SplitRow,
 } from '../../design-system/index.js';
-
-const MAX_SCORE = 100;
+import { MAX_SCORE } from './trendSeries.js';
 
 const styles = StyleSheet.create({
   shot: { gap: SPACING.xs },

@@ -9,7 +9,7 @@ import ChartFrame from '../charts/ChartFrame.js';
 import ChartGradient from '../charts/ChartGradient.js';
 import { rangePropType, trendPropType } from './trendPropTypes.js';
 import {
-  createDateTicks, createLineData, formatBucketDate, getBucketX,
+  createDateTicks, createLineData, formatBucketDate, getBucketX, getYExtent,
 } from './trendSeries.js';
 import { useMetricUnit } from './useMetricUnit.js';
 
@@ -57,7 +57,7 @@ export default function TrendChart({
       summary={describeTrend(trend, range, axisUnit, t)}
       xDomain={[range.firstDayIndex - 1, range.lastDayIndex]}
       xTicks={createDateTicks(range)}
-      yValues={[...bucketPoints, ...sessionPoints].map((point) => point.y)}
+      yValues={getYExtent([...bucketPoints, ...sessionPoints], trend.metric)}
       yUnit={isDetailed ? axisUnit : unit}
       touchPoints={bucketPoints}
       selectedX={selectedX}

@@ -6,6 +6,10 @@ import { formatDate, formatSessionDate } from '../../utils/formatDates.js';
 const THURSDAY_OFFSET = 3;
 /** A sparkline has room for about this many distinct turns. */
 const SPARKLINE_RESOLUTION = 13;
+/** Keeps the line off the edges of the plot. */
+const Y_MARGIN = 2;
+
+export const MAX_SCORE = 100;
 
 /** Returns the dayIndex at which bucket is drawn: its own day, or the middle of its week. */
 export function getBucketX(bucket, range) {
@@ -20,14 +24,28 @@ export function createLineData(buckets, range) {
   });
 }
 
-/** Returns line data in which each value is averaged with its neighbours, more so for many. */
+function averageWithNeighbours(buckets, radius) {
+  return buckets.map((bucket, index) => {
+    const neighbours = buckets.slice(Math.max(0, index - radius), index + radius + 1);
+    return { ...bucket, value: getRoundedMean(neighbours, 'value', 2) };
+  });
+}
+
+/** Returns line data smoothed by a triangular moving average, which widens with buckets.length. */
 export function createSparklineData(buckets, range) {
   const radius = Math.round(buckets.length / SPARKLINE_RESOLUTION);
-  const smoothedBuckets = buckets.map((bucket, index) => {
-    const neighbours = buckets.slice(Math.max(0, index - radius), index + radius + 1);
-    return { ...bucket, value: getRoundedMean(neighbours, 'value', 1) };
-  });
-  return createLineData(smoothedBuckets, range);
+  const firstPass = averageWithNeighbours(buckets, radius);
+  return createLineData(averageWithNeighbours(firstPass, radius), range);
+}
+
+/** Returns the lowest and highest values that the y axis must cover for points of metric. */
+export function getYExtent(points, metric) {
+  const values = points.map((point) => point.y);
+  const top = Math.max(...values) + Y_MARGIN;
+  return [
+    Math.max(0, Math.min(...values) - Y_MARGIN),
+    metric === 'avgSpeed' ? top : Math.min(top, MAX_SCORE),
+  ];
 }
 
 /** Returns a tick for each Monday of a range of days, or each first of the month otherwise. */
