@@ -9,6 +9,7 @@ function scrollOnePage(root) {
   const scrollView = [...root.querySelectorAll('div')].findLast((element) => (
     element.scrollHeight > element.clientHeight
     && ['auto', 'scroll'].includes(getComputedStyle(element).overflowY)
+    && !element.closest('[aria-hidden=true]')
   ));
   if (!scrollView) return false;
   const previousTop = scrollView.scrollTop;
