@@ -11,7 +11,6 @@ const VITE_CONFIG_PATH = path.resolve(import.meta.dirname, '../../../dev/preview
  * Returns `{ previewUrl, serverUrl, stopSite }`.
  */
 export async function startPreviewSite() {
-  const { serverUrl, stopServer } = await startDevServer();
   const outDir = await mkdtemp(path.join(tmpdir(), 'tinless-preview-'));
   const config = {
     configFile: VITE_CONFIG_PATH,
@@ -22,6 +21,7 @@ export async function startPreviewSite() {
     preview: { host: '127.0.0.1', port: 0 },
   };
   await build(config);
+  const { serverUrl, stopServer } = await startDevServer();
   const previewServer = await preview(config);
 
   async function stopSite() {
