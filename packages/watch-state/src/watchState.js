@@ -49,7 +49,8 @@ export function createWatchState() {
   function dispatchEvent(event) {
     assertClockFields(event);
     clock.epochMs = Math.max(0, Math.round(event.epochMs));
-    clock.monotonicMs = Math.round(event.monotonicMs);
+    // Events that a host stamps on different threads can arrive slightly out of order.
+    clock.monotonicMs = Math.max(clock.monotonicMs, Math.round(event.monotonicMs));
     if (routeEvent(event)) {
       model.runBackgroundWork();
       refreshViewModel();

@@ -29,6 +29,16 @@ describe('a saved payload', () => {
     expect(swing.t).toBeLessThan(points[1].scoredAt);
   });
 
+  it('does not end before it starts when events arrive out of order', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('startPractice');
+    watch.host.skipTime(-5);
+
+    const { session } = await watch.saveSession();
+
+    expect(session.endedAt).toBe(session.startedAt);
+  });
+
   it('has null for what was not measured', async () => {
     const watch = await launchWatch();
     await watch.startMatch([1, 0]);
