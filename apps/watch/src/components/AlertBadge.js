@@ -25,7 +25,7 @@ function AlertBadge({ alert }) {
 
   return (
     <View style={[styles.badge, { backgroundColor: COLOR_BY_TOKEN[alert.fillColor] }]} role="alert" aria-live="polite">
-      <WatchText content={{ text, accessibilityLabel, color: alert.textColor }} variant="label" />
+      <WatchText content={{ text, accessibilityLabel, color: alert.textColor }} variant="badge" />
     </View>
   );
 }

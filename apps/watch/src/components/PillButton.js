@@ -10,8 +10,8 @@ const useStyles = createStylesHook({
   pill: {
     flexDirection: 'row', gap: 5, borderRadius: 22, paddingHorizontal: 8,
   },
-  large: { width: 148, height: 43 },
-  regular: { width: 132, height: 36 },
+  large: { width: 144, height: 40 },
+  regular: { minWidth: 98, height: 36, paddingHorizontal: 13 },
   small: { maxWidth: 164, height: 24, gap: 1 },
   label: { flexShrink: 1 },
 });

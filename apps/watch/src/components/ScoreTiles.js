@@ -9,7 +9,9 @@ const useStyles = createStylesHook({
   row: {
     flexDirection: 'row', gap: 6, marginTop: 3, marginBottom: 1,
   },
-  tile: { width: 77, height: 69, borderRadius: 18 },
+  tile: {
+    width: 77, height: 70, borderRadius: 18, paddingTop: 3,
+  },
   pill: { width: 74, height: 38, borderRadius: 19 },
 });
 

@@ -6,7 +6,7 @@ import WatchIcon from '../design-system/WatchIcon.js';
 import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
-  row: { flexDirection: 'row', gap: 7 },
+  row: { flexDirection: 'row', gap: 6 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
 

@@ -30,6 +30,7 @@ const FONT_BY_VARIANT = {
   status: { ...createFont(bodyStrong, 11, 14), ...TABULAR_DIGITS },
   body: createFont(body, 11, 14),
   label: createFont(bodyStrong, 10, 13, 0.8),
+  badge: createFont(displayStrong, 11, 12, 0.8),
   footnote: createFont(body, 10, 13),
 };
 

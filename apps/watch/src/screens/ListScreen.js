@@ -7,7 +7,7 @@ import { createStylesHook } from '../design-system/scale.js';
 
 const useStyles = createStylesHook({
   content: {
-    flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 19, paddingBottom: 21,
+    flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 17, paddingBottom: 21,
   },
 });
 

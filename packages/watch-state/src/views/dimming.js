@@ -16,6 +16,7 @@ export function dimView(view) {
   return {
     ...view,
     ...(view.tiles && { tiles: view.tiles.map(dimControl) }),
+    ...(view.alert && { alert: { ...view.alert, fillColor: 'surfaceRaised', textColor: 'text' } }),
     controls: view.controls.map(dimControl),
   };
 }

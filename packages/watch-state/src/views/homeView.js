@@ -2,7 +2,7 @@ import { formatProfileName, joinPhrases } from './format.js';
 import { createButtonBlock, createListView, createTextBlock } from './parts.js';
 
 /** Leaves room for the level beside the name on the smallest screen. */
-const MAX_SHORT_NAME_LENGTH = 8;
+const MAX_SHORT_NAME_LENGTH = 7;
 
 function shortenName(name) {
   const characters = [...name.split(' ')[0]];

@@ -5,6 +5,9 @@ import {
 } from './liveParts.js';
 import { createControl, createText } from './parts.js';
 
+/** What fits between the ring's sides above the score. */
+const MAX_HEADLINE_LENGTH = 18;
+
 const scorePartsByMatchState = new WeakMap();
 
 /** The highlighted tile marks the server, or the winner once the match is over. */
@@ -73,8 +76,9 @@ function createHeadline({ device }, data, t) {
   if (winner) return createText(t(`live.matchOver.${winner}`));
   if (!swing) return createText(t(device.canSenseMotion() ? 'live.ready' : 'live.scoreOnly'), 'textMuted');
   const name = formatSwingName(swing, t);
-  const accessibilityLabel = joinPhrases(name, t(`terms:grade.${swing.grade}`));
-  return createText(joinPhrases(name, t(`shortGrade.${swing.grade}`)), swing.grade, accessibilityLabel);
+  const fullText = joinPhrases(name, t(`terms:grade.${swing.grade}`));
+  if (fullText.length <= MAX_HEADLINE_LENGTH) return createText(fullText, swing.grade);
+  return createText(joinPhrases(name, t(`shortGrade.${swing.grade}`)), swing.grade, fullText);
 }
 
 function createScoreView(model, t) {

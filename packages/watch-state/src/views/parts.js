@@ -50,7 +50,7 @@ export function createLabelBlock(id, text) {
   return createTextBlock(`${id}Label`, 'label', text, 'textMuted');
 }
 
-/** Returns an icon above the title and body that are translated under textKey. */
+/** Returns iconBlock, if any, above the title and body that are translated under textKey. */
 export function createMessageBlocks(textKey, iconBlock, t) {
   return [
     iconBlock,

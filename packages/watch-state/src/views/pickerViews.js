@@ -6,7 +6,11 @@ import {
 
 function createOptionBlock(action, label, isSelected) {
   return createButtonBlock(action, {
-    label, isSelected, icon: isSelected ? 'check' : null, variant: isSelected ? 'primary' : 'secondary',
+    label,
+    isSelected,
+    icon: isSelected ? 'check' : null,
+    variant: isSelected ? 'primary' : 'secondary',
+    size: 'large',
   });
 }
 
@@ -38,7 +42,7 @@ export function createDrillView(_, t) {
     createTextBlock('title', 'title', t('drill.title')),
     createTextBlock('hint', 'body', t('drill.hint'), 'textMuted'),
     ...SHOT_TYPES.map((shotType) => (
-      createButtonBlock(`startPractice:${shotType}`, { label: t(`terms:shotType.${shotType}`) })
+      createButtonBlock(`startPractice:${shotType}`, { label: t(`terms:shotType.${shotType}`), size: 'large' })
     )),
   ], 'openScreen:home');
 }

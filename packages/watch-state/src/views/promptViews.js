@@ -74,8 +74,8 @@ export function createWorkoutEndedView({ device }, t) {
 /** Keep comes last, where Discard just was, so that a bouncing finger cannot confirm. */
 export function createConfirmDiscardView(_, t) {
   return createListView([
-    ...createMessageBlocks('confirmDiscard', createIconBlock('trash', 'red'), t),
-    createButtonBlock('discardSession', { label: t('confirmDiscard.discard'), variant: 'destructive' }),
+    ...createMessageBlocks('confirmDiscard', null, t),
+    createButtonBlock('discardSession', { label: t('confirmDiscard.discard'), icon: 'trash', variant: 'destructive' }),
     createPrimaryButtonBlock('dismissPrompt', t('confirmDiscard.keep')),
   ], 'dismissPrompt');
 }

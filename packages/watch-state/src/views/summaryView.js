@@ -79,10 +79,10 @@ export function createSummaryView({ sessionFlow, settings }, t) {
     ...(hasSwings ? [createGradeBlock(summary, t)] : gameBlocks),
     tipText && createTextBlock('tipTitle', 'body', tipText.title),
     createPrimaryButtonBlock('saveSession', t('summary.save')),
+    createButtonBlock('resumeSession', { label: t('summary.resume') }),
     tipText && createLabelBlock('tip', t('summary.topTip')),
     tipText && createTextBlock('tip', 'body', tipText.body),
     ...(hasSwings ? [...gameBlocks, createAverageBlock(summary, speedUnit, t)] : []),
-    createButtonBlock('resumeSession', { label: t('summary.resume') }),
     createLinkBlock('requestDiscard', t('summary.discard'), 'destructiveLink'),
   ]);
 }

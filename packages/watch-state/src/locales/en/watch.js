@@ -51,7 +51,7 @@ export default {
       directions: 'Turn it on in Settings › Health › Apps › Tinless.',
       skip: 'Play without it',
     },
-    noSensor: { title: 'No swing sensor', body: 'This watch has no gyroscope, so it can’t feel your swings.' },
+    noSensor: { title: 'No swing sensor', body: 'This watch has no gyroscope to feel swings.' },
     screenOnOnly: 'Without a workout, swings and alerts work only while the screen is on.',
     openSettings: 'Open Settings',
   },
@@ -107,13 +107,13 @@ export default {
   resume: { match: 'Resume match?', practice: 'Resume practice?' },
   idle: {
     title: 'Still playing?',
-    body: 'No swings or points for 15 minutes.',
+    body: 'No swings or points in the last 15 minutes.',
     continue: 'Keep Playing',
     end: 'End session',
   },
   workoutEnded: {
     title: 'Workout stopped',
-    body: 'No heart rate for now. Scoring and saving still work.',
+    body: 'Heart rate is off. You can still score and save.',
     continue: 'Play On',
   },
   confirmDiscard: {
