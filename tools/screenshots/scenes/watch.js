@@ -1,0 +1,142 @@
+const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondely';
+
+function repeatShot(shotCount, shot) {
+  return Array(shotCount).fill(shot);
+}
+
+function callHost(page, methodName, argument) {
+  return page.evaluate(
+    ([name, value]) => window.devices.watch.host[name](value),
+    [methodName, argument],
+  );
+}
+
+function pushStudentProfiles(page, names) {
+  const profiles = names.map((name, index) => ({
+    id: `student-${index}`, name, skillLevel: 'intermediate', skillLevelUpdatedAt: 0, styleResetAt: 0, baselines: [],
+  }));
+  return page.evaluate(
+    (settings) => window.devices.phone.services.watchLink.pushSettings(settings),
+    { speedUnit: 'kmh', profiles },
+  );
+}
+
+async function playHomeScene({
+  page, tapWatch, saveSession, selectSetting, captureScreen, capturePages,
+}) {
+  await capturePages('home-first-launch');
+  await tapWatch('Drill a Shot');
+  await capturePages('home-drills');
+  await tapWatch('Back');
+  await tapWatch('Start Match');
+  await capturePages('setup');
+  await tapWatch('Back');
+  await tapWatch(/Change$/);
+  await captureScreen('home-levels');
+  await pushStudentProfiles(page, ['Amira', LONG_NAME]);
+  await captureScreen('home-players');
+  await tapWatch(LONG_NAME);
+  await selectSetting('link', 'unreachable');
+  await tapWatch('Start Practice');
+  await saveSession();
+  await captureScreen('home-pending');
+}
+
+async function playMatchScene({
+  tapWatch, startMatch, scoreGame, awardRallies, playShots, advanceWatchTime, selectSetting,
+  captureScreen, capturePages,
+}) {
+  await startMatch();
+  await captureScreen('match-undo-disabled');
+  await playShots(repeatShot(6, { type: 'drive', quality: 1 }));
+  await scoreGame(9, 7);
+  await captureScreen('match-rally');
+  await selectSetting('wrist', 'lowered');
+  await captureScreen('match-dimmed');
+  await selectSetting('wrist', 'raised');
+  await playShots(repeatShot(4, { type: 'crossCourt', strokeSide: 'backhand', quality: 0.45 }));
+  await awardRallies(['me']);
+  await captureScreen('match-game-point');
+  await scoreGame(0, 3);
+  await playShots([{ type: 'drive', quality: 0 }]);
+  await captureScreen('match-deuce');
+  await selectSetting('batteryPercent', '9');
+  await captureScreen('match-low-battery');
+  await selectSetting('batteryPercent', '4');
+  await captureScreen('match-autosaved');
+  await selectSetting('batteryPercent', '80');
+  await scoreGame(2, 0);
+  await advanceWatchTime(25000);
+  await captureScreen('match-rest');
+  await scoreGame(11, 0);
+  await scoreGame(10, 2);
+  await captureScreen('match-match-point');
+  await awardRallies(['me']);
+  await captureScreen('match-over');
+  await tapWatch('End');
+  await capturePages('summary-match');
+}
+
+async function playPracticeScene({
+  tapWatch, playShots, advanceWatchTime, captureScreen,
+}) {
+  await tapWatch('Start Practice');
+  await captureScreen('practice-before-first-swing');
+  await playShots(repeatShot(5, { type: 'crossCourt', quality: 1 }));
+  await captureScreen('practice-green');
+  await playShots(repeatShot(5, { type: 'drop', strokeSide: 'backhand', quality: 0.5 }));
+  await captureScreen('practice-yellow');
+  await playShots(repeatShot(5, { type: 'drive', quality: 0 }));
+  await captureScreen('practice-red');
+  await advanceWatchTime(15 * 60000);
+  await captureScreen('prompt-idle');
+  await tapWatch('End session');
+  await captureScreen('summary-practice');
+  await tapWatch('Discard');
+  await captureScreen('prompt-discard');
+}
+
+async function playFaultScene({
+  page, tapWatch, startMatch, scoreGame, captureScreen,
+}) {
+  await startMatch();
+  await scoreGame(3, 2);
+  await page.evaluate(() => window.devices.watch.restartApp());
+  await captureScreen('prompt-resume');
+  await tapWatch('Resume');
+  await callHost(page, 'preemptWorkout');
+  await captureScreen('prompt-workout-ended');
+  await tapWatch('Play On');
+  await callHost(page, 'setStorageFull', true);
+  await scoreGame(0, 1);
+  await captureScreen('match-storage-full');
+  await tapWatch('End');
+  await captureScreen('summary-unfinished');
+  await tapWatch('Save');
+  await captureScreen('prompt-save-failed');
+}
+
+async function playPermissionScene({
+  tapWatch, startMatch, selectSetting, captureScreen,
+}) {
+  await startMatch();
+  await captureScreen('permission-motion');
+  await selectSetting('motionPermission', 'unavailable');
+  await captureScreen('permission-no-gyroscope');
+  await tapWatch('Just keep score');
+  await captureScreen('permission-health');
+  await tapWatch('Play without it');
+  await captureScreen('match-score-only');
+}
+
+export default [
+  { name: 'watch-home', playScene: playHomeScene },
+  { name: 'watch-match', playScene: playMatchScene },
+  { name: 'watch-practice', playScene: playPracticeScene },
+  { name: 'watch-faults', playScene: playFaultScene },
+  {
+    name: 'watch-permissions',
+    options: { parameters: { motionPermission: 'denied', healthPermission: 'denied' } },
+    playScene: playPermissionScene,
+  },
+].map((scene) => ({ device: 'watch', ...scene }));
