@@ -155,6 +155,7 @@ export function createFakeWatchHost({
     /** The app dies in place of running the effect that follows the next effectCount. */
     killAfterEffects(effectCount) { remainingEffectCount = effectCount; },
     getRuntime: () => app?.runtime ?? null,
+    areSensorsRunning: () => Boolean(app?.sensors),
     readClock,
     emitEvent,
     emitDueEvents,
