@@ -12,7 +12,7 @@ const useStyles = createStylesHook({
   },
   large: { width: 144, height: 40 },
   regular: { minWidth: 98, height: 36, paddingHorizontal: 13 },
-  small: { maxWidth: 164, height: 24, gap: 1 },
+  small: { maxWidth: 164, height: 20, gap: 2 },
   label: { flexShrink: 1 },
 });
 

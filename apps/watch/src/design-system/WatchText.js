@@ -19,7 +19,7 @@ const TABULAR_DIGITS = { fontVariant: ['tabular-nums'] };
 
 const FONT_BY_VARIANT = {
   points: { ...createFont(displayStrong, 46, 48), ...TABULAR_DIGITS },
-  shot: createFont(displayStrong, 34, 42),
+  shot: createFont(displayStrong, 32, 41),
   headline: createFont(displayStrong, 28, 31),
   figure: { ...createFont(display, 22, 24), ...TABULAR_DIGITS },
   title: createFont(display, 20, 24),

@@ -8,6 +8,7 @@ import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
   column: { alignItems: 'center', marginBottom: -5 },
+  headline: { maxWidth: 148 },
   // The line keeps its height while empty, so the shot name stays still when a cue appears.
   cue: { minHeight: 14, marginTop: 2, marginBottom: 4 },
 });
@@ -19,7 +20,7 @@ function PracticeScreen({ viewModel }) {
     <LiveFrame viewModel={viewModel}>
       <View style={styles.column}>
         <WatchText content={viewModel.caption} variant="buttonSmall" />
-        <WatchText content={viewModel.headline} variant="shot" />
+        <WatchText content={viewModel.headline} variant="shot" style={styles.headline} />
         {viewModel.grade.text !== '' && <WatchText content={viewModel.grade} variant="subtitle" />}
         <WatchText content={viewModel.cue} variant="body" style={styles.cue} />
         <StatusLine items={viewModel.statusItems} />

@@ -49,7 +49,9 @@ export function createHomeView(model, t) {
     }),
     createButtonBlock('startPractice', { label: t('home.startPractice'), icon: 'practice', size: 'large' }),
     createPlayerBlock(model, t),
-    createButtonBlock('openScreen:drill', { label: t('home.startDrill'), icon: 'drill', size: 'large' }),
+    createButtonBlock('openScreen:drill', {
+      label: t('home.drill'), accessibilityLabel: t('home.drillLabel'), icon: 'drill', variant: 'link', size: 'small',
+    }),
     model.finalizer.hasFailed() && createTextBlock('storage', 'footnote', t('home.storageFullAdvice'), 'textMuted'),
     count > 0 && createTextBlock('unreadable', 'footnote', t('home.unreadableCount', { count }), 'textMuted'),
   ]);

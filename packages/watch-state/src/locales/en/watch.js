@@ -10,7 +10,8 @@ export default {
   home: {
     startMatch: 'Start Match',
     startPractice: 'Start Practice',
-    startDrill: 'Drill a Shot',
+    drill: 'Drill',
+    drillLabel: 'Drill a Shot',
     wristHint: 'Wear on your racket wrist',
     playerLabel: '{{name}}, {{level}}. Change',
     pendingCount_one: '{{count}} session to sync',
