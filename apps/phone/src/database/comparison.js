@@ -18,12 +18,16 @@ async function findDefaultCounterpart(database, session) {
   return null;
 }
 
-async function addShotSummaries(database, session) {
+async function addShotsAndGames(database, session) {
   const shotSummaries = await database.executeSql(
     'SELECT * FROM shotSummaries WHERE sessionId = ?',
     [session.id],
   );
-  return { ...session, shotSummaries };
+  const games = await database.executeSql(
+    'SELECT myPoints, oppPoints FROM games WHERE sessionId = ?',
+    [session.id],
+  );
+  return { ...session, shotSummaries, games };
 }
 
 /**
@@ -37,7 +41,7 @@ export async function loadComparison(database, { sessionId, otherSessionId = nul
   const otherSession = chosenSession ?? await findDefaultCounterpart(database, session);
   if (!otherSession) return null;
   const sessionPair = await Promise.all(
-    [otherSession, session].map((row) => addShotSummaries(database, row)),
+    [otherSession, session].map((row) => addShotsAndGames(database, row)),
   );
   return compareSessions(sessionPair, speedUnit);
 }

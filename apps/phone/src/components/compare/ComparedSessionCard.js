@@ -20,11 +20,12 @@ const styles = StyleSheet.create({
   dateText: { flexShrink: 1 },
 });
 
-/** Returns what else tells session from otherSession: its player, and its time on the same day. */
-function formatDistinction(session, otherSession) {
+/** Returns what else tells session from otherSession: its player, opponent and time of day. */
+function formatDistinction(session, otherSession, t) {
   const isSameDay = formatSessionDate(session, 'dayMonthYear') === formatSessionDate(otherSession, 'dayMonthYear');
   return joinWithDots([
     session.profileId !== otherSession.profileId && session.profileName,
+    session.opponentName && t('compare:against', { opponentName: session.opponentName }),
     isSameDay && formatSessionDate(session, 'time'),
   ]);
 }
@@ -38,7 +39,7 @@ export default function ComparedSessionCard({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const title = formatMatchResult(session, t) ?? formatSessionKind(session, t);
   const date = formatSessionDate(session, 'weekdayDayMonth');
-  const distinction = formatDistinction(session, otherSession);
+  const distinction = formatDistinction(session, otherSession, t);
 
   const replaceSession = (sessionId) => {
     setIsPickerOpen(false);

@@ -14,6 +14,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     row: { gap: SPACING.xs },
     columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     side: { flex: 1 },
+    track: { ...bar, flex: 1, backgroundColor: colors.surfaceRaised },
     middle: { alignItems: 'center' },
     earlierBar: { ...bar, alignSelf: 'flex-end', backgroundColor: colors.textMuted },
     laterBar: { ...bar, backgroundColor: colors.accent },
@@ -55,10 +56,10 @@ export default function ComparisonRow({ label, comparison, isNeutral }) {
         </AppText>
       </View>
       <View style={styles.columns}>
-        <View style={styles.side}>
+        <View style={styles.track}>
           <View style={[styles.earlierBar, getBarSize(earlierValue)]} />
         </View>
-        <View style={styles.side}>
+        <View style={styles.track}>
           <View style={[styles.laterBar, getBarSize(laterValue)]} />
         </View>
       </View>

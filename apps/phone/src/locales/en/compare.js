@@ -5,6 +5,7 @@ export default {
     message: 'Play one more session on your watch, then see the two side by side.',
   },
   side: { earlier: 'Earlier session', later: 'Later session' },
+  against: 'v {{opponentName}}',
   changeHint: 'Chooses another session',
   picker: { title: 'Choose a session', player: 'Player', empty: 'This player has no other sessions.' },
   metric: {
@@ -12,6 +13,7 @@ export default {
     avgSpeed: 'Swing speed, {{speedUnitLabel}}',
     consistency: 'Consistency',
     greenPercent: 'Green swings, %',
+    pointsWonPercent: 'Points won, %',
     smoothnessScore: '$t(terms:component.smoothnessScore)',
     speedScore: 'Speed score',
     followThroughScore: '$t(terms:component.followThroughScore)',

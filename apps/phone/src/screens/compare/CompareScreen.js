@@ -9,7 +9,7 @@ import ShotsCard from '../../components/compare/ShotsCard.js';
 import { EmptyState, QueryContent, Screen } from '../../design-system/index.js';
 import { useComparison } from '../../hooks/useComparison.js';
 
-const SKELETON_HEIGHTS = [172, 250, 92];
+const SKELETON_HEIGHTS = [172, 92, 310];
 
 export default function CompareScreen() {
   const { t } = useTranslation();
@@ -31,19 +31,17 @@ export default function CompareScreen() {
       return <EmptyState title={t('compare:empty.title')} message={t('compare:empty.message')} />;
     }
     const { earlierSession, laterSession } = comparison;
+    const hasSwings = earlierSession.swingCount > 0 && laterSession.swingCount > 0;
     return (
       <>
         <CardPair>
           {renderSide('earlier', earlierSession, laterSession)}
           {renderSide('later', laterSession, earlierSession)}
         </CardPair>
-        <BiggestChangeCard
-          change={comparison.biggestChange}
-          hasSwings={earlierSession.swingCount > 0 && laterSession.swingCount > 0}
-        />
+        <BiggestChangeCard change={comparison.biggestChange} hasSwings={hasSwings} />
         <MetricsCard comparisons={comparison.form} />
-        <MetricsCard title={t('compare:technique')} comparisons={comparison.technique} />
-        <ShotsCard shots={comparison.shots} />
+        {hasSwings && <MetricsCard title={t('compare:technique')} comparisons={comparison.technique} />}
+        {hasSwings && <ShotsCard shots={comparison.shots} />}
         <MetricsCard title={t('compare:effort')} comparisons={comparison.effort} />
       </>
     );

@@ -6,8 +6,10 @@ import {
 import { createSessionRecord, createSwings } from '../../../../../test/factories/session.js';
 
 function createSession(startedAt, options) {
-  const { session, swings } = createSessionRecord({ startedAt, ...options });
-  return { ...session, ...summarizeSwings(swings), shotSummaries: summarizeShots(swings) };
+  const { session, swings, games } = createSessionRecord({ startedAt, ...options });
+  return {
+    ...session, ...summarizeSwings(swings), shotSummaries: summarizeShots(swings), games,
+  };
 }
 
 function compareOptions(earlierOptions, laterOptions) {
@@ -55,10 +57,20 @@ describe('compareSessions', () => {
     expect(compareSwings([], [])).toMatchObject({ form: [], technique: [], shots: [] });
   });
 
-  it('lists each shot type played in either session', () => {
-    const { shots } = compareSwings(createSwings(2, { type: 'lob' }), createSwings(2, { type: 'serve' }));
+  it('lists each shot type played in either session, those in both first', () => {
+    const lobs = createSwings(2, { type: 'lob' });
 
-    expect(shots.map((shot) => shot.shotType)).toEqual(['serve', 'lob']);
+    const { shots } = compareSwings(lobs, [...lobs, ...createSwings(2, { type: 'serve' })]);
+
+    expect(shots.map((shot) => shot.shotType)).toEqual(['lob', 'serve']);
+  });
+
+  it('compares the share of points won in two matches', () => {
+    const { form } = compareOptions({ gameScores: [[9, 11]] }, { gameScores: [[11, 0], [4, 5]] });
+
+    expect(form).toContainEqual({
+      metric: 'pointsWonPercent', earlierValue: 45, laterValue: 75, delta: 30,
+    });
   });
 });
 

@@ -1,9 +1,10 @@
+import { sum } from 'simple-statistics';
 import { SCORE_COMPONENTS, SHOT_TYPES } from '../../constants.js';
 import { getDurationMinutes } from '../progress/duration.js';
 import { findBiggestChange } from './biggestChange.js';
 import { compareValues } from './values.js';
 
-const FORM_METRICS = ['qualityScore', 'avgSpeed', 'consistency', 'greenPercent'];
+const FORM_METRICS = ['qualityScore', 'avgSpeed', 'consistency', 'greenPercent', 'pointsWonPercent'];
 const EFFORT_METRICS = ['swingCount', 'durationMinutes', 'avgHeartRate', 'calories'];
 /** Shots that are played for touch, where a faster swing is not a better one. */
 const TOUCH_SHOT_TYPES = ['serve', 'boast', 'drop', 'lob'];
@@ -19,12 +20,20 @@ export function isNeutralMetric(metric, shotType = null) {
     || (metric === 'avgSpeed' && TOUCH_SHOT_TYPES.includes(shotType));
 }
 
+function getPercent(count, totalCount) {
+  return totalCount === 0 ? null : (count / totalCount) * 100;
+}
+
+function getPointsWonPercent(games) {
+  const wonCount = sum(games.map((game) => game.myPoints));
+  return getPercent(wonCount, wonCount + sum(games.map((game) => game.oppPoints)));
+}
+
 function readMetric(summary, metric) {
   if (summary === undefined) return metric === 'swingCount' ? 0 : null;
   if (metric === 'durationMinutes') return getDurationMinutes(summary.endedAt - summary.startedAt);
-  if (metric === 'greenPercent') {
-    return summary.swingCount === 0 ? null : (summary.greenCount / summary.swingCount) * 100;
-  }
+  if (metric === 'greenPercent') return getPercent(summary.greenCount, summary.swingCount);
+  if (metric === 'pointsWonPercent') return getPointsWonPercent(summary.games);
   return summary[metric];
 }
 
@@ -39,8 +48,9 @@ function compareMetrics(summaries, metrics, speedUnit) {
     .filter(({ earlierValue, laterValue }) => earlierValue !== null || laterValue !== null);
 }
 
+/** Returns each shot type played in either session, those played in both first. */
 function compareShots(sessions, speedUnit) {
-  return SHOT_TYPES.flatMap((shotType) => {
+  const shots = SHOT_TYPES.flatMap((shotType) => {
     const summaries = sessions.map(
       (session) => session.shotSummaries.find((summary) => summary.shotType === shotType),
     );
@@ -50,10 +60,12 @@ function compareShots(sessions, speedUnit) {
     );
     return { shotType, comparisonByMetric: Object.fromEntries(entries) };
   });
+  const isInBoth = (shot) => shot.comparisonByMetric.qualityScore.delta !== null;
+  return [...shots.filter(isInBoth), ...shots.filter((shot) => !isInBoth(shot))];
 }
 
 /**
- * Compares two sessions, given in any order, each with its swing summary and shotSummaries.
+ * Compares two sessions in either order, each with its swing summary, shotSummaries and games.
  * form, technique, effort and shots[].comparisonByMetric hold results of compareValues.
  */
 export function compareSessions(sessionPair, speedUnit) {
