@@ -4,7 +4,7 @@ import {
 } from 'vitest';
 import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { importWatchPayload } from '../../../apps/phone/src/database/importer.js';
-import { createProfile, deleteProfile } from '../../../apps/phone/src/database/profiles.js';
+import { createProfile, deleteProfile, renameProfile } from '../../../apps/phone/src/database/profiles.js';
 import { getSessionRecord } from '../../../apps/phone/src/database/sessionRecords.js';
 import { deleteSession, getSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
 import { createTestDatabase, importTestSession } from '../../factories/database.js';
@@ -78,6 +78,16 @@ describe('importWatchPayload', () => {
     await importTestSession(database, { profileId: 'deleted-student' });
 
     expect(await getSession(database, 'session-1')).toMatchObject({ profileName: 'Unassigned' });
+  });
+
+  it('starts a new Unassigned profile once the old one has been renamed', async () => {
+    await importTestSession(database, { id: 'first', profileId: 'deleted-student' });
+    const { profileId } = await getSession(database, 'first');
+    await renameProfile(database, { profileId, name: 'Asha' });
+
+    await importTestSession(database, { id: 'second', profileId: 'another-deleted-student' });
+
+    expect(await getSession(database, 'second')).toMatchObject({ profileName: 'Unassigned' });
   });
 
   it('names the invalid field of a payload', async () => {

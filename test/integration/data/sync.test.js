@@ -175,6 +175,14 @@ describe('settings for the watch', () => {
     expect(listMessages('settings')).toMatchObject([{ speedUnit: 'mph', profiles: [{ id: 'owner', name: 'Me' }] }]);
   });
 
+  it('leave out the Unassigned profile', async () => {
+    await importTestSession(database, { profileId: 'deleted-student' });
+
+    await syncService.pushSettings('kmh');
+
+    expect(listMessages('settings').at(-1).profiles).toHaveLength(1);
+  });
+
   it('are not sent again when nothing has changed', async () => {
     await syncService.pushSettings('mph');
 

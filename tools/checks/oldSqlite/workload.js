@@ -48,7 +48,7 @@ async function editData(database) {
   await updateSkillLevel(database, { profileId: 'student', skillLevel: 'advanced', nowMs: NOW_MS });
   await resetProfileStyle(database, { profileId: 'student', nowMs: NOW_MS });
   await markAchievementsSeen(database, { profileId: 'student', codes: ['firstSession'] });
-  await deleteProfile(database, 'unassigned');
+  await deleteProfile(database, 'late');
 }
 
 async function deleteAndRestore(database) {

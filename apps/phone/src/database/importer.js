@@ -2,26 +2,24 @@ import {
   OWNER_PROFILE_ID, parseDocument, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION,
 } from '@tinless/core';
 import { unlockAchievements } from './achievements.js';
-import { createProfileMergeStatements } from './profiles.js';
+import { createProfileMergeStatements, UNASSIGNED_PROFILE_NAME } from './profiles.js';
 import { createRecordStatements } from './sessionRecords.js';
-
-/** Receives the sessions of profiles that no longer exist. Created on demand. */
-const UNASSIGNED_PROFILE = { id: 'unassigned', name: 'Unassigned' };
 
 async function getStoredState(database, session) {
   const [state] = await database.executeSql(
     `SELECT (SELECT profileId FROM sessions WHERE id = ?) AS storedProfileId,
       EXISTS (SELECT 1 FROM tombstones WHERE sessionId = ?) AS isDeleted,
-      EXISTS (SELECT 1 FROM profiles WHERE id = ?) AS hasProfile`,
-    [session.id, session.id, session.profileId],
+      EXISTS (SELECT 1 FROM profiles WHERE id = ?) AS hasProfile,
+      (SELECT id FROM profiles WHERE name = ?) AS unassignedProfileId`,
+    [session.id, session.id, session.profileId, UNASSIGNED_PROFILE_NAME],
   );
   return state;
 }
 
-function createUnassignedProfileStatement(session) {
+function createUnassignedProfileStatement(profileId, session) {
   return [
     'INSERT OR IGNORE INTO profiles (id, name, skillLevel, createdAt) VALUES (?, ?, ?, ?)',
-    [UNASSIGNED_PROFILE.id, UNASSIGNED_PROFILE.name, session.skillLevel, session.endedAt],
+    [profileId, UNASSIGNED_PROFILE_NAME, session.skillLevel, session.endedAt],
   ];
 }
 
@@ -38,7 +36,9 @@ function getHealthState({ healthState, profileId }, source) {
  */
 export async function importSessionRecord(database, record, source) {
   const { session, profileState } = record;
-  const { storedProfileId, isDeleted, hasProfile } = await getStoredState(database, session);
+  const {
+    storedProfileId, isDeleted, hasProfile, unassignedProfileId,
+  } = await getStoredState(database, session);
   if (storedProfileId) {
     // The app may have stopped between the first import's commit and its unlockAchievements.
     await unlockAchievements(database, storedProfileId);
@@ -46,7 +46,8 @@ export async function importSessionRecord(database, record, source) {
   }
   if (isDeleted && source === 'watch') return { kind: 'deleted' };
 
-  const profileId = hasProfile ? session.profileId : UNASSIGNED_PROFILE.id;
+  // A new Unassigned profile takes the unique id of its first session.
+  const profileId = hasProfile ? session.profileId : unassignedProfileId ?? session.id;
   const statements = createRecordStatements({
     ...record,
     session: {
@@ -54,7 +55,7 @@ export async function importSessionRecord(database, record, source) {
     },
   });
   if (!hasProfile) {
-    statements.unshift(createUnassignedProfileStatement(session));
+    statements.unshift(createUnassignedProfileStatement(profileId, session));
   } else if (profileState) {
     const state = { ...profileState, baselinesUpdatedAt: session.endedAt };
     statements.push(...createProfileMergeStatements(profileId, state));

@@ -1,6 +1,9 @@
 import { DEFAULT_SKILL_LEVEL, nameSchema, OWNER_PROFILE_ID } from '@tinless/core';
 import * as v from 'valibot';
 
+/** The profile with this name holds late sessions of deleted profiles, until it is renamed. */
+export const UNASSIGNED_PROFILE_NAME = 'Unassigned';
+
 /** Returns every profile with its baselines and sessionCount: the owner, then others by name. */
 export async function listProfiles(database) {
   const rows = await database.executeSql(

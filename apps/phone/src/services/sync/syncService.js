@@ -1,4 +1,5 @@
-import { listProfiles } from '../../database/profiles.js';
+import { OWNER_PROFILE_ID } from '@tinless/core';
+import { listProfiles, UNASSIGNED_PROFILE_NAME } from '../../database/profiles.js';
 import { pullSessions } from './pullSessions.js';
 import { writePendingWorkouts } from './writePendingWorkouts.js';
 
@@ -60,7 +61,10 @@ export function createSyncService({
   async function pushChangedSettings() {
     const hasWatchApp = ['connected', 'unreachable'].includes(state.watchStatus);
     if (speedUnit === null || !hasWatchApp) return;
-    const settings = { speedUnit, profiles: (await listProfiles(database)).map(selectWatchFields) };
+    const profiles = (await listProfiles(database))
+      .filter(({ id, name }) => id === OWNER_PROFILE_ID || name !== UNASSIGNED_PROFILE_NAME)
+      .map(selectWatchFields);
+    const settings = { speedUnit, profiles };
     const settingsText = JSON.stringify(settings);
     if (settingsText === pushedSettingsText) return;
     await watchLink.pushSettings(settings);
