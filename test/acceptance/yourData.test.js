@@ -50,7 +50,7 @@ describe('your data', () => {
     const preview = await openYourData({ sessions: [WON_MATCH] });
 
     await preview.pressButton('Delete all data');
-    await preview.confirmDialog('Delete everything');
+    await preview.confirmDialog('Delete all');
 
     await expectVisible(preview.phone.getByText('All data deleted'));
     await preview.openHistory();

@@ -28,13 +28,16 @@ export default [
   createScene('data-backup', { demoWeekCount: 8 }, async (preview) => {
     await preview.pressButton('Back up now');
     await preview.confirmDialog('Save');
-    await preview.capturePages('data');
+    await preview.captureScreen('data-backed-up');
+    await preview.tapWatch('Start Practice');
+    await preview.saveSession();
+    await preview.captureScreen('data-backup-outdated');
     await preview.selectSetting('shareSheet', 'failing');
     await preview.pressButton('Back up now');
     await preview.captureNotice('data-backup-failed');
     await preview.pressButton('Delete all data');
     await preview.captureScreen('data-delete-confirmation');
-    await preview.confirmDialog('Delete everything');
+    await preview.confirmDialog('Delete all');
     await preview.captureScreen('data-deleted');
   }),
 

@@ -36,9 +36,18 @@ export async function listSessionPage(database, { profileId = null, cursor = nul
   return { sessions, nextCursor: { startedAt: lastSession.startedAt, id: lastSession.id } };
 }
 
+/** Returns how many sessions ended after epochMs. */
+export async function countSessionsSince(database, epochMs) {
+  const [{ sessionCount }] = await database.executeSql(
+    'SELECT COUNT(*) AS sessionCount FROM sessions WHERE endedAt > ?',
+    [epochMs],
+  );
+  return sessionCount;
+}
+
 /** Awaits visitSession(session, visitedFraction) for every session, newest first, page by page. */
 export async function visitSessions(database, visitSession) {
-  const [{ sessionCount }] = await database.executeSql('SELECT COUNT(*) AS sessionCount FROM sessions');
+  const sessionCount = await countSessionsSince(database, 0);
   let visitedCount = 0;
   let cursor = null;
   do {

@@ -1,20 +1,21 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDatabase } from '../context/DatabaseContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSettings } from '../context/SettingsContext.js';
+import { countSessionsSince } from '../database/sessions.js';
 import { writeCsvFile } from '../services/backup/exportCsv.js';
 import { writeBackupFile } from '../services/backup/exportFiles.js';
 import { loadLastBackupTime, saveLastBackupTime } from '../services/backup/lastBackupStore.js';
+import { invalidateDatabaseQueries, useDatabaseQuery } from './useDatabaseQuery.js';
 
-const LAST_BACKUP_QUERY_KEY = ['lastBackupTime'];
-
-export function useLastBackupTime() {
+/** data is `{ createdAt, newSessionCount }`, or null before the first backup. */
+export function useLastBackup() {
   const { keyValueStore } = useServices();
-  return useQuery({
-    queryKey: LAST_BACKUP_QUERY_KEY,
-    queryFn: () => loadLastBackupTime(keyValueStore),
-    networkMode: 'always',
+  return useDatabaseQuery(['lastBackup'], async (database) => {
+    const createdAt = await loadLastBackupTime(keyValueStore);
+    if (createdAt === null) return null;
+    return { createdAt, newSessionCount: await countSessionsSince(database, createdAt) };
   });
 }
 
@@ -33,7 +34,7 @@ export function useDataExports() {
     const kind = await shareSheet.shareFile(file);
     if (kind === 'shared') {
       await saveLastBackupTime(keyValueStore, Date.now());
-      await queryClient.invalidateQueries({ queryKey: LAST_BACKUP_QUERY_KEY });
+      await invalidateDatabaseQueries(queryClient);
     }
     return { kind };
   }

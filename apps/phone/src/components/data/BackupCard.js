@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Button, Card, Figure, Icon, SPACING,
 } from '../../design-system/index.js';
-import { useLastBackupTime } from '../../hooks/useDataExports.js';
+import { useLastBackup } from '../../hooks/useDataExports.js';
 import { formatDate } from '../../utils/formatDates.js';
 
 const styles = StyleSheet.create({
@@ -12,25 +12,26 @@ const styles = StyleSheet.create({
   statusText: { flex: 1 },
 });
 
+function describeLastBackup(lastBackup, t) {
+  if (!lastBackup) return { icon: 'shield-outline', color: 'textMuted', text: t('data:backup.none') };
+  const date = formatDate(lastBackup.createdAt, 'dayMonthYear');
+  const count = lastBackup.newSessionCount;
+  return count === 0
+    ? { icon: 'shield-checkmark', color: 'green', text: t('data:backup.last', { date }) }
+    : { icon: 'shield-half', color: 'yellow', text: t('data:backup.outdated', { date, count }) };
+}
+
 export default function BackupCard({ sessionCount, isDisabled, onBackUp }) {
   const { t } = useTranslation();
-  const { data: lastBackupTime } = useLastBackupTime();
+  const status = describeLastBackup(useLastBackup().data, t);
 
   return (
     <Card>
       <Figure size="large" value={sessionCount} label={t('data:backup.sessions', { count: sessionCount })} />
       <AppText variant="caption" color="textMuted">{t('data:backup.explanation')}</AppText>
       <View style={styles.statusRow}>
-        <Icon
-          name={lastBackupTime ? 'shield-checkmark' : 'shield-outline'}
-          size={18}
-          color={lastBackupTime ? 'green' : 'textMuted'}
-        />
-        <AppText variant="label" style={styles.statusText}>
-          {lastBackupTime
-            ? t('data:backup.last', { date: formatDate(lastBackupTime, 'longDate') })
-            : t('data:backup.none')}
-        </AppText>
+        <Icon name={status.icon} size={18} color={status.color} />
+        <AppText variant="label" style={styles.statusText}>{status.text}</AppText>
       </View>
       <Button icon="share-outline" label={t('data:backup.action')} isDisabled={isDisabled} onPress={onBackUp} />
     </Card>

@@ -1,8 +1,12 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { AppText, ListRow, Sheet } from '../../design-system/index.js';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  AppText, ListRow, Sheet, SPACING,
+} from '../../design-system/index.js';
 import { formatSessionDetails, formatSessionTitle, joinWithDots } from '../../utils/formatSessions.js';
+
+const styles = StyleSheet.create({ content: { gap: SPACING.sm } });
 
 /** Asks which profile receives a session that another player has sent. */
 export default function SharedSessionSheet({
@@ -13,7 +17,7 @@ export default function SharedSessionSheet({
 
   return (
     <Sheet isVisible title={t('data:sharedSession.question')} onClose={onClose}>
-      <ScrollView alwaysBounceVertical={false}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <AppText variant="caption" color="textMuted">
           {joinWithDots([formatSessionTitle(session, t), formatSessionDetails(session, 'dayMonth', t)])}
         </AppText>

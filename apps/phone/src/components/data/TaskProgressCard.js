@@ -1,24 +1,26 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import {
-  AppText, Button, Card, GUTTER, ProgressBar,
+  AppText, Button, Card, createThemedStyles, GUTTER, ProgressBar,
 } from '../../design-system/index.js';
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { borderWidth: 1, borderColor: colors.accent },
   row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   text: { flex: 1 },
-});
+}));
 
 /** Shows a spinner until task reports progress, then a bar and a button that stops it. */
 export default function TaskProgressCard({ task, onStop }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
 
   if (task.fraction === null) {
     return (
-      <Card style={styles.row}>
+      <Card style={[styles.card, styles.row]}>
         <ActivityIndicator color={colors.accent} aria-hidden />
         <AppText variant="heading" style={styles.text}>{t('data:progress.waiting')}</AppText>
       </Card>
@@ -27,7 +29,7 @@ export default function TaskProgressCard({ task, onStop }) {
 
   const label = t(`data:progress.task.${task.name}`);
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="heading">{label}</AppText>

@@ -6,8 +6,10 @@ export default {
   backup: {
     sessions_one: 'Session on this phone',
     sessions_other: 'Sessions on this phone',
-    explanation: 'Tinless keeps no copy of your history. Save a backup away from this phone, and restore it on any iPhone or Android phone.',
+    explanation: 'Your history never reaches our servers. Save a backup away from this phone, and restore it on any iPhone or Android phone.',
     last: 'Last backup {{date}}',
+    outdated_one: 'Last backup {{date}} · {{count, number}} session since',
+    outdated_other: 'Last backup {{date}} · {{count, number}} sessions since',
     none: 'No backup yet',
     action: 'Back up now',
   },
@@ -45,7 +47,7 @@ export default {
     confirmTitle: 'Delete all data?',
     confirmMessage_one: 'This deletes {{count, number}} session, every profile and all achievements from this phone. Only a backup can bring them back. Your health workouts and Pro are kept.',
     confirmMessage_other: 'This deletes {{count, number}} sessions, every profile and all achievements from this phone. Only a backup can bring them back. Your health workouts and Pro are kept.',
-    confirm: 'Delete everything',
+    confirm: 'Delete all',
     done: 'All data deleted',
   },
   progress: {

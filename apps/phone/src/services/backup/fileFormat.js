@@ -10,10 +10,10 @@ export const FILE_SCHEMA_VERSION = 1;
 const FORMAT_NAME = 'tinless';
 const MAX_ACHIEVEMENT_COUNT = 200;
 
-/** About 12,000 sessions of 400 swings. Android's file reads take a 32-bit position. */
+/** About 11,000 sessions of 400 swings. Android's file reads take a 32-bit position. */
 export const MAX_FILE_SIZE_BYTES = 2e9;
 
-/** The largest session that SESSION_LIMITS allows takes about 22 MB. */
+/** The largest session that SESSION_LIMITS allows takes about 16 MB. */
 export const MAX_LINE_SIZE_BYTES = 32e6;
 
 export const SIGNATURE_PATTERN = new RegExp(`"format"\\s*:\\s*"${FORMAT_NAME}"`);
