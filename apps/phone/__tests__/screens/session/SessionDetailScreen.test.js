@@ -61,7 +61,7 @@ describe('match insights', () => {
   it('give the points won on serve', async () => {
     await renderSession({ gameScores: [[11, 9]], swings: [] });
 
-    expect(await screen.findByLabelText('On serve: 2 of 11, 18%')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('On serve: 18%, 2 of 11')).toBeOnTheScreen();
   });
 
   it('give quality and speed game by game', async () => {

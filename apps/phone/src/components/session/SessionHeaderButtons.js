@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../design-system/index.js';
+import { IconButton, SPACING } from '../../design-system/index.js';
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', paddingHorizontal: SPACING.xs } });
 
 export default function SessionHeaderButtons({ sessionId }) {
   const { t } = useTranslation();

@@ -10,13 +10,13 @@ import { CARD_SIZES, toPoints } from './cardLayout.js';
 import CardText from './CardText.js';
 
 /** In pixels. A post has room for two lines of names only with a smaller court. */
-const COURT_WIDTHS = { post: 760, postWithNames: 600, story: 908 };
+const COURT_WIDTHS = { post: 670, postWithNames: 520, story: 908 };
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: toPoints(86) },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   court: { flex: 1, justifyContent: 'center' },
-  section: { marginTop: toPoints(46) },
+  section: { marginTop: toPoints(40) },
   gradeBar: {
     gap: toPoints(6), marginBottom: toPoints(22), borderRadius: toPoints(9), overflow: 'hidden',
   },

@@ -2,7 +2,7 @@ import { PixelRatio } from 'react-native';
 
 /** Image sizes in pixels. Story viewers draw their controls over the top and bottom 250. */
 export const CARD_SIZES = {
-  post: { width: 1080, height: 1350, verticalPadding: 76 },
+  post: { width: 1080, height: 1350, verticalPadding: 68 },
   story: { width: 1080, height: 1920, verticalPadding: 250 },
 };
 

@@ -3,7 +3,7 @@ import { sampleEvenly, splitEvenly } from './sampling.js';
 
 /** More dots than this merge into a solid band at the width of a phone. */
 const MAX_PLOTTED_SWING_COUNT = 500;
-const MAX_TREND_POINT_COUNT = 14;
+const MAX_TREND_POINT_COUNT = 10;
 const MIN_SWINGS_PER_TREND_POINT = 8;
 const MAX_HEART_RATE_POINT_COUNT = 90;
 

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
   footer: { flexWrap: 'nowrap' },
   caption: { flexShrink: 1 },
   explainButton: { margin: -GUTTER },
-  dismissButton: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -GUTTER },
+  dismissButton: { justifyContent: 'flex-start', marginTop: -SPACING.xs, marginBottom: -GUTTER },
 });
 
 /** The speed chart. It explains the estimate until the player dismisses that, then on request. */

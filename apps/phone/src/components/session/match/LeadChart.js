@@ -8,16 +8,17 @@ const BAR_WIDTH_RATIO = 0.72;
 const CORNER_RADIUS = 1;
 
 /** Lower limits of the scale, so that a short or close game does not draw oversized bars. */
-const MIN_SCALE = { rallyCount: 18, lead: 3 };
+const MIN_SCALE = { rallyCount: 18, lead: 2 };
 
 const getLead = (rally) => rally.myPoints - rally.oppPoints;
 
 /** Returns a scale that fits each of games, so that their charts can be compared. */
 function getScale(games) {
-  const leads = games.flatMap((game) => game.rallies.map((rally) => Math.abs(getLead(rally))));
+  const leads = games.flatMap((game) => game.rallies.map(getLead));
   return {
     rallyCount: Math.max(MIN_SCALE.rallyCount, ...games.map((game) => game.rallies.length)),
-    lead: Math.max(MIN_SCALE.lead, ...leads),
+    maxLead: Math.max(MIN_SCALE.lead, ...leads),
+    minLead: Math.min(-MIN_SCALE.lead, ...leads),
   };
 }
 
@@ -25,13 +26,14 @@ function getScale(games) {
 export default function LeadChart({ game, scaleGames, height }) {
   const { colors } = useTheme();
   const scale = getScale(scaleGames);
-  const baselineY = height / 2;
+  const heightPerPoint = (height - 2 * CORNER_RADIUS) / (scale.maxLead - scale.minLead);
+  const baselineY = CORNER_RADIUS + scale.maxLead * heightPerPoint;
   const step = VIEW_BOX_WIDTH / scale.rallyCount;
   // The stroke rounds the corners and adds CORNER_RADIUS on every side.
   const barWidth = Math.max(0, step * BAR_WIDTH_RATIO - 2 * CORNER_RADIUS);
   const bars = game.rallies.map((rally, index) => {
     const lead = getLead(rally);
-    const barHeight = (lead / scale.lead) * (baselineY - CORNER_RADIUS);
+    const barHeight = lead * heightPerPoint;
     const path = `M${index * step + CORNER_RADIUS} ${baselineY}v${-barHeight}h${barWidth}V${baselineY}Z`;
     return { path, color: lead > 0 ? colors.accent : colors.textMuted };
   });

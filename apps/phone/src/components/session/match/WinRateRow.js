@@ -9,12 +9,13 @@ export default function WinRateRow({ label, labelNote = null, counts }) {
   const { wonCount, rallyCount } = counts;
   if (rallyCount === 0) return null;
   const percent = getWinPercent(counts);
+  const countText = t('session:ralliesWon.count', { wonCount, rallyCount });
   return (
     <MeterRow
       label={label}
       labelNote={labelNote}
-      value={t('session:ralliesWon.count', { wonCount, rallyCount })}
-      valueNote={percent === null ? null : t('session:ralliesWon.percent', { percent })}
+      value={percent === null ? countText : t('session:ralliesWon.percent', { percent })}
+      valueNote={percent === null ? null : countText}
       fraction={wonCount / rallyCount}
     />
   );
