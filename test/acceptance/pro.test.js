@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+import { createSwings } from '../factories/session.js';
+import { expectVisible, openTestPreview } from './support/openTestPreview.js';
+
+const EMPTY_HISTORY_TEXT = 'Play a session on your watch to see it here.';
+const CONTINUE_BUTTON = { name: 'Continue · £29.99 a year' };
+
+/** Asks the real server with the phone's token, past the panel's network faults. */
+function fetchServerEntitlement(page) {
+  return page.evaluate(async () => {
+    const { serverUrl, tokenStore } = window.devices.phone.services;
+    const credentials = await tokenStore.getCredentials();
+    const headers = { Authorization: `Bearer ${credentials?.token}` };
+    return (await fetch(`${serverUrl}/entitlement`, { headers })).json();
+  });
+}
+
+function expectYearlyPlanOnServer(page) {
+  return expect.poll(() => fetchServerEntitlement(page)).toMatchObject({ active: true, plan: 'yearly' });
+}
+
+function openAsFreePlayer(parameters) {
+  return openTestPreview({ parameters: { ownedPlan: '', ...parameters } });
+}
+
+/** Opens the preview and waits until the phone shows a plan that the server has verified. */
+async function openAsSubscriber(options) {
+  const preview = await openTestPreview({ ...options, parameters: { ownedPlan: 'yearly' } });
+  await preview.phone.getByText('Profiles', { exact: true }).click();
+  await expectVisible(preview.phone.getByText('Current period ends'));
+  return preview;
+}
+
+/** Runs in the phone's frame before the app does, and notes even one frame of the paywall. */
+function observePaywall() {
+  new MutationObserver(() => {
+    window.top.wasPaywallShown ||= document.body?.textContent.includes('See what every swing');
+  }).observe(document, { childList: true, subtree: true });
+}
+
+describe('buying Pro', () => {
+  it('check 9: the paywall gives way to History after a yearly purchase', async () => {
+    const { page, phone } = await openAsFreePlayer();
+    await expectVisible(phone.getByText('See what every swing'));
+
+    await phone.getByRole('button', CONTINUE_BUTTON).click();
+
+    await expectVisible(phone.getByText(EMPTY_HISTORY_TEXT));
+    await expectYearlyPlanOnServer(page);
+  });
+
+  it('a failed purchase stays on the paywall and succeeds on a retry', async () => {
+    const { phone, selectSetting } = await openAsFreePlayer({ purchaseOutcome: 'failed' });
+    await phone.getByRole('button', CONTINUE_BUTTON).click();
+    await expectVisible(phone.getByText('That purchase didn’t go through'));
+    await selectSetting('purchaseOutcome', 'purchased');
+
+    await phone.getByRole('button', { name: 'Try again' }).click();
+
+    await expectVisible(phone.getByText(EMPTY_HISTORY_TEXT));
+  });
+
+  it('a purchase unlocks while the server is down and reaches it afterwards', async () => {
+    const { page, phone, selectSetting } = await openAsFreePlayer({ server: 'failing' });
+    await phone.getByRole('button', CONTINUE_BUTTON).click();
+    await expectVisible(phone.getByText(EMPTY_HISTORY_TEXT));
+
+    await selectSetting('server', 'working');
+
+    await expectYearlyPlanOnServer(page);
+  });
+
+  it('every session is visible again after a lapse and a new subscription', async () => {
+    const sessions = [{ id: 'first', swings: createSwings(12) }, { id: 'second', swings: createSwings(34) }];
+    const { page, phone, clickControl } = await openAsSubscriber({ sessions });
+    await clickControl('Expire plan');
+    await expectVisible(phone.getByText('Your plan ended on'));
+
+    await phone.getByRole('button', CONTINUE_BUTTON).click();
+
+    await expectVisible(phone.getByText('12 swings'));
+    await expectVisible(phone.getByText('34 swings'));
+    await expectYearlyPlanOnServer(page);
+  });
+
+  it('Restore attaches the plan to the new anonymous id after a reinstall', async () => {
+    const { page, phone, clickControl } = await openAsSubscriber();
+    await clickControl('Reinstall');
+    await expect.poll(() => fetchServerEntitlement(page)).toMatchObject({ active: false });
+
+    await phone.getByRole('button', { name: 'Restore', exact: true }).click();
+
+    await expectVisible(phone.getByText(EMPTY_HISTORY_TEXT));
+    await expectYearlyPlanOnServer(page);
+  });
+});
+
+describe('a slow server', () => {
+  it('never shows the paywall to a subscriber with a cache', async () => {
+    const {
+      page, phone, clickControl, selectSetting,
+    } = await openAsSubscriber();
+    await selectSetting('server', 'slow');
+    await selectSetting('store', 'failing');
+    await page.addInitScript(observePaywall);
+    await page.clock.install();
+
+    await clickControl('Restart phone app');
+    await expectVisible(phone.getByText(EMPTY_HISTORY_TEXT));
+    await page.clock.runFor(15000);
+
+    expect(await page.evaluate(() => window.wasPaywallShown)).toBe(false);
+  });
+
+  it('shows the paywall once it times out without a cache', async () => {
+    const {
+      page, phone, clickControl, selectSetting,
+    } = await openAsSubscriber();
+    await selectSetting('server', 'slow');
+    await page.evaluate(() => {
+      const { billing, keyValueStore } = window.devices.phone.services;
+      billing.clearDevicePurchases();
+      return keyValueStore.removeItem('entitlement');
+    });
+
+    await clickControl('Restart phone app');
+
+    await expectVisible(phone.getByText('Checking your plan'));
+    await expectVisible(phone.getByRole('button', CONTINUE_BUTTON));
+  });
+});
