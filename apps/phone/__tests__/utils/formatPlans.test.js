@@ -8,11 +8,11 @@ function formatYearlyDetail({ yearlyAmount, monthlyAmount, currencyCode = 'GBP' 
 }
 
 it('never rounds the yearly saving up', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 29.99, monthlyAmount: 4.99 })).toBe('£2.50 a month · save 49%');
+  expect(formatYearlyDetail({ yearlyAmount: 29.99, monthlyAmount: 4.99 })).toBe('£2.50 a month · save\u00A049%');
 });
 
 it('states an exact saving in full', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 48, monthlyAmount: 5 })).toContain('save 20%');
+  expect(formatYearlyDetail({ yearlyAmount: 48, monthlyAmount: 5 })).toContain('save\u00A020%');
 });
 
 it('claims no saving when the yearly plan is not cheaper', () => {

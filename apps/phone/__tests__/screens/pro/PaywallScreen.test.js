@@ -33,7 +33,7 @@ describe('the offer', () => {
     const options = await screen.findAllByRole('radio');
 
     expect(options.map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Yearly, £29.99 a year. £2.50 a month · save 49%',
+      'Yearly, £29.99 a year. £2.50 a month · save\u00A049%',
       'Monthly, £4.99 a month. Cancel any time',
       'Lifetime, £79.99 once. Pay once',
     ]);

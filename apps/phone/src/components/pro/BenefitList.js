@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText, GUTTER, Icon, SPACING,
-} from '../../design-system/index.js';
+import { AppText, Icon, SPACING } from '../../design-system/index.js';
 
 const ICON_BY_BENEFIT = { shots: 'analytics', trends: 'trending-up', profiles: 'people' };
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
 });
 

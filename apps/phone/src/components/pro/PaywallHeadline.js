@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../context/EntitlementContext.js';
-import { AppText } from '../../design-system/index.js';
+import { AppText, SPACING } from '../../design-system/index.js';
 import { formatDate } from '../../utils/formatDates.js';
+
+const styles = StyleSheet.create({ lapse: { marginTop: SPACING.xs } });
 
 /** A refunded plan ends before its expiresAt, so only a past date is shown. */
 function formatLapse({ expiresAt }, t) {
@@ -22,7 +24,9 @@ export default function PaywallHeadline() {
       <AppText variant="title" role="heading">
         {isLapsed ? t('pro:paywall.lapsedTitle') : t('pro:paywall.title')}
       </AppText>
-      {isLapsed && <AppText color="textMuted">{formatLapse(entitlement, t)}</AppText>}
+      {isLapsed && (
+        <AppText color="textMuted" style={styles.lapse}>{formatLapse(entitlement, t)}</AppText>
+      )}
     </View>
   );
 }

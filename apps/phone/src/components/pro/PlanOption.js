@@ -2,8 +2,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  AppText, Card, Icon, RADII, SPACING, SplitRow, createThemedStyles,
+  AppText, Card, Icon, RADII, SPACING, createThemedStyles,
 } from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { formatPlanPrice } from '../../utils/formatPlans.js';
 import { offerPropType } from './offerPropType.js';
 
@@ -17,7 +18,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute', inset: 0, borderRadius: RADII.card, borderWidth: 2, borderColor: colors.accent,
   },
   content: { flex: 1 },
-  titles: { maxWidth: '100%' },
+  inlineContent: {
+    flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm,
+  },
+  titles: { flexShrink: 1 },
 }));
 
 export default function PlanOption({
@@ -25,6 +29,7 @@ export default function PlanOption({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = t(`pro:planName.${offer.plan}`);
 
   return (
@@ -42,13 +47,13 @@ export default function PlanOption({
         color={isSelected ? 'accent' : 'textMuted'}
         size={24}
       />
-      <SplitRow style={styles.content}>
+      <View style={[styles.content, !isLargeText && styles.inlineContent]}>
         <View style={styles.titles}>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="caption" color="textMuted">{detail}</AppText>
         </View>
         <AppText variant="figure">{offer.displayPrice}</AppText>
-      </SplitRow>
+      </View>
     </Card>
   );
 }

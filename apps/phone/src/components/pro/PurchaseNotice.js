@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { TipCard } from '../../design-system/index.js';
+import { GUTTER, TipCard, createThemedStyles } from '../../design-system/index.js';
 
 const FAILURE_ICON = { name: 'alert-circle', color: 'red' };
 const ICON_BY_OUTCOME = {
@@ -13,9 +13,15 @@ const ICON_BY_OUTCOME = {
   nothingToRestore: { name: 'information-circle', color: 'accent' },
 };
 
+// A raised surface keeps the notice from reading as one more plan.
+const useStyles = createThemedStyles(({ colors }) => ({
+  notice: { flexDirection: 'row', paddingVertical: GUTTER, backgroundColor: colors.surfaceRaised },
+}));
+
 /** Explains the outcome of a purchase or restore. Success and cancellation need no notice. */
 export default function PurchaseNotice({ outcome = null }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const icon = ICON_BY_OUTCOME[outcome];
   const title = icon && t(`pro:notice.${outcome}.title`);
 
@@ -32,6 +38,7 @@ export default function PurchaseNotice({ outcome = null }) {
       iconColor={icon.color}
       title={title}
       body={t(`pro:notice.${outcome}.body`)}
+      style={styles.notice}
     />
   );
 }

@@ -4,7 +4,7 @@ export default {
   paywall: {
     title: 'See what every swing is\u00A0telling you',
     lapsedTitle: 'Pick up where you left\u00A0off',
-    lapsedOn: 'Your plan ended on {{date}}. Nothing has been deleted.',
+    lapsedOn: 'Your plan ended on {{date}}.\nNothing has been deleted.',
     lapsed: 'Your plan has ended. Nothing has been deleted.',
     waitingCount_one: '{{count, number}} session is waiting for you',
     waitingCount_other: '{{count, number}} sessions are waiting for you',
@@ -21,7 +21,7 @@ export default {
   planName: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
   planPrice: { monthly: '{{price}} a month', yearly: '{{price}} a year', lifetime: '{{price}} once' },
   planDetail: { monthly: 'Cancel any time', yearly: '{{monthlyPrice}} a month', lifetime: 'Pay once' },
-  planDetailWithSaving: '{{detail}} · save {{percent}}%',
+  planDetailWithSaving: '{{detail}} · save\u00A0{{percent}}%',
   planLabel: '{{name}}, {{price}}. {{detail}}',
   planTerms: {
     monthly: 'Renews at {{price}} each month until you cancel.',
@@ -49,7 +49,7 @@ export default {
     },
     invalid: {
       title: 'We couldn’t confirm that purchase',
-      body: 'If you were charged, tap Restore to check it again.',
+      body: 'If you were charged, tap Restore to recheck.',
     },
     nothingToRestore: {
       title: 'Nothing to restore',
