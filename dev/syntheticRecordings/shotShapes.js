@@ -15,7 +15,7 @@ const SHOT_SHAPES = {
     backswing: 125, followThrough: 145, elevations: [25, -25, -10], roll: 160, downswingMs: 150,
   },
   boast: {
-    backswing: 85, followThrough: 100, elevations: [0, -25, -15], roll: 10, downswingMs: 130,
+    backswing: 85, followThrough: 100, elevations: [0, -22, -15], roll: 0, downswingMs: 130,
   },
   drop: {
     backswing: 60, followThrough: 70, elevations: [-15, -35, -35], roll: 120, downswingMs: 175,

@@ -1,5 +1,5 @@
 import {
-  CONTACT_INDEX, FRAME_COUNT, FRAME_SECONDS, getFrameIndex, SWING_START_INDEX,
+  CONTACT_INDEX, createFrameValues, FRAME_COUNT, FRAME_SECONDS, getFrameIndex, SWING_START_INDEX,
 } from './frames.js';
 import { getHesitation } from './hesitation.js';
 import { getHorizontalSweepRate } from './orientation.js';
@@ -22,19 +22,22 @@ const CONTACT_RANGE = [getFrameIndex(-100), getFrameIndex(120)];
 const FINISH_INDEX = getFrameIndex(200);
 
 function getSweepRates({ gy, gz }) {
-  const sweepRates = new Float64Array(FRAME_COUNT);
+  const sweepRates = createFrameValues();
   for (let index = SWING_START_INDEX; index < FRAME_COUNT; index += 1) {
-    sweepRates[index] = Math.sqrt(gy[index] * gy[index] + gz[index] * gz[index]);
+    sweepRates[index] = Math.hypot(gy[index], gz[index]);
   }
   return sweepRates;
 }
 
 function getPeakSweepRate(sweepRates) {
-  let peakRate = 0;
-  for (let index = SPEED_SEARCH_RANGE[0]; index <= SPEED_SEARCH_RANGE[1]; index += 1) {
-    peakRate = Math.max(peakRate, getRangeMean(sweepRates, index, index + SPEED_FRAME_COUNT));
+  const [startIndex, endIndex] = SPEED_SEARCH_RANGE;
+  let sum = getRangeSum(sweepRates, startIndex, startIndex + SPEED_FRAME_COUNT);
+  let peakSum = sum;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    sum += sweepRates[index + SPEED_FRAME_COUNT] - sweepRates[index];
+    if (sum > peakSum) peakSum = sum;
   }
-  return peakRate;
+  return peakSum / SPEED_FRAME_COUNT;
 }
 
 function getAngleDegrees(firstDirection, secondDirection) {
@@ -69,6 +72,7 @@ function getStrokeSide({ gx, gy }, orientation) {
 export function extractFeatures(motionWindow, orientation) {
   const { forearmDirections, up } = orientation;
   const sweepRates = getSweepRates(motionWindow);
+  const peakSweepRate = getPeakSweepRate(sweepRates);
   const topIndex = findFurthestIndex(forearmDirections, SWING_START_INDEX, CONTACT_INDEX);
   const finishIndex = findFurthestIndex(forearmDirections, CONTACT_INDEX + 1, FRAME_COUNT);
   const getArcDegrees = (index) => (
@@ -83,13 +87,13 @@ export function extractFeatures(motionWindow, orientation) {
     topIndex,
     finishIndex,
     strokeSide,
-    peakSpeed: getPeakSweepRate(sweepRates) * SWING_RADIUS_METERS * KMH_PER_METER_PER_SECOND,
+    peakSpeed: peakSweepRate * SWING_RADIUS_METERS * KMH_PER_METER_PER_SECOND,
     contactElevationDegrees: getElevationDegrees(CONTACT_INDEX),
     liftDegrees: getElevationDegrees(FINISH_INDEX) - getElevationDegrees(CONTACT_INDEX),
     backswingDegrees: getArcDegrees(topIndex),
     followThroughDegrees: getArcDegrees(finishIndex),
     hasFollowThrough: motionWindow.endIndex > FINISH_INDEX,
     faceRotationDegrees: strokeSide === 'forehand' ? pronationDegrees : -pronationDegrees,
-    hesitation: getHesitation(sweepRates, topIndex),
+    hesitation: getHesitation(sweepRates, { topIndex, peakSweepRate }),
   };
 }

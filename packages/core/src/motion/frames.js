@@ -28,3 +28,7 @@ export function getFrameIndex(offsetMs) {
 
 export const SWING_START_INDEX = getFrameIndex(-SWING_LEAD_MS);
 export const CONTACT_INDEX = getFrameIndex(0);
+
+export function createFrameValues() {
+  return new Float64Array(FRAME_COUNT);
+}

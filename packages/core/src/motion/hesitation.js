@@ -22,12 +22,11 @@ function getRegainedRate(sweepRates, startIndex, endIndex) {
 }
 
 /**
- * Returns the sweep rate lost and then regained before contact, as a share of the highest rate.
+ * Returns the sweep rate lost and then regained before contact, as a share of peakSweepRate.
  * Slowing at topIndex, the top of the backswing, is part of every swing and does not count.
  */
-export function getHesitation(sweepRates, topIndex) {
+export function getHesitation(sweepRates, { topIndex, peakSweepRate }) {
   const regainedRate = getRegainedRate(sweepRates, SWING_START_INDEX, topIndex)
     + getRegainedRate(sweepRates, topIndex, END_INDEX);
-  const highestRate = Math.max(...sweepRates.slice(SWING_START_INDEX, END_INDEX));
-  return regainedRate / Math.max(highestRate, MIN_REFERENCE_RATE);
+  return regainedRate / Math.max(peakSweepRate, MIN_REFERENCE_RATE);
 }

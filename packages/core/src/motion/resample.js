@@ -1,5 +1,9 @@
-import { CONTACT_INDEX, FRAME_COUNT, FRAME_OFFSETS_MS } from './frames.js';
+import {
+  CONTACT_INDEX, createFrameValues, FRAME_COUNT, FRAME_OFFSETS_MS,
+} from './frames.js';
 import { findSampleOffset, VALUES_PER_SAMPLE } from './sampleBuffer.js';
+
+const CHANNEL_COUNT = VALUES_PER_SAMPLE - 1;
 
 /** Three lost samples at 50 Hz. Interpolating across a longer gap would make up motion. */
 const MAX_INTERVAL_MS = 85;
@@ -11,7 +15,7 @@ const MAX_INTERVAL_MS = 85;
  */
 export function resampleWindow(buffer, contactTimeMs) {
   const { values, length } = buffer;
-  const [ax, ay, az, gx, gy, gz] = Array.from({ length: 6 }, () => new Float64Array(FRAME_COUNT));
+  const [ax, ay, az, gx, gy, gz] = Array(CHANNEL_COUNT).fill(0).map(createFrameValues);
   let startIndex = 0;
   let index = 0;
   let after = findSampleOffset(buffer, contactTimeMs + FRAME_OFFSETS_MS[0]);

@@ -1,7 +1,8 @@
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export function clamp(value, minimum, maximum) {
-  return Math.min(maximum, Math.max(minimum, value));
+  if (value < minimum) return minimum;
+  return value > maximum ? maximum : value;
 }
 
 /** Maps value linearly from zeroAt to 0 and from oneAt to 1, clamped to that range. */

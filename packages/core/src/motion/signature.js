@@ -1,5 +1,5 @@
 import { encodeInt8Base64 } from './int8Base64.js';
-import { getRangeMean } from './signal.js';
+import { getRangeSum } from './signal.js';
 
 /** Ten bins of 50 ms cover a squash swing from the top of the backswing to the finish. */
 const BIN_COUNT = 10;
@@ -18,7 +18,8 @@ export function createSignature(channels, centerIndex) {
   for (const [name, unit] of Object.entries(UNIT_BY_CHANNEL)) {
     for (let bin = 0; bin < BIN_COUNT; bin += 1) {
       const startIndex = centerIndex + (bin - BIN_COUNT / 2) * FRAMES_PER_BIN;
-      values.push(getRangeMean(channels[name], startIndex, startIndex + FRAMES_PER_BIN) / unit);
+      const sum = getRangeSum(channels[name], startIndex, startIndex + FRAMES_PER_BIN);
+      values.push(sum / FRAMES_PER_BIN / unit);
     }
   }
   return encodeInt8Base64(values);

@@ -43,9 +43,9 @@ export function createSwingAnalyzer({
       strokeSide: features.strokeSide,
       confidence: roundTo(confidence, 2),
       peakSpeed: roundTo(features.peakSpeed, 1),
-      ...gradeSwing(features, { baseline, shotType: type, skillLevel }),
       wristPath: encodeWristPath(traceWristPath(orientation, features)),
       learningData: createLearningData(features, signature),
+      ...gradeSwing(features, { baseline, shotType: type, skillLevel }),
     };
   }
 

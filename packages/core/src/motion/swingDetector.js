@@ -6,46 +6,34 @@ import { createPeakFinder } from './peakFinder.js';
 import { resampleWindow } from './resample.js';
 import { createSampleBuffer, MAX_BATCH_LENGTH, VALUES_PER_SAMPLE } from './sampleBuffer.js';
 import { getSwingKind } from './swingGate.js';
-
-/** A player's shots are about 3 s apart, so a rally survives two soft shots in a row. */
-const RALLY_TIMEOUT_MS = 10000;
-/** Labelled strokes are at least 1 s apart. A peak sooner than this is the arm recovering. */
-const MIN_SWING_INTERVAL_MS = 700;
+import { createSwingHistory } from './swingHistory.js';
 
 /**
  * Returns a detector that finds swings in a stream of samples, and passes each to onSwing as
- * { timeMs, previousSwingMs, motionWindow, orientation }. A drill counts as one long rally,
- * because a drill of drops has no full swing to start one.
+ * { timeMs, previousSwingMs, motionWindow, orientation }.
  */
 export function createSwingDetector({ isDrill, onSwing }) {
   const peakFinder = createPeakFinder();
   const buffer = createSampleBuffer(peakFinder.addSample);
+  const history = createSwingHistory(isDrill);
   let mounting = UNKNOWN_MOUNTING;
-  let previousSwingMs = -Infinity;
-  let previousFullSwingMs = -Infinity;
 
   function examinePeak(peakTimeMs) {
     const timeMs = estimateContactTime(buffer, peakTimeMs);
-    if (timeMs === null) return;
-    // The intervals are absolute because the sensor clock can restart from an earlier time.
-    const sinceSwingMs = Math.abs(timeMs - previousSwingMs);
-    const sinceFullSwingMs = Math.abs(timeMs - previousFullSwingMs);
-    if (sinceFullSwingMs < MIN_SWING_INTERVAL_MS) return;
+    if (timeMs === null || !history.allowsFullSwing(timeMs)) return;
 
     const normalized = normalizeMounting(declipWindow(resampleWindow(buffer, timeMs)), mounting);
     const { motionWindow } = normalized;
     const orientation = trackOrientation(motionWindow);
-    const swingKind = getSwingKind(motionWindow, orientation);
-    const isInRally = isDrill || sinceFullSwingMs < RALLY_TIMEOUT_MS;
-    const isSoftShot = swingKind === 'soft' && isInRally && sinceSwingMs >= MIN_SWING_INTERVAL_MS;
-    if (swingKind !== 'full' && !isSoftShot) return;
+    const kind = getSwingKind(motionWindow, orientation);
+    const isSwing = kind === 'full' || (kind === 'soft' && history.allowsSoftSwing(timeMs));
+    if (!isSwing) return;
 
     onSwing({
-      timeMs, previousSwingMs, motionWindow, orientation,
+      timeMs, previousSwingMs: history.getPreviousSwingMs(), motionWindow, orientation,
     });
+    history.addSwing({ timeMs, kind });
     mounting = normalized.mounting;
-    previousSwingMs = timeMs;
-    if (swingKind === 'full') previousFullSwingMs = timeMs;
   }
 
   function examineFinalPeaks(nowMs) {

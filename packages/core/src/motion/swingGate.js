@@ -7,6 +7,12 @@ const ROTATION_RANGE = [getFrameIndex(-110), getFrameIndex(90)];
 const CENTRIPETAL_RANGE = [getFrameIndex(-130), getFrameIndex(70)];
 const IMPACT_RANGE = [getFrameIndex(-60), getFrameIndex(100)];
 
+/** Gentle motion this soon after a gap may be the recovery from a swing lost in it. */
+const RECOVERY_START_INDEX = getFrameIndex(-600);
+
+/** In rad/s, the resolution of a watch gyroscope. */
+const STUCK_RATE_TOLERANCE = 0.001;
+
 /** Running and jumping swing the arm in a vertical plane; a stroke also sweeps round or rolls. */
 const VERTICAL_SWEEP_WEIGHT = 1 / 3;
 
@@ -67,16 +73,25 @@ function getImpact({
   return sum / (IMPACT_RANGE[1] - IMPACT_RANGE[0]);
 }
 
+/** Returns false when the downswing falls in a gap, or the gyroscope is stuck on one reading. */
+function isDownswingMeasured({
+  gx, gy, gz, startIndex, endIndex,
+}) {
+  const isStuck = [gx, gy, gz].every((rates) => (
+    Math.abs(rates[CONTACT_INDEX] - rates[ROTATION_RANGE[0]]) < STUCK_RATE_TOLERANCE
+  ));
+  return startIndex < GRAVITY_END_INDEX && endIndex > CONTACT_INDEX && !isStuck;
+}
+
 /** Returns 'full', 'soft' (a swing only during a rally) or 'none'. */
 export function getSwingKind(motionWindow, orientation) {
-  const isMeasured = motionWindow.startIndex < GRAVITY_END_INDEX
-    && motionWindow.endIndex > CONTACT_INDEX;
-  if (!isMeasured) return 'none';
+  if (!isDownswingMeasured(motionWindow)) return 'none';
 
   const strength = getStrength(motionWindow, orientation);
   if (strength >= FULL_SWING_GATE.minStrength) return 'full';
   const impact = getImpact(motionWindow);
   const passesGate = (gate) => strength * (1 + impact / gate.doublingImpact) >= gate.minStrength;
   if (passesGate(FULL_SWING_GATE)) return 'full';
-  return passesGate(SOFT_SWING_GATE) ? 'soft' : 'none';
+  const followsGap = motionWindow.startIndex > RECOVERY_START_INDEX;
+  return passesGate(SOFT_SWING_GATE) && !followsGap ? 'soft' : 'none';
 }

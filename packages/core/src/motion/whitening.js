@@ -2,8 +2,8 @@ import { getRangeDotProduct } from './signal.js';
 
 /** There are about as many examples as dimensions, so correlations are only half believed. */
 const CORRELATION_SHRINKAGE = 0.5;
-/** The square of a signature's resolution. It keeps identical examples from dividing by zero. */
-const MIN_VARIANCE = 1;
+/** The square of a signature's rounding error. Without it, identical examples divide by zero. */
+const MIN_VARIANCE = 0.5 ** 2;
 
 export function getMeanVector(vectors) {
   return vectors[0].map((_, dimension) => (

@@ -14,8 +14,13 @@ const ARM_RADIUS_METERS = 0.45;
 
 /** Returns points ({ forward, sideways, up }, in metres) as base64 of centimetres in int8. */
 export function encodeWristPath(points) {
-  const coordinates = points.flatMap(({ forward, sideways, up }) => [forward, sideways, up]);
-  return encodeInt8Base64(coordinates.map((meters) => meters * CENTIMETERS_PER_METER));
+  const coordinates = [];
+  points.forEach(({ forward, sideways, up }) => coordinates.push(
+    forward * CENTIMETERS_PER_METER,
+    sideways * CENTIMETERS_PER_METER,
+    up * CENTIMETERS_PER_METER,
+  ));
+  return encodeInt8Base64(coordinates);
 }
 
 export function decodeWristPath(wristPath) {
