@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs';
+import {
+  createSwingAnalyzer, isConfidentSwing, SHOT_TYPES, SKILL_LEVELS, STROKE_SIDES, VALUES_PER_SAMPLE,
+} from '@tinless/core';
+import { describe, expect, it } from 'vitest';
+import { analyzeRecording } from '../../tools/recordings/analyzeRecording.js';
+import { parseRecording } from '../../tools/recordings/parseRecording.js';
+import { generateRecording } from '../syntheticRecordings/index.js';
+
+const DRIVE_DURATION_MS = 2000;
+
+const analyzeShot = (shot) => analyzeRecording(generateRecording({ shots: [shot] }).samples);
+
+function readCommittedRecording(fileName) {
+  const url = new URL(`../recordings/${fileName}`, import.meta.url);
+  return parseRecording(readFileSync(url, 'utf8'), fileName);
+}
+
+it('repeats a recording from its seed', () => {
+  const options = { seed: 5, shots: [{ type: 'lob' }] };
+
+  expect(generateRecording(options)).toEqual(generateRecording(options));
+});
+
+describe.each(STROKE_SIDES)('on the %s', (strokeSide) => {
+  it.each(SHOT_TYPES)('generates a %s that the pipeline names alike', (type) => {
+    expect(analyzeShot({ type, strokeSide })).toMatchObject([{ type, strokeSide }]);
+  });
+});
+
+it.each([[0.9, 'green'], [0.5, 'yellow'], [0.1, 'red']])('grades quality %d as %s', (quality, grade) => {
+  expect(analyzeShot({ type: 'drive', quality })).toMatchObject([{ grade }]);
+});
+
+describe.each(SKILL_LEVELS)('the committed drive, at %s level', (skillLevel) => {
+  it.each([0, 1000, 30000])('loops into ten confident drives with pauses of %i ms', (pauseMs) => {
+    const samples = readCommittedRecording('synthetic-drive.csv');
+    const analyzer = createSwingAnalyzer({ skillLevel });
+    const playLoop = (_, loopIndex) => analyzer.pushSamples(samples.map((value, offset) => (
+      offset % VALUES_PER_SAMPLE === 0 ? value + loopIndex * (DRIVE_DURATION_MS + pauseMs) : value
+    )));
+
+    const swings = Array.from({ length: 10 }, playLoop).flat();
+
+    expect(swings.map((swing) => isConfidentSwing(swing) && swing.type))
+      .toEqual(Array(10).fill('drive'));
+  });
+});
+
+it('has every shot type in the committed rally', () => {
+  const swings = analyzeRecording(readCommittedRecording('synthetic-rally.csv'));
+
+  expect(new Set(swings.map((swing) => swing.type))).toEqual(new Set(SHOT_TYPES));
+});

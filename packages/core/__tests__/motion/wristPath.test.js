@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import {
+  decodeWristPath, encodeWristPath, STROKE_SIDES, WRIST_PATH_CONTACT_INDEX,
+} from '../../src/index.js';
+import { analyzeShots, DRIVE } from './support.js';
+
+const tracePath = (shot) => decodeWristPath(analyzeShots([shot])[0].wristPath);
+
+describe('the stored form', () => {
+  it('keeps each coordinate to the centimetre', () => {
+    const wristPath = encodeWristPath(Array(16).fill({ forward: -0.504, sideways: 0.25, up: 1 }));
+
+    expect(decodeWristPath(wristPath))
+      .toEqual(Array(16).fill({ forward: -0.5, sideways: 0.25, up: 1 }));
+  });
+
+  it('clamps a coordinate beyond 1.27 m', () => {
+    const wristPath = encodeWristPath(Array(16).fill({ forward: 3, sideways: -3, up: 0 }));
+
+    expect(decodeWristPath(wristPath)[0]).toEqual({ forward: 1.27, sideways: -1.27, up: 0 });
+  });
+});
+
+describe.each(STROKE_SIDES)('a %s drive', (strokeSide) => {
+  const points = tracePath({ ...DRIVE, strokeSide });
+
+  it('has its contact at the origin', () => {
+    expect(points[WRIST_PATH_CONTACT_INDEX]).toEqual({ forward: 0, sideways: 0, up: 0 });
+  });
+
+  it('starts behind, inside and above the contact', () => {
+    expect(Object.values(points[0]).map(Math.sign)).toEqual([-1, -1, 1]);
+  });
+
+  it('finishes in front of the contact', () => {
+    expect(points.at(-1).forward).toBeGreaterThan(0.2);
+  });
+});
+
+it('finishes a lob above its contact and a kill below', () => {
+  const finishHeights = ['lob', 'kill'].map((type) => tracePath({ type }).at(-1).up);
+
+  expect(finishHeights.map(Math.sign)).toEqual([1, -1]);
+});
