@@ -12,11 +12,12 @@ import {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   content: { flex: 1, gap: 2 },
-  line: {
-    flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs,
+  titleLine: {
+    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs,
   },
-  text: { flexShrink: 1 },
-  result: { flexShrink: 0 },
+  inlineTitle: { flexGrow: 1, flexBasis: '50%' },
+  detailsLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  details: { flex: 1 },
   gradeBar: { marginTop: SPACING.xs },
 });
 
@@ -30,14 +31,18 @@ export default function SessionSummary({ session, dateStyle = 'time', badge = nu
     <View style={styles.row}>
       <QualityRing score={session.qualityScore} />
       <View style={styles.content}>
-        <View style={!isLargeText && styles.line}>
-          <AppText variant="heading" numberOfLines={isLargeText ? 2 : 1} style={styles.text}>
+        <View style={!isLargeText && styles.titleLine}>
+          <AppText
+            variant="heading"
+            numberOfLines={isLargeText ? 2 : 1}
+            style={!isLargeText && styles.inlineTitle}
+          >
             {formatSessionTitle(session, t)}
           </AppText>
-          {result && <AppText variant="figureSmall" style={styles.result}>{result}</AppText>}
+          {result && <AppText variant="figureSmall">{result}</AppText>}
         </View>
-        <View style={styles.line}>
-          <AppText variant="caption" color="textMuted" style={styles.text}>
+        <View style={styles.detailsLine}>
+          <AppText variant="caption" color="textMuted" style={styles.details}>
             {formatSessionDetails(session, dateStyle, t)}
           </AppText>
           {badge}

@@ -7,6 +7,9 @@ import { useEntranceStyle } from '../useEntranceStyle.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
+/** Keeps a screen's title and header buttons in view. */
+const HEADER_CLEARANCE = 68;
+
 const ICON_BY_KIND = {
   success: { name: 'checkmark-circle', color: 'green' },
   info: { name: 'information-circle', color: 'accent' },
@@ -17,8 +20,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    // Leaves the back button in view.
-    maxWidth: '76%',
+    maxWidth: '88%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -32,7 +34,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   message: { flexShrink: 1 },
 }));
 
-/** A transient message. It sits at the top, where the keyboard cannot cover it. */
+/** A transient message. It sits near the top, where the keyboard cannot cover it. */
 export default function Toast({ message, kind }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,7 +42,7 @@ export default function Toast({ message, kind }) {
   const icon = ICON_BY_KIND[kind];
 
   return (
-    <Animated.View accessible role="alert" style={[styles.toast, { top: insets.top + SPACING.xs }, entranceStyle]}>
+    <Animated.View accessible role="alert" style={[styles.toast, { top: insets.top + HEADER_CLEARANCE }, entranceStyle]}>
       <Icon name={icon.name} color={icon.color} />
       <AppText variant="heading" style={styles.message}>{message}</AppText>
     </Animated.View>
