@@ -1,9 +1,9 @@
-import { mkdir, stat } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { buildMetroBundle } from './buildMetroBundle.js';
-import { findDevelopmentSources } from './findDevelopmentSources.js';
+import { buildWatchScript } from './buildWatchScript.js';
+import { ROOT_DIRECTORY, writeBundle } from './writeBundle.js';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
 
 function createMetroTarget(appName, platform) {
@@ -14,23 +14,14 @@ function createMetroTarget(appName, platform) {
   };
 }
 
-/** Each buildBundle writes outputPath and resolves to the absolute paths of its source files. */
 const TARGETS = [
   createMetroTarget('phone', 'ios'),
   createMetroTarget('phone', 'android'),
   createMetroTarget('watch', 'android'),
+  { fileName: 'watch.watchos.js', buildBundle: buildWatchScript },
 ];
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const { fileName, buildBundle } of TARGETS) {
-  const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
-  const sourcePaths = await buildBundle(outputPath);
-  const { size } = await stat(outputPath);
-  console.log(`build/${fileName}: ${(size / 1e6).toFixed(2)} MB from ${sourcePaths.length} files`);
-
-  const developmentSources = findDevelopmentSources(sourcePaths, ROOT_DIRECTORY);
-  if (developmentSources.length > 0) {
-    console.error(`${fileName} contains development code: ${developmentSources.join(', ')}`);
-    process.exitCode = 1;
-  }
+  await writeBundle(path.join(OUTPUT_DIRECTORY, fileName), buildBundle);
 }
