@@ -4,7 +4,6 @@ const PATTERN_BY_STYLE = {
   isoDate: 'YYYY-MM-DD',
   time: 'HH:mm',
   month: 'MMM',
-  monthYear: 'MMM YYYY',
   dayMonth: 'D MMM',
   dayMonthYear: 'D MMM YYYY',
   weekdayDayMonth: 'ddd D MMM',

@@ -1,7 +1,5 @@
 import { getDurationMinutes } from '@tinless/core';
 
-export { getDurationMinutes };
-
 export const MISSING_VALUE = '–';
 
 const integerFormat = new Intl.NumberFormat('en-GB');
