@@ -31,6 +31,20 @@ describe('History', () => {
     await expectVisible(phone.getByLabel('Average quality: 90', { exact: true }));
   });
 
+  it('opens a session whose deletion was cancelled', async () => {
+    const { phone } = await openTestPreview({ sessions: [{}] });
+    const row = phone.getByRole('button', { name: /^Practice/ });
+    const deleteButton = phone.getByRole('button', { name: 'Delete' });
+    await swipeRowLeft(row);
+    await deleteButton.click();
+    await phone.getByRole('button', { name: 'Cancel' }).click();
+    await expectHidden(deleteButton);
+
+    await row.click();
+
+    await expectVisible(phone.getByRole('heading', { name: 'Shots', exact: true }));
+  });
+
   it('reaches the oldest of 90 sessions with under half of the rows mounted', async () => {
     const sessions = Array.from({ length: 90 }, (_, index) => ({
       id: `session-${index}`, startedAt: NOW_MS - index * DAY_MS, drillType: index === 89 ? 'lob' : null,

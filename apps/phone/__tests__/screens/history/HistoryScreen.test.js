@@ -44,9 +44,9 @@ describe('the list', () => {
   });
 
   it('opens the session that is pressed', async () => {
-    const { navigation } = await renderRoute('History', undefined, { sessions: [{ id: 'pressed' }] });
+    const { navigation, user } = await renderRoute('History', undefined, { sessions: [{ id: 'pressed' }] });
 
-    fireEvent.press(await screen.findByText('Practice'));
+    await user.press(await screen.findByText('Practice'));
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'SessionDetail', params: { sessionId: 'pressed' } });
   });

@@ -19,9 +19,9 @@ it('deletes a session through the screen reader action', async () => {
 });
 
 it('deletes a session on a long press', async () => {
-  await renderApp(OPTIONS);
+  const { user } = await renderApp(OPTIONS);
 
-  fireEvent(await screen.findByText('Practice'), 'longPress');
+  await user.longPress(await screen.findByText('Practice'), { duration: 700 });
 
   expect(await screen.findByRole('alert', { name: 'Session deleted' })).toBeOnTheScreen();
 });

@@ -1,19 +1,14 @@
 import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RectButton, Swipeable } from 'react-native-gesture-handler';
-import { useServices } from '../../context/ServicesContext.js';
-import { useTheme } from '../../context/ThemeContext.js';
+import { Swipeable } from 'react-native-gesture-handler';
 import {
   AppText, Card, createThemedStyles, GUTTER, Icon, RADII, SPACING, Touchable,
 } from '../../design-system/index.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { overflow: 'visible' },
-  card: { padding: 0 },
-  button: { borderRadius: RADII.card },
-  content: { paddingHorizontal: SPACING.md, paddingVertical: GUTTER },
+  card: { paddingVertical: GUTTER },
   deleteButton: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -34,14 +29,11 @@ export default function SwipeToDeleteCard({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { haptics } = useServices();
   const swipeableRef = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   const pressCard = () => {
-    haptics.playHaptic('selection');
-    onPress();
+    if (!isSwiped) onPress();
   };
 
   const requestDeletion = async () => {
@@ -49,12 +41,8 @@ export default function SwipeToDeleteCard({
     swipeableRef.current?.close();
   };
 
-  const runAccessibilityAction = ({ nativeEvent }) => (
-    nativeEvent.actionName === 'delete' ? requestDeletion() : pressCard()
-  );
-
   const renderDeleteButton = () => (
-    <Touchable aria-hidden={!isOpen} onPress={requestDeletion} style={styles.deleteButton}>
+    <Touchable aria-hidden={!isSwiped} onPress={requestDeletion} style={styles.deleteButton}>
       <Icon name="trash" color="onAccent" />
       <AppText variant="label" color="onAccent">{t('action.delete')}</AppText>
     </Touchable>
@@ -65,30 +53,19 @@ export default function SwipeToDeleteCard({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
     >
       <Card
-        accessible
-        role="button"
         aria-label={label}
-        accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('action.delete') }]}
-        onAccessibilityAction={runAccessibilityAction}
+        accessibilityActions={[{ name: 'delete', label: t('action.delete') }]}
+        onAccessibilityAction={requestDeletion}
+        onPress={pressCard}
+        onLongPress={requestDeletion}
         style={styles.card}
       >
-        {/* Unlike a Pressable, a RectButton is cancelled when the swipe begins. */}
-        <RectButton
-          role="none"
-          importantForAccessibility="no"
-          underlayColor={colors.textMuted}
-          rippleColor={colors.surfaceRaised}
-          onPress={pressCard}
-          onLongPress={requestDeletion}
-          style={styles.button}
-        >
-          <View style={styles.content}>{children}</View>
-        </RectButton>
+        {children}
       </Card>
     </Swipeable>
   );
