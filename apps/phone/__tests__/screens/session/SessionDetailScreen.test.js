@@ -28,6 +28,12 @@ describe('the headline', () => {
 
     expect(await screen.findByLabelText('Up 6 on your average quality')).toBeOnTheScreen();
   });
+
+  it('names the grade while there is no average', async () => {
+    await renderSession({ swings: createSwings(3, { score: 78 }) });
+
+    expect(await screen.findByText('Quality: Good')).toBeOnTheScreen();
+  });
 });
 
 describe('missing data', () => {
@@ -67,7 +73,7 @@ describe('match insights', () => {
   it('give quality and speed game by game', async () => {
     await renderSession({ ...WON_MATCH, swings: createSwings(400, { score: 81, peakSpeed: 92 }) });
 
-    expect(await screen.findByLabelText('Game 2: Quality 81, Speed, km/h 92')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Game 2: Quality 81, Speed 92')).toBeOnTheScreen();
   });
 
   it('are left out after only a few rallies', async () => {

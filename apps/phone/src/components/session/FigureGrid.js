@@ -1,21 +1,26 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import { Card, Figure } from '../../design-system/index.js';
+import { Card, Figure, SPACING } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
-  thirdWidth: { width: '33.3%' },
-  halfWidth: { minWidth: '50%' },
+  outerCell: { width: '31.5%' },
+  middleCell: { width: '36.5%' },
+  largeTextCell: { minWidth: '50%', paddingRight: SPACING.sm },
 });
 
 /** A card of figures, three to a row, or up to two with large text. */
 export default function FigureGrid({ figures }) {
-  const cellStyle = useIsLargeText() ? styles.halfWidth : styles.thirdWidth;
+  const isLargeText = useIsLargeText();
+  const getCellStyle = (index) => {
+    if (isLargeText) return styles.largeTextCell;
+    return index % 3 === 1 ? styles.middleCell : styles.outerCell;
+  };
   return (
     <Card style={styles.grid}>
-      {figures.map(({ label, value, unit }) => (
-        <Figure key={label} label={label} value={value} unit={unit} style={cellStyle} />
+      {figures.map(({ label, value, unit }, index) => (
+        <Figure key={label} label={label} value={value} unit={unit} style={getCellStyle(index)} />
       ))}
     </Card>
   );

@@ -142,6 +142,7 @@ export default {
   },
   gameByGame: {
     title: 'Game by game',
+    speed: 'Speed',
     closingQuality: 'Quality from {{points}} points on',
     closingChange: 'on earlier points',
   },

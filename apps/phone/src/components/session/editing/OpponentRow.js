@@ -12,7 +12,7 @@ export default function OpponentRow({ session }) {
       <ListRow
         icon="people-outline"
         title={t('session:opponent.title')}
-        value={session.opponentName ?? t('session:opponent.add')}
+        subtitle={session.opponentName ?? t('session:opponent.add')}
         onPress={() => setIsOpen(true)}
       />
       <OpponentSheet session={session} isVisible={isOpen} onClose={() => setIsOpen(false)} />

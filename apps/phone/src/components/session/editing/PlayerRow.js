@@ -27,7 +27,7 @@ export default function PlayerRow({ session, profiles }) {
       <ListRow
         icon="person-circle-outline"
         title={t('session:move.row')}
-        value={getName(session.profileId)}
+        subtitle={getName(session.profileId)}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

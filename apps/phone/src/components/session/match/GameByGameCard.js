@@ -13,9 +13,9 @@ export default function GameByGameCard({ insights }) {
   const { games, closingStage, closingStagePoints } = insights;
   if (games.every((game) => game.qualityScore === null)) return null;
   return (
-    <Card title={t('session:gameByGame.title')}>
+    <Card title={t('session:gameByGame.title')} accessory={speedUnitLabel}>
       <FigureTable
-        columnLabels={[t('quality'), t('session:figure.speedInUnit', { unit: speedUnitLabel })]}
+        columnLabels={[t('quality'), t('session:gameByGame.speed')]}
         rows={games.map(({ gameIndex, qualityScore, avgSpeed }) => ({
           label: t('session:game', { gameIndex }),
           values: [formatNumber(qualityScore), formatSpeed(avgSpeed)],
