@@ -10,8 +10,9 @@ import { chartLayoutPropType, chartPointPropType } from './chartPropTypes.js';
 const DRAG_START_DISTANCE = 6;
 /** Vertical travel after which the touch belongs to the enclosing scroll view. */
 const SCROLL_START_DISTANCE = 10;
+const HOLD_DELAY_MS = 250;
 
-/** Selects the point nearest to a tap or a sideways drag, and leaves vertical drags to scroll. */
+/** Selects the point nearest to a tap, hold or sideways drag. A vertical drag still scrolls. */
 export default function ChartTouchLayer({
   layout, points, selectedX = null, onSelect = null,
 }) {
@@ -46,10 +47,16 @@ export default function ChartTouchLayer({
     .failOffsetY([-SCROLL_START_DISTANCE, SCROLL_START_DISTANCE])
     .onUpdate(moveCursor)
     .onEnd(finishTouch);
+  const hold = Gesture.Pan()
+    .runOnJS(true)
+    .activateAfterLongPress(HOLD_DELAY_MS)
+    .onStart(moveCursor)
+    .onUpdate(moveCursor)
+    .onEnd(finishTouch);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_START_DISTANCE).onStart(finishTouch);
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(drag, hold, tap)} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {cursorPoint && <ChartCursor layout={layout} point={cursorPoint} />}
       </View>
