@@ -8,7 +8,9 @@ import { achievementPropType } from './achievementPropTypes.js';
 import { formatAchievement } from './formatAchievement.js';
 
 const styles = StyleSheet.create({
-  tile: { width: '25%', alignItems: 'center', paddingHorizontal: 2 },
+  tile: {
+    width: '25%', flexGrow: 1, alignItems: 'center', paddingHorizontal: 2,
+  },
   wideTile: { width: '50%' },
   title: { marginTop: SPACING.xs },
 });

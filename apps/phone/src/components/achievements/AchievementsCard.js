@@ -1,13 +1,14 @@
 import { selectFeaturedAchievements } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, SPACING } from '../../design-system/index.js';
 import SeeAllButton from '../common/SeeAllButton.js';
 import { achievementsPropType } from './achievementPropTypes.js';
 import AchievementTile from './AchievementTile.js';
 
-const TILE_COUNT = 4;
+/** Below this window width, the titles of four tiles wrap. */
+const MIN_FOUR_TILE_WIDTH = 375;
 
 const styles = StyleSheet.create({
   tiles: {
@@ -17,13 +18,14 @@ const styles = StyleSheet.create({
 
 export default function AchievementsCard({ achievements, newCodes, onSeeAll }) {
   const { t } = useTranslation();
+  const tileCount = useWindowDimensions().width < MIN_FOUR_TILE_WIDTH ? 3 : 4;
   return (
     <Card
       title={t('trends:achievements.title')}
       accessory={<SeeAllButton spokenLabel={t('trends:achievements.seeAll')} onPress={onSeeAll} />}
     >
       <View style={styles.tiles}>
-        {selectFeaturedAchievements(achievements, TILE_COUNT).map((achievement) => (
+        {selectFeaturedAchievements(achievements, tileCount).map((achievement) => (
           <AchievementTile
             key={achievement.code}
             achievement={achievement}

@@ -3,13 +3,19 @@ import { View } from 'react-native';
 import {
   AppText, Card, createThemedStyles, GUTTER, Icon, SPACING,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { streakPropType } from './trendPropTypes.js';
 
 const useStyles = createThemedStyles(({ colors, outline }) => ({
-  inlineCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: GUTTER },
-  inlineText: { flex: 1 },
-  weeks: { flexDirection: 'row', gap: SPACING.xs, minWidth: '32%' },
+  card: {
+    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: GUTTER,
+  },
+  summary: {
+    flexDirection: 'row', alignItems: 'center', gap: GUTTER, maxWidth: '100%',
+  },
+  text: { flexShrink: 1 },
+  weeks: {
+    flexDirection: 'row', flexGrow: 1, gap: SPACING.xs, width: 100,
+  },
   week: {
     ...outline, flex: 1, height: 26, borderRadius: 4, backgroundColor: colors.surfaceRaised,
   },
@@ -33,7 +39,6 @@ function describeStreak({ currentWeekCount, bestWeekCount, hasPlayedThisWeek }, 
 export default function StreakCard({ streak }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isInline = !useIsLargeText();
   const { currentWeekCount, recentWeeks } = streak;
   const hasStreak = currentWeekCount > 0;
   const weeksLabel = t('trends:streak.recentWeeks', {
@@ -41,15 +46,17 @@ export default function StreakCard({ streak }) {
   });
 
   return (
-    <Card style={isInline && styles.inlineCard}>
-      <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={28} color={hasStreak ? 'accent' : 'textMuted'} />
-      <View style={isInline && styles.inlineText}>
-        <AppText variant="heading" role="heading">
-          {hasStreak ? t('trends:streak.current', { count: currentWeekCount }) : t('trends:streak.none')}
-        </AppText>
-        {describeStreak(streak, t).map((line) => (
-          <AppText key={line} variant="caption" color="textMuted">{line}</AppText>
-        ))}
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={28} color={hasStreak ? 'accent' : 'textMuted'} />
+        <View style={styles.text}>
+          <AppText variant="heading" role="heading">
+            {hasStreak ? t('trends:streak.current', { count: currentWeekCount }) : t('trends:streak.none')}
+          </AppText>
+          {describeStreak(streak, t).map((line) => (
+            <AppText key={line} variant="caption" color="textMuted">{line}</AppText>
+          ))}
+        </View>
       </View>
       <View accessible role="img" aria-label={weeksLabel} style={styles.weeks}>
         {recentWeeks.map((week) => (

@@ -2,7 +2,7 @@ import { isNeutralMetric, SHOT_TYPES } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SelectChip } from '../../design-system/index.js';
+import { Card, SelectChip, SplitRow } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import BucketSessionsCard from './BucketSessionsCard.js';
 import SparseTrendNotice from './SparseTrendNotice.js';
@@ -43,7 +43,7 @@ export default function TrendHistory({
   return (
     <>
       <Card>
-        {isLargeText && shotChip}
+        {isLargeText && <SplitRow>{shotChip}</SplitRow>}
         <TrendHeadline
           trend={trend}
           range={range}
