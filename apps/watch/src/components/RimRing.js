@@ -1,7 +1,7 @@
 import { COLOR_BY_TOKEN } from '@tinless/watch-state';
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Svg } from 'react-native-svg';
+import { Circle, G, Svg } from 'react-native-svg';
 import { ringPropType } from '../design-system/propTypes.js';
 import { BASE_DIAMETER } from '../design-system/scale.js';
 
@@ -17,25 +17,17 @@ function RimRing({ ring, isDimmed }) {
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
       <Svg width="100%" height="100%" viewBox={`0 0 ${BASE_DIAMETER} ${BASE_DIAMETER}`}>
-        <Circle
-          cx={CENTER}
-          cy={CENTER}
-          r={RADIUS}
-          fill="none"
-          stroke={COLOR_BY_TOKEN[ring.trackColor]}
-          strokeWidth={strokeWidth}
-        />
-        <Circle
-          cx={CENTER}
-          cy={CENTER}
-          r={RADIUS}
-          fill="none"
-          stroke={COLOR_BY_TOKEN[ring.color]}
-          strokeWidth={strokeWidth}
-          strokeLinecap="round"
-          strokeDasharray={[CIRCUMFERENCE * ring.progress, CIRCUMFERENCE]}
-          transform={`rotate(-90 ${CENTER} ${CENTER})`}
-        />
+        <G fill="none" strokeWidth={strokeWidth} strokeLinecap="round">
+          <Circle cx={CENTER} cy={CENTER} r={RADIUS} stroke={COLOR_BY_TOKEN[ring.trackColor]} />
+          <Circle
+            cx={CENTER}
+            cy={CENTER}
+            r={RADIUS}
+            stroke={COLOR_BY_TOKEN[ring.color]}
+            strokeDasharray={[CIRCUMFERENCE * ring.progress, CIRCUMFERENCE]}
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          />
+        </G>
       </Svg>
     </View>
   );
