@@ -1,0 +1,30 @@
+import PropTypes from 'prop-types';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppBackground from '../components/common/AppBackground.js';
+import { i18n } from '../locales/index.js';
+import { ServicesProvider } from './ServicesContext.js';
+import { SettingsProvider } from './SettingsContext.js';
+import { ThemeProvider } from './ThemeContext.js';
+
+/** Everything that the design system needs to draw a screen. */
+export default function DisplayProviders({ services, children }) {
+  return (
+    <ServicesProvider services={services}>
+      <I18nextProvider i18n={i18n}>
+        <SettingsProvider>
+          <ThemeProvider>
+            <AppBackground>
+              <SafeAreaProvider>{children}</SafeAreaProvider>
+            </AppBackground>
+          </ThemeProvider>
+        </SettingsProvider>
+      </I18nextProvider>
+    </ServicesProvider>
+  );
+}
+
+DisplayProviders.propTypes = {
+  services: PropTypes.shape({}).isRequired,
+  children: PropTypes.node.isRequired,
+};
