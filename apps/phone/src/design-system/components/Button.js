@@ -15,7 +15,7 @@ const COLOR_BY_VARIANT = {
 const useStyles = createThemedStyles(({ colors, outline }) => {
   const filled = {
     minHeight: 52,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   };

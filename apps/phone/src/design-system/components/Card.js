@@ -16,6 +16,7 @@ const useStyles = createThemedStyles(({ colors, outline, cardShadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: cardShadow,
   },
+  headerText: { maxWidth: '100%' },
 }));
 
 /**
@@ -25,14 +26,15 @@ const useStyles = createThemedStyles(({ colors, outline, cardShadow }) => ({
 export default function Card({
   title = null, accessory = null, onPress = null, style = null, children = null, ...containerProps
 }) {
-  const cardStyle = [useStyles().card, style];
+  const styles = useStyles();
+  const cardStyle = [styles.card, style];
   const content = (
     <>
       {title && (
         <SplitRow>
-          <AppText variant="heading" role="heading">{title}</AppText>
+          <AppText variant="heading" role="heading" style={styles.headerText}>{title}</AppText>
           {typeof accessory === 'string'
-            ? <AppText variant="caption" color="textMuted">{accessory}</AppText>
+            ? <AppText variant="caption" color="textMuted" style={styles.headerText}>{accessory}</AppText>
             : accessory}
         </SplitRow>
       )}

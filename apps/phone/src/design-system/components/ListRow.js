@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row', alignItems: 'center', gap: GUTTER, minHeight: 54, paddingVertical: SPACING.sm,
   },
   content: { flex: 1, rowGap: 2 },
-  titles: { maxWidth: '100%' },
+  text: { maxWidth: '100%' },
 });
 
 /**
@@ -27,11 +27,11 @@ export default function ListRow({
     <>
       {leading ?? (icon && <Icon name={icon} color={color === 'text' ? 'accent' : color} />)}
       <SplitRow style={styles.content}>
-        <View style={styles.titles}>
+        <View style={styles.text}>
           <AppText variant={color === 'accent' ? 'heading' : 'body'} color={color}>{title}</AppText>
           {subtitle && <AppText variant="caption" color="textMuted">{subtitle}</AppText>}
         </View>
-        {value && <AppText variant="caption" color="textMuted">{value}</AppText>}
+        {value && <AppText variant="caption" color="textMuted" style={styles.text}>{value}</AppText>}
         {trailing}
       </SplitRow>
       {onPress && hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
