@@ -25,11 +25,12 @@
         android:theme="@style/Theme.Tinless"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
 
+        <!-- singleTask would close the purchase sheet on the way back from a banking app. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:theme="@style/Theme.Tinless.Splash"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
