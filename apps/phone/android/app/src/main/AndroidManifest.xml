@@ -39,11 +39,15 @@
             </intent-filter>
         </activity>
 
-        <!-- Health Connect's link to the privacy policy, up to Android 13. -->
+        <!--
+          Health Connect's link to the privacy policy, up to Android 13. Its own process gives it
+          its own React host, so that its back button and lifecycle do not reach the main app.
+        -->
         <activity
             android:name=".health.PrivacyActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-            android:exported="true">
+            android:exported="true"
+            android:process=":privacy">
             <intent-filter>
                 <action android:name="androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE" />
             </intent-filter>
