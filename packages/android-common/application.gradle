@@ -27,6 +27,13 @@ react {
     autolinkLibrariesWithApp()
 }
 
+// The bundle task tracks only the app's own directory. Without these inputs, a release built after
+// a change to a shared package or a dependency would reuse the previous JavaScript.
+def sharedSources = fileTree(dir: new File(repositoryDirectory, "packages"), include: "*/src/**/*.js")
+tasks.matching { task -> task.name ==~ /createBundle\w+JsAndAssets/ }.configureEach { task ->
+    task.inputs.files(sharedSources, new File(repositoryDirectory, "package-lock.json"))
+}
+
 android {
     ndkVersion = rootProject.ext.ndkVersion
     buildToolsVersion = rootProject.ext.buildToolsVersion
