@@ -2,6 +2,7 @@ package com.tinless.common
 
 import android.content.Context
 import android.net.Uri
+import com.google.android.gms.tasks.Task
 import com.google.android.gms.wearable.Asset
 import com.google.android.gms.wearable.CapabilityClient
 import com.google.android.gms.wearable.DataClient
@@ -16,6 +17,7 @@ import kotlinx.coroutines.flow.Flow
 import kotlinx.coroutines.flow.callbackFlow
 import kotlinx.coroutines.tasks.await
 import kotlinx.coroutines.withContext
+import kotlinx.coroutines.withTimeout
 import java.util.UUID
 
 /**
@@ -33,11 +35,12 @@ class DataLayer(context: Context) {
         request.dataMap.putAsset(TEXT_KEY, Asset.createFromBytes(text.toByteArray()))
         // The Data Layer ignores a put that changes nothing, so a repeat needs a new nonce.
         request.dataMap.putString(NONCE_KEY, UUID.randomUUID().toString())
-        dataClient.putDataItem(request.asPutDataRequest().setUrgent()).await()
+        dataClient.putDataItem(request.asPutDataRequest().setUrgent()).awaitWithTimeout()
     }
 
     suspend fun listItems(pathPrefix: String): List<DataItem> {
-        val buffer = dataClient.getDataItems(toUri(pathPrefix), DataClient.FILTER_PREFIX).await()
+        val uri = toUri(pathPrefix)
+        val buffer = dataClient.getDataItems(uri, DataClient.FILTER_PREFIX).awaitWithTimeout()
         try {
             return buffer.map { it.freeze() }
         } finally {
@@ -48,14 +51,16 @@ class DataLayer(context: Context) {
     suspend fun readText(item: DataItem): String = withContext(Dispatchers.IO) {
         val asset = DataMapItem.fromDataItem(item).dataMap.getAsset(TEXT_KEY)
         requireNotNull(asset) { "Data item ${item.uri} has no asset named $TEXT_KEY" }
-        dataClient.getFdForAsset(asset).await().inputStream.use { it.readBytes().decodeToString() }
+        val response = dataClient.getFdForAsset(asset).awaitWithTimeout()
+        response.inputStream.use { it.readBytes().decodeToString() }
     }
 
     suspend fun deleteItem(path: String) {
-        dataClient.deleteDataItems(toUri(path), DataClient.FILTER_LITERAL).await()
+        dataClient.deleteDataItems(toUri(path), DataClient.FILTER_LITERAL).awaitWithTimeout()
     }
 
-    suspend fun hasConnectedNode(): Boolean = nodeClient.connectedNodes.await().isNotEmpty()
+    suspend fun hasConnectedNode(): Boolean =
+        nodeClient.connectedNodes.awaitWithTimeout().isNotEmpty()
 
     suspend fun isInstalled(capability: String): Boolean =
         hasCapableNode(capability, CapabilityClient.FILTER_ALL)
@@ -80,7 +85,11 @@ class DataLayer(context: Context) {
     }
 
     private suspend fun hasCapableNode(capability: String, nodeFilter: Int): Boolean =
-        capabilityClient.getCapability(capability, nodeFilter).await().nodes.isNotEmpty()
+        capabilityClient.getCapability(capability, nodeFilter).awaitWithTimeout().nodes.isNotEmpty()
+
+    /** Both apps run these calls one at a time, so one that hangs would block every transfer. */
+    private suspend fun <Value> Task<Value>.awaitWithTimeout(): Value =
+        withTimeout(TIMEOUT_MS) { await() }
 
     /** The wildcard host matches an item whichever device created it. */
     private fun toUri(path: String): Uri = Uri.parse("wear://*$path")
@@ -88,5 +97,6 @@ class DataLayer(context: Context) {
     private companion object {
         const val TEXT_KEY = "text"
         const val NONCE_KEY = "nonce"
+        const val TIMEOUT_MS = 30_000L
     }
 }
