@@ -6,6 +6,7 @@ import App from './App.js';
 import appConfig from './app.json';
 import BackGestureView from './src/native/BackGestureView.js';
 import { host } from './src/native/host.js';
+import { waitUntilLinkIdle } from './src/native/phoneLink.js';
 import { waitUntilTicksStop } from './src/native/ticks.js';
 
 const runtime = createWatchRuntime(host);
@@ -23,6 +24,7 @@ function Root() {
 async function runSessionTask() {
   await waitUntilTicksStop();
   await runtime.waitUntilIdle();
+  await waitUntilLinkIdle();
 }
 
 AppRegistry.registerComponent(appConfig.name, () => Root);

@@ -1,8 +1,10 @@
 import { encodeSettingsMessage } from '@tinless/core';
 import { DeviceEventEmitter } from 'react-native';
 import { createNativeError, WATCH_MESSAGES } from '../../../../test/factories/androidMessages.js';
-import { flushPromises, TinlessPhoneLink } from '../support/nativeModules.js';
-import { addPhoneLinkListeners, reportPhoneLink } from '../../src/native/phoneLink.js';
+import { flushPromises, textByFileName, TinlessPhoneLink } from '../support/nativeModules.js';
+import {
+  addPhoneLinkListeners, reportPhoneLink, sendFile, waitUntilLinkIdle,
+} from '../../src/native/phoneLink.js';
 
 const SETTINGS_TEXT = encodeSettingsMessage({ speedUnit: 'mph', profiles: [] });
 
@@ -49,4 +51,37 @@ it('reports a message that arrives while the app runs', async () => {
   subscriptions.forEach((subscription) => subscription.remove());
 
   expect(listener).toHaveBeenCalledWith({ type: 'phoneMessage', messageText: SETTINGS_TEXT });
+});
+
+describe('sendFile', () => {
+  const EFFECT = { name: 'outbox-session-2.json', sessionId: 'session-2' };
+
+  beforeEach(() => {
+    textByFileName.set(EFFECT.name, '{}');
+  });
+
+  it('has handed the session to the Data Layer once the link is idle', async () => {
+    sendFile(EFFECT);
+    await waitUntilLinkIdle();
+
+    expect(TinlessPhoneLink.sendSession).toHaveBeenCalledWith('session-2', '{}');
+  });
+
+  it('does not send a session that the Data Layer already holds', async () => {
+    TinlessPhoneLink.isSessionQueued.mockResolvedValue(true);
+
+    sendFile(EFFECT);
+    await flushPromises();
+
+    expect(TinlessPhoneLink.sendSession).not.toHaveBeenCalled();
+  });
+
+  it('leaves the link idle after a timeout', async () => {
+    const error = createNativeError('TimeoutCancellationException', 'Timed out waiting for 30000 ms');
+    TinlessPhoneLink.sendSession.mockRejectedValue(error);
+
+    sendFile(EFFECT);
+
+    await expect(waitUntilLinkIdle()).resolves.toBeUndefined();
+  });
 });

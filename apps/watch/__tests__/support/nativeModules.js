@@ -53,6 +53,7 @@ beforeEach(() => {
   });
   Object.assign(TinlessPhoneLink, {
     isPhoneReachable: resolveTo(true),
+    isSessionQueued: resolveTo(false),
     sendSession: resolveTo(null),
     readSettings: resolveTo([]),
     readAcks: resolveTo([]),

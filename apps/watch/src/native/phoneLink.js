@@ -55,6 +55,12 @@ export function sendFile({ name, sessionId }) {
   enqueueTask(async () => {
     // At launch the outbox sends its sessions before the waiting acknowledgements are read.
     if (acknowledgedSessionIds.has(sessionId)) return;
+    if (await TinlessPhoneLink.isSessionQueued(sessionId)) return;
     await TinlessPhoneLink.sendSession(sessionId, await readFile({ name }));
   });
+}
+
+/** Resolves when the Data Layer calls made so far have succeeded, failed or timed out. */
+export function waitUntilLinkIdle() {
+  return lastTask;
 }

@@ -48,6 +48,8 @@ class DataLayer(context: Context) {
         }
     }
 
+    suspend fun hasItem(path: String): Boolean = listItems(path).any { it.uri.path == path }
+
     suspend fun readText(item: DataItem): String = withContext(Dispatchers.IO) {
         val asset = DataMapItem.fromDataItem(item).dataMap.getAsset(TEXT_KEY)
         requireNotNull(asset) { "Data item ${item.uri} has no asset named $TEXT_KEY" }
