@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { listMatches } from '../../tools/checks/android/sources.js';
+import { listMatches } from '../../tools/checks/sourceFiles.js';
 import { PHONE_ARGUMENTS, PHONE_MESSAGES, WATCH_MESSAGES } from '../factories/androidMessages.js';
 import { readJavaScriptUsage } from './support/javaScriptUsage.js';
 import { readKotlinBridge } from './support/kotlinBridge.js';

@@ -1,5 +1,5 @@
 import { parseSync, traverse } from '@babel/core';
-import { readSourceFiles } from '../../../tools/checks/android/sources.js';
+import { readSourceFiles } from '../../../tools/checks/sourceFiles.js';
 
 const MODULE_NAME_PATTERN = /^Tinless[A-Z]/;
 

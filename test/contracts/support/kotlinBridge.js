@@ -1,4 +1,5 @@
-import { listMatches, readAndroidSources } from '../../../tools/checks/android/sources.js';
+import { readAndroidSources } from '../../../tools/checks/android/sources.js';
+import { listMatches } from '../../../tools/checks/sourceFiles.js';
 
 const REACT_METHOD_PATTERN = /@ReactMethod(?:\(.*\))?\s+fun (\w+)\(([^)]*)\)/g;
 const MODULE_PATTERN = /class (\w+)\(.*\) : BridgeModule[\s\S]*const val NAME = "(\w+)"/;

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { REPOSITORY_DIRECTORY } from './sources.js';
+import { REPOSITORY_DIRECTORY } from '../sourceFiles.js';
 
 const EXPECTED_PROJECT = { applicationId: 'com.tinless.app', mainActivity: '.MainActivity' };
 const CLI_PATH = path.join(REPOSITORY_DIRECTORY, 'node_modules/react-native/cli.js');

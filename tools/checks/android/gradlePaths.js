@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { listMatches, REPOSITORY_DIRECTORY } from './sources.js';
+import { listMatches, REPOSITORY_DIRECTORY } from '../sourceFiles.js';
 
 const RELATIVE_PATH_PATTERN = /"(\.\.\/[^"]+)"/g;
 const COMMON_SCRIPT_PATH = 'packages/android-common/application.gradle';

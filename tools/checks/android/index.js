@@ -1,7 +1,8 @@
 import { findAutolinkingProblems, loadAutolinkingConfig } from './autolinking.js';
 import { findGradlePathProblems } from './gradlePaths.js';
 import { findReferenceProblems } from './references.js';
-import { readAndroidSources, readSourceFiles } from './sources.js';
+import { readAndroidSources } from './sources.js';
+import { readSourceFiles } from '../sourceFiles.js';
 
 for (const appName of ['phone', 'watch']) {
   const config = loadAutolinkingConfig(appName);

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { XMLValidator } from 'fast-xml-parser';
-import { listMatches } from './sources.js';
+import { listMatches } from '../sourceFiles.js';
 
 const NAMESPACE = 'com.tinless.app';
 const COMPONENT_PATTERN = /<(?:application|activity|service|receiver|provider)\s[^>]*?android:name="([^"]+)"/g;

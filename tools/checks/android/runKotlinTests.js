@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { REPOSITORY_DIRECTORY } from './sources.js';
+import { REPOSITORY_DIRECTORY } from '../sourceFiles.js';
 
 /** The tests, and the Kotlin that imports nothing from Android. */
 const SOURCE_PATHS = [
