@@ -22,6 +22,12 @@ describe('session tips', () => {
     expect(await screen.findByText(/averaging 30 mph/)).toBeOnTheScreen();
   });
 
+  it('keep their stored text when their code is unknown', async () => {
+    await renderSession({ swings, tips: [{ ...tips[0], code: 'fromLaterRelease' }] });
+
+    expect(await screen.findByText('Worded on the watch')).toBeOnTheScreen();
+  });
+
   it('after the first are shown on request', async () => {
     const { user } = await renderSession({ swings, tips });
 

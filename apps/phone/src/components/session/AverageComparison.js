@@ -12,7 +12,9 @@ import { sessionPropType } from './propTypes.js';
 export default function AverageComparison({ session, qualityScore = null, shotType = null }) {
   const { t } = useTranslation();
   const { data: averageQuality = null, isPending } = usePreviousQuality(session, shotType);
-  if (qualityScore === null || isPending) return null;
+  if (qualityScore === null) return null;
+  // A blank line keeps the headline from moving when the average arrives.
+  if (isPending) return <AppText variant="label" aria-hidden>{' '}</AppText>;
   if (averageQuality === null) {
     const grade = getGrade(qualityScore);
     return (

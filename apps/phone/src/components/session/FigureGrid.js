@@ -1,13 +1,13 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import { Card, Figure, SPACING } from '../../design-system/index.js';
+import { Card, Figure } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
   outerCell: { width: '31.5%' },
   middleCell: { width: '36.5%' },
-  largeTextCell: { minWidth: '50%', paddingRight: SPACING.sm },
+  largeTextCell: { width: '50%', minWidth: 156 },
 });
 
 /** A card of figures, three to a row, or up to two with large text. */

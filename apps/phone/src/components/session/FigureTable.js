@@ -11,7 +11,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
   label: { width: '36%' },
   stackedLabel: { width: '100%' },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1, flexBasis: '30%' },
 }));
 
 /** Each of rows has a label and one formatted value for each of columnLabels. */

@@ -12,9 +12,16 @@ const styles = StyleSheet.create({
   toggle: { alignSelf: 'flex-start', marginTop: -SPACING.sm, marginBottom: -GUTTER },
 });
 
+/** A tip from a later release can have an unknown code. It keeps the text stored with it. */
+function getTipText(tip, { t, i18n, speedUnit }) {
+  return i18n.exists([`coaching:title.${tip.code}`, `coaching:praise.${tip.code}.title`])
+    ? formatTip(tip, { t, speedUnit })
+    : { title: t(`terms:shotType.${tip.shotType}`), body: tip.text };
+}
+
 /** The top tip, worded in the current units, with the others behind a toggle. */
 export default function TipList({ tips }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { speedUnit } = useSettings();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleTips = isExpanded ? tips : tips.slice(0, 1);
@@ -28,7 +35,7 @@ export default function TipList({ tips }) {
     />
   );
   return visibleTips.map((tip, index) => {
-    const { title, body } = formatTip(tip, { t, speedUnit });
+    const { title, body } = getTipText(tip, { t, i18n, speedUnit });
     return (
       <TipCard key={tip.id} title={title} body={body}>
         {index === visibleTips.length - 1 && toggle}

@@ -9,8 +9,12 @@ import { createCardContent } from './cardContent.js';
 import { CARD_SIZES, toPoints } from './cardLayout.js';
 import CardText from './CardText.js';
 
-/** In pixels. A post has room for two lines of names only with a smaller court. */
-const COURT_WIDTHS = { post: 670, postWithNames: 520, story: 908 };
+/** Returns the width in pixels at which the court fits in the height that the text leaves. */
+function getCourtWidth({ sizeName, hasNames, hasGrades }) {
+  if (sizeName === 'story') return 908;
+  if (!hasGrades) return hasNames ? 670 : 860;
+  return hasNames ? 470 : 670;
+}
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: toPoints(86) },
@@ -27,7 +31,8 @@ export default function ShareCard({ record, sizeName, names = null }) {
   const { t } = useTranslation();
   const content = createCardContent(record, t);
   const paddingVertical = toPoints(CARD_SIZES[sizeName].verticalPadding);
-  const courtWidth = COURT_WIDTHS[sizeName === 'post' && names ? 'postWithNames' : sizeName];
+  const hasGrades = content.gradeShares.length > 0;
+  const courtWidth = getCourtWidth({ sizeName, hasNames: names !== null, hasGrades });
   return (
     <ThemeProvider fixedThemeName="dark">
       <CardBackground />
@@ -41,7 +46,7 @@ export default function ShareCard({ record, sizeName, names = null }) {
         <CardText variant="headline">{content.headline}</CardText>
         {names && <CardText variant="names">{names}</CardText>}
         <CardText variant="caption" color="textMuted">{content.caption}</CardText>
-        {content.gradeShares.length > 0 && (
+        {hasGrades && (
           <View style={styles.section}>
             <GradeBar counts={content.gradeCounts} height={toPoints(30)} style={styles.gradeBar} />
             <View style={styles.row}>

@@ -81,7 +81,7 @@ export default {
   },
   shot: {
     title: 'Shot',
-    components: 'What makes up the score',
+    components: 'Score breakdown',
     componentHint: {
       smoothnessScore: 'One flowing swing into the ball, with no hitch',
       speedScore: 'The right pace for this shot',
@@ -95,7 +95,7 @@ export default {
     explanation: 'Swing speed is the speed of your racket head, estimated from how fast your arm turns. It isn’t ball speed, so compare it with your own sessions rather than a radar gun.',
     dismiss: 'Got it',
     summary: 'Swing speed through the session. Average {{average}} {{unit}}, fastest {{fastest}} {{unit}}.',
-    caption: 'Average {{average}} · Fastest {{fastest}} {{unit}}',
+    caption: 'Average {{average}} · Fastest {{fastest}}',
   },
   heartRate: {
     summary: 'Heart rate through the session, from {{lowest}} to {{peak}} bpm.',
@@ -148,7 +148,7 @@ export default {
   },
   notes: {
     title: 'Notes',
-    placeholder: 'What worked? What will you try next time?',
+    placeholder: 'What worked, and what didn’t?',
     saveFailed: 'Your notes weren’t saved.',
     retryHint: 'Not saved yet. Your text is still here.',
   },
@@ -165,7 +165,7 @@ export default {
   },
   send: {
     row: 'Send as a file',
-    hint: 'For a coach or player who has Tinless',
+    hint: 'To a coach who has Tinless',
     failed: 'The file couldn’t be sent. Please try again.',
   },
   delete: 'Delete session',

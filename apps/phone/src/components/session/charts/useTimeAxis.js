@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { joinWithDots } from '../../../utils/formatSessions.js';
 
 const MS_PER_MINUTE = 60000;
 const TICK_STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60];
 const MAX_TICK_COUNT = 5;
+
+/** With less window width per game, in points, ticks read "G1" instead of "Game 1". */
+const MIN_WIDTH_PER_GAME = 90;
 
 function listMinuteTicks([start, end], t) {
   const minStep = (end - start) / MAX_TICK_COUNT;
@@ -15,16 +19,18 @@ function listMinuteTicks([start, end], t) {
     .map((value) => ({ value, label: t('minuteCount', { count: value }) }));
 }
 
-function createTimeAxis(startedAt, games, t) {
+function createTimeAxis({ startedAt, games, isCompact }, t) {
   const getX = (epochMs) => (epochMs - startedAt) / MS_PER_MINUTE;
   const formatGame = ({ gameIndex }) => t('session:game', { gameIndex });
+  const formatShortGame = ({ gameIndex }) => t('session:gameShort', { gameIndex });
 
   function getScale(times) {
     const start = Math.floor(getX(Math.min(...times)));
     const xDomain = [start, Math.max(start + 1, getX(Math.max(...times)))];
     const gameTicks = games
       .map((game) => ({
-        value: getX((game.startedAt + game.endedAt) / 2), label: formatGame(game),
+        value: getX((game.startedAt + game.endedAt) / 2),
+        label: isCompact ? formatShortGame(game) : formatGame(game),
       }))
       .filter(({ value }) => value >= xDomain[0] && value <= xDomain[1]);
     return { xDomain, xTicks: gameTicks.length > 1 ? gameTicks : listMinuteTicks(xDomain, t) };
@@ -47,6 +53,10 @@ function createTimeAxis(startedAt, games, t) {
  */
 export function useTimeAxis(startedAt, insights) {
   const { t } = useTranslation();
-  const games = insights?.games;
-  return useMemo(() => createTimeAxis(startedAt, games ?? [], t), [startedAt, games, t]);
+  const { width, fontScale } = useWindowDimensions();
+  return useMemo(() => {
+    const games = insights?.games ?? [];
+    const isCompact = games.length * MIN_WIDTH_PER_GAME * fontScale > width;
+    return createTimeAxis({ startedAt, games, isCompact }, t);
+  }, [startedAt, insights, width, fontScale, t]);
 }

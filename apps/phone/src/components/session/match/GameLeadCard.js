@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText, Card, Icon, MIN_TOUCH_SIZE, SPACING, Touchable,
 } from '../../../design-system/index.js';
@@ -10,17 +10,17 @@ import { insightsPropType } from '../propTypes.js';
 import LeadChart from './LeadChart.js';
 
 const styles = StyleSheet.create({
-  rows: { gap: SPACING.xs },
+  rows: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { minWidth: SPACING.lg },
   chart: { flex: 1 },
-  score: { minWidth: SPACING.xxl },
 });
 
 /** The lead through each game. A row opens that game's rallies. */
 export default function GameLeadCard({ sessionId, insights }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scoreStyle = { minWidth: SPACING.xxl * useWindowDimensions().fontScale };
   return (
     <Card title={t('session:rallies.title')} accessory={t('session:rallies.lead')}>
       <View style={styles.rows}>
@@ -40,7 +40,7 @@ export default function GameLeadCard({ sessionId, insights }) {
               <View style={styles.chart}>
                 <LeadChart game={game} scaleGames={insights.games} height={MIN_TOUCH_SIZE} />
               </View>
-              <AppText variant="figureSmall" align="right" style={styles.score}>{score}</AppText>
+              <AppText variant="figureSmall" align="right" style={scoreStyle}>{score}</AppText>
               <Icon name="chevron-forward" size={14} color="textMuted" />
             </Touchable>
           );
