@@ -1,7 +1,8 @@
+import { createPlayerStyle } from '@tinless/core';
 import Chance from 'chance';
 import { importWatchPayload } from '../../apps/phone/src/database/importer.js';
 import { createProfile, listProfiles } from '../../apps/phone/src/database/profiles.js';
-import { createDemoPayload } from './createDemoPayload.js';
+import { playDemoSession } from './playDemoSession.js';
 import { DEMO_STUDENT, planSeason } from './schedule.js';
 import { createSwingPool } from './swingPool.js';
 
@@ -19,9 +20,12 @@ export async function importDemoSeason(database, { weekCount = 30, nowMs = Date.
     await createProfile(database, { ...DEMO_STUDENT, nowMs });
   }
 
+  const styleByProfileId = new Map();
   for (const plan of planSeason(chance, { weekCount, nowMs })) {
     const drawSwing = drawSwingByLevel[plan.skillLevel];
-    const payload = createDemoPayload({ chance, drawSwing }, plan);
+    const previousStyle = styleByProfileId.get(plan.profileId) ?? createPlayerStyle();
+    const { payload, playerStyle } = playDemoSession({ chance, drawSwing }, plan, previousStyle);
+    styleByProfileId.set(plan.profileId, playerStyle);
     const result = await importWatchPayload(database, JSON.stringify(payload));
     if (result.kind === 'invalid') throw new Error(`Demo session is invalid: ${result.reason}`);
   }

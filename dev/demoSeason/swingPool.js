@@ -41,7 +41,7 @@ export function createSwingPool(chance, skillLevel) {
     const candidates = shotsByType[type];
     const quality = chance.normal({ mean: meanQuality, dev: QUALITY_DEVIATION });
     const index = Math.round(Math.min(1, Math.max(0, quality)) * (candidates.length - 1));
-    const { timeMs, learningData, ...swing } = candidates[index].swing;
+    const { timeMs, ...swing } = candidates[index].swing;
     return swing;
   };
 }

@@ -1,6 +1,7 @@
 html, body, #root { height: 100%; margin: 0; overflow: hidden; }
 #root { display: flex; flex-direction: column; }
 * { scrollbar-width: none; }
+input, textarea { outline: none; }
 
 /* react-native-safe-area-context measures this element. The values are a notched phone's insets. */
 body > div[style*='safe-area-inset-top'] { padding: 47px 0 34px !important; }

@@ -1,3 +1,4 @@
+import { updatePlayerStyle } from '@tinless/core';
 import { createPayload } from '../../packages/watch-state/src/session/payload.js';
 import { createSessionReport } from '../../packages/watch-state/src/session/report.js';
 import { createTranslator } from '../../packages/watch-state/src/locales/translator.js';
@@ -22,8 +23,8 @@ function simulateHeartRate(chance, { startedAt, endedAt, swings }) {
   return samples;
 }
 
-/** Plays plan, and returns the payload that the watch builds for it, with the phone's edits. */
-export function createDemoPayload(generators, plan) {
+/** Plays plan. Returns the watch's payload, with the phone's edits, and the style after it. */
+export function playDemoSession(generators, plan, previousStyle) {
   const {
     profileId, skillLevel, startedAt, utcOffsetMinutes, drillType = null,
     opponentName = null, notes = '',
@@ -39,12 +40,14 @@ export function createDemoPayload(generators, plan) {
     heartRateSamples: simulateHeartRate(generators.chance, { ...play, startedAt }),
     calorieSamples: [[play.endedAt, Math.round(minuteCount * KILOCALORIES_PER_MINUTE[plan.kind])]],
   };
+  const playerStyle = updatePlayerStyle(previousStyle, { swings: play.swings, drillType });
   const payload = createPayload({
     data,
-    report: createSessionReport(data, { baselines: [] }),
+    report: createSessionReport(data, previousStyle),
     profile: { skillLevel, skillLevelUpdatedAt: 0, styleResetAt: 0 },
-    baselines: [],
+    baselines: playerStyle.baselines,
     tipFormat: TIP_FORMAT,
   });
-  return { ...payload, session: { ...payload.session, opponentName, notes } };
+  const session = { ...payload.session, opponentName, notes };
+  return { payload: { ...payload, session }, playerStyle };
 }
