@@ -65,7 +65,10 @@ module.exports = {
       files: ['apps/phone/src/design-system/**'],
       rules: { 'react/jsx-props-no-spreading': 'off' },
     },
-    { files: ['dev/preview/**', 'test/acceptance/**', 'tools/screenshots/**'], env: { browser: true } },
+    {
+      files: ['dev/preview/**', 'test/acceptance/**', 'tools/screenshots/**', 'tools/checks/recordedMatch.js'],
+      env: { browser: true },
+    },
     { files: ['apps/*/__tests__/**'], env: { jest: true } },
     { files: ['dev/**', 'tools/**'], rules: { 'no-console': 'off' } },
     {
