@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { createPlayerStyle, playerStyleSchema, updatePlayerStyle } from '../../src/index.js';
 import { analyzeShots, DRIVE, repeatShot } from './support.js';
 
-const drives = analyzeShots(repeatShot(DRIVE, 6));
+const drives = analyzeShots(repeatShot(DRIVE, 6), { drillType: 'drive' });
 const DRIVE_BASELINE = {
   shotType: 'drive', meanSpeed: 60, meanScore: 50, n: 3,
 };

@@ -2,10 +2,11 @@ import { getFrameIndex } from './frames.js';
 import { GRAVITY } from './orientation.js';
 import { clamp, getRangeDotProduct, getRangeMean } from './signal.js';
 
-const PREPARATION = [getFrameIndex(-1000), getFrameIndex(-300)];
-const DOWNSWING = [getFrameIndex(-150), getFrameIndex(-20)];
-const CONTACT = [getFrameIndex(-100), getFrameIndex(100)];
-const SWING = [getFrameIndex(-200), getFrameIndex(100)];
+/** The phases of a recorded swing. */
+const PREPARATION_RANGE = [getFrameIndex(-1000), getFrameIndex(-300)];
+const DOWNSWING_RANGE = [getFrameIndex(-150), getFrameIndex(-20)];
+const CONTACT_RANGE = [getFrameIndex(-100), getFrameIndex(100)];
+const SWING_RANGE = [getFrameIndex(-200), getFrameIndex(100)];
 
 /** Half a full swing's evidence, so one full swing shows that the watch was turned round. */
 const MAX_ELBOW_VOTE = 0.5;
@@ -25,22 +26,23 @@ function negateChannels(motionWindow, channels) {
 
 /** Centripetal acceleration points to the elbow. */
 function getElbowEvidence({ ax }) {
-  return clamp(getRangeMean(ax, ...SWING) / (2 * GRAVITY), -1, 1);
+  return clamp(getRangeMean(ax, ...SWING_RANGE) / (2 * GRAVITY), -1, 1);
 }
 
 /** Weighs three cues, each from -1 for a left wrist to 1 for a right wrist. */
 function getWristEvidence({
   ay, gx, gy, gz,
 }) {
-  const getNorm = (values, range) => Math.sqrt(getRangeDotProduct(values, values, ...range));
+  const getNorm = (rates) => Math.sqrt(getRangeDotProduct(rates, rates, ...CONTACT_RANGE));
   // A racket is carried with the thumb side of the wrist upwards.
-  const thumbUp = clamp(-getRangeMean(ay, ...PREPARATION) / GRAVITY, -1, 1);
+  const thumbUp = clamp(-getRangeMean(ay, ...PREPARATION_RANGE) / GRAVITY, -1, 1);
   // The little-finger side leads the downswing.
-  const downswingGz = getRangeMean(gz, ...DOWNSWING);
-  const edgeLeading = -downswingGz / (Math.hypot(downswingGz, getRangeMean(gy, ...DOWNSWING)) || 1);
+  const downswingGy = getRangeMean(gy, ...DOWNSWING_RANGE);
+  const downswingGz = getRangeMean(gz, ...DOWNSWING_RANGE);
+  const edgeLeading = -downswingGz / (Math.hypot(downswingGy, downswingGz) || 1);
   // The forearm pronates while the palm leads, and supinates while the back of the hand leads.
-  const rollCoupling = -getRangeDotProduct(gx, gy, ...CONTACT)
-    / (getNorm(gx, CONTACT) * Math.hypot(getNorm(gy, CONTACT), getNorm(gz, CONTACT)) || 1);
+  const rollCoupling = -getRangeDotProduct(gx, gy, ...CONTACT_RANGE)
+    / (getNorm(gx) * Math.hypot(getNorm(gy), getNorm(gz)) || 1);
   return WRIST_CUE_WEIGHTS.thumbUp * thumbUp
     + WRIST_CUE_WEIGHTS.edgeLeading * edgeLeading
     + WRIST_CUE_WEIGHTS.rollCoupling * rollCoupling;

@@ -12,9 +12,9 @@ import { SIGNATURE_TEXT_LENGTH } from './signature.js';
 const degreesSchema = createNumberSchema(-3600, 3600);
 const signatureSchema = v.pipe(v.string(), v.length(SIGNATURE_TEXT_LENGTH), v.regex(/^[a-z\d+/]+$/i));
 
-/** What a swing carries for updatePlayerStyle. It never leaves the watch. */
+/** What a swing carries for updatePlayerStyle. Only a drill's swings have a signature. */
 export const learningDataSchema = v.object({
-  signature: signatureSchema,
+  signature: v.nullable(signatureSchema),
   backswingDegrees: degreesSchema,
   contactElevationDegrees: degreesSchema,
   faceRotationDegrees: degreesSchema,
@@ -74,7 +74,7 @@ function updateSideStyle({ driveMean, examples }, swings, drillType) {
   const strokes = (drillType ?? 'drive') === 'drive'
     ? swings.map(({ peakSpeed, learningData }) => ({ peakSpeed, ...learningData }))
     : [];
-  const signatures = swings.map((swing) => swing.learningData.signature);
+  const signatures = swings.flatMap((swing) => swing.learningData.signature ?? []);
   return {
     driveMean: strokes.reduce(updateDriveMean, driveMean),
     examples: drillType

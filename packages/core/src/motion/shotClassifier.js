@@ -39,14 +39,14 @@ export function createShotClassifier({ sideStyle, skillLevel, drillType }) {
   const classifySignature = drillType ? null : trainPersonalClassifier(sideStyle.examples);
   let { driveMean } = sideStyle;
 
-  function getProbabilities({ features, signature, rally }) {
+  function getProbabilities({ features, getSignature, rally }) {
     const driveReference = getDriveReference(driveMean, skillLevel);
     const ruleProbabilities = getRuleProbabilities(features, driveReference, rally);
     if (drillType) {
       return moveProbability(ruleProbabilities, { [drillType]: 1 }, () => DRILL_WEIGHT);
     }
     if (!classifySignature) return ruleProbabilities;
-    const personal = classifySignature(signature);
+    const personal = classifySignature(getSignature());
     // In a match the score says who serves, and no resemblance to a drill overrules it.
     const isServeInQuestion = rally.isMyServe !== null
       && [ruleProbabilities, personal.probabilities].map(getMostProbableLabel).includes('serve');

@@ -28,14 +28,14 @@ export function createSwingAnalyzer({
     timeMs, previousSwingMs, motionWindow, orientation,
   }) {
     const features = extractFeatures(motionWindow, orientation);
-    const signature = createSignature(motionWindow, CONTACT_INDEX);
+    const getSignature = () => createSignature(motionWindow, CONTACT_INDEX);
     const rally = {
       isMyServe,
       isFirstOfRally: previousSwingMs <= rallyEndedAtMs && rallyEndedAtMs < timeMs,
       pauseMs: Math.abs(timeMs - previousSwingMs),
     };
     const classifyShot = classifierBySide[features.strokeSide];
-    const { type, confidence } = classifyShot({ features, signature, rally });
+    const { type, confidence } = classifyShot({ features, getSignature, rally });
     const baseline = playerStyle.baselines.find(({ shotType }) => shotType === type);
     return {
       timeMs: Math.round(timeMs),
@@ -44,7 +44,7 @@ export function createSwingAnalyzer({
       confidence: roundTo(confidence, 2),
       peakSpeed: roundTo(features.peakSpeed, 1),
       wristPath: encodeWristPath(traceWristPath(orientation, features)),
-      learningData: createLearningData(features, signature),
+      learningData: createLearningData(features, drillType ? getSignature() : null),
       ...gradeSwing(features, { baseline, shotType: type, skillLevel }),
     };
   }

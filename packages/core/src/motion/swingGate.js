@@ -3,6 +3,7 @@ import { getHorizontalSweepRate, GRAVITY, GRAVITY_END_INDEX } from './orientatio
 import { clamp, getRangeMean } from './signal.js';
 import { getDotProduct } from './vectors.js';
 
+/** Where each signal is strongest in recorded swings. */
 const ROTATION_RANGE = [getFrameIndex(-110), getFrameIndex(90)];
 const CENTRIPETAL_RANGE = [getFrameIndex(-130), getFrameIndex(70)];
 const IMPACT_RANGE = [getFrameIndex(-60), getFrameIndex(100)];

@@ -16,6 +16,18 @@ export function subtractVectors(first, second) {
   return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
 }
 
+export function getDistance(first, second) {
+  return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
+}
+
+export function interpolateVectors(first, second, fraction) {
+  return {
+    x: first.x + fraction * (second.x - first.x),
+    y: first.y + fraction * (second.y - first.y),
+    z: first.z + fraction * (second.z - first.z),
+  };
+}
+
 /** Returns vector scaled to length 1. The zero vector stays zero. */
 export function normalizeVector({ x, y, z }) {
   const length = Math.hypot(x, y, z) || 1;

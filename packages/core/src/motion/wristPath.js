@@ -1,7 +1,8 @@
-import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
 import { CONTACT_INDEX } from './frames.js';
+import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
+import { getRangeSum } from './signal.js';
 import {
-  getCrossProduct, getDotProduct, normalizeVector, subtractVectors,
+  getCrossProduct, getDistance, getDotProduct, interpolateVectors, normalizeVector, subtractVectors,
 } from './vectors.js';
 
 const POINT_COUNT = 16;
@@ -33,23 +34,18 @@ export function decodeWristPath(wristPath) {
 
 /** Returns the stepCount + 1 points that divide the polyline through points into equal lengths. */
 function divideEvenly(points, stepCount) {
-  const segments = points.slice(1).map((point, index) => subtractVectors(point, points[index]));
-  const lengths = segments.map((segment) => Math.sqrt(getDotProduct(segment, segment)));
-  const stepLength = lengths.reduce((sum, length) => sum + length, 0) / stepCount;
+  const lengths = points.slice(1).map((point, index) => getDistance(point, points[index]));
+  const stepLength = getRangeSum(lengths, 0, lengths.length) / stepCount;
   const dividedPoints = [];
   let index = 0;
   let remainingLength = 0;
   while (dividedPoints.length <= stepCount) {
-    while (index < segments.length - 1 && remainingLength > lengths[index]) {
+    while (index < lengths.length - 1 && remainingLength > lengths[index]) {
       remainingLength -= lengths[index];
       index += 1;
     }
     const fraction = remainingLength / (lengths[index] || 1);
-    dividedPoints.push({
-      x: points[index].x + fraction * segments[index].x,
-      y: points[index].y + fraction * segments[index].y,
-      z: points[index].z + fraction * segments[index].z,
-    });
+    dividedPoints.push(interpolateVectors(points[index], points[index + 1], fraction));
     remainingLength += stepLength;
   }
   return dividedPoints;
