@@ -6,13 +6,13 @@
  */
 const SHOT_SHAPES = {
   serve: {
-    backswing: 110, followThrough: 110, elevations: [25, 35, -10], roll: 110, downswingMs: 155,
+    backswing: 110, followThrough: 160, elevations: [25, 36, 5], roll: 135, downswingMs: 115,
   },
   drive: {
     backswing: 95, followThrough: 135, elevations: [15, -30, -10], roll: 80, downswingMs: 118,
   },
   crossCourt: {
-    backswing: 125, followThrough: 145, elevations: [25, -25, -10], roll: 160, downswingMs: 150,
+    backswing: 128, followThrough: 145, elevations: [25, -25, -10], roll: 160, downswingMs: 150,
   },
   boast: {
     backswing: 85, followThrough: 100, elevations: [0, -22, -15], roll: 0, downswingMs: 130,
@@ -21,7 +21,7 @@ const SHOT_SHAPES = {
     backswing: 60, followThrough: 70, elevations: [-15, -35, -35], roll: 120, downswingMs: 175,
   },
   lob: {
-    backswing: 75, followThrough: 75, elevations: [-25, -40, 25], roll: 110, downswingMs: 175,
+    backswing: 75, followThrough: 75, elevations: [-25, -42, 38], roll: 110, downswingMs: 175,
   },
   volley: {
     backswing: 65, followThrough: 100, elevations: [45, 35, 10], roll: 90, downswingMs: 88,

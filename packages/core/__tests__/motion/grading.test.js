@@ -35,6 +35,12 @@ describe('smoothness', () => {
     expect(analyzeScaledDrive(hitch).smoothnessScore).toBeLessThan(goodDrive.smoothnessScore - 20);
   });
 
+  it.each(SHOT_TYPES)('of a %s ignores the stop at the top of the backswing', (type) => {
+    const [swing] = analyzeShots([{ type, quality: 1 }]);
+
+    expect(swing.smoothnessScore).toBeGreaterThanOrEqual(95);
+  });
+
   it.each(SHOT_TYPES)('of a %s does not fall with ball contact', (type) => {
     const [shadowSwing] = analyzeShots([{ type, hasBallContact: false }], { drillType: type });
     const [struckSwing] = analyzeShots([{ type }], { drillType: type });

@@ -1,6 +1,6 @@
 import { getDefaultSpeed } from './grading.js';
 
-/** Medians of the recorded club player's full swings. */
+/** Close to the medians of the recorded club player's full swings. */
 const DEFAULT_BACKSWING_DEGREES = 115;
 const DEFAULT_FACE_ROTATION_DEGREES = 160;
 

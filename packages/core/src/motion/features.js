@@ -6,7 +6,7 @@ import { getHorizontalSweepRate } from './orientation.js';
 import {
   clamp, DEGREES_PER_RADIAN, getRangeMean, getRangeSum,
 } from './signal.js';
-import { getDotProduct } from './vectors.js';
+import { getCrossProduct, getDotProduct, subtractVectors } from './vectors.js';
 
 /** From the swing's centre of rotation to the racket head: 0.45 m of arm and 0.6 m of racket. */
 const SWING_RADIUS_METERS = 1.05;
@@ -16,6 +16,8 @@ const KMH_PER_METER_PER_SECOND = 3.6;
 const SPEED_FRAME_COUNT = 8;
 const SPEED_SEARCH_RANGE = [getFrameIndex(-160), getFrameIndex(0)];
 
+/** The quickest recorded downswings, of flicked shots, last this long. */
+const LATEST_TOP_INDEX = getFrameIndex(-50);
 /** The forearm's roll through the ball. */
 const CONTACT_RANGE = [getFrameIndex(-100), getFrameIndex(120)];
 /** The ringing has ended by then, and the arm has not begun to recover. */
@@ -45,19 +47,33 @@ function getAngleDegrees(firstDirection, secondDirection) {
   return Math.acos(clamp(cosine, -1, 1)) * DEGREES_PER_RADIAN;
 }
 
-/** Returns the index at which the forearm points furthest from its contact direction. */
-function findFurthestIndex(forearmDirections, startIndex, endIndex) {
+/** Returns the top of the backswing: the frame from which the forearm turns towards the ball. */
+function findTopIndex(forearmDirections) {
   const contactDirection = forearmDirections[CONTACT_INDEX];
-  let furthestIndex = startIndex;
+  const swingAxis = getCrossProduct(forearmDirections[LATEST_TOP_INDEX], contactDirection);
+  let index = LATEST_TOP_INDEX;
+  for (; index > SWING_START_INDEX; index -= 1) {
+    const previous = forearmDirections[index - 1];
+    const current = forearmDirections[index];
+    const isTurningForwards = getDotProduct(getCrossProduct(previous, current), swingAxis) >= 0;
+    const isApproaching = getDotProduct(subtractVectors(current, previous), contactDirection) >= 0;
+    if (!isTurningForwards || !isApproaching) break;
+  }
+  return index;
+}
+
+/** Returns the frame after contact at which the forearm points furthest from the ball. */
+function findFinishIndex(forearmDirections) {
+  let finishIndex = CONTACT_INDEX + 1;
   let minCosine = Infinity;
-  for (let index = startIndex; index < endIndex; index += 1) {
-    const cosine = getDotProduct(forearmDirections[index], contactDirection);
+  for (let index = finishIndex; index < FRAME_COUNT; index += 1) {
+    const cosine = getDotProduct(forearmDirections[index], forearmDirections[CONTACT_INDEX]);
     if (cosine < minCosine) {
       minCosine = cosine;
-      furthestIndex = index;
+      finishIndex = index;
     }
   }
-  return furthestIndex;
+  return finishIndex;
 }
 
 /** A right-hander's forehand pronates. It also leads with the palm and sweeps anticlockwise. */
@@ -73,8 +89,8 @@ export function extractFeatures(motionWindow, orientation) {
   const { forearmDirections, up } = orientation;
   const sweepRates = getSweepRates(motionWindow);
   const peakSweepRate = getPeakSweepRate(sweepRates);
-  const topIndex = findFurthestIndex(forearmDirections, SWING_START_INDEX, CONTACT_INDEX);
-  const finishIndex = findFurthestIndex(forearmDirections, CONTACT_INDEX + 1, FRAME_COUNT);
+  const topIndex = findTopIndex(forearmDirections);
+  const finishIndex = findFinishIndex(forearmDirections);
   const getArcDegrees = (index) => (
     getAngleDegrees(forearmDirections[index], forearmDirections[CONTACT_INDEX])
   );

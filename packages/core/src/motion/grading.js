@@ -4,11 +4,12 @@ import { getRamp } from './signal.js';
 export const MIN_BASELINE_SWING_COUNT = 20;
 
 /**
- * An intermediate player's targets. The drive's are the medians of the recorded club player, and
- * the others scale them by how each shot is coached. Touch shots are not better for being faster.
+ * An intermediate player's targets. The drive's and the serve's are close to the recorded club
+ * player's, and the others scale the drive's by how each shot is coached. Touch shots are not
+ * better for being faster.
  */
 const SHOT_TARGETS = {
-  serve: { speed: 70, followThroughDegrees: 100, isTouchShot: false },
+  serve: { speed: 80, followThroughDegrees: 130, isTouchShot: false },
   drive: { speed: 80, followThroughDegrees: 100, isTouchShot: false },
   crossCourt: { speed: 85, followThroughDegrees: 105, isTouchShot: false },
   boast: { speed: 60, followThroughDegrees: 70, isTouchShot: true },
