@@ -33,7 +33,9 @@ export function useNotesDraft({ id: sessionId, notes: storedNotes }) {
   const { showToast } = useToast();
   const { mutateAsync: updateNotes } = useUpdateSessionNotes();
   const [unsavedNotes, setUnsavedNotes] = useUnsavedNotes(sessionId);
-  const [notes, setNotes] = useState(unsavedNotes ?? storedNotes);
+  // Null until the first edit, because storedNotes can be a cached value that is being refetched.
+  const [editedNotes, setEditedNotes] = useState(unsavedNotes);
+  const notes = editedNotes ?? storedNotes;
   const draftRef = useRef({ notes, isDirty: unsavedNotes !== null });
 
   const saveNotes = useCallback(async () => {
@@ -63,9 +65,9 @@ export function useNotesDraft({ id: sessionId, notes: storedNotes }) {
     };
   }, [saveNotes]);
 
-  const editNotes = (editedNotes) => {
-    Object.assign(draftRef.current, { notes: editedNotes, isDirty: true });
-    setNotes(editedNotes);
+  const editNotes = (text) => {
+    Object.assign(draftRef.current, { notes: text, isDirty: true });
+    setEditedNotes(text);
   };
 
   return {

@@ -42,6 +42,16 @@ describe('session notes', () => {
     expect(await readStoredNotes(database)).toBe(NOTES);
   });
 
+  it('replace the cached text on returning to the session', async () => {
+    const { navigation } = await renderSession();
+    await enterNotes();
+    await act(async () => navigation.goBack());
+
+    await act(async () => navigation.navigate('SessionDetail', { sessionId: SESSION_ID }));
+
+    expect(await screen.findByDisplayValue(NOTES)).toBeOnTheScreen();
+  });
+
   it('are saved when the app goes to the background', async () => {
     AppState.addEventListener.mockClear();
     const { database } = await renderSession();
