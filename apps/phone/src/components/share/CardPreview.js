@@ -3,8 +3,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADII, SPACING } from '../../design-system/index.js';
 import { CARD_SIZES, toPoints } from './cardLayout.js';
 
-/** Leaves room for the controls under a story card. */
-const MAX_WINDOW_HEIGHT_SHARE = 0.54;
+/** Points that the system bars, the header and the controls under the card take. */
+const RESERVED_HEIGHT = 385;
+const MIN_HEIGHT = 240;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
@@ -24,7 +25,7 @@ export default function CardPreview({ sizeName, captureRef, children }) {
   const height = toPoints(CARD_SIZES[sizeName].height);
   const scale = Math.min(
     (windowSize.width - 2 * SPACING.md) / width,
-    (windowSize.height * MAX_WINDOW_HEIGHT_SHARE) / height,
+    Math.max(MIN_HEIGHT, windowSize.height - RESERVED_HEIGHT) / height,
   );
   return (
     <View style={[styles.frame, { width: width * scale, height: height * scale }]}>

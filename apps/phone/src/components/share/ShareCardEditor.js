@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToast } from '../../context/ToastContext.js';
 import {
-  AppText, Button, ListGroup, Screen, SegmentedControl, SwitchRow,
+  Button, ListGroup, Screen, SegmentedControl, SwitchRow,
 } from '../../design-system/index.js';
 import { usePlayerNames } from '../../hooks/usePlayerNames.js';
 import { useShareImage } from '../../hooks/useShareImage.js';
@@ -12,6 +13,7 @@ import ShareCard from './ShareCard.js';
 
 export default function ShareCardEditor({ record }) {
   const { t } = useTranslation();
+  const { showToast } = useToast();
   const captureRef = useRef(null);
   const [sizeName, setSizeName] = useState('post');
   const [shouldShowNames, setShouldShowNames] = useState(false);
@@ -19,20 +21,12 @@ export default function ShareCardEditor({ record }) {
   const shareImage = useShareImage(captureRef);
   const sizeOptions = Object.keys(CARD_SIZES).map((value) => ({ value, label: t(`share:size.${value}`) }));
 
+  const shareCard = () => shareImage.mutate(
+    { ...CARD_SIZES[sizeName], fileName: `tinless-${sizeName}.png` },
+    { onError: () => showToast(t('share:failed'), 'error') },
+  );
   const footer = (
-    <>
-      {shareImage.isError && (
-        <AppText variant="label" color="red" align="center" role="alert" aria-live="polite">
-          {t('share:failed')}
-        </AppText>
-      )}
-      <Button
-        icon="share-outline"
-        label={t('share:send')}
-        isBusy={shareImage.isPending}
-        onPress={() => shareImage.mutate({ ...CARD_SIZES[sizeName], fileName: `tinless-${sizeName}.png` })}
-      />
-    </>
+    <Button icon="share-outline" label={t('share:send')} isBusy={shareImage.isPending} onPress={shareCard} />
   );
 
   return (
