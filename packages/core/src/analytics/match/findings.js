@@ -2,8 +2,8 @@ import { compareSwingMeans, compareWinRates } from './sampleComparison.js';
 
 const MAX_FINDING_COUNT = 2;
 
-/** Chance alone exceeds this z-score in one comparison out of ten. */
-const MIN_Z_SCORE = 1.645;
+/** Chance alone exceeds this z-score in one comparison out of twenty. */
+const MIN_Z_SCORE = 1.96;
 
 /** The smallest change, in quality points or km/h, that a player would notice on court. */
 const MIN_MEAN_DIFFERENCE = 4;
