@@ -10,9 +10,9 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
 });
 
-/** Two cards of equal width, stacked when the text is large. */
-export default function CardPair({ children }) {
-  const isStacked = useIsLargeText();
+/** Two cards of equal width, stacked when the text is large unless canStack is false. */
+export default function CardPair({ canStack = true, children }) {
+  const isStacked = useIsLargeText() && canStack;
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {Children.map(children, (card) => <View style={!isStacked && styles.half}>{card}</View>)}
@@ -20,4 +20,4 @@ export default function CardPair({ children }) {
   );
 }
 
-CardPair.propTypes = { children: PropTypes.node.isRequired };
+CardPair.propTypes = { canStack: PropTypes.bool, children: PropTypes.node.isRequired };

@@ -15,9 +15,10 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: SPACING.sm,
   },
-  title: { marginTop: SPACING.sm },
+  title: { alignSelf: 'stretch', marginTop: SPACING.sm },
   date: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   dateText: { flexShrink: 1 },
+  distinction: { alignSelf: 'stretch' },
 });
 
 /** Returns what else tells session from otherSession: its player, opponent and time of day. */
@@ -61,7 +62,9 @@ export default function ComparedSessionCard({
           <Icon name="chevron-down" size={14} />
         </View>
         {distinction !== '' && (
-          <AppText variant="caption" color="textMuted" align="center">{distinction}</AppText>
+          <AppText variant="caption" color="textMuted" align="center" numberOfLines={3} style={styles.distinction}>
+            {distinction}
+          </AppText>
         )}
       </Card>
       <Sheet isVisible={isPickerOpen} title={t('compare:picker.title')} onClose={() => setIsPickerOpen(false)}>

@@ -34,7 +34,7 @@ export default function CompareScreen() {
     const hasSwings = earlierSession.swingCount > 0 && laterSession.swingCount > 0;
     return (
       <>
-        <CardPair>
+        <CardPair canStack={false}>
           {renderSide('earlier', earlierSession, laterSession)}
           {renderSide('later', laterSession, earlierSession)}
         </CardPair>
