@@ -1,26 +1,19 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
-import Chance from 'chance';
-import { createDemoPayload } from '../../dev/demoSeason/createDemoPayload.js';
-import { createSwingPool } from '../../dev/demoSeason/swingPool.js';
+import { getSessionRecord } from '../../apps/phone/src/database/sessionRecords.js';
+import { listSessionPage } from '../../apps/phone/src/database/sessions.js';
 import { importTestSession } from '../../test/factories/database.js';
 
 const NOW_MS = Date.parse('2027-01-08T21:00:00Z');
+const SPARSE_STARTED_AT = Date.parse('2027-01-08T20:00:00Z');
 const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
-const MATCH_PLAN = {
-  kind: 'match',
-  profileId: OWNER_PROFILE_ID,
-  skillLevel: 'intermediate',
-  meanQuality: 0.6,
-  startedAt: Date.parse('2027-01-08T18:30:00Z'),
-  utcOffsetMinutes: 0,
-};
 
+/** Adds sessions that reuse the swings and heart rate of the newest one in database. */
 async function importSparseSessions(database) {
-  const chance = new Chance(1);
-  const drawSwing = createSwingPool(chance, MATCH_PLAN.skillLevel);
-  const { session, swings } = createDemoPayload({ chance, drawSwing }, MATCH_PLAN);
+  const { sessions: [newestSession] } = await listSessionPage(database);
+  const { session, swings } = await getSessionRecord(database, newestSession.id);
+  const heartRateSamples = session.heartRateSamples
+    .map(([timeMs, bpm]) => [timeMs - session.startedAt + SPARSE_STARTED_AT, bpm]);
   const importSession = (id, options) => importTestSession(database, {
-    id, startedAt: session.startedAt, heartRateSamples: session.heartRateSamples, ...options,
+    id, startedAt: SPARSE_STARTED_AT, heartRateSamples, ...options,
   });
   await importSession('unfinished', {
     gameScores: [[16, 14], [4, 6]], opponentName: LONG_NAME, swings: swings.slice(0, 200),
@@ -38,7 +31,7 @@ async function importSparseSessions(database) {
 export const TYPICAL_SESSIONS = { demoWeekCount: 4, nowMs: NOW_MS };
 
 /** Preview options for sessions that each lack something. */
-export const SPARSE_SESSIONS = { prepareDatabase: importSparseSessions, nowMs: NOW_MS };
+export const SPARSE_SESSIONS = { ...TYPICAL_SESSIONS, prepareDatabase: importSparseSessions };
 
 /** The History label of each of SPARSE_SESSIONS, by the name of its pictures. */
 export const SPARSE_LABEL_BY_NAME = {
