@@ -9,9 +9,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: SPACING.sm,
   },
   divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  label: { width: '36%' },
+  label: { width: '44%' },
   stackedLabel: { width: '100%' },
-  cell: { flexGrow: 1, flexBasis: '30%' },
+  cell: { flexGrow: 1, flexBasis: '25%' },
 }));
 
 /** Each of rows has a label and one formatted value for each of columnLabels. */

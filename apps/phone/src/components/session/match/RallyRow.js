@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import {
   AppText, createThemedStyles, ListRow, RADII, SPACING,
 } from '../../../design-system/index.js';
-import { formatGameScores, joinWithDots } from '../../../utils/formatSessions.js';
+import { formatGameScores } from '../../../utils/formatSessions.js';
 import { swingsPropType } from '../propTypes.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -43,7 +43,8 @@ export default function RallyRow({ rally }) {
       aria-label={[score, outcome, ...service, length].filter(Boolean).join(', ')}
       leading={scoreBadge}
       title={outcome}
-      subtitle={joinWithDots([service.join(', '), length])}
+      subtitle={service.join(', ')}
+      value={length}
     />
   );
 }
