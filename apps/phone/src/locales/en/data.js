@@ -6,7 +6,7 @@ export default {
   backup: {
     sessions_one: 'Session on this phone',
     sessions_other: 'Sessions on this phone',
-    explanation: 'Your history never reaches our servers. Save a backup away from this phone, and restore it on any iPhone or Android phone.',
+    explanation: 'Your history never reaches our servers. Save a backup away from this phone, and restore it on any phone that runs Tinless.',
     last: 'Last backup {{date}}',
     outdated_one: 'Last backup {{date}} · {{count, number}} session since',
     outdated_other: 'Last backup {{date}} · {{count, number}} sessions since',
