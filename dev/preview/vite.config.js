@@ -27,6 +27,8 @@ export default defineConfig({
   },
   optimizeDeps: {
     entries: PAGES,
+    // Only jsxPlugin's output imports this, so Vite's first scan would miss it and then reload.
+    include: ['react/jsx-runtime'],
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: { '.js': 'jsx' } },
   },
   server: { port: 5173, strictPort: true },
