@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { createEffectCollector } from './effects.js';
 import { handleEvent } from './events.js';
 import { createTranslator } from './locales/translator.js';
@@ -18,26 +19,22 @@ export function createWatchState() {
   const eventsBeforeLaunch = [];
   let model = null;
   let viewModel = createViewModel(model, t);
-  let viewModelText = '';
 
   function refreshViewModel() {
     const nextViewModel = createViewModel(model, t);
-    const nextText = JSON.stringify(nextViewModel);
-    if (nextText === viewModelText) return;
-    viewModel = nextViewModel;
-    viewModelText = nextText;
+    if (!isDeepEqual(nextViewModel, viewModel)) viewModel = nextViewModel;
   }
 
-  function isStaleTap({ type, action }) {
-    if (type !== 'tap') return false;
-    return !action || !listControls(viewModel).some((control) => control.action === action);
+  function isActionOnScreen(action) {
+    return Boolean(action) && listControls(viewModel).some((control) => control.action === action);
   }
 
   /** Returns whether event may have changed anything visible. */
   function routeEvent(event) {
-    if (model) return !isStaleTap(event) && handleEvent(model, event);
+    if (event.type === 'tap' && !isActionOnScreen(event.action)) return false;
+    if (model) return handleEvent(model, event);
     if (event.type !== 'launch') {
-      if (event.type !== 'tap') eventsBeforeLaunch.push(event);
+      eventsBeforeLaunch.push(event);
       return false;
     }
     model = createModel(event, { effects, clock, t });

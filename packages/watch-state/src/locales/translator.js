@@ -17,12 +17,14 @@ export function createTranslator() {
   });
   const textCache = new Map();
 
+  function cacheText(cacheKey, text) {
+    if (textCache.size >= MAX_CACHED_TEXT_COUNT) textCache.clear();
+    textCache.set(cacheKey, text);
+    return text;
+  }
+
   return function translate(key, options) {
     const cacheKey = options ? `${key}${JSON.stringify(options)}` : key;
-    if (!textCache.has(cacheKey)) {
-      if (textCache.size >= MAX_CACHED_TEXT_COUNT) textCache.clear();
-      textCache.set(cacheKey, i18n.t(key, options));
-    }
-    return textCache.get(cacheKey);
+    return textCache.get(cacheKey) ?? cacheText(cacheKey, i18n.t(key, options));
   };
 }

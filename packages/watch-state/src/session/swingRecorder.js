@@ -23,8 +23,7 @@ export function createSwingRecorder(log, playerStyle) {
   }
 
   /** Tells the analyzer who serves next, at the start and after each point or undo. */
-  function syncRallyContext() {
-    if (!data.match || data.match.points === reportedPoints) return;
+  function reportRallyContext() {
     reportedPoints = data.match.points;
     analyzer.setRallyContext({
       isMyServe: data.matchState.server === 'me' && !data.matchState.winner,
@@ -45,10 +44,11 @@ export function createSwingRecorder(log, playerStyle) {
   function pushSamples(samples) {
     anchorSensorClock(samples);
     if (sensorOffsetMs === null) return false;
-    syncRallyContext();
+    if (data.match && data.match.points !== reportedPoints) reportRallyContext();
     const swings = analyzer.pushSamples(samples);
+    if (swings.length === 0) return false;
     swings.forEach(recordSwing);
-    return swings.length > 0;
+    return true;
   }
 
   return { pushSamples, flushSamples: () => analyzer.flushSamples().forEach(recordSwing) };

@@ -1,7 +1,7 @@
 import { convertSpeed, getDurationMinutes } from '@tinless/core';
 
-export function joinPhrases(...phrases) {
-  return phrases.filter(Boolean).join(' · ');
+export function joinPhrases(firstPhrase, secondPhrase) {
+  return `${firstPhrase} · ${secondPhrase}`;
 }
 
 export function roundSpeed(speedKmh, speedUnit) {

@@ -1,4 +1,5 @@
 import { isConfidentSwing } from '@tinless/core';
+import memoizeOne from 'memoize-one';
 import { createControl } from './parts.js';
 
 const NO_VALUE = '–';
@@ -9,11 +10,11 @@ function createStatusItem(id, text, { icon = null, iconColor = 'text', label = t
   };
 }
 
-function createHeartRateItem(bpm, t) {
-  return bpm === null
+const getHeartRateItem = memoizeOne((bpm, t) => (
+  bpm === null
     ? createStatusItem('heartRate', NO_VALUE, { icon: 'heart', iconColor: 'textMuted', label: t('live.noHeartRate') })
-    : createStatusItem('heartRate', String(bpm), { icon: 'heart', iconColor: 'red', label: t('live.heartRate', { bpm }) });
-}
+    : createStatusItem('heartRate', String(bpm), { icon: 'heart', iconColor: 'red', label: t('live.heartRate', { bpm }) })
+));
 
 /** Returns the most urgent warning, or null. The status line has room for one. */
 function createWarningItem({ device, sessionFlow }, t) {
@@ -35,7 +36,7 @@ function createWarningItem({ device, sessionFlow }, t) {
 export function createStatusItems(model, progressText, t) {
   return [
     createStatusItem('progress', progressText),
-    createHeartRateItem(model.sessionFlow.getRecording().vitals.getHeartRate(), t),
+    getHeartRateItem(model.sessionFlow.getRecording().vitals.getHeartRate(), t),
     createWarningItem(model, t),
   ].filter(Boolean);
 }

@@ -1,6 +1,6 @@
 import { MATCH_FORMAT_OPTIONS, PLAYERS, SERVICE_BOXES } from '@tinless/core';
 import {
-  createControl, createLabelBlock, createListView, createPrimaryButtonBlock,
+  createBackControl, createControl, createLabelBlock, createListView, createPrimaryButtonBlock,
 } from './parts.js';
 
 const FIRST_SERVE_OPTIONS = [
@@ -44,5 +44,5 @@ export function createMatchSetupView({ homeFlow, settings }, t) {
     ...createFirstServeBlocks(homeFlow.getFirstServe(), t),
     createPrimaryButtonBlock('startMatch', t('setup.play')),
     ...createFormatBlocks(settings.getSettings().matchFormat, t),
-  ], 'openScreen:home');
+  ], createBackControl('openScreen:home', t));
 }

@@ -1,4 +1,5 @@
 import { formatTip, PLAYERS, roundTo } from '@tinless/core';
+import memoizeOne from 'memoize-one';
 import { formatCountdown, formatGameCount, joinPhrases } from './format.js';
 import {
   createEndControl, createFullRing, createStatusItems, formatSwingName, getLastSwing,
@@ -7,8 +8,6 @@ import { createControl, createText } from './parts.js';
 
 /** What fits between the ring's sides above the score. */
 const MAX_HEADLINE_LENGTH = 18;
-
-const scorePartsByMatchState = new WeakMap();
 
 /** The highlighted tile marks the server, or the winner once the match is over. */
 function createTiles({ games, server, winner }, t) {
@@ -57,17 +56,18 @@ function createAlertBadge({ alert }, t) {
 }
 
 /** Returns the parts that follow the score, which changes far less often than the last swing. */
-function getScoreParts(matchState, canUndo, t) {
-  if (scorePartsByMatchState.get(matchState)?.canUndo !== canUndo) {
-    scorePartsByMatchState.set(matchState, {
-      canUndo,
-      gameCountText: formatGameCount(matchState, t),
-      alert: createAlertBadge(matchState, t),
-      tiles: createTiles(matchState, t),
-      controls: createControls(matchState, canUndo, t),
-    });
-  }
-  return scorePartsByMatchState.get(matchState);
+const getScoreParts = memoizeOne((matchState, canUndo, t) => ({
+  gameCountText: formatGameCount(matchState, t),
+  alert: createAlertBadge(matchState, t),
+  tiles: createTiles(matchState, t),
+  controls: createControls(matchState, canUndo, t),
+}));
+
+function createSwingHeadline(swing, t) {
+  const name = formatSwingName(swing, t);
+  const fullText = joinPhrases(name, t(`terms:grade.${swing.grade}`));
+  if (fullText.length <= MAX_HEADLINE_LENGTH) return createText(fullText, swing.grade);
+  return createText(joinPhrases(name, t(`shortGrade.${swing.grade}`)), swing.grade, fullText);
 }
 
 function createHeadline({ device }, data, t) {
@@ -75,10 +75,7 @@ function createHeadline({ device }, data, t) {
   const swing = getLastSwing(data);
   if (winner) return createText(t(`live.matchOver.${winner}`));
   if (!swing) return createText(t(device.canSenseMotion() ? 'live.ready' : 'live.scoreOnly'), 'textMuted');
-  const name = formatSwingName(swing, t);
-  const fullText = joinPhrases(name, t(`terms:grade.${swing.grade}`));
-  if (fullText.length <= MAX_HEADLINE_LENGTH) return createText(fullText, swing.grade);
-  return createText(joinPhrases(name, t(`shortGrade.${swing.grade}`)), swing.grade, fullText);
+  return createSwingHeadline(swing, t);
 }
 
 function createScoreView(model, t) {

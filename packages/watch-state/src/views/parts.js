@@ -73,7 +73,11 @@ export function createLinkBlock(action, label, variant = 'link') {
   return createButtonBlock(action, { label, variant, size: 'small' });
 }
 
+export function createBackControl(action, t) {
+  return createControl(action, { label: t('back'), icon: 'back', variant: 'link' });
+}
+
 /** Returns a list layout. A falsy item of blocks is left out. */
-export function createListView(blocks, backAction = null) {
-  return { layout: 'list', blocks: blocks.filter(Boolean), backAction };
+export function createListView(blocks, backControl = null) {
+  return { layout: 'list', blocks: blocks.filter(Boolean), backControl };
 }

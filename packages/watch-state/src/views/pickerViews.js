@@ -1,7 +1,7 @@
 import { SHOT_TYPES, SKILL_LEVELS } from '@tinless/core';
 import { formatProfileName } from './format.js';
 import {
-  createButtonBlock, createLabelBlock, createListView, createTextBlock,
+  createBackControl, createButtonBlock, createLabelBlock, createListView, createTextBlock,
 } from './parts.js';
 
 function createOptionBlock(action, label, isSelected) {
@@ -34,7 +34,7 @@ export function createPlayerView({ settings }, t) {
     ...SKILL_LEVELS.map((level) => (
       createOptionBlock(`selectSkillLevel:${level}`, t(`terms:skillLevel.${level}`), level === skillLevel)
     )),
-  ], 'openScreen:home');
+  ], createBackControl('openScreen:home', t));
 }
 
 export function createDrillView(_, t) {
@@ -44,5 +44,5 @@ export function createDrillView(_, t) {
     ...SHOT_TYPES.map((shotType) => (
       createButtonBlock(`startPractice:${shotType}`, { label: t(`terms:shotType.${shotType}`), size: 'large' })
     )),
-  ], 'openScreen:home');
+  ], createBackControl('openScreen:home', t));
 }

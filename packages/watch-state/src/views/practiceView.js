@@ -18,9 +18,10 @@ function createWaitingTexts({ sessionFlow, device }, t) {
 function createSwingTexts({ sessionFlow, settings }, swing, t) {
   const { speedUnit } = settings.getSettings();
   const tip = sessionFlow.getRecording().coach.getPracticeTip();
-  const side = isConfidentSwing(swing) && t(`terms:strokeSide.${swing.strokeSide}`);
+  const side = t(`terms:strokeSide.${swing.strokeSide}`);
+  const speed = formatSpeed(swing.peakSpeed, speedUnit, t);
   return {
-    caption: createText(joinPhrases(side, formatSpeed(swing.peakSpeed, speedUnit, t)), 'textMuted'),
+    caption: createText(isConfidentSwing(swing) ? joinPhrases(side, speed) : speed, 'textMuted'),
     headline: createText(formatSwingName(swing, t)),
     grade: createText(joinPhrases(t(`terms:grade.${swing.grade}`), String(swing.score)), swing.grade),
     cue: createText(tip ? formatTip(tip, { t, speedUnit }).cue : '', 'textMuted'),

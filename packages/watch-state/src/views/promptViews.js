@@ -2,8 +2,8 @@ import {
   formatGameCount, formatGameScore, formatSessionSize, joinPhrases,
 } from './format.js';
 import {
-  createButtonBlock, createIconBlock, createLinkBlock, createListView, createMessageBlocks,
-  createPrimaryButtonBlock, createTextBlock,
+  createBackControl, createButtonBlock, createIconBlock, createLinkBlock, createListView,
+  createMessageBlocks, createPrimaryButtonBlock, createTextBlock,
 } from './parts.js';
 
 function createScreenOnBlock(device, t) {
@@ -37,7 +37,8 @@ function createPermissionBlocks({ name, status }, device, t) {
 }
 
 export function createPermissionView({ homeFlow, device }, t) {
-  return createListView(createPermissionBlocks(homeFlow.getShownPermission(), device, t), 'openScreen:home');
+  const blocks = createPermissionBlocks(homeFlow.getShownPermission(), device, t);
+  return createListView(blocks, createBackControl('openScreen:home', t));
 }
 
 export function createResumeView({ sessionFlow }, t) {
@@ -77,14 +78,14 @@ export function createConfirmDiscardView(_, t) {
     ...createMessageBlocks('confirmDiscard', null, t),
     createButtonBlock('discardSession', { label: t('confirmDiscard.discard'), icon: 'trash', variant: 'destructive' }),
     createPrimaryButtonBlock('dismissPrompt', t('confirmDiscard.keep')),
-  ], 'dismissPrompt');
+  ], createBackControl('dismissPrompt', t));
 }
 
 export function createSaveFailedView(_, t) {
   return createListView([
     ...createMessageBlocks('saveFailed', createIconBlock('warning', 'yellow'), t),
     createPrimaryButtonBlock('saveSession', t('tryAgain')),
-  ], 'dismissPrompt');
+  ], createBackControl('dismissPrompt', t));
 }
 
 export function createSavingView(_, t) {

@@ -2,7 +2,6 @@ import { dimView } from './dimming.js';
 import { createHomeView, createLoadingView } from './homeView.js';
 import { createMatchSetupView } from './matchSetupView.js';
 import { createMatchView } from './matchView.js';
-import { createControl } from './parts.js';
 import { createDrillView, createPlayerView } from './pickerViews.js';
 import { createPracticeView } from './practiceView.js';
 import {
@@ -40,12 +39,12 @@ const VIEW_FACTORY_BY_SCREEN = {
 export function createViewModel(model, t) {
   const screen = model ? model.sessionFlow.getScreen() ?? model.homeFlow.getScreen() : 'loading';
   const isDimmed = model?.device.isDimmed() ?? false;
-  const { backAction, ...view } = VIEW_FACTORY_BY_SCREEN[screen](model, t);
+  const view = VIEW_FACTORY_BY_SCREEN[screen](model, t);
   return {
     screen,
     isDimmed,
     canExit: EXIT_SCREENS.includes(screen),
-    backControl: backAction ? createControl(backAction, { label: t('back'), icon: 'back', variant: 'link' }) : null,
+    backControl: null,
     ...(isDimmed ? dimView(view) : view),
   };
 }
