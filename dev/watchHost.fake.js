@@ -60,7 +60,7 @@ export function createFakeWatchHost({
   };
 
   function killApp() {
-    app?.runtime.stop();
+    app?.runtime.stopApp();
     app = null;
     remainingEffectCount = Infinity;
   }
@@ -111,7 +111,7 @@ export function createFakeWatchHost({
       getLaunchState, readClock, createUuid, subscribe, runEffect,
     });
     app = { runtime, ticks: null, sensors: null };
-    await runtime.start();
+    await runtime.startApp();
     await runtime.waitUntilIdle();
     return runtime;
   }

@@ -29,4 +29,4 @@ async function runSessionTask() {
 
 AppRegistry.registerComponent(appConfig.name, () => Root);
 AppRegistry.registerHeadlessTask('TinlessSessionTask', () => runSessionTask);
-runtime.start();
+runtime.startApp();

@@ -42,7 +42,7 @@ export async function playInNode(steps) {
   function launchApp() {
     runtime = createWatchRuntime(host);
     runtime.subscribe(() => { hasViewModelChanged = true; });
-    return runtime.start();
+    return runtime.startApp();
   }
 
   for (const step of steps) {

@@ -79,7 +79,7 @@ describe('the wrist app on this host', () => {
 
   async function launchApp() {
     runtime = createWatchRuntime(host);
-    await runtime.start();
+    await runtime.startApp();
     await flushPromises();
   }
 
@@ -113,7 +113,7 @@ describe('the wrist app on this host', () => {
     }
   }
 
-  afterEach(() => runtime.stop());
+  afterEach(() => runtime.stopApp());
 
   it('sends the phone the swings and calories of a practice, with its workout pending', async () => {
     await launchApp();

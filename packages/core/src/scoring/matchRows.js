@@ -2,6 +2,10 @@ import { getMatchState } from './matchState.js';
 
 const RESULT_BY_WINNER = { me: 'won', opp: 'lost' };
 
+export function getMatchResult({ winner }) {
+  return RESULT_BY_WINNER[winner] ?? 'unfinished';
+}
+
 /**
  * Returns matchResult and the Game and Point rows of match. Undone points are kept, seq counts
  * from 1 within a game, and a game in which no point was ever scored has no row.
@@ -21,5 +25,5 @@ export function createMatchRows(match, sessionId) {
     .map(({ gameIndex, ...point }, offset) => ({
       id: `${game.id}-p${offset + 1}`, gameId: game.id, seq: offset + 1, ...point,
     })));
-  return { matchResult: RESULT_BY_WINNER[state.winner] ?? 'unfinished', games, points };
+  return { matchResult: getMatchResult(state), games, points };
 }

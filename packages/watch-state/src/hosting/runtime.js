@@ -23,8 +23,9 @@ export function createWatchRuntime(host) {
 
   function scheduleEffect(effect, onResult) {
     const previousTask = lastTaskByQueue.get(effect.queue);
-    const execute = () => runEffect(effect);
-    const task = (previousTask ? previousTask.then(execute, execute) : execute()).then((result) => {
+    const startEffect = () => runEffect(effect);
+    const resultPromise = previousTask?.then(startEffect, startEffect) ?? startEffect();
+    const task = resultPromise.then((result) => {
       runningTasks.delete(task);
       onResult({ type: 'effectResult', effectId: effect.id, ...result });
     });
@@ -51,12 +52,12 @@ export function createWatchRuntime(host) {
     return !canExit;
   }
 
-  async function start() {
+  async function startApp() {
     unsubscribeFromHost = host.subscribe(sendEvent);
     sendEvent({ type: 'launch', ...await host.getLaunchState() });
   }
 
-  function stop() {
+  function stopApp() {
     isStopped = true;
     unsubscribeFromHost?.();
   }
@@ -72,8 +73,8 @@ export function createWatchRuntime(host) {
   }
 
   return {
-    start,
-    stop,
+    startApp,
+    stopApp,
     subscribe,
     waitUntilIdle,
     getViewModel: watchState.getViewModel,

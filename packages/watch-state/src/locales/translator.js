@@ -23,7 +23,7 @@ export function createTranslator() {
     return text;
   }
 
-  return function translate(key, options) {
+  return function translateKey(key, options) {
     const cacheKey = options ? `${key}${JSON.stringify(options)}` : key;
     return textCache.get(cacheKey) ?? cacheText(cacheKey, i18n.t(key, options));
   };

@@ -1,4 +1,4 @@
-import { formatTip, GRADES } from '@tinless/core';
+import { formatTip, getMatchResult, GRADES } from '@tinless/core';
 import {
   formatGameScore, formatPracticeKind, formatSessionSize, formatSpeed, roundSpeed,
 } from './format.js';
@@ -7,14 +7,12 @@ import {
   createTextBlock,
 } from './parts.js';
 
-const RESULT_BY_WINNER = { me: 'won', opp: 'lost' };
-
 /** Longer results use the smaller title style, to fit the top of a round screen. */
 const MAX_HEADLINE_LENGTH = 9;
 
 function createResultBlock({ setup, matchState }, t) {
   const result = matchState
-    ? t(`terms:matchResult.${RESULT_BY_WINNER[matchState.winner] ?? 'unfinished'}`, {
+    ? t(`terms:matchResult.${getMatchResult(matchState)}`, {
       myGames: matchState.myGames, oppGames: matchState.oppGames,
     })
     : formatPracticeKind(setup, t);
