@@ -11,7 +11,7 @@ export function createModel(launchEvent, { effects, clock, t }) {
   const { files } = launchEvent;
   const device = createDevice(launchEvent, effects);
   const settings = createSettingsStore(files, { effects, clock });
-  const styles = createStyleStore(files, effects);
+  const styles = createStyleStore(files, { effects, settings });
   const outbox = createOutbox(files, { effects, clock });
   const services = {
     effects, clock, t, device, settings, styles, outbox,

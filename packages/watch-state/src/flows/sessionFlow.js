@@ -10,7 +10,7 @@ const UNATTENDED_TIMEOUT_MS = 60 * 60000;
 /** Runs a session from its start or recovery, through play and the summary, to Save or Discard. */
 export function createSessionFlow(services) {
   const {
-    effects, device, settings, styles, finalizer,
+    effects, device, styles, finalizer,
   } = services;
   const interruptedLogs = [];
   let unreadableCount = 0;
@@ -27,7 +27,7 @@ export function createSessionFlow(services) {
   let unattendedSinceMs = 0;
 
   function getPlayerStyle({ data }) {
-    return styles.getPlayerStyle(settings.getProfile(data.setup.profileId));
+    return styles.getPlayerStyle(data.setup.profileId);
   }
 
   function isHealthDenied() {

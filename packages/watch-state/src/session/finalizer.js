@@ -16,7 +16,7 @@ export function createFinalizer({
 
   function writePayload({ log: { data }, report }, onResult) {
     const profile = settings.getProfile(data.setup.profileId);
-    const { baselines } = styles.getPlayerStyle(profile);
+    const { baselines } = styles.getPlayerStyle(profile.id);
     const tipFormat = { t, speedUnit: settings.getSettings().speedUnit };
     outbox.addSession(createPayload({
       data, report, profile, baselines, tipFormat,
@@ -24,8 +24,7 @@ export function createFinalizer({
   }
 
   function writeSession(job, onResult) {
-    const { setup, swings } = job.log.data;
-    styles.learnSession(settings.getProfile(setup.profileId), { ...setup, swings }, (result) => {
+    styles.learnSession(job.log.data, (result) => {
       if (result.isSuccess) writePayload(job, onResult);
       else onResult(result);
     });

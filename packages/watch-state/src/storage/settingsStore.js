@@ -103,6 +103,7 @@ export function createSettingsStore(files, { effects, clock }) {
 
   return {
     getSettings: () => settings,
+    hasProfile: (profileId) => findProfile(profileId) !== undefined,
     getProfile,
     getSelectedProfile,
     selectProfile: (selectedProfileId) => updateSettings({ selectedProfileId }),

@@ -2,12 +2,13 @@ import {
   createPlayerStyle, epochMsSchema, idSchema, playerStyleSchema, updatePlayerStyle,
 } from '@tinless/core';
 import * as v from 'valibot';
+import { getStyleBaseName, listStyleFiles } from './fileNames.js';
 import { FILE_SCHEMA_VERSION, openDocument } from './openDocument.js';
 
 /** An id is needed only until its session reaches the outbox, and sessions do so in order. */
 const MAX_LEARNED_SESSION_ID_COUNT = 20;
 
-const styleDocumentSchema = v.object({
+const styleFileSchema = v.object({
   schemaVersion: v.literal(FILE_SCHEMA_VERSION),
   styleResetAt: epochMsSchema,
   learnedSessionIds: v.array(idSchema),
@@ -15,43 +16,63 @@ const styleDocumentSchema = v.object({
 });
 
 /** Holds each profile's learned style. A file is parsed when its profile first plays. */
-export function createStyleStore(files, effects) {
-  const styleFiles = files.filter((file) => file.name.startsWith('style-'));
+export function createStyleStore(files, { effects, settings }) {
+  const launchFiles = listStyleFiles(files);
+  const profileIdByFileName = new Map(launchFiles.map(({ name, profileId }) => [name, profileId]));
   const documentByProfileId = new Map();
 
   function getDocument(profileId) {
     if (!documentByProfileId.has(profileId)) {
-      documentByProfileId.set(profileId, openDocument(styleFiles, `style-${profileId}`, styleDocumentSchema));
+      const existingFiles = launchFiles.filter(({ name }) => profileIdByFileName.has(name));
+      const baseName = getStyleBaseName(profileId);
+      documentByProfileId.set(profileId, openDocument(existingFiles, baseName, styleFileSchema));
     }
     return documentByProfileId.get(profileId);
   }
 
   /** The phone's baselines apply only to a profile with no style on this watch. */
-  function getPlayerStyle(profile) {
-    const { value } = getDocument(profile.id);
+  function getPlayerStyle(profileId) {
+    const profile = settings.getProfile(profileId);
+    const { value } = getDocument(profileId);
     if (!value) return createPlayerStyle(profile.baselines);
     return value.styleResetAt < profile.styleResetAt ? createPlayerStyle() : value.playerStyle;
   }
 
-  /** Adds a session to the profile's style at most once, then calls onResult({ isSuccess }). */
-  function learnSession(profile, { sessionId, swings, drillType }, onResult) {
-    const { name, value: previousValue } = getDocument(profile.id);
+  /** Adds a session to its profile's style at most once, then calls onResult({ isSuccess }). */
+  function learnSession({ setup: { sessionId, profileId, drillType }, swings }, onResult) {
+    const { name, value: previousValue } = getDocument(profileId);
     const learnedSessionIds = previousValue?.learnedSessionIds ?? [];
-    if (swings.length === 0 || learnedSessionIds.includes(sessionId)) {
+    const hasNewSwings = swings.length > 0 && !learnedSessionIds.includes(sessionId);
+    if (!hasNewSwings || !settings.hasProfile(profileId)) {
       onResult({ isSuccess: true });
       return;
     }
+    const { styleResetAt } = settings.getProfile(profileId);
     const value = {
       schemaVersion: FILE_SCHEMA_VERSION,
-      styleResetAt: Math.max(profile.styleResetAt, previousValue?.styleResetAt ?? 0),
+      styleResetAt: Math.max(styleResetAt, previousValue?.styleResetAt ?? 0),
       learnedSessionIds: [...learnedSessionIds, sessionId].slice(-MAX_LEARNED_SESSION_ID_COUNT),
-      playerStyle: updatePlayerStyle(getPlayerStyle(profile), { swings, drillType }),
+      playerStyle: updatePlayerStyle(getPlayerStyle(profileId), { swings, drillType }),
     };
+    profileIdByFileName.set(name, profileId);
     effects.requestEffect('writeFile', { name, text: JSON.stringify(value) }, (result) => {
-      if (result.isSuccess) documentByProfileId.set(profile.id, { name, value });
+      if (result.isSuccess) documentByProfileId.set(profileId, { name, value });
       onResult(result);
     });
   }
 
-  return { getPlayerStyle, learnSession };
+  function deleteStyleFile(name, profileId) {
+    documentByProfileId.delete(profileId);
+    profileIdByFileName.delete(name);
+    effects.requestEffect('deleteFile', { name });
+  }
+
+  /** Deletes the styles of deleted profiles. A failure is retried after the next launch. */
+  function deleteUnusedStyles() {
+    profileIdByFileName.forEach((profileId, name) => {
+      if (!settings.hasProfile(profileId)) deleteStyleFile(name, profileId);
+    });
+  }
+
+  return { getPlayerStyle, learnSession, deleteUnusedStyles };
 }
