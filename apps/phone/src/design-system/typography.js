@@ -8,12 +8,13 @@ function createFigureStyle(fontSize, lineHeight) {
   return { ...createTextStyle(FONT_FAMILIES.display, fontSize, lineHeight), fontVariant: ['tabular-nums'] };
 }
 
+/** iOS clips the top of a line whose lineHeight is below the font's own, which is about 1.2 em. */
 export const TYPOGRAPHY = {
-  hero: createTextStyle(FONT_FAMILIES.displayStrong, 46, 52),
-  title: createTextStyle(FONT_FAMILIES.displayStrong, 38, 44),
+  hero: createTextStyle(FONT_FAMILIES.displayStrong, 46, 56),
+  title: createTextStyle(FONT_FAMILIES.displayStrong, 38, 46),
   subtitle: createTextStyle(FONT_FAMILIES.displayStrong, 30, 36),
-  figureLarge: createFigureStyle(44, 48),
-  figure: createFigureStyle(30, 34),
+  figureLarge: createFigureStyle(44, 53),
+  figure: createFigureStyle(30, 36),
   figureSmall: createFigureStyle(20, 24),
   button: createTextStyle(FONT_FAMILIES.bodyStrong, 16, 22),
   heading: createTextStyle(FONT_FAMILIES.bodyStrong, 15, 20),

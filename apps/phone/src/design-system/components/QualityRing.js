@@ -10,7 +10,7 @@ import AppText from './AppText.js';
 const STROKE_WIDTH_RATIO = 0.09;
 const FONT_SIZE_RATIO = 0.42;
 const THREE_DIGIT_FONT_SIZE_RATIO = 0.36;
-const LINE_HEIGHT_RATIO = 0.5;
+const LINE_HEIGHT_RATIO = 0.52;
 
 const styles = StyleSheet.create({ centered: { alignItems: 'center', justifyContent: 'center' } });
 

@@ -1,0 +1,7 @@
+import { TYPOGRAPHY } from '../../src/design-system/typography.js';
+
+const MIN_LINE_HEIGHT_EM = 1.2;
+
+it.each(Object.entries(TYPOGRAPHY))('gives %s a line that holds its glyphs', (variant, style) => {
+  expect(style.lineHeight / style.fontSize).toBeGreaterThanOrEqual(MIN_LINE_HEIGHT_EM);
+});
