@@ -9,9 +9,10 @@ export default function SwitchRow({
   title, subtitle = null, icon = null, isOn, onChange,
 }) {
   const { colors } = useTheme();
+  // Unlike View, Switch does not translate aria-label on iOS.
   const control = (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
       value={isOn}
       onValueChange={onChange}
       thumbColor={THUMB_COLOR}
