@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText, TipCard } from '../../design-system/index.js';
+import { TipCard } from '../../design-system/index.js';
 import { useHealthPermission } from '../../hooks/useHealthPermission.js';
 
 /** Offers health access until the player has answered the system's prompt either way. */
@@ -15,9 +15,8 @@ export default function HealthAccessNotice() {
       icon="heart"
       title={t('history:health.title')}
       body={t('history:health.body')}
+      actionLabel={t('history:health.action')}
       onPress={() => navigation.navigate('WatchAndData')}
-    >
-      <AppText variant="label" color="accent">{t('history:health.action')}</AppText>
-    </TipCard>
+    />
   );
 }

@@ -15,7 +15,7 @@ const ICON_BY_OUTCOME = {
 
 // A raised surface keeps the notice from reading as one more plan.
 const useStyles = createThemedStyles(({ colors }) => ({
-  notice: { flexDirection: 'row', paddingVertical: GUTTER, backgroundColor: colors.surfaceRaised },
+  notice: { paddingVertical: GUTTER, backgroundColor: colors.surfaceRaised },
 }));
 
 /** Explains the outcome of a purchase or restore. Success and cancellation need no notice. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSync } from '../../context/SyncContext.js';
-import { AppText, TipCard } from '../../design-system/index.js';
+import { TipCard } from '../../design-system/index.js';
 
 export default function SyncFailureNotice() {
   const { t } = useTranslation();
@@ -13,9 +13,8 @@ export default function SyncFailureNotice() {
       iconColor="red"
       title={t('sync.failureTitle')}
       body={t('sync.advice.failed')}
+      actionLabel={t('action.retry')}
       onPress={syncNow}
-    >
-      <AppText variant="label" color="accent">{t('action.retry')}</AppText>
-    </TipCard>
+    />
   );
 }
