@@ -1,16 +1,10 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
-  AppText, Button, Card, Figure, Icon, SPACING,
+  AppText, Button, Card, Figure, IconLabel,
 } from '../../design-system/index.js';
 import { useLastBackup } from '../../hooks/useDataExports.js';
 import { formatDate } from '../../utils/formatDates.js';
-
-const styles = StyleSheet.create({
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  statusText: { flex: 1 },
-});
 
 function describeLastBackup(lastBackup, t) {
   if (!lastBackup) return { icon: 'shield-outline', color: 'textMuted', text: t('data:backup.none') };
@@ -29,10 +23,7 @@ export default function BackupCard({ sessionCount, isDisabled, onBackUp }) {
     <Card>
       <Figure size="large" value={sessionCount} label={t('data:backup.sessions', { count: sessionCount })} />
       <AppText variant="caption" color="textMuted">{t('data:backup.explanation')}</AppText>
-      <View style={styles.statusRow}>
-        <Icon name={status.icon} size={18} color={status.color} />
-        <AppText variant="label" style={styles.statusText}>{status.text}</AppText>
-      </View>
+      <IconLabel icon={status.icon} iconColor={status.color} variant="label">{status.text}</IconLabel>
       <Button icon="share-outline" label={t('data:backup.action')} isDisabled={isDisabled} onPress={onBackUp} />
     </Card>
   );

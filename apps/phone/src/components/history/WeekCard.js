@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  AppText, Card, Figure, Icon, QueryContent, SPACING, SplitRow,
+  AppText, Card, Figure, IconLabel, QueryContent, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useStreak, useWeekSummary } from '../../hooks/useWeeks.js';
@@ -12,7 +12,6 @@ import WeekDays from './WeekDays.js';
 export const WEEK_CARD_HEIGHT = 160;
 
 const styles = StyleSheet.create({
-  streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   wideFigure: { width: '48%', marginBottom: SPACING.sm },
 });
 
@@ -30,12 +29,9 @@ export default function WeekCard({ profileId }) {
           <SplitRow>
             <AppText variant="overline" color="textMuted" role="heading">{t('history:week.title')}</AppText>
             {streakWeekCount > 0 && (
-              <View style={styles.streak}>
-                <Icon name="flame" size={15} />
-                <AppText variant="label" color="accent">
-                  {t('history:week.streak', { count: streakWeekCount })}
-                </AppText>
-              </View>
+              <IconLabel isCompact icon="flame" variant="label" color="accent">
+                {t('history:week.streak', { count: streakWeekCount })}
+              </IconLabel>
             )}
           </SplitRow>
           <SplitRow>

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  AppText, Card, Icon, RADII, SPACING, createThemedStyles,
+  AppText, Card, createThemedStyles, RADII, SelectionIcon, SPACING,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { formatPlanPrice } from '../../utils/formatPlans.js';
@@ -42,11 +42,7 @@ export default function PlanOption({
       style={styles.card}
     >
       {isSelected && <View style={styles.selectionRing} />}
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        color={isSelected ? 'accent' : 'textMuted'}
-        size={24}
-      />
+      <SelectionIcon isSelected={isSelected} />
       <View style={[styles.content, !isLargeText && styles.inlineContent]}>
         <View style={styles.titles}>
           <AppText variant="heading">{name}</AppText>
