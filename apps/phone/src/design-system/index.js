@@ -34,4 +34,6 @@ export { createThemedStyles } from './createThemedStyles.js';
 export * from './propTypes.js';
 export * from './spacing.js';
 export { TYPOGRAPHY } from './typography.js';
+export { useAnnouncement } from './useAnnouncement.js';
+export { useEntranceProgress } from './useEntranceProgress.js';
 export { useEntranceStyle } from './useEntranceStyle.js';

@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
 import { Animated, Easing, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext.js';
-import { createThemedStyles, Icon, RADII } from '../../design-system/index.js';
+import {
+  createThemedStyles, Icon, RADII, useEntranceProgress,
+} from '../../design-system/index.js';
 
-const DURATION_MS = 700;
+const TIMING = { duration: 700, easing: Easing.out(Easing.back(2)) };
 const BADGE_SIZE = 56;
 const RAY_LENGTH = 7;
 const RAY_DISTANCE = 37;
@@ -28,17 +28,7 @@ const useStyles = createThemedStyles(({ colors }) => {
 /** An icon that scales in while rays spread around it. With reduced motion it is still. */
 export default function CelebrationBadge({ icon }) {
   const styles = useStyles();
-  const { isMotionReduced } = useTheme();
-  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-
-  useEffect(() => {
-    const animation = Animated.timing(progress, {
-      toValue: 1, duration: DURATION_MS, easing: Easing.out(Easing.back(2)), useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [progress]);
-
+  const progress = useEntranceProgress(TIMING);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [0, -RAY_DISTANCE] });
   return (
     <View style={styles.frame}>

@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import {
-  AppText, createThemedStyles, IconButton, RADII, SPACING, Touchable, useEntranceStyle,
+  AppText, createThemedStyles, IconButton, RADII, SPACING, Touchable, useAnnouncement,
+  useEntranceStyle,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { ICON_BY_ACHIEVEMENT_CODE } from './achievementIcons.js';
@@ -30,10 +31,10 @@ export default function CelebrationCard({ achievements, onPress, onClose }) {
   const [featured, ...others] = achievements;
   const { title, goal } = formatAchievement(featured, t);
   const announcement = t('trends:achievements.celebration', { count: achievements.length });
+  useAnnouncement(announcement);
 
   useEffect(() => {
     haptics.playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement, haptics]);
 
   return (

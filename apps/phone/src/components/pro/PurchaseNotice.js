@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import { GUTTER, TipCard, createThemedStyles } from '../../design-system/index.js';
+import {
+  createThemedStyles, GUTTER, TipCard, useAnnouncement,
+} from '../../design-system/index.js';
 
 const FAILURE_ICON = { name: 'alert-circle', color: 'red' };
 const ICON_BY_OUTCOME = {
@@ -24,10 +24,7 @@ export default function PurchaseNotice({ outcome = null }) {
   const styles = useStyles();
   const icon = ICON_BY_OUTCOME[outcome];
   const title = icon && t(`pro:notice.${outcome}.title`);
-
-  useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   if (!icon) return null;
   return (

@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.js';
 import { createThemedStyles } from '../createThemedStyles.js';
 import { GUTTER, RADII, SPACING } from '../spacing.js';
 import { TYPOGRAPHY } from '../typography.js';
+import { useAnnouncement } from '../useAnnouncement.js';
 import AppText from './AppText.js';
 import SplitRow from './SplitRow.js';
 
@@ -33,10 +34,7 @@ export default function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   const leaveField = () => {
     setIsFocused(false);
