@@ -9,6 +9,12 @@ export function formatNumber(value) {
   return Number.isFinite(value) ? integerFormat.format(Math.round(value)) : MISSING_VALUE;
 }
 
+/** Returns "Up 4", "Down 2" or "No change". */
+export function formatDelta(delta, t) {
+  if (delta === 0) return t('common:delta.none');
+  return t(delta > 0 ? 'common:delta.up' : 'common:delta.down', { amount: formatNumber(Math.abs(delta)) });
+}
+
 /** Returns durationMs as hours and minutes: "2:14". */
 export function formatHoursAndMinutes(durationMs) {
   const minuteCount = getDurationMinutes(durationMs);

@@ -5,7 +5,7 @@ import {
   AppText, createThemedStyles, Delta, RADII, SPACING,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { formatNumber } from '../../utils/formatNumbers.js';
+import { formatDelta, formatNumber } from '../../utils/formatNumbers.js';
 import { valueComparisonPropType } from './comparePropTypes.js';
 
 const useStyles = createThemedStyles(({ colors }) => {
@@ -25,8 +25,7 @@ function describeComparison(label, { earlierValue, laterValue, delta }, t) {
   const values = t('compare:spokenValues', {
     label, earlierValue: earlierValue ?? t('noValue'), laterValue: laterValue ?? t('noValue'),
   });
-  if (!delta) return values;
-  return `${values}. ${t(`delta.${delta > 0 ? 'up' : 'down'}`, { amount: Math.abs(delta) })}`;
+  return delta ? `${values}. ${formatDelta(delta, t)}` : values;
 }
 
 /** The earlier value on the left and the later on the right, with bars that grow outwards. */

@@ -1,16 +1,10 @@
 import { isNeutralMetric } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  AppText, Card, Delta, GUTTER, ProgressBar, SPACING, SplitRow,
-} from '../../design-system/index.js';
+import { Card } from '../../design-system/index.js';
+import { formatNumber } from '../../utils/formatNumbers.js';
+import MeterRow from '../common/MeterRow.js';
 import { MAX_SCORE } from './trendSeries.js';
-
-const styles = StyleSheet.create({
-  shot: { gap: SPACING.xs },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
-});
 
 /** Each shot type's average over the range, and its change on the period before. */
 export default function ShotAveragesCard({ comparisons }) {
@@ -22,20 +16,14 @@ export default function ShotAveragesCard({ comparisons }) {
       {comparisons.map(({
         shotType, metric, laterValue, delta,
       }) => (
-        <View key={shotType} accessible style={styles.shot}>
-          <SplitRow>
-            <AppText>{t(`terms:shotType.${shotType}`)}</AppText>
-            <View style={styles.figures}>
-              {delta !== null && (
-                <Delta value={delta} isNeutral={isNeutralMetric(metric, shotType)} />
-              )}
-              <AppText variant="figureSmall">{laterValue}</AppText>
-            </View>
-          </SplitRow>
-          <View aria-hidden>
-            <ProgressBar label={t(`terms:shotType.${shotType}`)} fraction={laterValue / fullBarValue} />
-          </View>
-        </View>
+        <MeterRow
+          key={shotType}
+          label={t(`terms:shotType.${shotType}`)}
+          value={formatNumber(laterValue)}
+          delta={delta}
+          isNeutral={isNeutralMetric(metric, shotType)}
+          fraction={laterValue / fullBarValue}
+        />
       ))}
     </Card>
   );

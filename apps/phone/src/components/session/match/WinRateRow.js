@@ -1,7 +1,7 @@
 import { getWinPercent } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import MeterRow from '../MeterRow.js';
+import MeterRow from '../../common/MeterRow.js';
 
 /** Rallies won out of rallies played. The percentage is left out for a small sample. */
 export default function WinRateRow({ label, labelNote = null, counts }) {

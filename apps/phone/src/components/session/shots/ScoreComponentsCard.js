@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SPACING } from '../../../design-system/index.js';
 import { formatNumber } from '../../../utils/formatNumbers.js';
-import MeterRow from '../MeterRow.js';
+import MeterRow from '../../common/MeterRow.js';
 import { swingSummaryPropType } from '../propTypes.js';
 
 const styles = StyleSheet.create({ component: { gap: SPACING.xs } });

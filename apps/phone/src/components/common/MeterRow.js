@@ -2,8 +2,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText, ProgressBar, SPACING, SplitRow,
+  AppText, Delta, ProgressBar, SPACING, SplitRow,
 } from '../../design-system/index.js';
+import { formatDelta } from '../../utils/formatNumbers.js';
 
 const styles = StyleSheet.create({
   meter: { gap: SPACING.xs },
@@ -12,14 +13,17 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A label and a value above a bar filled to fraction. Each can have a muted note beside it. */
+/**
+ * A label and a value above a bar filled to fraction. Each can have a muted note beside it.
+ * delta and isNeutral are the value and isNeutral of a Delta before the value.
+ */
 export default function MeterRow({
-  label, labelNote = null, value, valueNote = null, fraction,
+  label, labelNote = null, value, valueNote = null, delta = null, isNeutral = false, fraction,
 }) {
   const { t } = useTranslation();
   const description = t('labelledValue', {
     label: [label, labelNote].filter(Boolean).join(', '),
-    value: [value, valueNote].filter(Boolean).join(', '),
+    value: [value, valueNote, delta !== null && formatDelta(delta, t)].filter(Boolean).join(', '),
   });
   return (
     <View accessible aria-label={description} style={styles.meter}>
@@ -30,6 +34,7 @@ export default function MeterRow({
         </View>
         <View style={styles.pair}>
           {valueNote && <AppText variant="caption" color="textMuted" isTabular>{valueNote}</AppText>}
+          {delta !== null && <Delta value={delta} isNeutral={isNeutral} />}
           <AppText variant="figureSmall">{value}</AppText>
         </View>
       </SplitRow>
@@ -43,5 +48,7 @@ MeterRow.propTypes = {
   labelNote: PropTypes.string,
   value: PropTypes.string.isRequired,
   valueNote: PropTypes.string,
+  delta: PropTypes.number,
+  isNeutral: PropTypes.bool,
   fraction: PropTypes.number.isRequired,
 };
