@@ -1,3 +1,4 @@
+import { scaleLinear } from 'victory-vendor/d3-scale';
 import { TYPOGRAPHY } from '../../design-system/index.js';
 
 /** Tick labels have a fixed amount of room, so they follow the system text size only this far. */
@@ -20,11 +21,6 @@ function getRoundTicks(values) {
   const intervalCount = Math.max(MIN_INTERVAL_COUNT, countIntervals(step));
   const firstTick = Math.max(0, Math.ceil(maximum / step) - intervalCount) * step;
   return Array.from({ length: intervalCount + 1 }, (_, index) => firstTick + index * step);
-}
-
-function createLinearScale([domainStart, domainEnd], [rangeStart, rangeEnd]) {
-  const slope = (rangeEnd - rangeStart) / (domainEnd - domainStart);
-  return (value) => rangeStart + (value - domainStart) * slope;
 }
 
 /** Returns the ticks whose labels fit inside width without touching, keeping an even stride. */
@@ -56,8 +52,8 @@ export function createChartLayout({
     top: MARKER_MARGIN + (yUnit ? labelRowHeight : 0),
     bottom: labelRowHeight + LABEL_GAP / 2,
   };
-  const scaleX = createLinearScale(xDomain, [padding.left, width - padding.right]);
-  const scaleY = createLinearScale(yDomain, [height - padding.bottom, padding.top]);
+  const scaleX = scaleLinear(xDomain, [padding.left, width - padding.right]);
+  const scaleY = scaleLinear(yDomain, [height - padding.bottom, padding.top]);
   return {
     width,
     height,

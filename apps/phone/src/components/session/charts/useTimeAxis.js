@@ -1,9 +1,9 @@
+import moment from 'moment';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { joinWithDots } from '../../../utils/formatSessions.js';
 
-const MS_PER_MINUTE = 60000;
 const TICK_STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60];
 const MAX_TICK_COUNT = 5;
 
@@ -20,7 +20,7 @@ function listMinuteTicks([start, end], t) {
 }
 
 function createTimeAxis({ startedAt, games, isCompact }, t) {
-  const getX = (epochMs) => (epochMs - startedAt) / MS_PER_MINUTE;
+  const getX = (epochMs) => moment.duration(epochMs - startedAt).asMinutes();
   const formatGame = ({ gameIndex }) => t('session:game', { gameIndex });
   const formatShortGame = ({ gameIndex }) => t('session:gameShort', { gameIndex });
 
