@@ -9,6 +9,11 @@ export function formatNumber(value) {
   return Number.isFinite(value) ? integerFormat.format(Math.round(value)) : MISSING_VALUE;
 }
 
+/** Returns "11–7", for points, games or matches. */
+export function formatScore(wonCount, lostCount) {
+  return `${formatNumber(wonCount)}–${formatNumber(lostCount)}`;
+}
+
 /** Returns "Up 4", "Down 2" or "No change". */
 export function formatDelta(delta, t) {
   if (delta === 0) return t('common:delta.none');

@@ -1,9 +1,10 @@
 import { getDurationMinutes } from '@tinless/core';
 import { formatSessionDate } from './formatDates.js';
+import { formatScore } from './formatNumbers.js';
 
-/** Joins the non-empty parts with middle dots. */
+/** Joins the non-empty parts with middle dots, none of which can start a line. */
 export function joinWithDots(parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }
 
 /** Returns "Match", "Practice" or "Drive drill". */
@@ -18,13 +19,23 @@ export function formatSessionTitle(session, t) {
   return opponentName ? t('common:matchAgainst', { opponentName }) : formatSessionKind(session, t);
 }
 
+/** Returns "Fri 8 Jan · 18:30". */
+export function formatSessionStart(session) {
+  return joinWithDots([formatSessionDate(session, 'weekdayDayMonth'), formatSessionDate(session, 'time')]);
+}
+
+/** Returns "412 swings" or "No swings". */
+export function formatSwingCount(swingCount, t) {
+  return swingCount > 0 ? t('common:swingCount', { count: swingCount }) : t('common:noSwings');
+}
+
 /** Returns "18:30 · 48 min · 412 swings", with the start formatted in dateStyle. */
 export function formatSessionDetails(session, dateStyle, t) {
   const { startedAt, endedAt, swingCount } = session;
   return joinWithDots([
     formatSessionDate(session, dateStyle),
     t('common:minuteCount', { count: getDurationMinutes(endedAt - startedAt) }),
-    swingCount > 0 ? t('common:swingCount', { count: swingCount }) : t('common:noSwings'),
+    formatSwingCount(swingCount, t),
   ]);
 }
 
@@ -36,5 +47,5 @@ export function formatMatchResult({ matchResult, myGameCount, oppGameCount }, t)
 
 /** Returns "11–7 · 9–11". */
 export function formatGameScores(games) {
-  return joinWithDots(games.map((game) => `${game.myPoints}–${game.oppPoints}`));
+  return joinWithDots(games.map((game) => formatScore(game.myPoints, game.oppPoints)));
 }

@@ -10,7 +10,7 @@ const styles = StyleSheet.create({ button: { marginVertical: -GUTTER } });
 export default function SeeAllButton({ spokenLabel, onPress }) {
   const { t } = useTranslation();
   return (
-    <Button variant="link" label={t('trends:seeAll')} aria-label={spokenLabel} onPress={onPress} style={styles.button} />
+    <Button variant="link" label={t('seeAll')} aria-label={spokenLabel} onPress={onPress} style={styles.button} />
   );
 }
 

@@ -26,7 +26,7 @@ function formatDistinction(session, otherSession, t) {
   const isSameDay = formatSessionDate(session, 'dayMonthYear') === formatSessionDate(otherSession, 'dayMonthYear');
   return joinWithDots([
     session.profileId !== otherSession.profileId && session.profileName,
-    session.opponentName && t('compare:against', { opponentName: session.opponentName }),
+    session.opponentName && t('session:versus', { opponentName: session.opponentName }),
     isSameDay && formatSessionDate(session, 'time'),
   ]);
 }

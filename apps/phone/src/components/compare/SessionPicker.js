@@ -53,7 +53,7 @@ export default function SessionPicker({ selectedSession, excludedSessionId, onSe
         <View style={styles.filter}>
           <SelectChip
             icon="person-circle"
-            label={t('compare:picker.player')}
+            label={t('player')}
             options={profiles.map(({ id, name }) => ({ value: id, label: name }))}
             value={profileId}
             onChange={setProfileId}

@@ -30,7 +30,7 @@ export default function WeekCard({ profileId }) {
             <AppText variant="overline" color="textMuted" role="heading">{t('history:week.title')}</AppText>
             {streakWeekCount > 0 && (
               <IconLabel isCompact icon="flame" variant="label" color="accent">
-                {t('history:week.streak', { count: streakWeekCount })}
+                {t('weekStreak', { count: streakWeekCount })}
               </IconLabel>
             )}
           </SplitRow>
@@ -41,7 +41,7 @@ export default function WeekCard({ profileId }) {
               style={figureStyle}
             />
             <Figure
-              label={t('history:week.onCourt')}
+              label={t('onCourt')}
               value={formatHoursAndMinutes(week.durationMs)}
               unit={t('history:week.hourUnit')}
               style={figureStyle}

@@ -28,7 +28,7 @@ export default function PaywallLinks({ isRestoring, isRestoreDisabled, onRestore
         isDisabled={isRestoreDisabled}
         onPress={onRestore}
       />
-      <Button variant="link" label={t('pro:paywall.watchAndData')} onPress={() => navigate('WatchAndData')} />
+      <Button variant="link" label={t('settings:watch.title')} onPress={() => navigate('WatchAndData')} />
       <Button variant="link" label={t('pro:terms.title')} onPress={() => navigate('Terms')} />
       <Button variant="link" label={t('pro:privacy.title')} onPress={() => navigate('Privacy')} />
     </View>

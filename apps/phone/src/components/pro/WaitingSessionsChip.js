@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../design-system/index.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
+import { countSessions } from '../../utils/countSessions.js';
 
 const styles = StyleSheet.create({
   chip: { alignSelf: 'flex-start', flexShrink: 0 },
@@ -12,7 +13,7 @@ const styles = StyleSheet.create({
 export default function WaitingSessionsChip() {
   const { t } = useTranslation();
   const { data: profiles = [], isPending } = useProfiles();
-  const count = profiles.reduce((total, { sessionCount }) => total + sessionCount, 0);
+  const count = countSessions(profiles);
 
   return (
     <Chip

@@ -2,8 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, QualityRing, SPACING } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { formatSessionDate } from '../../utils/formatDates.js';
-import { joinWithDots } from '../../utils/formatSessions.js';
+import { formatSessionStart } from '../../utils/formatSessions.js';
 import { sessionPropType } from './propTypes.js';
 
 const MIN_REGULAR_WINDOW_WIDTH = 360;
@@ -30,7 +29,7 @@ export default function QualityHeadline({
       <QualityRing score={qualityScore} size={isCompact ? RING_SIZE.compact : RING_SIZE.regular} />
       <View style={styles.text}>
         <AppText variant="overline" color="textMuted">
-          {joinWithDots(['weekdayDayMonth', 'time'].map((style) => formatSessionDate(session, style)))}
+          {formatSessionStart(session)}
         </AppText>
         <AppText variant={isHero ? 'hero' : 'subtitle'} role="heading">{title}</AppText>
         {children}

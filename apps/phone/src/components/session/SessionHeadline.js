@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../design-system/index.js';
 import { usePlayerNames } from '../../hooks/usePlayerNames.js';
-import { formatGameScores, formatMatchResult } from '../../utils/formatSessions.js';
+import { formatGameScores, formatMatchResult, formatSwingCount } from '../../utils/formatSessions.js';
 import AverageComparison from './AverageComparison.js';
 import { insightsPropType, sessionPropType } from './propTypes.js';
 import QualityHeadline from './QualityHeadline.js';
 
-function formatSwingCount({ swingCount }, t) {
-  return swingCount > 0 ? t('swingCount', { count: swingCount }) : t('noSwings');
-}
-
 function formatTopShot({ topShotType, drillType }, t) {
   if (!topShotType || drillType) return null;
-  return t('labelledValue', { label: t('share:topShot'), value: t(`terms:shotType.${topShotType}`) });
+  return t('labelledValue', { label: t('topShot'), value: t(`terms:shotType.${topShotType}`) });
 }
 
 export default function SessionHeadline({ session, insights = null }) {
@@ -23,7 +19,7 @@ export default function SessionHeadline({ session, insights = null }) {
     <QualityHeadline
       session={session}
       qualityScore={session.qualityScore}
-      title={formatMatchResult(session, t) ?? formatSwingCount(session, t)}
+      title={formatMatchResult(session, t) ?? formatSwingCount(session.swingCount, t)}
     >
       {playerNames && <AppText variant="label">{playerNames}</AppText>}
       {caption && <AppText variant="caption" color="textMuted">{caption}</AppText>}

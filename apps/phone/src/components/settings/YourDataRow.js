@@ -8,8 +8,8 @@ export default function YourDataRow() {
   return (
     <ListRow
       icon="download-outline"
-      title={t('settings:yourData.title')}
-      value={t('settings:yourData.summary')}
+      title={t('data:title')}
+      value={t('settings:yourDataSummary')}
       onPress={() => navigation.navigate('YourData')}
     />
   );

@@ -38,7 +38,7 @@ export default function ShareCard({ record, sizeName, names = null }) {
       <CardBackground />
       <View style={[styles.content, { paddingVertical }]}>
         <View style={styles.row}>
-          <CardText variant="brand">{t('share:brand')}</CardText>
+          <CardText variant="brand">{t('appName')}</CardText>
           <CardText variant="overline" color="textMuted">{content.date}</CardText>
         </View>
         <View style={styles.court}><CourtIllustration width={toPoints(courtWidth)} /></View>

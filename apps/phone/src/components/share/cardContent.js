@@ -1,6 +1,6 @@
 import { getDurationMinutes, GRADES } from '@tinless/core';
 import { formatSessionDate } from '../../utils/formatDates.js';
-import { formatNumber } from '../../utils/formatNumbers.js';
+import { formatNumber, formatScore } from '../../utils/formatNumbers.js';
 import { formatGameScores, formatSessionKind } from '../../utils/formatSessions.js';
 
 const MAX_FIGURE_COUNT = 3;
@@ -18,7 +18,7 @@ function getHeadline({ session, games }, minuteCount, t) {
   if (session.matchResult) {
     return {
       overline: t(`share:result.${session.matchResult}`),
-      headline: `${session.myGameCount}–${session.oppGameCount}`,
+      headline: formatScore(session.myGameCount, session.oppGameCount),
       caption: formatGameScores(games.filter((game) => game.myPoints + game.oppPoints > 0)),
     };
   }
@@ -40,11 +40,11 @@ function listFigures({ session, points }, minuteCount, t) {
   const createFigure = (label, value) => ({ label, value: formatNumber(value) });
   return [
     isMatch && hasSwings && createFigure(t('quality'), qualityScore),
-    topShotType && { label: t('share:topShot'), value: t(`terms:shotType.${topShotType}`) },
+    topShotType && { label: t('topShot'), value: t(`terms:shotType.${topShotType}`) },
     hasSwings && createFigure(t('session:figure.swings'), swingCount),
     rallies.length > 0 && createFigure(t('share:pointsWon'), wonCount),
     rallies.length > 0 && createFigure(t('share:rallies'), rallies.length),
-    (isMatch || hasSwings) && { label: t('share:onCourt'), value: t('minuteCount', { count: minuteCount }) },
+    (isMatch || hasSwings) && { label: t('onCourt'), value: t('minuteCount', { count: minuteCount }) },
   ].filter(Boolean).slice(0, MAX_FIGURE_COUNT);
 }
 

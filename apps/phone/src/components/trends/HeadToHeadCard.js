@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Card, Figure, ProgressBar, SPACING,
 } from '../../design-system/index.js';
+import { formatScore } from '../../utils/formatNumbers.js';
 import { formatOpponentRecord } from './formatOpponentRecord.js';
 import { opponentRecordPropType } from './trendPropTypes.js';
 
@@ -17,7 +18,6 @@ export default function HeadToHeadCard({ record }) {
   const { opponentName, winCount, lossCount } = record;
   const finishedCount = winCount + lossCount;
   const unfinishedCount = record.matchCount - finishedCount;
-  const formatScore = (won, lost) => t('trends:opponents.score', { won, lost });
 
   return (
     <Card>

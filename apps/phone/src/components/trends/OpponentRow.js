@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { formatScore } from '../../utils/formatNumbers.js';
 import FigureRow from './FigureRow.js';
 import { formatOpponentRecord } from './formatOpponentRecord.js';
 import { opponentRecordPropType } from './trendPropTypes.js';
@@ -15,7 +16,7 @@ export default function OpponentRow({ record }) {
     <FigureRow
       title={opponentName}
       subtitle={formatOpponentRecord(record, t)}
-      figure={t('trends:opponents.score', { won: winCount, lost: lossCount })}
+      figure={formatScore(winCount, lossCount)}
       spokenLabel={t('trends:opponents.spokenRecord', { opponentName, winCount, lossCount })}
       onPress={() => navigation.navigate('HeadToHead', { profileId, opponentName })}
     />

@@ -51,7 +51,7 @@ export default function StreakCard({ streak }) {
         <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={28} color={hasStreak ? 'accent' : 'textMuted'} />
         <View style={styles.text}>
           <AppText variant="heading" role="heading">
-            {hasStreak ? t('trends:streak.current', { count: currentWeekCount }) : t('trends:streak.none')}
+            {hasStreak ? t('weekStreak', { count: currentWeekCount }) : t('trends:streak.none')}
           </AppText>
           {describeStreak(streak, t).map((line) => (
             <AppText key={line} variant="caption" color="textMuted">{line}</AppText>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { formatSessionDate } from '../../utils/formatDates.js';
-import { formatSessionTitle, joinWithDots } from '../../utils/formatSessions.js';
+import { formatSessionStart, formatSessionTitle } from '../../utils/formatSessions.js';
 import FigureRow from './FigureRow.js';
 import { trendPointPropType } from './trendPropTypes.js';
 import { useMetricUnit } from './useMetricUnit.js';
@@ -17,7 +16,7 @@ export default function TrendPointRow({ point, metric }) {
   return (
     <FigureRow
       title={formatSessionTitle(session, t)}
-      subtitle={joinWithDots(['weekdayDayMonth', 'time'].map((style) => formatSessionDate(session, style)))}
+      subtitle={formatSessionStart(session)}
       figure={String(value)}
       unit={unit}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}

@@ -5,9 +5,8 @@ export default {
     message: 'Play one more session on your watch, then see the two side by side.',
   },
   side: { earlier: 'Earlier session', later: 'Later session' },
-  against: 'v {{opponentName}}',
   changeHint: 'Chooses another session',
-  picker: { title: 'Choose a session', player: 'Player', empty: 'This player has no other sessions.' },
+  picker: { title: 'Choose a session', empty: 'This player has no other sessions.' },
   metric: {
     qualityScore: 'Quality',
     avgSpeed: 'Swing speed, {{speedUnitLabel}}',

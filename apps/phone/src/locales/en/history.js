@@ -2,10 +2,8 @@ export default {
   synced: 'Synced',
   week: {
     title: 'This week',
-    streak: '{{count, number}}-week streak',
     sessions_one: 'Session',
     sessions_other: 'Sessions',
-    onCourt: 'On court',
     hourUnit: 'h',
     swings_one: 'Swing',
     swings_other: 'Swings',

@@ -11,7 +11,6 @@ export default {
     watchIsFree: 'The watch app is free',
     plans: 'Plans',
     restore: 'Restore',
-    watchAndData: 'Watch and data',
   },
   benefit: {
     shots: 'Every shot broken down and graded',

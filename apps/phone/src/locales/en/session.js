@@ -159,7 +159,6 @@ export default {
     recent: 'Recent opponents',
   },
   move: {
-    row: 'Player',
     title: 'Who played this?',
     done: 'Moved to {{name}}',
   },

@@ -13,8 +13,8 @@ export default {
       highContrast: 'White on black, with outlined cards',
     },
   },
-  watch: { title: 'Watch and data', row: 'Watch and health', syncNow: 'Sync now' },
-  yourData: { title: 'Your data', summary: 'Back up, export' },
+  watch: { title: 'Watch and data', syncNow: 'Sync now' },
+  yourDataSummary: 'Back up, export',
   health: {
     appleStore: 'Apple Health',
     androidStore: 'Health Connect',

@@ -4,7 +4,6 @@ export default {
   showNames: 'Show names',
   send: 'Share card',
   failed: 'The card couldn’t be shared. Please try again.',
-  brand: 'Tinless',
   result: { won: 'Match won', lost: 'Match lost', unfinished: 'Unfinished match' },
   swingQuality: 'Swing quality out of 100',
   minutesOnCourt_one: 'Minute on court',
@@ -14,8 +13,6 @@ export default {
     yellow: '{{percent}}% good',
     red: '{{percent}}% needs work',
   },
-  topShot: 'Top shot',
   pointsWon: 'Points won',
   rallies: 'Rallies',
-  onCourt: 'On court',
 };

@@ -1,6 +1,5 @@
 export default {
   title: 'Trends',
-  seeAll: 'See all',
   empty: {
     title: 'Watch your game grow',
     message: 'Play a session on your watch, and your quality, speed and consistency start to build here.',
@@ -47,7 +46,6 @@ export default {
     },
   },
   streak: {
-    current: '{{count}}-week streak',
     none: 'No streak right now',
     start: 'Play this week to start one',
     extend: 'Play by Sunday to keep it going',
@@ -61,11 +59,10 @@ export default {
     seeAll: 'See all opponents',
     emptyTitle: 'No matches here',
     empty: 'Open a match and name your opponent to keep your record against them.',
-    score: '{{won, number}}–{{lost, number}}',
     spokenRecord: '{{opponentName}}: won {{winCount}}, lost {{lossCount}}',
     standing: { ahead: 'You lead', behind: 'You trail', level: 'All square' },
-    matchCount_one: '{{count, number}} match',
-    matchCount_other: '{{count, number}} matches',
+    matchCount_one: '{{count, number}}\u00A0match',
+    matchCount_other: '{{count, number}}\u00A0matches',
     matches: 'Matches',
     games: 'Games',
     unfinished: 'Unfinished',

@@ -8,12 +8,9 @@ import { useToast } from '../../context/ToastContext.js';
 import { QueryContent, Screen } from '../../design-system/index.js';
 import { useDataActions } from '../../hooks/useDataActions.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
+import { countSessions } from '../../utils/countSessions.js';
 
 const SKELETON_HEIGHTS = [250, 190, 54];
-
-function countSessions(profiles) {
-  return profiles.reduce((sessionCount, profile) => sessionCount + profile.sessionCount, 0);
-}
 
 export default function YourDataScreen() {
   const { t } = useTranslation();

@@ -28,7 +28,7 @@ export default function ProfilesScreen() {
         <AppearanceRow />
         <ListRow
           icon="watch-outline"
-          title={t('settings:watch.row')}
+          title={t('settings:watch.title')}
           value={syncSummary.label}
           onPress={() => navigation.navigate('WatchAndData')}
         />

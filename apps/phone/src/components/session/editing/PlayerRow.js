@@ -26,7 +26,7 @@ export default function PlayerRow({ session, profiles }) {
     <>
       <ListRow
         icon="person-circle-outline"
-        title={t('session:move.row')}
+        title={t('player')}
         subtitle={getName(session.profileId)}
         onPress={() => setIsOpen(true)}
       />
