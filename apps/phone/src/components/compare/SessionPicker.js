@@ -5,10 +5,11 @@ import {
   FlatList, StyleSheet, useWindowDimensions, View,
 } from 'react-native';
 import {
-  AppText, Button, GUTTER, Icon, QueryContent, SelectChip, Touchable,
+  AppText, Button, GUTTER, Icon, QueryContent, Touchable,
 } from '../../design-system/index.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
 import { useSessionPages } from '../../hooks/useSessions.js';
+import ProfileChip from '../common/ProfileChip.js';
 import SessionSummary from '../common/SessionSummary.js';
 import { comparedSessionPropType } from './comparePropTypes.js';
 
@@ -51,13 +52,7 @@ export default function SessionPicker({ selectedSession, excludedSessionId, onSe
     <View style={[styles.picker, { height: height * HEIGHT_RATIO }]}>
       {profiles.length > 1 && (
         <View style={styles.filter}>
-          <SelectChip
-            icon="person-circle"
-            label={t('player')}
-            options={profiles.map(({ id, name }) => ({ value: id, label: name }))}
-            value={profileId}
-            onChange={setProfileId}
-          />
+          <ProfileChip profiles={profiles} profileId={profileId} onChange={setProfileId} />
         </View>
       )}
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>

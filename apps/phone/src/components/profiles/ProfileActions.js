@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { OWNER_PROFILE_ID } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import {
-  Button, ListGroup, ListRow, SectionHeading,
-} from '../../design-system/index.js';
+import { ListGroup, ListRow, SectionHeading } from '../../design-system/index.js';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDeleteProfile, useResetProfileStyle } from '../../hooks/useProfiles.js';
 import { profilePropType } from './profilePropType.js';
@@ -61,13 +59,16 @@ export default function ProfileActions({ profile }) {
         />
       </ListGroup>
       {id !== OWNER_PROFILE_ID && (
-        <Button
-          variant="destructive"
-          icon="trash-outline"
-          label={t('profiles:delete.action')}
-          isBusy={deletion.isPending}
-          onPress={confirmDeletion}
-        />
+        <ListGroup>
+          <ListRow
+            icon="trash-outline"
+            color="red"
+            title={t('profiles:delete.action')}
+            hasChevron={false}
+            isDisabled={deletion.isPending}
+            onPress={confirmDeletion}
+          />
+        </ListGroup>
       )}
     </>
   );

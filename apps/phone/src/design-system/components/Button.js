@@ -8,9 +8,7 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-const COLOR_BY_VARIANT = {
-  primary: 'onAccent', secondary: 'text', destructive: 'red', link: 'accent',
-};
+const COLOR_BY_VARIANT = { primary: 'onAccent', secondary: 'text', link: 'accent' };
 
 const useStyles = createThemedStyles(({ colors, outline }) => {
   const filled = {
@@ -25,7 +23,6 @@ const useStyles = createThemedStyles(({ colors, outline }) => {
     },
     primary: { ...filled, backgroundColor: colors.accent },
     secondary: { ...filled, ...outline, backgroundColor: colors.surfaceRaised },
-    destructive: { ...filled, ...outline, backgroundColor: colors.surface },
     label: { flexShrink: 1 },
   };
 });

@@ -29,7 +29,7 @@ export default function SessionActions({ session }) {
         icon="document-attach-outline"
         title={t('session:send.row')}
         subtitle={t('session:send.hint')}
-        disabled={sendSession.isPending}
+        isDisabled={sendSession.isPending}
         onPress={sendFile}
       />
       <ListRow icon="trash-outline" color="red" title={t('session:delete')} hasChevron={false} onPress={confirmDeletion} />
