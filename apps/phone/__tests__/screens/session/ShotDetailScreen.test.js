@@ -14,6 +14,10 @@ const swings = [
 describe('ShotDetailScreen', () => {
   beforeEach(() => renderSessionRoute('ShotDetail', { swings }, { params: { shotType: 'drive' } }));
 
+  it('counts the swings of the shot in its headline', async () => {
+    expect(await screen.findByRole('heading', { name: '2 drives' })).toBeOnTheScreen();
+  });
+
   it('shows the components of the shot', async () => {
     expect(await screen.findByLabelText('Follow-through: 45')).toBeOnTheScreen();
   });

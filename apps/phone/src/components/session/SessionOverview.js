@@ -3,6 +3,7 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, TipCard } from '../../design-system/index.js';
 import { useMatchInsights } from '../../hooks/useMatchInsights.js';
+import { useScreenTitle } from '../../hooks/useScreenTitle.js';
 import { formatSessionKind } from '../../utils/formatSessions.js';
 import HeartRateCard from './charts/HeartRateCard.js';
 import SpeedCard from './charts/SpeedCard.js';
@@ -21,15 +22,13 @@ import SessionHeadline from './SessionHeadline.js';
 import ShotBreakdownCard from './shots/ShotBreakdownCard.js';
 import TipList from './TipList.js';
 
-function useSessionHeader(session) {
-  const { t } = useTranslation();
+function useHeaderButtons(sessionId) {
   const navigation = useNavigation();
-  const title = formatSessionKind(session, t);
   useLayoutEffect(() => {
-    const renderButtons = () => <SessionHeaderButtons sessionId={session.id} />;
-    navigation.setOptions({ title, headerRight: renderButtons });
+    const renderButtons = () => <SessionHeaderButtons sessionId={sessionId} />;
+    navigation.setOptions({ headerRight: renderButtons });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, session.id, title]);
+  }, [navigation, sessionId]);
 }
 
 export default function SessionOverview({ record }) {
@@ -37,7 +36,8 @@ export default function SessionOverview({ record }) {
   const { session, swings, tips } = record;
   const insights = useMatchInsights(record);
   const timeAxis = useTimeAxis(session.startedAt, insights);
-  useSessionHeader(session);
+  useScreenTitle(formatSessionKind(session, t));
+  useHeaderButtons(session.id);
   return (
     <Screen>
       <SessionHeadline session={session} insights={insights} />

@@ -81,6 +81,7 @@ export default {
   },
   shot: {
     title: 'Shot',
+    headline: '{{count, number}} {{shots}}',
     components: 'Score breakdown',
     componentHint: {
       smoothnessScore: 'One flowing swing into the ball, with no hitch',

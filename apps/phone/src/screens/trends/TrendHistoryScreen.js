@@ -1,27 +1,24 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import RangeControl from '../../components/trends/RangeControl.js';
 import ShotAveragesCard from '../../components/trends/ShotAveragesCard.js';
 import TrendHistory from '../../components/trends/TrendHistory.js';
 import { QueryContent, Screen, TipCard } from '../../design-system/index.js';
+import { useScreenTitle } from '../../hooks/useScreenTitle.js';
 import { useTrendHistory } from '../../hooks/useTrends.js';
 
 const SKELETON_HEIGHTS = [356, 170];
 
 export default function TrendHistoryScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { profileId, metric, rangeName: initialRangeName } = useRoute().params;
   const [rangeName, setRangeName] = useState(initialRangeName);
   const [shotType, setShotType] = useState(null);
   const query = useTrendHistory({
     profileId, metric, rangeName, shotType,
   });
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: t(`trends:metric.${metric}`) });
-  }, [metric, navigation, t]);
+  useScreenTitle(t(`trends:metric.${metric}`));
 
   return (
     <Screen>

@@ -19,10 +19,13 @@ export default function ShotOverview({ record, shotType }) {
   const swings = record.swings.filter(isConfidentSwing).filter((swing) => swing.type === shotType);
   const summary = summarizeSwings(swings);
   const { qualityScore } = summary;
+  const title = t('session:shot.headline', {
+    count: swings.length, shots: t(`terms:shotNoun.${shotType}`, { count: swings.length }),
+  });
   const figures = useSwingFigures(summary);
   return (
     <Screen>
-      <QualityHeadline session={session} qualityScore={qualityScore} title={t(`terms:shotType.${shotType}`)}>
+      <QualityHeadline session={session} qualityScore={qualityScore} title={title}>
         <AverageComparison session={session} qualityScore={qualityScore} shotType={shotType} />
       </QualityHeadline>
       <FigureGrid figures={figures} />
