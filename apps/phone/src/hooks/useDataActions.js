@@ -27,7 +27,7 @@ export function useDataActions() {
     if (result.kind === 'sharedSession') setSharedRecord(result.record);
     const description = describeTaskResult(taskName, result, t);
     if (description?.title) setNotice(description);
-    else if (description) showToast(description.message);
+    else if (description) showToast(description.message, description.isProblem ? 'error' : 'success');
   }
 
   function addSharedSession(profile) {

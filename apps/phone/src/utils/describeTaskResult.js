@@ -18,9 +18,19 @@ function describeRestore({
   };
 }
 
+function describeFailure(taskName, t) {
+  // The sheet that started addSession is still closing, and iOS cannot open another meanwhile.
+  if (taskName === 'addSession') return { message: t('data:sharedSession.failed'), isProblem: true };
+  return {
+    title: t(`data:failure.${taskName}.title`),
+    message: t(`data:failure.${taskName}.message`),
+    isProblem: true,
+  };
+}
+
 /**
  * Returns what to tell the player about the result of a task: `{ title, message, isProblem }`
- * for a notice, `{ message }` for a toast, or null for nothing.
+ * for a notice, the same without title for a toast, or null for nothing.
  */
 export function describeTaskResult(taskName, result, t) {
   switch (result.kind) {
@@ -33,11 +43,7 @@ export function describeTaskResult(taskName, result, t) {
         isProblem: true,
       };
     case 'failed':
-      return {
-        title: t(`data:failure.${taskName}.title`),
-        message: t(`data:failure.${taskName}.message`),
-        isProblem: true,
-      };
+      return describeFailure(taskName, t);
     case 'stopped':
       return taskName === 'openFile' ? { message: t('data:restore.stopped') } : null;
     case 'imported':

@@ -6,6 +6,7 @@ import { createBackupBytes, createSessionFileBytes } from '../../../../../test/f
 import { createSessionPayload } from '../../../../../test/factories/session.js';
 import { getSession } from '../../../src/database/sessions.js';
 import { loadSettings } from '../../../src/services/settings/settingsStore.js';
+import { failStatements } from '../../support/failStatements.js';
 import { renderRoute } from '../../support/renderApp.js';
 
 async function pressOnScreen(label, options) {
@@ -133,6 +134,17 @@ describe('other files', () => {
 
     expect(await screen.findByText('Session added to Asha')).toBeOnTheScreen();
     expect(await getSession(database, 'sent')).toMatchObject({ profileId: 'student' });
+  });
+
+  it('reports a sent session that cannot be added without opening a second sheet', async () => {
+    const files = createPickingFiles(await createSessionFileBytes(await createCoachDatabase(), 'match'));
+    const { user, database } = await pressOnScreen('Add a player’s session', { services: { files } });
+    const ownerRow = await screen.findByText('Me');
+    failStatements(database, /INSERT/);
+
+    await user.press(ownerRow);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/The session wasn’t added/);
   });
 
   it('shares a spreadsheet', async () => {

@@ -41,6 +41,7 @@ export default {
     newPlayerHint: 'For a new player, add their profile first, then open the file again.',
     added: 'Session added to {{profileName}}',
     duplicate: 'That session is already on this phone',
+    failed: 'The session wasn’t added. Free some storage, then open the file again.',
   },
   deleteAll: {
     action: 'Delete all data',
@@ -95,10 +96,6 @@ export default {
     openFile: {
       title: 'That didn’t finish',
       message: 'Check that the file has downloaded and that your phone has free storage, then open it again. Nothing was lost, and no session is added twice.',
-    },
-    addSession: {
-      title: 'The session wasn’t added',
-      message: 'Check that your phone has free storage, then open the file again.',
     },
     deleteAll: {
       title: 'Deleting didn’t finish',
