@@ -1,11 +1,12 @@
 import { createHeartRateSeries } from '@tinless/core';
 import PropTypes from 'prop-types';
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VictoryArea } from 'victory-native';
 import { useTheme } from '../../../context/ThemeContext.js';
 import { Card } from '../../../design-system/index.js';
 import ChartFrame from '../../charts/ChartFrame.js';
+import ChartGradient from '../../charts/ChartGradient.js';
 import { timeAxisPropType } from '../propTypes.js';
 
 const HEIGHT = 140;
@@ -13,6 +14,7 @@ const HEIGHT = 140;
 function HeartRateCard({ samples, timeAxis }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const gradientId = useId();
   const series = createHeartRateSeries(samples);
   const { xDomain, xTicks } = timeAxis.getScale(series.map((sample) => sample.t));
   const points = series.map((sample) => ({
@@ -23,9 +25,7 @@ function HeartRateCard({ samples, timeAxis }) {
   }));
   const rates = samples.map(([, bpm]) => Math.round(bpm));
   const range = { lowest: Math.min(...rates), peak: Math.max(...rates) };
-  const areaStyle = {
-    stroke: colors.accent, strokeWidth: 2, fill: colors.accent, fillOpacity: 0.14,
-  };
+  const areaStyle = { stroke: colors.accent, strokeWidth: 2, fill: `url(#${gradientId})` };
   return (
     <Card title={t('session:figure.heartRate')} accessory={t('session:heartRate.peak', range)}>
       <ChartFrame
@@ -36,6 +36,7 @@ function HeartRateCard({ samples, timeAxis }) {
         yValues={rates}
         touchPoints={points}
       >
+        <ChartGradient gradientId={gradientId} color={colors.accent} />
         <VictoryArea data={points} interpolation="monotoneX" style={{ data: areaStyle }} />
       </ChartFrame>
     </Card>
