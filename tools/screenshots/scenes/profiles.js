@@ -1,5 +1,24 @@
 const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
 
+async function openWatchAndData({ page, phone }, healthStatus) {
+  await page.evaluate((status) => {
+    window.devices.phone.services.health.setPermissionStatus(status);
+  }, healthStatus);
+  await phone.getByRole('tab', { name: 'Profiles' }).click();
+  await phone.getByRole('button', { name: /^Watch and data/ }).click();
+}
+
+/** Runs in the browser. The Storage setting would stop the database from opening at all. */
+async function failProfileQueries() {
+  const database = await window.devices.phone.services.openDatabase();
+  const { executeSql } = database;
+  database.executeSql = async (sql, parameters) => {
+    const rows = await executeSql(sql, parameters);
+    if (sql.includes('FROM profiles ORDER BY')) throw new Error('disk I/O error');
+    return rows;
+  };
+}
+
 export default [
   {
     name: 'profiles-players',
@@ -53,6 +72,41 @@ export default [
       await selectSetting('healthPermission', 'denied');
       await clickButton(/^Watch/);
       await captureScreen('watch-and-data-denied');
+    },
+  },
+  {
+    name: 'profiles-unavailable',
+    device: 'phone',
+    options: { parameters: { link: 'notInstalled' } },
+    async playScene(preview) {
+      await openWatchAndData(preview, 'unavailable');
+      await preview.capturePages('watch-and-data-unavailable');
+    },
+  },
+  {
+    name: 'profiles-failures',
+    device: 'phone',
+    async playScene({
+      page, phone, captureScreen, clickControl, selectSetting,
+    }) {
+      await page.evaluate(failProfileQueries);
+      await clickControl('Restart phone app');
+      await phone.getByRole('tab', { name: 'Profiles' }).click();
+      await captureScreen('profiles-error');
+      await selectSetting('database', 'slow');
+      await phone.getByRole('button', { name: 'Try again' }).click();
+      await captureScreen('profiles-loading');
+    },
+  },
+  {
+    name: 'crash',
+    device: 'phone',
+    async playScene(preview) {
+      await openWatchAndData(preview, 'a status that HealthCard cannot draw');
+      await preview.phone.getByText('That one hit the tin').waitFor();
+      // React has logged the error that this scene causes.
+      preview.problems.splice(0);
+      await preview.captureScreen('crash');
     },
   },
 ];
