@@ -31,6 +31,15 @@ describe('loadTrends', () => {
     expect(quality).toMatchObject({ earlierValue: 70, laterValue: 80, delta: 10 });
   });
 
+  it.each([
+    [true, '2026-11-16T19:00Z'],
+    [false, '2026-11-15T19:00Z'],
+  ])('sets hasLevelChange to %s when another level was last played at %s', async (expected, localTime) => {
+    const database = await createHistory([{ localTime, skillLevel: 'beginner' }, '2027-01-06T19:00Z']);
+
+    expect(await loadTrends(database, OPTIONS)).toMatchObject({ hasLevelChange: expected });
+  });
+
   it('ignores sessions older than the period before', async () => {
     const database = await createHistory(['2026-11-15T23:00Z', '2027-01-06T19:00Z']);
 

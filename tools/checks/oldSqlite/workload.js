@@ -68,7 +68,9 @@ async function readData(database) {
   await listOpponentRecords(database, OWNER_PROFILE_ID);
   await loadHeadToHead(database, { ...options, opponentName: 'søren' });
   await loadComparison(database, { ...options, sessionId: 'week-0' });
-  await getPreviousShotQuality(database, { ...options, startedAt: NOW_MS, shotType: 'drive' });
+  await getPreviousShotQuality(database, {
+    ...options, startedAt: NOW_MS, skillLevel: 'intermediate', shotType: 'drive',
+  });
   await dumpDatabase(database);
 }
 

@@ -3,7 +3,7 @@ import { createTestDatabase, importTestSession } from '../../../../test/factorie
 import { createSwings } from '../../../../test/factories/session.js';
 import { getPreviousQuality, getPreviousShotQuality } from '../../src/database/previousQuality.js';
 
-const AFTER_ALL_SESSIONS = { profileId: OWNER_PROFILE_ID, startedAt: 1000 };
+const AFTER_ALL_SESSIONS = { profileId: OWNER_PROFILE_ID, startedAt: 1000, skillLevel: 'intermediate' };
 
 /** Imports one session for each list of swings, started at 1, 2, 3 and so on. */
 async function createDatabase(swingLists) {
@@ -33,6 +33,13 @@ describe('getPreviousQuality', () => {
     const database = await createDatabase([createSwings(1), []]);
 
     expect(await getPreviousQuality(database, AFTER_ALL_SESSIONS)).toBeNull();
+  });
+
+  it('ignores sessions graded at another level', async () => {
+    const database = await createDatabase(createScoredSwings([60, 70]));
+    await importTestSession(database, { id: 'early', startedAt: 5, skillLevel: 'beginner' });
+
+    expect(await getPreviousQuality(database, AFTER_ALL_SESSIONS)).toBe(65);
   });
 
   it('ignores the sessions of other profiles', async () => {

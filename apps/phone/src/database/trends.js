@@ -36,6 +36,16 @@ async function getShotMeans(database, profileId, period, metric) {
   return Object.fromEntries(rows.map(({ shotType, mean }) => [shotType, mean]));
 }
 
+/** Returns whether the sessions of range and the period before were graded at several levels. */
+async function hasLevelChange(database, profileId, range) {
+  const [{ levelCount }] = await database.executeSql(
+    `SELECT COUNT(DISTINCT skillLevel) AS levelCount FROM sessions
+      WHERE ${IS_IN_PERIOD} AND qualityScore IS NOT NULL`,
+    [profileId, range.previousPeriod.firstWeekIndex, range.lastWeekIndex],
+  );
+  return levelCount > 1;
+}
+
 /** Returns the data of the Trends screen for the range that ends with weekIndex. */
 export async function loadTrends(database, {
   profileId, rangeName, weekIndex, speedUnit,
@@ -52,6 +62,7 @@ export async function loadTrends(database, {
   return {
     profileId,
     range,
+    hasLevelChange: await hasLevelChange(database, profileId, range),
     trends: TREND_METRICS.map((metric) => summarizeTrend({
       sessions, metric, speedUnit, previousMean: previousMeans[metric], bucketUnit,
     })),
@@ -88,6 +99,7 @@ export async function loadTrendHistory(database, {
     : (await getSessionMeans(database, profileId, range.previousPeriod))[metric];
   return {
     range,
+    hasLevelChange: await hasLevelChange(database, profileId, range),
     trend: summarizeTrend({
       sessions, metric, speedUnit, previousMean, bucketUnit: range.bucketUnit,
     }),

@@ -5,12 +5,12 @@ import { useDatabaseQuery } from './useDatabaseQuery.js';
 const RECENT_OPPONENT_COUNT = 6;
 
 /** data is the player's average quality before session, or null. A null shotType means all. */
-export function usePreviousQuality({ profileId, startedAt }, shotType) {
+export function usePreviousQuality({ profileId, startedAt, skillLevel }, shotType) {
   const getQuality = shotType ? getPreviousShotQuality : getPreviousQuality;
-  return useDatabaseQuery(
-    ['previousQuality', profileId, startedAt, shotType],
-    (database) => getQuality(database, { profileId, startedAt, shotType }),
-  );
+  const filter = {
+    profileId, startedAt, skillLevel, shotType,
+  };
+  return useDatabaseQuery(['previousQuality', filter], (database) => getQuality(database, filter));
 }
 
 /** data is the names of the profile's latest opponents, most recent first. */
