@@ -1,3 +1,4 @@
+import { getNameKey } from '../utils/getNameKey.js';
 import { decodeSessionRow } from './sessions.js';
 
 const NO_LIMIT = -1;
@@ -14,15 +15,16 @@ export function listOpponentRecords(database, profileId, maxCount = NO_LIMIT) {
 
 /** Returns the record against opponentName with its latest sessions, or null without a match. */
 export async function loadHeadToHead(database, { profileId, opponentName }) {
+  const parameters = [profileId, getNameKey(opponentName)];
   const [record] = await database.executeSql(
-    'SELECT * FROM opponentRecords WHERE profileId = ? AND opponentName = ?',
-    [profileId, opponentName],
+    'SELECT * FROM opponentRecords WHERE profileId = ? AND opponentKey = ?',
+    parameters,
   );
   if (!record) return null;
   const rows = await database.executeSql(
-    `SELECT * FROM sessions WHERE profileId = ? AND opponentName = ? COLLATE NOCASE
+    `SELECT * FROM sessions WHERE profileId = ? AND opponentKey = ?
       ORDER BY startedAt DESC LIMIT ${LATEST_MATCH_COUNT}`,
-    [profileId, opponentName],
+    parameters,
   );
   return { record, sessions: rows.map(decodeSessionRow) };
 }

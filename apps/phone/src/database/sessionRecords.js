@@ -1,6 +1,7 @@
 import {
   countGamesWon, findTopShot, getWeekIndex, summarizeShots, summarizeSwings,
 } from '@tinless/core';
+import { getNameKey } from '../utils/getNameKey.js';
 import { createInsertStatements } from './insertStatements.js';
 import { decodeSessionRow } from './sessions.js';
 
@@ -11,8 +12,8 @@ const SUMMARY_COLUMNS = [
 const SESSION_COLUMNS = [
   'id', 'profileId', 'kind', 'startedAt', 'endedAt', 'utcOffsetMinutes', 'weekIndex', 'skillLevel',
   'avgHeartRate', 'calories', 'healthWorkoutId', 'healthState', 'matchFormat', 'matchResult',
-  'drillType', 'opponentName', 'notes', 'syncState', 'maxSpeed', 'topShotType', 'myGameCount',
-  'oppGameCount', ...SUMMARY_COLUMNS,
+  'drillType', 'opponentName', 'opponentKey', 'notes', 'syncState', 'maxSpeed', 'topShotType',
+  'myGameCount', 'oppGameCount', ...SUMMARY_COLUMNS,
 ];
 const CHILD_COLUMNS = {
   swings: [
@@ -55,6 +56,7 @@ export function createRecordStatements({
     ...session,
     weekIndex: getWeekIndex(session.startedAt, session.utcOffsetMinutes),
     matchFormat: JSON.stringify(session.matchFormat),
+    opponentKey: session.opponentName && getNameKey(session.opponentName),
     maxSpeed: findMaxSpeed(swings),
     topShotType: findTopShot(shotSummaries)?.shotType ?? null,
     myGameCount: countGamesWon(games, 'me'),

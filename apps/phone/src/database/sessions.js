@@ -1,5 +1,6 @@
 import { nameSchema, notesSchema } from '@tinless/core';
 import * as v from 'valibot';
+import { getNameKey } from '../utils/getNameKey.js';
 import { unlockAchievements } from './achievements.js';
 
 const SESSION_PAGE_SIZE = 30;
@@ -69,9 +70,10 @@ export async function updateSessionNotes(database, { sessionId, notes }) {
 
 /** A null or blank opponentName removes the opponent. */
 export async function updateSessionOpponent(database, { sessionId, opponentName }) {
+  const name = opponentName?.trim() ? v.parse(nameSchema, opponentName) : null;
   await database.executeSql(
-    'UPDATE sessions SET opponentName = ? WHERE id = ?',
-    [opponentName?.trim() ? v.parse(nameSchema, opponentName) : null, sessionId],
+    'UPDATE sessions SET opponentName = ?, opponentKey = ? WHERE id = ?',
+    [name, name && getNameKey(name), sessionId],
   );
 }
 

@@ -1,5 +1,6 @@
 import { nameSchema } from '@tinless/core';
 import * as v from 'valibot';
+import { getNameKey } from './getNameKey.js';
 
 /**
  * Returns 'length', 'duplicate' or null. Names must differ in more than case, because the watch's
@@ -8,6 +9,5 @@ import * as v from 'valibot';
 export function findNameProblem(name, otherNames) {
   const result = v.safeParse(nameSchema, name);
   if (!result.success) return 'length';
-  const lowerCaseName = result.output.toLowerCase();
-  return otherNames.some((otherName) => otherName.toLowerCase() === lowerCaseName) ? 'duplicate' : null;
+  return otherNames.map(getNameKey).includes(getNameKey(result.output)) ? 'duplicate' : null;
 }

@@ -2,6 +2,7 @@ import { DEFAULT_SKILL_LEVEL, OWNER_PROFILE_ID } from '@tinless/core';
 
 // Columns have the names of their JavaScript fields. A child row is keyed by its session and its
 // position in the record, so that one session's rows are stored together and in order.
+// opponentKey is getNameKey(opponentName), because SQLite folds the case of ASCII letters only.
 export default [
   `CREATE TABLE profiles (
     id TEXT PRIMARY KEY NOT NULL,
@@ -37,6 +38,7 @@ export default [
     matchResult TEXT,
     drillType TEXT,
     opponentName TEXT,
+    opponentKey TEXT,
     notes TEXT NOT NULL,
     syncState TEXT NOT NULL,
     swingCount INTEGER NOT NULL,

@@ -37,7 +37,7 @@ const addAmount = (column, amount) => `${column} = ${column} + (${amount})`;
 const subtractAmount = (column, amount) => `${column} = ${column} - (${amount})`;
 
 const matchOpponent = (row) => (
-  `profileId = ${row}.profileId AND opponentName = ${row}.opponentName COLLATE NOCASE`
+  `profileId = ${row}.profileId AND opponentKey = ${row}.opponentKey`
 );
 const matchCoveringRun = (row) => (
   `profileId = ${row}.profileId AND ${row}.weekIndex BETWEEN firstWeekIndex AND lastWeekIndex`
@@ -55,8 +55,8 @@ const REMOVE_FROM_TOTALS = `
   DELETE FROM profileTotals WHERE profileId = OLD.profileId AND sessionCount = 0;`;
 
 const ADD_TO_OPPONENT = `
-  INSERT INTO opponentRecords (profileId, opponentName) SELECT NEW.profileId, NEW.opponentName
-    WHERE NEW.opponentName IS NOT NULL
+  INSERT INTO opponentRecords (profileId, opponentKey, opponentName)
+    SELECT NEW.profileId, NEW.opponentKey, NEW.opponentName WHERE NEW.opponentKey IS NOT NULL
       AND NOT EXISTS (SELECT 1 FROM opponentRecords WHERE ${matchOpponent('NEW')});
   UPDATE opponentRecords SET ${joinAmounts(getOpponentAmounts('NEW'), addAmount)},
     opponentName = NEW.opponentName,
@@ -127,16 +127,17 @@ export default [
 
   `CREATE TABLE opponentRecords (
     profileId TEXT NOT NULL,
-    opponentName TEXT NOT NULL COLLATE NOCASE,
+    opponentKey TEXT NOT NULL,
+    opponentName TEXT NOT NULL,
     lastPlayedAt INTEGER,
     ${joinAmounts(getOpponentAmounts('sessions'), defineCount)},
-    PRIMARY KEY (profileId, opponentName)
+    PRIMARY KEY (profileId, opponentKey)
   )`,
   'CREATE INDEX opponentRecordsByTime ON opponentRecords (profileId, lastPlayedAt)',
 
   'CREATE INDEX sessionsByWeek ON sessions (profileId, weekIndex, startedAt)',
   'CREATE INDEX sessionsByQuality ON sessions (profileId, qualityScore, swingCount)',
-  'CREATE INDEX sessionsByOpponent ON sessions (profileId, opponentName COLLATE NOCASE, startedAt)',
+  'CREATE INDEX sessionsByOpponent ON sessions (profileId, opponentKey, startedAt)',
 
   `CREATE TRIGGER progressAdded AFTER INSERT ON sessions BEGIN
     ${ADD_TO_TOTALS} ${ADD_TO_OPPONENT} ${JOIN_WEEK_RUNS} ${FLAG_LATER_ACHIEVEMENTS}
