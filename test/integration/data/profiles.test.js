@@ -27,10 +27,11 @@ describe('profiles', () => {
   it('lists the owner first, then others by name', async () => {
     await createProfile(database, { id: 'a', name: 'Zara', nowMs: 1 });
     await createProfile(database, { id: 'b', name: 'asha', nowMs: 2 });
+    await createProfile(database, { id: 'c', name: 'Émile', nowMs: 3 });
 
     const profiles = await listProfiles(database);
 
-    expect(profiles.map((profile) => profile.name)).toEqual(['Me', 'asha', 'Zara']);
+    expect(profiles.map((profile) => profile.name)).toEqual(['Me', 'asha', 'Émile', 'Zara']);
   });
 
   it('stores a name that looks like SQL as text', async () => {

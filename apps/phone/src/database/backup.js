@@ -1,5 +1,6 @@
-import { DEFAULT_SKILL_LEVEL, OWNER_PROFILE_ID } from '@tinless/core';
-import { createProfileMergeStatements, listProfiles } from './profiles.js';
+import { MAX_NAME_LENGTH, OWNER_PROFILE_ID } from '@tinless/core';
+import { findNameProblem } from '../utils/findNameProblem.js';
+import { createProfileMergeStatements, listProfiles, UNASSIGNED_PROFILE_NAME } from './profiles.js';
 
 const DEFAULT_OWNER_NAME = 'Me';
 
@@ -14,14 +15,30 @@ export async function listProfilesWithAchievements(database) {
   })));
 }
 
+/** Returns name, followed by a number when otherNames already has it. */
+function createDistinctName(name, otherNames) {
+  let distinctName = name;
+  for (let number = 2; findNameProblem(distinctName, otherNames) === 'duplicate'; number += 1) {
+    const suffix = ` ${number}`;
+    distinctName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return distinctName;
+}
+
 /**
  * Merges a backup's profile, with its achievements, into the database. A profile that exists keeps
  * its name, except an owner who has not chosen one.
  */
 export async function restoreProfile(database, profile) {
   const {
-    id, name, skillLevel, createdAt, achievements,
+    id, skillLevel, createdAt, achievements,
   } = profile;
+  const otherProfiles = await database.executeSql('SELECT name FROM profiles WHERE id <> ?', [id]);
+  const otherNames = otherProfiles.map((otherProfile) => otherProfile.name);
+  // Without its profile, a session goes to the Unassigned profile that this phone already has.
+  if (profile.name === UNASSIGNED_PROFILE_NAME && otherNames.includes(profile.name)) return;
+
+  const name = createDistinctName(profile.name, otherNames);
   await database.sqlBatch([
     [
       'INSERT OR IGNORE INTO profiles (id, name, skillLevel, createdAt) VALUES (?, ?, ?, ?)',
@@ -40,15 +57,16 @@ export async function restoreProfile(database, profile) {
   ]);
 }
 
-/** Returns the database to its state at first launch, except that every tombstone is kept. */
+/**
+ * Returns the database to its state at first launch, except for the tombstones and the owner's
+ * level, which the watch goes on using.
+ */
 export async function deleteAllData(database) {
   await database.sqlBatch([
     ['DELETE FROM sessions', []],
-    ['DELETE FROM profiles', []],
-    [
-      'INSERT INTO profiles (id, name, skillLevel, createdAt) VALUES (?, ?, ?, 0)',
-      [OWNER_PROFILE_ID, DEFAULT_OWNER_NAME, DEFAULT_SKILL_LEVEL],
-    ],
+    ['DELETE FROM achievements', []],
+    ['DELETE FROM profiles WHERE id <> ?', [OWNER_PROFILE_ID]],
+    ["UPDATE profiles SET name = ?, baselines = '[]', baselinesUpdatedAt = 0", [DEFAULT_OWNER_NAME]],
   ]);
   // Without VACUUM the deleted rows stay in the file's free pages.
   await database.executeSql('VACUUM');

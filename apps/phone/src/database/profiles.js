@@ -6,11 +6,10 @@ export const UNASSIGNED_PROFILE_NAME = 'Unassigned';
 
 /** Returns every profile with its baselines and sessionCount: the owner, then others by name. */
 export async function listProfiles(database) {
-  const rows = await database.executeSql(
-    'SELECT * FROM profiles ORDER BY id = ? DESC, name COLLATE NOCASE, id',
-    [OWNER_PROFILE_ID],
-  );
-  return rows.map((row) => ({ ...row, baselines: JSON.parse(row.baselines) }));
+  const rows = await database.executeSql('SELECT * FROM profiles ORDER BY id = ? DESC, id', [OWNER_PROFILE_ID]);
+  const [owner, ...others] = rows.map((row) => ({ ...row, baselines: JSON.parse(row.baselines) }));
+  // SQLite would sort "Émile" after "Zara".
+  return [owner, ...others.sort((first, second) => first.name.localeCompare(second.name))];
 }
 
 /** Returns the id of the new profile. */
