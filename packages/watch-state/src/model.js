@@ -17,7 +17,7 @@ export function createModel(launchEvent, { effects, clock, t }) {
     effects, clock, t, device, settings, styles, outbox,
   };
   const finalizer = createFinalizer(services);
-  const sessionFlow = createSessionFlow({ ...services, finalizer });
+  const sessionFlow = createSessionFlow(files, { ...services, finalizer });
   const homeFlow = createHomeFlow({ ...services, sessionFlow });
 
   function runBackgroundWork() {

@@ -38,7 +38,6 @@ export function createWatchState() {
       return false;
     }
     model = createModel(event, { effects, clock, t });
-    model.sessionFlow.recoverSessions(event.files);
     eventsBeforeLaunch.splice(0).forEach((earlyEvent) => handleEvent(model, earlyEvent));
     return true;
   }

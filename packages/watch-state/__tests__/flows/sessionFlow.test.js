@@ -82,6 +82,14 @@ describe('a failed save', () => {
     expect(payload.points).toHaveLength(5);
   });
 
+  it('is retried when left alone for an hour', async () => {
+    const watch = await failToSaveMatch();
+
+    await watch.host.advanceTime(60 * MINUTE_MS);
+
+    expect(await watch.pullPayloads()).toHaveLength(1);
+  });
+
   it('does not count as saved once play has resumed', async () => {
     const watch = await failToSaveMatch();
     await watch.tapControls('dismissPrompt', 'resumeSession');

@@ -67,6 +67,33 @@ describe('after a crash', () => {
   });
 });
 
+describe('an hour with Resume unanswered', () => {
+  async function crashMidMatch() {
+    const watch = await launchWatch({ platform: 'watchOs' });
+    await watch.startMatch([3, 2]);
+    await watch.host.launchApp();
+    return watch;
+  }
+
+  it('ends a workout that outlived the crash, at the last point', async () => {
+    const watch = await crashMidMatch();
+
+    await watch.host.advanceTime(60 * MINUTE_MS);
+
+    const [{ points }] = await watch.pullPayloads();
+    expect(watch.host.writtenWorkouts).toMatchObject([{ endedAt: points.at(-1).scoredAt }]);
+  });
+
+  it('leaves the question when no workout is running', async () => {
+    const watch = await crashMidMatch();
+    watch.host.preemptWorkout();
+
+    await watch.host.advanceTime(60 * MINUTE_MS);
+
+    expect(watch.getViewModel().screen).toBe('resume');
+  });
+});
+
 describe('a journal', () => {
   it.each([0, 0.5, 1])('loses no point to an append that fails after %d of its text', async (fraction) => {
     const watch = await launchWatch();

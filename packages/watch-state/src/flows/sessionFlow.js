@@ -1,20 +1,19 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
 import { createRecording } from '../session/recording.js';
-import { readUnfinishedSessions } from '../session/recovery.js';
+import { recoverStoredSessions } from '../session/recovery.js';
 import { createSessionReport } from '../session/report.js';
 import { IDLE_TIMEOUT_MS, startSessionLog } from '../session/sessionLog.js';
 
-/** An unanswered idle prompt or summary is then saved, so its workout cannot drain the battery. */
+/** A session left on one of these screens is saved, so that its workout stops using battery. */
+const UNATTENDED_SCREENS = ['idle', 'summary', 'confirmDiscard', 'saveFailed', 'resume'];
 const UNATTENDED_TIMEOUT_MS = 60 * 60000;
 
 /** Runs a session from its start or recovery, through play and the summary, to Save or Discard. */
-export function createSessionFlow(services) {
+export function createSessionFlow(files, services) {
   const {
-    effects, device, styles, finalizer,
+    effects, clock, device, styles, finalizer,
   } = services;
-  const interruptedLogs = [];
-  let unreadableCount = 0;
-  let log = null;
+  const { interruptedLogs, unreadableCount } = recoverStoredSessions(files, services);
+  let log = interruptedLogs.shift() ?? null;
   /** Set during play. */
   let recording = null;
   /** Set from End until Resume. */
@@ -24,14 +23,13 @@ export function createSessionFlow(services) {
   /** False for a recovered session until it is resumed. */
   let isOpen = false;
   let isSaving = false;
-  let unattendedSinceMs = 0;
+  let unattendedSinceMs = clock.monotonicMs;
+  /** The interrupted session whose workout outlived the crash, or null. */
+  let recoveredWorkoutSessionId = null;
 
-  function getPlayerStyle({ data }) {
-    return styles.getPlayerStyle(data.setup.profileId);
-  }
-
-  function isHealthDenied() {
-    return device.getStatus().permissions.health === 'denied';
+  function setPrompt(nextPrompt) {
+    prompt = nextPrompt;
+    unattendedSinceMs = clock.monotonicMs;
   }
 
   function getScreen() {
@@ -51,6 +49,7 @@ export function createSessionFlow(services) {
   }
 
   function handleWorkoutEnded(sessionId) {
+    if (sessionId === recoveredWorkoutSessionId) recoveredWorkoutSessionId = null;
     if (recording && sessionId === log.sessionId) prompt ??= 'workoutEnded';
   }
 
@@ -64,7 +63,7 @@ export function createSessionFlow(services) {
 
   function startRecording() {
     if (!isOpen) startWorkout(log);
-    recording ??= createRecording(log, getPlayerStyle(log), effects);
+    recording ??= createRecording(log, styles.getPlayerStyle(log.data.setup.profileId), effects);
     report = null;
     prompt = null;
     isOpen = true;
@@ -82,47 +81,31 @@ export function createSessionFlow(services) {
     startRecording();
   }
 
-  function dismissPrompt() {
-    prompt = null;
-    unattendedSinceMs = log.getTimeMs();
-  }
-
   function endSession() {
     recording.swingRecorder.flushSamples();
     log.commitEntry('end', { endedAt: log.getEndTimeMs() });
-    report = createSessionReport(log.data, getPlayerStyle(log));
+    report = createSessionReport(log.data, styles);
     recording = null;
-    dismissPrompt();
+    setPrompt(null);
   }
 
   function closeSession() {
     log = interruptedLogs.shift() ?? null;
     report = null;
-    prompt = null;
     isOpen = false;
-  }
-
-  function commitSaveEntry(savedLog, onResult) {
-    const isOwner = savedLog.data.setup.profileId === OWNER_PROFILE_ID;
-    const shouldWriteWorkout = isOwner && !isHealthDenied();
-    savedLog.commitEntry('save', { endedAt: savedLog.getEndTimeMs(), shouldWriteWorkout }, onResult);
-  }
-
-  function finalizeSession(savedLog, savedReport = null) {
-    const playerStyle = getPlayerStyle(savedLog);
-    finalizer.addSession(savedLog, savedReport ?? createSessionReport(savedLog.data, playerStyle));
+    setPrompt(null);
   }
 
   function saveSession() {
     isSaving = true;
-    commitSaveEntry(log, ({ isSuccess }) => {
+    finalizer.commitSaveEntry(log, ({ isSuccess }) => {
       isSaving = false;
       effects.playHaptic(isSuccess ? 'saved' : 'attention');
       if (isSuccess) {
-        finalizeSession(log, report);
+        finalizer.addSession(log, report);
         closeSession();
       } else {
-        prompt = 'saveFailed';
+        setPrompt('saveFailed');
       }
     });
   }
@@ -133,44 +116,35 @@ export function createSessionFlow(services) {
     closeSession();
   }
 
-  function recoverSessions(files) {
-    const unfinished = readUnfinishedSessions(files, services);
-    unreadableCount = unfinished.unreadableCount;
-    unfinished.logs.forEach((storedLog) => {
-      const { isSaved, isAutosaved } = storedLog.data;
-      if (isAutosaved && !isSaved) commitSaveEntry(storedLog, null);
-      if (isAutosaved || isSaved) finalizeSession(storedLog);
-      else interruptedLogs.push(storedLog);
-    });
-    log = interruptedLogs.shift() ?? null;
+  function hasSession(sessionId) {
+    return [log, ...interruptedLogs].some((candidate) => candidate?.sessionId === sessionId);
   }
 
   function handleWorkoutRecovered(sessionId = null) {
-    const hasSession = finalizer.hasSession(sessionId)
-      || [log, ...interruptedLogs].some((candidate) => candidate?.sessionId === sessionId);
-    if (!hasSession) effects.requestEffect('discardWorkout', { sessionId });
+    if (hasSession(sessionId)) recoveredWorkoutSessionId = sessionId;
+    else if (!finalizer.hasSession(sessionId)) effects.requestEffect('discardWorkout', { sessionId });
   }
 
-  /** Asks whether play has ended, and later saves. Returns whether the screen changed. */
-  function checkIdleTime() {
-    const idleMs = log.getIdleMs();
-    if (recording && prompt !== 'idle' && idleMs >= IDLE_TIMEOUT_MS) {
-      prompt = 'idle';
-      unattendedSinceMs = log.getTimeMs();
-      effects.playHaptic('attention');
-      return true;
-    }
-    const isWaiting = ['idle', 'summary', 'confirmDiscard'].includes(getScreen());
-    if (!isWaiting || log.getTimeMs() - unattendedSinceMs < UNATTENDED_TIMEOUT_MS) return false;
+  /** Asks whether play has ended. Returns whether it did. */
+  function promptIfIdle() {
+    if (!recording || prompt === 'idle' || log.getIdleMs() < IDLE_TIMEOUT_MS) return false;
+    setPrompt('idle');
+    effects.playHaptic('attention');
+    return true;
+  }
+
+  /** Saves a session whose screen has gone unanswered. Returns whether it did. */
+  function saveIfUnattended() {
+    const isTimedOut = clock.monotonicMs - unattendedSinceMs >= UNATTENDED_TIMEOUT_MS;
+    if (!isTimedOut || !UNATTENDED_SCREENS.includes(getScreen())) return false;
     if (recording) endSession();
     saveSession();
     return true;
   }
 
   function handleTick() {
-    if (!isOpen) return false;
     const hasRecordingChanged = recording?.checkDeadlines() ?? false;
-    return checkIdleTime() || hasRecordingChanged;
+    return promptIfIdle() || saveIfUnattended() || hasRecordingChanged;
   }
 
   function handleMotion(samples) {
@@ -185,16 +159,15 @@ export function createSessionFlow(services) {
     getRecording: () => recording,
     getReport: () => report,
     countUnreadableSessions: () => unreadableCount,
-    isSessionOpen: () => isOpen,
+    isSessionOpen: () => isOpen || hasSession(recoveredWorkoutSessionId),
     isRecording: () => recording !== null,
     startSession,
     resumeSession,
     endSession,
     saveSession,
     discardSession,
-    recoverSessions,
-    requestDiscard: () => { prompt = 'confirmDiscard'; },
-    dismissPrompt,
+    requestDiscard: () => setPrompt('confirmDiscard'),
+    dismissPrompt: () => setPrompt(null),
     syncAutosave,
     handleTick,
     handleMotion,

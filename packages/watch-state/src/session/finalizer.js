@@ -1,4 +1,6 @@
+import { OWNER_PROFILE_ID } from '@tinless/core';
 import { createPayload } from './payload.js';
+import { createSessionReport } from './report.js';
 
 const RETRY_INTERVAL_MS = 60000;
 
@@ -7,7 +9,7 @@ const RETRY_INTERVAL_MS = 60000;
  * style, then the payload. Every step can be repeated after a failure or a crash.
  */
 export function createFinalizer({
-  effects, clock, t, settings, styles, outbox,
+  effects, clock, t, device, settings, styles, outbox,
 }) {
   /** Each job is `{ log, report, isWorkoutClosed }`. */
   const jobs = [];
@@ -58,8 +60,16 @@ export function createFinalizer({
     }
   }
 
-  /** Takes over a session whose log has a save entry. */
-  function addSession(log, report) {
+  /** Marks a session as saved in its journal, then calls onResult({ isSuccess }). */
+  function commitSaveEntry(log, onResult = null) {
+    const isOwner = log.data.setup.profileId === OWNER_PROFILE_ID;
+    const shouldWriteWorkout = isOwner && device.getStatus().permissions.health !== 'denied';
+    log.commitEntry('save', { endedAt: log.getEndTimeMs(), shouldWriteWorkout }, onResult);
+  }
+
+  /** Takes over a session whose log has a save entry. shownReport is its summary's, if any. */
+  function addSession(log, shownReport = null) {
+    const report = shownReport ?? createSessionReport(log.data, styles);
     const job = { log, report, isWorkoutClosed: false };
     jobs.push(job);
     closeWorkout(log, () => {
@@ -73,6 +83,7 @@ export function createFinalizer({
   }
 
   return {
+    commitSaveEntry,
     addSession,
     retryDueSessions,
     retryFailedSessions: runNextJob,

@@ -1,7 +1,8 @@
 import { createSessionTips, SESSION_LIMITS, summarizeSwings } from '@tinless/core';
 
 /** Returns the figures and ranked tips of a session, against the style from before it. */
-export function createSessionReport({ setup, swings }, { baselines }) {
+export function createSessionReport({ setup, swings }, styles) {
+  const { baselines } = styles.getPlayerStyle(setup.profileId);
   const tips = createSessionTips({ swings, skillLevel: setup.skillLevel, baselines });
   return { summary: summarizeSwings(swings), tips: tips.slice(0, SESSION_LIMITS.tipCount) };
 }
