@@ -54,7 +54,7 @@ export function createFakeWatchLink() {
   return {
     watchLink: {
       pullPending: async () => [...deliveredSessions]
-        .map(([sessionId, payloadText]) => ({ sessionId, payloadText })),
+        .map(([sessionId, text]) => ({ sessionId, readPayloadText: async () => text })),
       async ack(sessionIds) {
         sessionIds.forEach((sessionId) => deliveredSessions.delete(sessionId));
         sendMessage(encodeAckMessage(sessionIds));

@@ -42,7 +42,6 @@ describe('the Swift of the phone app', () => {
   });
 
   it.each([
-    ['InboxSession', PHONE_MESSAGES.inboxSession],
     ['LinkState', PHONE_MESSAGES.linkState],
     ['HealthAuthorization', PHONE_MESSAGES.authorization],
     ['StoreOffer', PHONE_MESSAGES.offer],

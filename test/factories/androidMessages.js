@@ -11,7 +11,6 @@ const transaction = {
 
 export const PHONE_MESSAGES = {
   buildSettings: { serverUrl: 'https://api.example.com', isDebugBuild: false },
-  inboxSession: { sessionId: 'session-1', payloadText: '{"schemaVersion":1}' },
   linkState: { isPaired: true, isAppInstalled: true, isReachable: true },
   authorization: { isAvailable: true, isGranted: true, wasRequested: true },
   offer: {

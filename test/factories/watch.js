@@ -84,7 +84,9 @@ export async function launchWatch({ link = createFakeWatchLink(), ...hostOptions
   /** Returns the payloads that have reached the phone and are not yet acknowledged. */
   async function pullPayloads() {
     await waitUntilIdle();
-    return (await link.watchLink.pullPending()).map(({ payloadText }) => JSON.parse(payloadText));
+    const sessions = await link.watchLink.pullPending();
+    const payloadTexts = await Promise.all(sessions.map((session) => session.readPayloadText()));
+    return payloadTexts.map((payloadText) => JSON.parse(payloadText));
   }
 
   /** Ends and saves the session in play, and returns its payload. */

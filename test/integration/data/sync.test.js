@@ -78,6 +78,17 @@ describe('sessions from the watch', () => {
     expect(syncService.getState().status).toBe('failed');
   });
 
+  it('are not held up by an inbox file that cannot be read', async () => {
+    sendSession('good');
+    const unreadableSession = { sessionId: 'bad', readPayloadText: () => Promise.reject(new Error('I/O error')) };
+    const pendingSessions = [unreadableSession, ...await link.watchLink.pullPending()];
+    vi.spyOn(link.watchLink, 'pullPending').mockResolvedValue(pendingSessions);
+
+    await syncService.syncNow();
+
+    expect(listAcknowledgedIds()).toEqual(['good']);
+  });
+
   it('reach the screens even when the acknowledgement fails', async () => {
     sendSession('a');
     vi.spyOn(link.watchLink, 'ack').mockRejectedValueOnce(new Error('link is inactive'));

@@ -8,7 +8,9 @@ const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
 async function syncWith({ page, selectSetting }, pendingSessions) {
   await page.evaluate((sessions) => {
     const { watchLink } = window.devices.phone.services;
-    watchLink.pullPending = async () => sessions ?? new Promise(() => {});
+    watchLink.pullPending = async () => sessions?.map(({ sessionId, payloadText }) => ({
+      sessionId, readPayloadText: async () => payloadText,
+    })) ?? new Promise(() => {});
   }, pendingSessions);
   await selectSetting('link', 'unreachable');
   await selectSetting('link', 'connected');

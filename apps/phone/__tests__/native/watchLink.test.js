@@ -3,12 +3,19 @@ import { createNativeError, PHONE_MESSAGES } from '../../../../test/factories/an
 import { TinlessWatchLink } from '../support/nativeModules.js';
 import { watchLink } from '../../src/native/watchLink.js';
 
-it("returns the inbox's sessions", async () => {
-  expect(await watchLink.pullPending()).toEqual([PHONE_MESSAGES.inboxSession]);
+it("lists the inbox's sessions", async () => {
+  expect(await watchLink.pullPending()).toMatchObject([{ sessionId: 'session-1' }, { sessionId: 'session-2' }]);
 });
 
-it('rejects when the inbox cannot be read', async () => {
-  TinlessWatchLink.readInbox.mockRejectedValue(createNativeError('IOException', 'Could not list inbox'));
+it('reads only the payload that is asked for', async () => {
+  const [, secondSession] = await watchLink.pullPending();
+
+  expect(await secondSession.readPayloadText()).toBe('{"schemaVersion":1}');
+  expect(TinlessWatchLink.readInboxSession.mock.calls).toEqual([['session-2']]);
+});
+
+it('rejects when the inbox cannot be listed', async () => {
+  TinlessWatchLink.listInbox.mockRejectedValue(createNativeError('IOException', 'Could not list inbox'));
 
   await expect(watchLink.pullPending()).rejects.toThrow('Could not list inbox');
 });

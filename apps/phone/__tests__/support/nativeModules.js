@@ -31,7 +31,8 @@ beforeEach(() => {
     writeWorkout: resolveTo('record-1'),
   });
   Object.assign(TinlessWatchLink, EMITTER_METHODS, {
-    readInbox: resolveTo([PHONE_MESSAGES.inboxSession]),
+    listInbox: resolveTo(['session-1', 'session-2']),
+    readInboxSession: resolveTo('{"schemaVersion":1}'),
     sendAck: resolveTo(null),
     sendSettings: resolveTo(null),
     getLinkState: resolveTo(PHONE_MESSAGES.linkState),

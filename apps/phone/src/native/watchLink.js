@@ -3,6 +3,13 @@ import { NativeEventEmitter, NativeModules } from 'react-native';
 
 const { TinlessWatchLink } = NativeModules;
 
+/** A payload is read on demand, so that months of waiting sessions are never in memory together. */
+async function pullPending() {
+  return (await TinlessWatchLink.listInbox()).map((sessionId) => ({
+    sessionId, readPayloadText: () => TinlessWatchLink.readInboxSession(sessionId),
+  }));
+}
+
 async function getStatus() {
   const { isPaired, isAppInstalled, isReachable } = await TinlessWatchLink.getLinkState();
   if (!isPaired) return 'notPaired';
@@ -17,7 +24,7 @@ function onChange(listener) {
 }
 
 export const watchLink = {
-  pullPending: () => TinlessWatchLink.readInbox(),
+  pullPending,
   ack: (sessionIds) => TinlessWatchLink.sendAck(sessionIds, encodeAckMessage(sessionIds)),
   pushSettings: (settings) => TinlessWatchLink.sendSettings(encodeSettingsMessage(settings)),
   getStatus,

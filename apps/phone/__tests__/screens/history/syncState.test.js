@@ -39,7 +39,7 @@ it('marks a session as synced when it arrives', async () => {
 
 it('syncs when the list is pulled down', async () => {
   const { services } = await renderSyncedHistory();
-  services.watchLink.pullPending = async () => [{ sessionId: 'drill', payloadText: DRILL_TEXT }];
+  services.watchLink.pullPending = async () => [{ sessionId: 'drill', readPayloadText: async () => DRILL_TEXT }];
 
   await act(screen.getByTestId('session-list').props.refreshControl.props.onRefresh);
 

@@ -10,8 +10,9 @@ const ACKNOWLEDGED_KINDS = ['imported', 'duplicate', 'deleted'];
  */
 export async function pullSessions({ database, watchLink }) {
   const results = [];
-  for (const { sessionId, payloadText } of await watchLink.pullPending()) {
-    const result = await importWatchPayload(database, payloadText)
+  for (const { sessionId, readPayloadText } of await watchLink.pullPending()) {
+    const result = await readPayloadText()
+      .then((payloadText) => importWatchPayload(database, payloadText))
       .catch((error) => ({ kind: 'failed', reason: error.message }));
     results.push({ sessionId, ...result });
   }
