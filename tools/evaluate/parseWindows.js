@@ -3,7 +3,13 @@ import { parseNumber, parseTable } from '../recordings/parseTable.js';
 const CHANNEL_NAMES = ['ax', 'ay', 'az', 'gx', 'gy', 'gz'];
 
 /** 0.5 s at 100 Hz, centred on the stroke's peak. */
-export const WINDOW_ROW_COUNT = 50;
+const WINDOW_ROW_COUNT = 50;
+const ROW_INTERVAL_MS = 10;
+
+/** Returns the index of a window's row at offsetMs from the stroke's peak. */
+export function getRowIndex(offsetMs) {
+  return WINDOW_ROW_COUNT / 2 + offsetMs / ROW_INTERVAL_MS;
+}
 
 /** Returns the labelled windows of CSV text, in playing order, as { label, channels }. */
 export function parseWindows(text, fileName) {

@@ -1,7 +1,7 @@
 import {
-  addExamples, createSignature, getMostProbableLabel, trainPersonalClassifier,
+  addExamples, createSignature, getMostProbableLabel, PHASE_EDGES_MS, trainPersonalClassifier,
 } from '@tinless/core';
-import { WINDOW_ROW_COUNT } from './parseWindows.js';
+import { getRowIndex } from './parseWindows.js';
 import { getShare } from './statistics.js';
 
 const TRAINING_WINDOW_COUNT = 20;
@@ -10,7 +10,7 @@ const TRAINING_WINDOW_COUNT = 20;
 function classifyLaterWindows(windows) {
   const signaturesByLabel = new Map(windows.map(({ label }) => [label, []]));
   for (const { label, channels } of windows) {
-    signaturesByLabel.get(label).push(createSignature(channels, WINDOW_ROW_COUNT / 2));
+    signaturesByLabel.get(label).push(createSignature(channels, PHASE_EDGES_MS.map(getRowIndex)));
   }
   const groups = [...signaturesByLabel];
   const classifySignature = trainPersonalClassifier(Object.fromEntries(groups.map(
@@ -18,8 +18,7 @@ function classifyLaterWindows(windows) {
   )));
   return groups.flatMap(([label, signatures]) => signatures
     .slice(TRAINING_WINDOW_COUNT)
-    .map((signature) => classifySignature(signature).probabilities)
-    .map((probabilities) => getMostProbableLabel(probabilities) === label));
+    .map((signature) => getMostProbableLabel(classifySignature(signature)) === label));
 }
 
 /** Returns the drill learner's accuracy over windowFiles, each of which is one player. */

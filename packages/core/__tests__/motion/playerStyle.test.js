@@ -32,6 +32,14 @@ it('takes no examples from a session that is not a drill', () => {
   expect(forehand.examples).toEqual({});
 });
 
+it.each([[4, {}], [5, { boast: 'drive' }]])('after %i drives in a boast drill has the rule types %j', (swingCount, expectedTypes) => {
+  const swings = drives.slice(0, swingCount);
+
+  const { forehand } = updatePlayerStyle(createPlayerStyle(), { swings, drillType: 'boast' });
+
+  expect(forehand.ruleTypes).toEqual(expectedTypes);
+});
+
 it("keeps the player's usual drive through a drill of another shot", () => {
   const { forehand } = updatePlayerStyle(createPlayerStyle(), { swings: drives, drillType: 'kill' });
 

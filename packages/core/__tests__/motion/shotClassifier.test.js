@@ -33,6 +33,11 @@ describe('in a match', () => {
     expect(playRally([DRIVE], { isMyServe: true, rallyEndedAtMs: 2200 })).toEqual(['drive']);
   });
 
+  it('does not call the first swing of a knock-up a serve', () => {
+    expect(playRally([DRIVE, DRIVE, { type: 'serve' }], { isMyServe: true, rallyEndedAtMs: null }))
+      .toEqual(['drive', 'drive', 'serve']);
+  });
+
   it('finds the serve that follows a let', () => {
     expect(playRally(repeatShot({ type: 'serve' }, 2), { isMyServe: true, rallyEndedAtMs: 0 }))
       .toEqual(['serve', 'serve']);
@@ -76,6 +81,20 @@ describe('a drill', () => {
     const swings = analyzeShots(SHOT_TYPES.map((type) => ({ type })), { playerStyle });
 
     expect(getTypes(swings)).toEqual(SHOT_TYPES);
+  });
+
+  it('of drops does not attract the drives that fed them', () => {
+    const shots = [...repeatShot({ type: 'drop' }, 12), ...repeatShot(DRIVE, 8)];
+    const swings = analyzeShots(shots, { drillType: 'drop' });
+    const playerStyle = updatePlayerStyle(createPlayerStyle(), { swings, drillType: 'drop' });
+
+    expect(getTypes(analyzeShots([DRIVE], { playerStyle }))).toEqual(['drive']);
+  });
+
+  it('of serves names no serve in the middle of a rally', () => {
+    const playerStyle = learnDrill('serve', DRIVE);
+
+    expect(getTypes(analyzeShots([DRIVE, DRIVE], { playerStyle }))).toEqual(['serve', 'drive']);
   });
 
   it('on the forehand leaves the backhand alone', () => {

@@ -1,12 +1,8 @@
 import base64 from 'base64-js';
-import { clamp } from './signal.js';
 
-const MAX_INT8 = 127;
-
-/** Returns values as base64 text, each rounded and clamped to one signed byte. */
+/** Returns values from -127 to 127 as base64 text, each rounded to one signed byte. */
 export function encodeInt8Base64(values) {
-  const bytes = values.map((value) => clamp(Math.round(value), -MAX_INT8, MAX_INT8));
-  return base64.fromByteArray(new Uint8Array(bytes));
+  return base64.fromByteArray(new Uint8Array(values.map(Math.round)));
 }
 
 export function decodeInt8Base64(text) {

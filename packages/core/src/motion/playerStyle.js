@@ -1,3 +1,4 @@
+import { modeFast } from 'simple-statistics';
 import * as v from 'valibot';
 import { SHOT_TYPES } from '../constants.js';
 import { isConfidentSwing } from '../grades.js';
@@ -6,15 +7,21 @@ import {
 } from '../schemas/fields.js';
 import { baselinesSchema } from '../schemas/transfer.js';
 import { EMPTY_DRIVE_MEAN, updateDriveMean } from './driveReference.js';
-import { addExamples, MAX_EXAMPLE_COUNT } from './personalClassifier.js';
-import { SIGNATURE_TEXT_LENGTH } from './signature.js';
+import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
+import { addExamples, MAX_EXAMPLE_COUNT, MIN_EXAMPLE_COUNT } from './personalClassifier.js';
+import { SIGNATURE_LENGTH } from './signature.js';
 
+const shotTypeSchema = v.picklist(SHOT_TYPES);
 const degreesSchema = createNumberSchema(-3600, 3600);
-const signatureSchema = v.pipe(v.string(), v.length(SIGNATURE_TEXT_LENGTH), v.regex(/^[a-z\d+/]+$/i));
+const signatureSchema = v.pipe(
+  v.string(),
+  v.length(encodeInt8Base64(Array(SIGNATURE_LENGTH).fill(0)).length),
+  v.base64(),
+);
 
-/** What a swing carries for updatePlayerStyle. Only a drill's swings have a signature. */
+/** What a swing carries for updatePlayerStyle. Only a drill's swings have an example. */
 export const learningDataSchema = v.object({
-  signature: v.nullable(signatureSchema),
+  example: v.nullable(v.object({ signature: signatureSchema, ruleType: shotTypeSchema })),
   backswingDegrees: degreesSchema,
   contactElevationDegrees: degreesSchema,
   faceRotationDegrees: degreesSchema,
@@ -27,7 +34,9 @@ const sideStyleSchema = v.object({
     backswingDegrees: degreesSchema,
     faceRotationDegrees: degreesSchema,
   }),
-  examples: v.record(v.picklist(SHOT_TYPES), createListSchema(signatureSchema, MAX_EXAMPLE_COUNT)),
+  examples: v.record(shotTypeSchema, createListSchema(signatureSchema, MAX_EXAMPLE_COUNT)),
+  /** For each drilled type, the type that the rules gave most swings of its latest drill. */
+  ruleTypes: v.record(shotTypeSchema, shotTypeSchema),
 });
 
 export const playerStyleSchema = v.object({
@@ -37,13 +46,13 @@ export const playerStyleSchema = v.object({
 });
 
 export function createPlayerStyle(baselines = []) {
-  const sideStyle = { driveMean: EMPTY_DRIVE_MEAN, examples: {} };
+  const sideStyle = { driveMean: EMPTY_DRIVE_MEAN, examples: {}, ruleTypes: {} };
   return { baselines, forehand: sideStyle, backhand: sideStyle };
 }
 
-export function createLearningData(features, signature) {
+export function createLearningData(features, example) {
   return {
-    signature,
+    example: example && { ...example, signature: encodeInt8Base64(example.signature) },
     backswingDegrees: Math.floor(features.backswingDegrees),
     contactElevationDegrees: Math.floor(features.contactElevationDegrees),
     faceRotationDegrees: Math.floor(features.faceRotationDegrees),
@@ -69,17 +78,31 @@ function updateBaselines(baselines, swings) {
   });
 }
 
-function updateSideStyle({ driveMean, examples }, swings, drillType) {
-  // A drill of lobs or kills would drag the player's usual drive towards that shot.
+/** Returns the examples and ruleTypes of a side after a drill of drillType. */
+function learnDrill({ examples, ruleTypes }, swings, drillType) {
+  const drillExamples = swings.flatMap((swing) => swing.learningData.example ?? []);
+  const signatures = addExamples(
+    (examples[drillType] ?? []).map(decodeInt8Base64),
+    drillExamples.map((example) => decodeInt8Base64(example.signature)),
+  );
+  const isTooShort = drillExamples.length < MIN_EXAMPLE_COUNT;
+  return {
+    examples: { ...examples, [drillType]: signatures.map(encodeInt8Base64) },
+    ruleTypes: isTooShort
+      ? ruleTypes
+      : { ...ruleTypes, [drillType]: modeFast(drillExamples.map((example) => example.ruleType)) },
+  };
+}
+
+function updateSideStyle(sideStyle, swings, drillType) {
+  // A drill of lobs or kills would bias the player's usual drive towards that shot.
   const strokes = (drillType ?? 'drive') === 'drive'
     ? swings.map(({ peakSpeed, learningData }) => ({ peakSpeed, ...learningData }))
     : [];
-  const signatures = swings.flatMap((swing) => swing.learningData.signature ?? []);
   return {
-    driveMean: strokes.reduce(updateDriveMean, driveMean),
-    examples: drillType
-      ? { ...examples, [drillType]: addExamples(examples[drillType] ?? [], signatures) }
-      : examples,
+    ...sideStyle,
+    ...(drillType && learnDrill(sideStyle, swings, drillType)),
+    driveMean: strokes.reduce(updateDriveMean, sideStyle.driveMean),
   };
 }
 

@@ -26,14 +26,17 @@ const BOAST_ROLL_RATIO = [0.75, 0.55];
 /** A cross-court is struck further round the arc, with the face turned further. */
 const CROSS_COURT_TURN_RATIO = [1.03, 1.17];
 
-function getServeMembership({ isHigh, backswingRatio }, { pauseMs, isMyServe, isFirstOfRally }) {
+/** Returns how far the score and the pause allow a serve, from 0 to 1. */
+export function getServeOpportunity({ pauseMs, isMyServe, isFirstOfRally }) {
   if (isMyServe === false) return 0;
-  if (isMyServe && isFirstOfRally) return getRamp(pauseMs, ...FIRST_SERVE_PAUSE_MS);
-  return Math.min(
-    getRamp(pauseMs, ...NEW_RALLY_PAUSE_MS),
-    getRamp(backswingRatio, ...SERVE_BACKSWING_RATIO),
-    isHigh,
-  );
+  return getRamp(pauseMs, ...(isFirstOfRally ? FIRST_SERVE_PAUSE_MS : NEW_RALLY_PAUSE_MS));
+}
+
+/** The server's first swing may have any shape. Any other serve must be a high, full swing. */
+function getServeMembership({ highContact, backswingRatio }, rally) {
+  const opportunity = getServeOpportunity(rally);
+  if (rally.isFirstOfRally) return opportunity;
+  return Math.min(opportunity, highContact, getRamp(backswingRatio, ...SERVE_BACKSWING_RATIO));
 }
 
 /**
@@ -44,16 +47,16 @@ export function getRuleProbabilities(features, driveReference, rally) {
   const speedRatio = features.peakSpeed / driveReference.peakSpeed;
   const backswingRatio = features.backswingDegrees / driveReference.backswingDegrees;
   const faceRotationRatio = features.faceRotationDegrees / driveReference.faceRotationDegrees;
-  const isHigh = getRamp(features.contactElevationDegrees, ...HIGH_CONTACT_DEGREES);
-  const isLifted = getRamp(features.liftDegrees, ...LOB_LIFT_DEGREES);
-  const isDownward = getRamp(features.liftDegrees, ...KILL_LIFT_DEGREES);
+  const highContact = getRamp(features.contactElevationDegrees, ...HIGH_CONTACT_DEGREES);
+  const upwardFinish = getRamp(features.liftDegrees, ...LOB_LIFT_DEGREES);
+  const downwardFinish = getRamp(features.liftDegrees, ...KILL_LIFT_DEGREES);
 
   const memberships = {
-    serve: getServeMembership({ isHigh, backswingRatio }, rally),
-    volley: isHigh,
-    kill: Math.min(getRamp(speedRatio, ...KILL_SPEED_RATIO), isDownward),
-    drop: Math.min(getRamp(speedRatio, ...DROP_SPEED_RATIO), 1 - isLifted),
-    lob: Math.min(getRamp(speedRatio, ...LOB_SPEED_RATIO), isLifted),
+    serve: getServeMembership({ highContact, backswingRatio }, rally),
+    volley: highContact,
+    kill: Math.min(getRamp(speedRatio, ...KILL_SPEED_RATIO), downwardFinish),
+    drop: Math.min(getRamp(speedRatio, ...DROP_SPEED_RATIO), 1 - upwardFinish),
+    lob: Math.min(getRamp(speedRatio, ...LOB_SPEED_RATIO), upwardFinish),
     boast: getRamp(faceRotationRatio / (backswingRatio || 1), ...BOAST_ROLL_RATIO),
     crossCourt: getRamp((backswingRatio + faceRotationRatio) / 2, ...CROSS_COURT_TURN_RATIO),
     drive: 1,

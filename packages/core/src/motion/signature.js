@@ -1,26 +1,37 @@
-import { encodeInt8Base64 } from './int8Base64.js';
-import { getRangeSum } from './signal.js';
+import { getRangeMean } from './signal.js';
 
-/** Ten bins of 50 ms cover a squash swing from the top of the backswing to the finish. */
-const BIN_COUNT = 10;
-const FRAMES_PER_BIN = 5;
+/**
+ * The edges, from contact, of a swing's four phases: the top of the backswing, the downswing, the
+ * follow-through and the finish. Shorter phases would tell one shot's timings apart.
+ */
+export const PHASE_EDGES_MS = [-240, -120, 0, 120, 240];
+const PHASE_COUNT = PHASE_EDGES_MS.length - 1;
 
-/** The value of one byte for each channel: a range of 13 g and 1800°/s in the mean of a bin. */
-const UNIT_BY_CHANNEL = {
-  ax: 1, ay: 1, az: 1, gx: 0.25, gy: 0.25, gz: 0.25,
-};
+/** In a recorded swing, acceleration in m/s² is about four times rotation in rad/s. */
+const CHANNEL_WEIGHTS = Object.entries({
+  ax: 1, ay: 1, az: 1, gx: 4, gy: 4, gz: 4,
+});
 
-export const SIGNATURE_TEXT_LENGTH = (BIN_COUNT * Object.keys(UNIT_BY_CHANNEL).length * 4) / 3;
+/** These fit each value of a signature into a signed byte. */
+const SHAPE_SCALE = 127;
+const LOG_EFFORT_SCALE = 40;
+const TYPICAL_EFFORT = 100;
+const MIN_EFFORT = 10;
 
-/** Returns the shape of the 0.5 s of 100 Hz channels around centerIndex, as base64 text. */
-export function createSignature(channels, centerIndex) {
-  const values = [];
-  for (const [name, unit] of Object.entries(UNIT_BY_CHANNEL)) {
-    for (let bin = 0; bin < BIN_COUNT; bin += 1) {
-      const startIndex = centerIndex + (bin - BIN_COUNT / 2) * FRAMES_PER_BIN;
-      const sum = getRangeSum(channels[name], startIndex, startIndex + FRAMES_PER_BIN);
-      values.push(sum / FRAMES_PER_BIN / unit);
+export const SIGNATURE_LENGTH = PHASE_COUNT * CHANNEL_WEIGHTS.length + 1;
+
+/**
+ * Returns a swing's signature: each channel's mean between consecutive edgeIndexes, divided by the
+ * swing's effort, and then the effort. A shot played harder thus differs in only one value.
+ */
+export function createSignature(channels, edgeIndexes) {
+  const means = [];
+  for (const [name, weight] of CHANNEL_WEIGHTS) {
+    for (let phase = 0; phase < PHASE_COUNT; phase += 1) {
+      means.push(weight * getRangeMean(channels[name], edgeIndexes[phase], edgeIndexes[phase + 1]));
     }
   }
-  return encodeInt8Base64(values);
+  const effort = Math.max(MIN_EFFORT, Math.hypot(...means));
+  const shape = means.map((mean) => Math.round((SHAPE_SCALE * mean) / effort));
+  return [...shape, Math.round(LOG_EFFORT_SCALE * Math.log(effort / TYPICAL_EFFORT))];
 }

@@ -1,18 +1,31 @@
 import { DEFAULT_SKILL_LEVEL, STROKE_SIDES } from '../constants.js';
 import { roundTo } from '../statistics.js';
 import { extractFeatures } from './features.js';
-import { CONTACT_INDEX } from './frames.js';
+import { getFrameIndex } from './frames.js';
 import { gradeSwing } from './grading.js';
 import { createLearningData, createPlayerStyle } from './playerStyle.js';
 import { createShotClassifier } from './shotClassifier.js';
-import { createSignature } from './signature.js';
+import { createSignature, PHASE_EDGES_MS } from './signature.js';
 import { createSwingDetector } from './swingDetector.js';
 import { encodeWristPath, traceWristPath } from './wristPath.js';
+
+const PHASE_EDGE_INDEXES = PHASE_EDGES_MS.map(getFrameIndex);
+const PRACTICE_CONTEXT = { isMyServe: null, rallyEndedAtMs: null };
+
+function describeRally({ isMyServe, rallyEndedAtMs }, previousSwingMs, timeMs) {
+  return {
+    isMyServe,
+    isFirstOfRally: rallyEndedAtMs !== null
+      && previousSwingMs <= rallyEndedAtMs && rallyEndedAtMs < timeMs,
+    pauseMs: Math.abs(timeMs - previousSwingMs),
+  };
+}
 
 /**
  * Returns the streaming pipeline of one session. pushSamples takes flat samples, in which a
  * missing value is null or NaN, and flushSamples ends a stream; both return the swings that they
- * complete. A match calls setRallyContext at its start and after each change of score.
+ * complete. A match calls setRallyContext at its start and after each change of score. Before a
+ * game's first point rallyEndedAtMs is null, because the players may be knocking up.
  */
 export function createSwingAnalyzer({
   skillLevel = DEFAULT_SKILL_LEVEL, playerStyle = createPlayerStyle(), drillType = null,
@@ -21,21 +34,17 @@ export function createSwingAnalyzer({
     strokeSide,
     createShotClassifier({ sideStyle: playerStyle[strokeSide], skillLevel, drillType }),
   ]));
-  let isMyServe = null;
-  let rallyEndedAtMs = -Infinity;
+  let rallyContext = PRACTICE_CONTEXT;
 
   function describeSwing({
     timeMs, previousSwingMs, motionWindow, orientation,
   }) {
     const features = extractFeatures(motionWindow, orientation);
-    const getSignature = () => createSignature(motionWindow, CONTACT_INDEX);
-    const rally = {
-      isMyServe,
-      isFirstOfRally: previousSwingMs <= rallyEndedAtMs && rallyEndedAtMs < timeMs,
-      pauseMs: Math.abs(timeMs - previousSwingMs),
-    };
+    const getSignature = () => createSignature(motionWindow, PHASE_EDGE_INDEXES);
+    const rally = describeRally(rallyContext, previousSwingMs, timeMs);
     const classifyShot = classifierBySide[features.strokeSide];
-    const { type, confidence } = classifyShot({ features, getSignature, rally });
+    const { type, ruleType, confidence } = classifyShot({ features, getSignature, rally });
+    const example = drillType ? { signature: getSignature(), ruleType } : null;
     const baseline = playerStyle.baselines.find(({ shotType }) => shotType === type);
     return {
       timeMs: Math.round(timeMs),
@@ -44,7 +53,7 @@ export function createSwingAnalyzer({
       confidence: roundTo(confidence, 2),
       peakSpeed: roundTo(features.peakSpeed, 1),
       wristPath: encodeWristPath(traceWristPath(orientation, features)),
-      learningData: createLearningData(features, drillType ? getSignature() : null),
+      learningData: createLearningData(features, example),
       ...gradeSwing(features, { baseline, shotType: type, skillLevel }),
     };
   }
@@ -66,9 +75,8 @@ export function createSwingAnalyzer({
       detector.flushSamples();
       return completedSwings;
     },
-    setRallyContext(rallyContext) {
-      isMyServe = rallyContext.isMyServe;
-      rallyEndedAtMs = rallyContext.rallyEndedAtMs ?? -Infinity;
+    setRallyContext(nextRallyContext) {
+      rallyContext = nextRallyContext;
     },
   };
 }

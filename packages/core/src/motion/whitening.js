@@ -4,6 +4,8 @@ import { getRangeDotProduct } from './signal.js';
 const CORRELATION_SHRINKAGE = 0.5;
 /** The square of a signature's rounding error. Without it, identical examples divide by zero. */
 const MIN_VARIANCE = 0.5 ** 2;
+/** Whitened values are integers, with which an interpreter computes distances fastest. */
+const UNITS_PER_DEVIATION = 32;
 
 export function getMeanVector(vectors) {
   return vectors[0].map((_, dimension) => (
@@ -50,5 +52,6 @@ function getCholeskyFactor(covariance) {
  */
 export function createWhitener(vectorGroups) {
   const choleskyFactor = getCholeskyFactor(getPooledCovariance(vectorGroups));
-  return (vector) => solveLowerTriangular(choleskyFactor, vector);
+  return (vector) => solveLowerTriangular(choleskyFactor, vector)
+    .map((value) => Math.floor(value * UNITS_PER_DEVIATION));
 }
