@@ -200,14 +200,19 @@ describe('settings for the watch', () => {
     expect(listMessages('settings')).toHaveLength(1);
   });
 
-  it('are sent again to a watch whose app was reinstalled', async () => {
-    link.setStatus('notInstalled');
-    await syncService.syncNow();
-    link.setStatus('connected');
-
+  it('are sent again at each sync, in case the watch is new', async () => {
     await syncService.syncNow();
 
     expect(listMessages('settings')).toHaveLength(2);
+  });
+
+  it('are not sent to a watch without the app', async () => {
+    link.setStatus('notInstalled');
+    vi.spyOn(link.watchLink, 'pushSettings');
+
+    await syncService.syncNow();
+
+    expect(link.watchLink.pushSettings).not.toHaveBeenCalled();
   });
 
   it('are retried by the next sync after a failure', async () => {

@@ -52,10 +52,9 @@ export function createSyncService({
   }
 
   async function refreshWatchStatus() {
-    const watchStatus = await watchLink.getStatus();
-    // The watch may be new or its app reinstalled, so it needs the settings again.
-    if (watchStatus !== state.watchStatus) pushedSettingsText = null;
-    updateState({ watchStatus });
+    // Another watch, or a reinstalled app, can have the same status and none of the settings.
+    pushedSettingsText = null;
+    updateState({ watchStatus: await watchLink.getStatus() });
   }
 
   async function pushChangedSettings() {
@@ -100,7 +99,7 @@ export function createSyncService({
     },
     /** Resolves when a sync that started after this call has ended. Never rejects. */
     syncNow: () => enqueueTask(runSync),
-    /** Sends the profiles and currentSpeedUnit to the watch, unless it already has them. */
+    /** Sends the profiles and currentSpeedUnit to the watch, if they have changed. */
     pushSettings(currentSpeedUnit) {
       speedUnit = currentSpeedUnit;
       return enqueueTask(pushChangedSettings);
