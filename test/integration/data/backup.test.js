@@ -5,7 +5,7 @@ import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { createProfile, listProfiles, renameProfile } from '../../../apps/phone/src/database/profiles.js';
 import { deleteSession, getSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
 import { listPendingWorkoutSessionIds } from '../../../apps/phone/src/database/workouts.js';
-import { writeBackupFile } from '../../../apps/phone/src/services/backup/exportFiles.js';
+import { writeBackupFile, writeExportFile, writeSessionFile } from '../../../apps/phone/src/services/backup/exportFiles.js';
 import { importSharedSession } from '../../../apps/phone/src/services/backup/importFiles.js';
 import { createFakeFiles } from '../../../dev/files.fake.js';
 import { createCoachDatabase } from '../../factories/coachDatabase.js';
@@ -122,6 +122,31 @@ describe('writing a backup', () => {
     await expect(writeBackupFile({ database: sourceDatabase, files, onProgress })).rejects.toThrow('stopped');
 
     expect(files.listExportUris()).toEqual([]);
+  });
+});
+
+describe('a new export', () => {
+  const FILE_TYPE = { baseName: 'earlier', extension: 'txt', mimeType: 'text/plain' };
+
+  it('replaces a finished one', async () => {
+    const files = createFakeFiles();
+    await writeExportFile(files, FILE_TYPE, (appendText) => appendText('finished'));
+
+    const { uri } = await writeSessionFile({ database: sourceDatabase, files, sessionId: 'match' });
+
+    expect(files.listExportUris()).toEqual([uri]);
+  });
+
+  it('leaves a running one intact', async () => {
+    const files = createFakeFiles();
+
+    const { uri } = await writeExportFile(files, FILE_TYPE, async (appendText) => {
+      await appendText('start ');
+      await writeSessionFile({ database: sourceDatabase, files, sessionId: 'match' });
+      await appendText('end');
+    });
+
+    expect(files.readExportBytes(uri).toString()).toBe('start end');
   });
 });
 

@@ -9,20 +9,30 @@ import {
 /** Receiving apps keep a file of this type, and its name, as they are. */
 const DATA_FILE_MIME_TYPE = 'application/octet-stream';
 
+let runningExportCount = 0;
+
+/** Skipped during another tab's export, whose next append would recreate its file headerless. */
+async function cleanExportDirectory(files) {
+  if (runningExportCount === 1) await files.deleteExportFiles();
+}
+
 /**
  * Creates a file, fills it with writeContent(appendText) and returns the argument of
  * shareSheet.shareFile. Only the latest export is kept, and a failed one is deleted.
  */
 export async function writeExportFile(files, { baseName, extension, mimeType }, writeContent) {
   const fileName = `tinless-${baseName}-${moment().format('YYYY-MM-DD-HHmmss')}.${extension}`;
-  await files.deleteExportFiles();
+  runningExportCount += 1;
   try {
+    await cleanExportDirectory(files);
     const { uri, appendText } = await files.createExportFile(fileName);
     await writeContent(appendText);
     return { uri, mimeType, fileName };
   } catch (error) {
-    await files.deleteExportFiles();
+    await cleanExportDirectory(files);
     throw error;
+  } finally {
+    runningExportCount -= 1;
   }
 }
 
