@@ -21,6 +21,12 @@ describe('files', () => {
     await expect(files.openPickedFile({ uri: 'content://backup' })).rejects.toThrow('No space left');
   });
 
+  it('opens an empty file that Android refuses to copy', async () => {
+    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No data was copied' }]);
+
+    expect(await files.openPickedFile({ uri: 'content://empty', sizeBytes: 0 })).toMatchObject({ sizeBytes: 0 });
+  });
+
   it('reads a range of bytes from the local copy', async () => {
     keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///App%20Caches/import' }]);
     stat.mockResolvedValue({ size: 100 });

@@ -25,10 +25,12 @@ async function pickFile() {
 }
 
 /** Reads from a local copy, because an Android content URI may not support seeking. */
-async function openPickedFile({ uri }) {
+async function openPickedFile({ uri, sizeBytes }) {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }], destination: 'cachesDirectory',
   });
+  // Android's picker fails to copy an empty file.
+  if (copy.status !== 'success' && sizeBytes === 0) return { sizeBytes, async close() {} };
   if (copy.status !== 'success') throw new Error(`Could not copy ${uri}: ${copy.copyError}`);
   const path = decodeURI(copy.localUri);
   return {
