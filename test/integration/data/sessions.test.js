@@ -52,6 +52,14 @@ describe('session edits', () => {
     await expect(updateSessionNotes(database, { sessionId, notes })).rejects.toThrow('<=500');
   });
 
+  it('clear the notes when the driver binds an empty string as NULL', async () => {
+    await importTestSession(database, { notes: 'Cold court' });
+
+    await database.executeSql('UPDATE sessions SET notes = NULL');
+
+    expect(await getSession(database, sessionId)).toMatchObject({ notes: '' });
+  });
+
   it('remove the opponent when the name is blank', async () => {
     await importTestSession(database, { opponentName: 'Sam' });
 

@@ -37,10 +37,9 @@ export async function listSessionPage(database, { profileId = null, cursor = nul
   return { sessions, nextCursor: { startedAt: lastSession.startedAt, id: lastSession.id } };
 }
 
-/** Returns how many sessions ended after epochMs. */
-export async function countSessionsSince(database, epochMs) {
+export async function countSessionsImportedAfter(database, epochMs) {
   const [{ sessionCount }] = await database.executeSql(
-    'SELECT COUNT(*) AS sessionCount FROM sessions WHERE endedAt > ?',
+    'SELECT COUNT(*) AS sessionCount FROM sessions WHERE importedAt > ?',
     [epochMs],
   );
   return sessionCount;
@@ -48,7 +47,7 @@ export async function countSessionsSince(database, epochMs) {
 
 /** Awaits visitSession(session, visitedFraction) for every session, newest first, page by page. */
 export async function visitSessions(database, visitSession) {
-  const sessionCount = await countSessionsSince(database, 0);
+  const sessionCount = await countSessionsImportedAfter(database, 0);
   let visitedCount = 0;
   let cursor = null;
   do {

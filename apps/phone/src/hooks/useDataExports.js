@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabase } from '../context/DatabaseContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSettings } from '../context/SettingsContext.js';
-import { countSessionsSince } from '../database/sessions.js';
+import { countSessionsImportedAfter } from '../database/sessions.js';
 import { writeCsvFile } from '../services/backup/exportCsv.js';
 import { writeBackupFile } from '../services/backup/exportFiles.js';
 import { loadLastBackupTime, saveLastBackupTime } from '../services/backup/lastBackupStore.js';
@@ -15,7 +15,7 @@ export function useLastBackup() {
   return useDatabaseQuery(['lastBackup'], async (database) => {
     const createdAt = await loadLastBackupTime(keyValueStore);
     if (createdAt === null) return null;
-    return { createdAt, newSessionCount: await countSessionsSince(database, createdAt) };
+    return { createdAt, newSessionCount: await countSessionsImportedAfter(database, createdAt) };
   });
 }
 
@@ -28,12 +28,14 @@ export function useDataExports() {
   const { t } = useTranslation();
 
   async function shareBackup(onProgress) {
+    // A session that arrives from here on may miss the file.
+    const createdAt = Date.now();
     const file = await writeBackupFile({
       database, files, settings: { speedUnit, appearance }, onProgress,
     });
     const kind = await shareSheet.shareFile(file);
     if (kind === 'shared') {
-      await saveLastBackupTime(keyValueStore, Date.now());
+      await saveLastBackupTime(keyValueStore, createdAt);
       await invalidateDatabaseQueries(queryClient);
     }
     return { kind };

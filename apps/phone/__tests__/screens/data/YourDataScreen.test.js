@@ -43,10 +43,10 @@ describe('backing up', () => {
     expect(services.shareSheet.sharedFiles[0].fileName).toMatch(/^tinless-backup-.*\.jsonl$/);
   });
 
-  it('counts the sessions played since the last backup', async () => {
+  it('counts a session that was played before the last backup but arrived after it', async () => {
     const { link } = await pressOnScreen('Back up now');
     await screen.findByText(/^Last backup \d/);
-    const payload = createSessionPayload({ startedAt: Date.now() });
+    const payload = createSessionPayload({ startedAt: Date.parse('2020-01-06T18:30Z') });
 
     link.watchEndpoint.sendSession(payload.session.id, JSON.stringify(payload));
 

@@ -3,6 +3,7 @@ import { DEFAULT_SKILL_LEVEL, OWNER_PROFILE_ID } from '@tinless/core';
 // Columns have the names of their JavaScript fields. A child row is keyed by its session and its
 // position in the record, so that one session's rows are stored together and in order.
 // opponentKey is getNameKey(opponentName), because SQLite folds the case of ASCII letters only.
+// notes takes NULL as '', because the iOS driver may bind an empty string as NULL.
 export default [
   `CREATE TABLE profiles (
     id TEXT PRIMARY KEY NOT NULL,
@@ -24,6 +25,7 @@ export default [
     kind TEXT NOT NULL,
     startedAt INTEGER NOT NULL,
     endedAt INTEGER NOT NULL,
+    importedAt INTEGER NOT NULL,
     utcOffsetMinutes INTEGER NOT NULL,
     weekIndex INTEGER NOT NULL,
     skillLevel TEXT NOT NULL,
@@ -39,7 +41,7 @@ export default [
     drillType TEXT,
     opponentName TEXT,
     opponentKey TEXT,
-    notes TEXT NOT NULL,
+    notes TEXT NOT NULL ON CONFLICT REPLACE DEFAULT '',
     syncState TEXT NOT NULL,
     swingCount INTEGER NOT NULL,
     greenCount INTEGER NOT NULL,
@@ -55,6 +57,7 @@ export default [
   )`,
   'CREATE INDEX sessionsByTime ON sessions (startedAt, id)',
   'CREATE INDEX sessionsByProfile ON sessions (profileId, startedAt, id)',
+  'CREATE INDEX sessionsByImportTime ON sessions (importedAt)',
   'CREATE INDEX sessionsByHealthState ON sessions (healthState, profileId)',
 
   `CREATE TABLE heartRates (
