@@ -39,8 +39,9 @@ export function useOpenFile() {
   return (onProgress) => processPickedFile(files, async (file, contents) => {
     if (contents.kind !== 'backup') return contents;
     if (!await confirmRestore(contents)) return { kind: 'cancelled' };
-    const counts = await restoreMutation.mutateAsync({ file, contents, onProgress });
+    // Settings go first, because the player can change them while a long restore runs.
     await settings.updateSettings(selectRestoredSettings(contents.settings, settings));
+    const counts = await restoreMutation.mutateAsync({ file, contents, onProgress });
     return { kind: 'restored', ...counts };
   });
 }
