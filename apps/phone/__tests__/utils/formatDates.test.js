@@ -1,3 +1,4 @@
+import { getDayIndex } from '@tinless/core';
 import { parseLocalTime } from '../../../../test/factories/time.js';
 import { i18n } from '../../src/locales/index.js';
 import {
@@ -25,7 +26,9 @@ describe('formatSessionDay', () => {
     ['2027-01-06T18:30Z', 'Wednesday 6 January'],
     ['2027-01-09T00:30+13:00', 'Saturday 9 January'],
   ])('calls %s "%s"', (localTime, expectedText) => {
-    expect(formatSessionDay(parseLocalTime(localTime), i18n.t)).toBe(expectedText);
+    const currentDayIndex = getDayIndex(Date.now(), 0);
+
+    expect(formatSessionDay(parseLocalTime(localTime), currentDayIndex, i18n.t)).toBe(expectedText);
   });
 });
 

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useSettings } from '../context/SettingsContext.js';
 import { loadTrendHistory, loadTrends } from '../database/trends.js';
-import { useCurrentWeekIndex } from './useCurrentWeekIndex.js';
+import { useCurrentWeekIndex } from './useCalendar.js';
 import { useDatabaseQuery } from './useDatabaseQuery.js';
 
 /** The shown range stays until the next one loads. Ranges that are not shown are not cached. */

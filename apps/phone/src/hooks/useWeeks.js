@@ -1,5 +1,5 @@
 import { loadStreak, loadWeekSummary } from '../database/weeks.js';
-import { useCurrentWeekIndex } from './useCurrentWeekIndex.js';
+import { useCurrentWeekIndex } from './useCalendar.js';
 import { useDatabaseQuery } from './useDatabaseQuery.js';
 
 /** data is `{ currentWeekCount, bestWeekCount, hasPlayedThisWeek, recentWeeks }`. */

@@ -1,3 +1,4 @@
+import { getDayIndex } from '@tinless/core';
 import moment from 'moment';
 
 const PATTERN_BY_STYLE = {
@@ -35,11 +36,10 @@ export function formatSessionDate({ startedAt, utcOffsetMinutes }, style) {
 }
 
 /** Returns "Today", "Yesterday" or "Wednesday 6 January" for the session's own calendar day. */
-export function formatSessionDay(session, t) {
-  const sessionDay = getLocalMoment(session.startedAt, session.utcOffsetMinutes).startOf('day');
-  const elapsedDayCount = getLocalMoment(Date.now()).startOf('day').diff(sessionDay, 'days');
-  if (elapsedDayCount === 0) return t('common:date.today');
-  if (elapsedDayCount === 1) return t('common:date.yesterday');
+export function formatSessionDay(session, currentDayIndex, t) {
+  const dayIndex = getDayIndex(session.startedAt, session.utcOffsetMinutes);
+  if (dayIndex === currentDayIndex) return t('common:date.today');
+  if (dayIndex === currentDayIndex - 1) return t('common:date.yesterday');
   return formatSessionDate(session, 'longWeekdayDayMonth');
 }
 

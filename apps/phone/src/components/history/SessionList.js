@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext.js';
 import {
   AppText, ErrorState, GUTTER, QueryContent, Skeleton, SPACING, SplitRow,
 } from '../../design-system/index.js';
+import { useCurrentDayIndex } from '../../hooks/useCalendar.js';
 import { useSessionPages } from '../../hooks/useSessions.js';
 import { formatSessionDay } from '../../utils/formatDates.js';
 import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
@@ -58,6 +59,7 @@ export default function SessionList({ profileId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { syncNow } = useSync();
+  const currentDayIndex = useCurrentDayIndex();
   const query = useSessionPages(profileId);
   const sections = useMemo(() => groupSessionsByDay(query.data ?? []), [query.data]);
   const hasSessions = sections.length > 0;
@@ -79,7 +81,7 @@ export default function SessionList({ profileId }) {
   const renderDayHeading = ({ section }) => (
     <SplitRow style={styles.dayHeading}>
       <AppText variant="overline" color="textMuted" role="heading">
-        {formatSessionDay(section.data[0], t)}
+        {formatSessionDay(section.data[0], currentDayIndex, t)}
       </AppText>
       {section.key === sections[0].key && <SyncStatusLabel />}
     </SplitRow>

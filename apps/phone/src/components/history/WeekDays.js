@@ -1,8 +1,10 @@
+import { DAYS_PER_WEEK } from '@tinless/core';
 import moment from 'moment';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, createThemedStyles, RADII } from '../../design-system/index.js';
+import { useCurrentDayIndex } from '../../hooks/useCalendar.js';
 
 const DAY_SIZE = 34;
 const MAX_FONT_SCALE = 1.4;
@@ -26,9 +28,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
 export default function WeekDays({ playedDays }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const currentWeekdayIndex = useCurrentDayIndex() % DAYS_PER_WEEK;
   const days = playedDays.map((isPlayed, index) => ({
     isPlayed,
-    isToday: moment().isoWeekday() === index + 1,
+    isToday: index === currentWeekdayIndex,
     name: moment().isoWeekday(index + 1).format('dddd'),
   }));
   const playedNames = days.filter((day) => day.isPlayed).map((day) => day.name);
