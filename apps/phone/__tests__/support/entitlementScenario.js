@@ -60,12 +60,12 @@ export function createEntitlementScenario() {
     const service = createEntitlementService(services);
     const statuses = [];
     service.subscribe(() => {
-      const { status } = service.getSnapshot();
+      const { status } = service.getState();
       if (status !== statuses.at(-1)) statuses.push(status);
     });
     stopService = service.startService();
     await jest.advanceTimersByTimeAsync(0);
-    return { ...service, statuses, getEntitlement: () => service.getSnapshot().entitlement };
+    return { ...service, statuses, getEntitlement: () => service.getState().entitlement };
   }
 
   async function launchAndPurchase(plan) {

@@ -15,7 +15,6 @@ function DatabaseProvider({ children }) {
     queryFn: () => connectDatabase(openDatabase),
     staleTime: Infinity,
     structuralSharing: false,
-    networkMode: 'always',
   });
 
   if (!connection) return null;

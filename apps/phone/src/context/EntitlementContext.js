@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
-import {
-  createContext, useContext, useEffect, useMemo, useSyncExternalStore,
-} from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { createEntitlementService } from '../services/entitlement/entitlementService.js';
+import { subscribeToForeground } from '../utils/subscribeToForeground.js';
+import { createRequiredContext } from './createRequiredContext.js';
 import { useServices } from './ServicesContext.js';
 
-const EntitlementContext = createContext(null);
+const [EntitlementContext, useEntitlementService] = createRequiredContext('EntitlementProvider');
 
 export function EntitlementProvider({ children }) {
   const services = useServices();
@@ -14,16 +13,14 @@ export function EntitlementProvider({ children }) {
 
   useEffect(() => {
     const stopService = service.startService();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') service.refreshEntitlement();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(service.refreshEntitlement);
     return () => {
-      subscription.remove();
+      unsubscribeFromForeground();
       stopService();
     };
   }, [service]);
 
-  return <EntitlementContext.Provider value={service}>{children}</EntitlementContext.Provider>;
+  return <EntitlementContext value={service}>{children}</EntitlementContext>;
 }
 
 EntitlementProvider.propTypes = {
@@ -36,7 +33,7 @@ EntitlementProvider.propTypes = {
  */
 export function useEntitlement() {
   const {
-    subscribe, getSnapshot, purchasePlan, restorePurchases,
-  } = useContext(EntitlementContext);
-  return { ...useSyncExternalStore(subscribe, getSnapshot), purchasePlan, restorePurchases };
+    subscribe, getState, purchasePlan, restorePurchases,
+  } = useEntitlementService();
+  return { ...useSyncExternalStore(subscribe, getState), purchasePlan, restorePurchases };
 }

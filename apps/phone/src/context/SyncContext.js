@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { invalidateDatabaseQueries } from '../hooks/useDatabaseQuery.js';
 import { useProfiles } from '../hooks/useProfiles.js';
 import { createSyncService } from '../services/sync/syncService.js';
+import { subscribeToForeground } from '../utils/subscribeToForeground.js';
 import { createRequiredContext } from './createRequiredContext.js';
 import { useDatabase } from './DatabaseContext.js';
 import { useServices } from './ServicesContext.js';
@@ -27,12 +27,10 @@ export function SyncProvider({ children }) {
   useEffect(() => {
     syncService.syncNow();
     const unsubscribeFromWatch = watchLink.onChange(syncService.syncNow);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') syncService.syncNow();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(syncService.syncNow);
     return () => {
       unsubscribeFromWatch();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
     };
   }, [syncService, watchLink]);
 

@@ -4,8 +4,8 @@ import { useDatabase } from '../context/DatabaseContext.js';
 /** Every query on the database has this prefix, and every write invalidates it. */
 export const DATABASE_QUERY_KEY = ['database'];
 
-/** Local data needs no network and goes stale only when the app writes it. */
-export const DATABASE_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity, retry: false };
+/** Local data goes stale only when the app writes it. */
+export const DATABASE_QUERY_OPTIONS = { staleTime: Infinity };
 
 export async function invalidateDatabaseQueries(queryClient) {
   // Invalidation alone lets a first fetch that began before the write finish with old rows.
@@ -29,7 +29,6 @@ export function useDatabaseMutation(writeData) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: (variables) => writeData(database, variables),
     onSettled: () => invalidateDatabaseQueries(queryClient),
   });

@@ -8,7 +8,6 @@ export function useSendSession() {
   const database = useDatabase();
   const { files, shareSheet } = useServices();
   return useMutation({
-    networkMode: 'always',
     mutationFn: async (sessionId) => (
       shareSheet.shareFile(await writeSessionFile({ database, files, sessionId }))
     ),

@@ -5,7 +5,6 @@ import { useServices } from '../context/ServicesContext.js';
 export function useShareImage(viewRef) {
   const { imageCapture, shareSheet } = useServices();
   return useMutation({
-    networkMode: 'always',
     mutationFn: async ({ width, height, fileName }) => {
       const uri = await imageCapture.captureView(viewRef, { width, height });
       return shareSheet.shareFile({ uri, mimeType: 'image/png', fileName });

@@ -1,5 +1,6 @@
 import { PLANS, PRODUCT_ID_BY_PLAN } from '@tinless/core';
-import { AppState, NativeEventEmitter, NativeModules } from 'react-native';
+import { NativeEventEmitter, NativeModules } from 'react-native';
+import { subscribeToForeground } from '../utils/subscribeToForeground.js';
 
 const { TinlessBilling } = NativeModules;
 
@@ -85,14 +86,14 @@ function onEntitlementChange(listener) {
     transactions.filter(({ isFinished }) => !isFinished).forEach(reportTransaction);
   }
 
-  const subscriptions = [
-    new NativeEventEmitter(TinlessBilling).addListener('transactionUpdated', reportTransaction),
-    AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') reportUnfinishedTransactions();
-    }),
-  ];
+  const subscription = new NativeEventEmitter(TinlessBilling)
+    .addListener('transactionUpdated', reportTransaction);
+  const unsubscribeFromForeground = subscribeToForeground(reportUnfinishedTransactions);
   reportUnfinishedTransactions();
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  return () => {
+    subscription.remove();
+    unsubscribeFromForeground();
+  };
 }
 
 export const billing = {

@@ -30,7 +30,7 @@ async function openPickedFile({ uri, sizeBytes }) {
     files: [{ uri, fileName: 'import' }], destination: 'cachesDirectory',
   });
   // Android's picker fails to copy an empty file.
-  if (copy.status !== 'success' && sizeBytes === 0) return { sizeBytes, async close() {} };
+  if (copy.status !== 'success' && sizeBytes === 0) return { sizeBytes, close() {} };
   if (copy.status !== 'success') throw new Error(`Could not copy ${uri}: ${copy.copyError}`);
   const path = decodeURI(copy.localUri);
   return {

@@ -115,7 +115,7 @@ describe('a purchase that the server finds invalid', () => {
   beforeEach(() => purchaseWithStatus(422));
 
   it('locks again and is reported', () => {
-    expect(app.getSnapshot()).toMatchObject({ status: 'inactive', hasInvalidPurchase: true });
+    expect(app.getState()).toMatchObject({ status: 'inactive', hasInvalidPurchase: true });
   });
 
   it('is not sent again by itself', async () => {

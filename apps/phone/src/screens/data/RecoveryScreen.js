@@ -16,7 +16,6 @@ export default function RecoveryScreen({ failure, isRetrying, onRetry }) {
   const { t } = useTranslation();
   const { files, shareSheet } = useServices();
   const copyMutation = useMutation({
-    networkMode: 'always',
     async mutationFn() {
       await files.deleteExportFiles();
       const uri = await files.exportDatabaseFile(DATABASE_COPY.fileName);

@@ -1,3 +1,4 @@
+import { createStore } from '../createStore.js';
 import { createEntitlementApi } from './entitlementApi.js';
 import { loadEntitlementRecord, saveEntitlementRecord } from './entitlementCache.js';
 import {
@@ -17,7 +18,7 @@ const STORE_TIMEOUT_MS = 3000;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_REFRESH_DELAY_MS = 60 * 60 * 1000;
 
-const LOADING_SNAPSHOT = { status: 'loading', entitlement: null, hasInvalidPurchase: false };
+const LOADING_STATE = { status: 'loading', entitlement: null, hasInvalidPurchase: false };
 
 /**
  * Decides whether Pro is unlocked, from the cache, the store and the server.
@@ -27,9 +28,8 @@ const LOADING_SNAPSHOT = { status: 'loading', entitlement: null, hasInvalidPurch
 export function createEntitlementService(services) {
   const { billing, keyValueStore } = services;
   const api = createEntitlementApi(services);
-  const listeners = new Set();
+  const { getState, updateState, subscribe } = createStore(LOADING_STATE);
   let record = EMPTY_RECORD;
-  let snapshot = LOADING_SNAPSHOT;
   let cacheLoad = null;
   let taskQueue = Promise.resolve();
   let refreshTimer = null;
@@ -46,15 +46,12 @@ export function createEntitlementService(services) {
 
   function publishRecord() {
     const entitlement = resolveEntitlement(record, Date.now());
-    const nextSnapshot = {
+    const nextState = {
       status: entitlement.active ? 'active' : 'inactive',
       entitlement,
       hasInvalidPurchase: record.purchases[0]?.verdict === 'invalid',
     };
-    if (JSON.stringify(nextSnapshot) !== JSON.stringify(snapshot)) {
-      snapshot = nextSnapshot;
-      listeners.forEach((listener) => listener());
-    }
+    if (JSON.stringify(nextState) !== JSON.stringify(getState())) updateState(nextState);
     return saveEntitlementRecord(keyValueStore, record);
   }
 
@@ -102,7 +99,7 @@ export function createEntitlementService(services) {
   /** The next refresh is the next retry of an unverified purchase, or else the plan's expiry. */
   function getRefreshDelayMs() {
     if (retryCount > 0) return FIRST_RETRY_DELAY_MS * 2 ** (retryCount - 1);
-    const remainingMs = (snapshot.entitlement.expiresAt ?? 0) - Date.now();
+    const remainingMs = (getState().entitlement.expiresAt ?? 0) - Date.now();
     return remainingMs > 0 ? remainingMs : Infinity;
   }
 
@@ -184,14 +181,6 @@ export function createEntitlementService(services) {
   }
 
   return {
-    startService,
-    refreshEntitlement,
-    purchasePlan,
-    restorePurchases,
-    getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    startService, refreshEntitlement, purchasePlan, restorePurchases, getState, subscribe,
   };
 }

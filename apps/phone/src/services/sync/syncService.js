@@ -1,5 +1,6 @@
 import { OWNER_PROFILE_ID } from '@tinless/core';
 import { listProfiles, UNASSIGNED_PROFILE_NAME } from '../../database/profiles.js';
+import { createStore } from '../createStore.js';
 import { pullSessions } from './pullSessions.js';
 import { writePendingWorkouts } from './writePendingWorkouts.js';
 
@@ -27,16 +28,10 @@ function selectWatchFields({
 export function createSyncService({
   database, watchLink, health, onDatabaseChange,
 }) {
-  const listeners = new Set();
-  let state = INITIAL_STATE;
+  const { getState, updateState, subscribe } = createStore(INITIAL_STATE);
   let speedUnit = null;
   let pushedSettingsText = null;
   let lastTask = Promise.resolve();
-
-  function updateState(changes) {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
-  }
 
   async function importSessions() {
     const results = await pullSessions({ database, watchLink }).catch((error) => {
@@ -58,7 +53,7 @@ export function createSyncService({
   }
 
   async function pushChangedSettings() {
-    const hasWatchApp = ['connected', 'unreachable'].includes(state.watchStatus);
+    const hasWatchApp = ['connected', 'unreachable'].includes(getState().watchStatus);
     if (speedUnit === null || !hasWatchApp) return;
     const profiles = (await listProfiles(database))
       .filter(({ id, name }) => id === OWNER_PROFILE_ID || name !== UNASSIGNED_PROFILE_NAME)
@@ -92,11 +87,8 @@ export function createSyncService({
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     /** Resolves when a sync that started after this call has ended. Never rejects. */
     syncNow: () => enqueueTask(runSync),
     /** Sends the profiles and currentSpeedUnit to the watch, if they have changed. */

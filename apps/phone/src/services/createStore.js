@@ -1,0 +1,17 @@
+/** Holds a value that React's useSyncExternalStore can follow. */
+export function createStore(initialState) {
+  const listeners = new Set();
+  let state = initialState;
+
+  return {
+    getState: () => state,
+    updateState(changes) {
+      state = { ...state, ...changes };
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
