@@ -1,5 +1,5 @@
 import { OWNER_PROFILE_ID } from '@tinless/core';
-import { listControls } from '@tinless/watch-state';
+import { listControls, TAP_DEBOUNCE_MS } from '@tinless/watch-state';
 import { generateRecording } from '../../dev/syntheticRecordings/index.js';
 import { createFakeWatchHost, createFixedClock } from '../../dev/watchHost.fake.js';
 import { createFakeWatchLink } from '../watchLink.fake.js';
@@ -48,6 +48,7 @@ export async function launchWatch({ link = createFakeWatchLink(), ...hostOptions
         throw new Error(`Screen ${getViewModel().screen} has no enabled control ${action}`);
       }
       if (action.startsWith('start')) sessionCount += 1;
+      host.skipTime(TAP_DEBOUNCE_MS);
       host.getRuntime().sendTap(action);
       await waitUntilIdle();
     }
@@ -55,7 +56,7 @@ export async function launchWatch({ link = createFakeWatchLink(), ...hostOptions
 
   async function playRallies(...winners) {
     for (const winner of winners) {
-      await host.advanceTime(RALLY_DURATION_MS);
+      await host.advanceTime(RALLY_DURATION_MS - TAP_DEBOUNCE_MS);
       await tapControls(`awardPoint:${winner}`);
     }
   }

@@ -7,7 +7,7 @@ const JOURNAL_NAME_PATTERN = /^journal-(.+)\.jsonl$/;
 const WRITE_EFFECT_TYPES = ['writeFile', 'appendFile'];
 const SWING_SAMPLES = generateRecording({ seed: 1, shots: [{ type: 'drive', strokeSide: 'forehand' }] }).samples;
 
-/** Longer than the watch's debounce, so that every score tap counts. */
+/** Longer than the watch's debounce, so that every tap counts. */
 const TAP_INTERVAL_MS = 1000;
 
 /** Any other action has a weight of 1. */
@@ -98,6 +98,7 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
   async function saveInterruptedSessions() {
     await host.launchApp();
     for (let count = 0; count < sessionRecords.size && listActions().includes('saveSession'); count += 1) {
+      host.skipTime(TAP_INTERVAL_MS);
       await tapAction('saveSession');
     }
   }

@@ -1,6 +1,7 @@
 import {
   act, fireEvent, render, screen,
 } from '@testing-library/react-native';
+import { TAP_DEBOUNCE_MS } from '@tinless/watch-state';
 import { launchWatch } from '../../../test/factories/watch.js';
 import App from '../App.js';
 
@@ -9,6 +10,7 @@ function renderApp(watch) {
 }
 
 async function pressControl(watch, name, role = 'button') {
+  watch.host.skipTime(TAP_DEBOUNCE_MS);
   fireEvent.press(screen.getByRole(role, { name }));
   await act(watch.waitUntilIdle);
 }

@@ -42,8 +42,13 @@ const ACTION_HANDLERS = {
   dismissPrompt: ({ sessionFlow }) => sessionFlow.dismissPrompt(),
 };
 
-/** Runs tap.action: a handler's name and its arguments, joined by colons. */
+/** An action is a handler's name and its arguments, joined by colons. */
+export function parseAction(action) {
+  const [name, ...actionArguments] = action.split(':');
+  return { name, actionArguments };
+}
+
 export function performAction(model, tap) {
-  const [name, ...actionArguments] = tap.action.split(':');
+  const { name, actionArguments } = parseAction(tap.action);
   ACTION_HANDLERS[name](model, actionArguments, tap);
 }

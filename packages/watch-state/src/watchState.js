@@ -3,7 +3,8 @@ import { createEffectCollector } from './effects.js';
 import { handleEvent } from './events.js';
 import { createTranslator } from './locales/translator.js';
 import { createModel } from './model.js';
-import { createViewModel, listControls } from './views/viewModel.js';
+import { createTapFilter } from './tapFilter.js';
+import { createViewModel } from './views/viewModel.js';
 
 function assertClockFields({ epochMs, monotonicMs }) {
   if (!Number.isFinite(epochMs) || !Number.isFinite(monotonicMs)) {
@@ -16,6 +17,7 @@ export function createWatchState() {
   const t = createTranslator();
   const effects = createEffectCollector();
   const clock = { epochMs: 0, monotonicMs: 0 };
+  const acceptTap = createTapFilter(clock);
   const eventsBeforeLaunch = [];
   let model = null;
   let viewModel = createViewModel(model, t);
@@ -25,13 +27,9 @@ export function createWatchState() {
     if (!isDeepEqual(nextViewModel, viewModel)) viewModel = nextViewModel;
   }
 
-  function isActionOnScreen(action) {
-    return Boolean(action) && listControls(viewModel).some((control) => control.action === action);
-  }
-
   /** Returns whether event may have changed anything visible. */
   function routeEvent(event) {
-    if (event.type === 'tap' && !isActionOnScreen(event.action)) return false;
+    if (event.type === 'tap' && !acceptTap(event.action, viewModel)) return false;
     if (model) return handleEvent(model, event);
     if (event.type !== 'launch') {
       eventsBeforeLaunch.push(event);

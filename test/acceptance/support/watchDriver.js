@@ -3,22 +3,24 @@ import { listRallyWinners } from '../../factories/match.js';
 
 const TILE_NAME_BY_WINNER = { me: /^Point to me/, opp: /^Point to opponent/ };
 
-/** Longer than the 500 ms in which a second score tap is ignored. */
+/** Longer than the 500 ms in which a second tap is ignored. */
 const TAP_INTERVAL_MS = 1000;
 
 /** Returns functions that play on the preview's watch, whose screen is the locator watch. */
 export function createWatchDriver(page, watch) {
-  const tapWatch = (name) => watch.getByRole('button', { name, exact: true }).click();
-
   function advanceWatchTime(durationMs) {
     return page.evaluate((ms) => window.devices.watch.host.advanceTime(ms), durationMs);
   }
 
+  async function tapWatch(name) {
+    const button = watch.getByRole('button', { name, exact: true });
+    await button.waitFor();
+    await advanceWatchTime(TAP_INTERVAL_MS);
+    await button.click();
+  }
+
   async function awardRallies(winners) {
-    for (const winner of winners) {
-      await advanceWatchTime(TAP_INTERVAL_MS);
-      await tapWatch(TILE_NAME_BY_WINNER[winner]);
-    }
+    for (const winner of winners) await tapWatch(TILE_NAME_BY_WINNER[winner]);
   }
 
   return {

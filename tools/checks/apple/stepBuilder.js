@@ -1,4 +1,4 @@
-import { BATCH_INTERVAL_MS } from '@tinless/watch-state';
+import { BATCH_INTERVAL_MS, TAP_DEBOUNCE_MS } from '@tinless/watch-state';
 import { createFakeSensorFeed } from '../../../dev/sensorFeed.fake.js';
 
 const START_EPOCH_MS = Date.parse('2027-01-06T18:30:00Z');
@@ -24,10 +24,6 @@ export function createStepBuilder() {
     addStep('launch', { permissions: { motion: 'granted', health }, batteryPercent: null });
   }
 
-  function tapControls(...actions) {
-    actions.forEach((action) => addStep('tap', { action, uuid: `session-${steps.length}`, utcOffsetMinutes: 60 }));
-  }
-
   function advanceTime(durationMs) {
     const endMs = monotonicMs + durationMs;
     while (monotonicMs < endMs) {
@@ -41,6 +37,13 @@ export function createStepBuilder() {
     }
   }
 
+  function tapControls(...actions) {
+    for (const action of actions) {
+      advanceTime(TAP_DEBOUNCE_MS);
+      addStep('tap', { action, uuid: `session-${steps.length}`, utcOffsetMinutes: 60 });
+    }
+  }
+
   /** Advances by durationMs, while the sensor loops recordingSamples. */
   function playRecording(recordingSamples, durationMs) {
     while (sensorFeed.getRemainingMs(monotonicMs) < durationMs) {
@@ -51,7 +54,7 @@ export function createStepBuilder() {
 
   function playRallies(winners, { recordingSamples, rallyDurationMs }) {
     for (const winner of winners) {
-      playRecording(recordingSamples, rallyDurationMs);
+      playRecording(recordingSamples, rallyDurationMs - TAP_DEBOUNCE_MS);
       tapControls(`awardPoint:${winner}`);
     }
   }

@@ -85,6 +85,7 @@ describe('the wrist app on this host', () => {
 
   async function tapControls(...actions) {
     for (const action of actions) {
+      TinlessDevice.getMonotonicMs.mockReturnValue(TinlessDevice.getMonotonicMs() + 1000);
       runtime.sendTap(action);
       await flushPromises();
     }
@@ -92,9 +93,7 @@ describe('the wrist app on this host', () => {
 
   async function scoreFirstPoint() {
     await launchApp();
-    await tapControls('openScreen:matchSetup', 'startMatch');
-    TinlessDevice.getMonotonicMs.mockReturnValue(20000);
-    await tapControls('awardPoint:me');
+    await tapControls('openScreen:matchSetup', 'startMatch', 'awardPoint:me');
   }
 
   async function saveSession() {

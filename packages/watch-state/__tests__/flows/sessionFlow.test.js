@@ -22,6 +22,7 @@ describe('ending a session', () => {
   it('saves once when Save is tapped twice', async () => {
     const watch = await launchWatch();
     await watch.tapControls('startPractice', 'endSession');
+    await watch.host.advanceTime(1000);
 
     watch.host.getRuntime().sendTap('saveSession');
     watch.host.getRuntime().sendTap('saveSession');
@@ -51,7 +52,7 @@ describe('ending a session', () => {
     const watch = await launchWatch();
     await watch.tapControls('startPractice', 'endSession');
 
-    await watch.host.advanceTime(60 * MINUTE_MS);
+    await watch.host.advanceTime(61 * MINUTE_MS);
 
     expect(await watch.pullPayloads()).toHaveLength(1);
   });
@@ -85,7 +86,7 @@ describe('a failed save', () => {
   it('is retried when left alone for an hour', async () => {
     const watch = await failToSaveMatch();
 
-    await watch.host.advanceTime(60 * MINUTE_MS);
+    await watch.host.advanceTime(61 * MINUTE_MS);
 
     expect(await watch.pullPayloads()).toHaveLength(1);
   });

@@ -1,7 +1,7 @@
 import { SESSION_LIMITS, sessionPayloadSchema } from '@tinless/core';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { LAUNCH_EPOCH_MS, launchWatch, MINUTE_MS } from '../../../../test/factories/watch.js';
+import { launchWatch, MINUTE_MS } from '../../../../test/factories/watch.js';
 
 describe('a saved payload', () => {
   it('passes the transfer schema with nothing left over', async () => {
@@ -29,14 +29,16 @@ describe('a saved payload', () => {
     expect(swing.t).toBeLessThan(points[1].scoredAt);
   });
 
-  it('does not end before it starts when events arrive out of order', async () => {
+  it('does not end before an event that arrived earlier', async () => {
     const watch = await launchWatch();
     await watch.tapControls('startPractice');
-    watch.host.skipTime(-5);
+    await watch.host.advanceTime(MINUTE_MS);
+    watch.host.emitEvent({ type: 'tap', action: 'endSession', monotonicMs: 0 });
 
-    const { session } = await watch.saveSession();
+    await watch.tapControls('saveSession');
 
-    expect(session.endedAt).toBe(session.startedAt);
+    const [{ session }] = await watch.pullPayloads();
+    expect(session.endedAt).toBe(session.startedAt + MINUTE_MS);
   });
 
   it('has null for what was not measured', async () => {
@@ -67,7 +69,7 @@ describe('a saved payload', () => {
     watch.host.emitEvent({ type: 'heartRate', bpm: 140, ageMs: 40000 });
 
     const { session } = await watch.saveSession();
-    expect(session.heartRateSamples).toEqual([[LAUNCH_EPOCH_MS + 20000, 140]]);
+    expect(session.heartRateSamples).toEqual([[session.startedAt + 20000, 140]]);
   });
 
   it('downsamples the heart rate of a long session', async () => {

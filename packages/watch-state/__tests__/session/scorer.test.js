@@ -2,26 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { launchWatch, MINUTE_MS } from '../../../../test/factories/watch.js';
 
 describe('scoring', () => {
-  it('ignores a second score tap within 500 ms', async () => {
-    const watch = await launchWatch();
-    await watch.startMatch([1, 0]);
-
-    await watch.host.advanceTime(499);
-    await watch.tapControls('awardPoint:opp');
-
-    expect(watch.getPoints()).toEqual([1, 0]);
-  });
-
-  it('counts a second score tap after 500 ms', async () => {
-    const watch = await launchWatch();
-    await watch.startMatch([1, 0]);
-
-    await watch.host.advanceTime(500);
-    await watch.tapControls('awardPoint:opp');
-
-    expect(watch.getPoints()).toEqual([1, 1]);
-  });
-
   it('lets a new server switch box', async () => {
     const watch = await launchWatch();
     await watch.startMatch([0, 1]);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createPhoneProfile, LAUNCH_EPOCH_MS, launchWatch } from '../../../../test/factories/watch.js';
+import { createPhoneProfile, launchWatch } from '../../../../test/factories/watch.js';
 
 function getPlayerLabel(watch) {
   return watch.findControl('openScreen:player').accessibilityLabel;
@@ -12,7 +12,8 @@ describe('settings from the phone', () => {
   ])('with a level edited %s leave the latest edit', async (_, offsetMs, expectedLevel) => {
     const watch = await launchWatch();
     await watch.tapControls('openScreen:player', 'selectSkillLevel:advanced');
-    const profile = createPhoneProfile({ skillLevel: 'beginner', skillLevelUpdatedAt: LAUNCH_EPOCH_MS + offsetMs });
+    const skillLevelUpdatedAt = watch.host.readClock().epochMs + offsetMs;
+    const profile = createPhoneProfile({ skillLevel: 'beginner', skillLevelUpdatedAt });
 
     await watch.pushSettings({ profiles: [profile] });
 

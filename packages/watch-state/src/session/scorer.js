@@ -1,7 +1,5 @@
 import { canUndoPoint, getOppositeBox, SESSION_LIMITS } from '@tinless/core';
 
-/** Wet fingers bounce on the screen. */
-const SCORE_DEBOUNCE_MS = 500;
 const REST_WARNING_MS = 15000;
 const POINT_HAPTIC_BY_WINNER = { me: 'pointMe', opp: 'pointOpp' };
 
@@ -15,13 +13,10 @@ function selectPointHaptic(matchState) {
 /** Turns score taps into checkpointed entries, with their haptics and those of the rest timer. */
 export function createScorer(log, effects) {
   const { data } = log;
-  let lastScoreTapMs = -Infinity;
   let lastRestCheckMs = log.getTimeMs();
 
   function awardPoint(winner) {
-    const isBounce = log.getTimeMs() - lastScoreTapMs < SCORE_DEBOUNCE_MS;
-    if (isBounce || data.match.points.length >= SESSION_LIMITS.pointCount) return;
-    lastScoreTapMs = log.getTimeMs();
+    if (data.match.points.length >= SESSION_LIMITS.pointCount) return;
     log.commitEntry('point', { winner });
     effects.playHaptic(selectPointHaptic(data.matchState));
   }

@@ -72,7 +72,6 @@ export function createWorkoutEndedView({ device }, t) {
   ]);
 }
 
-/** Keep comes last, where Discard just was, so that a bouncing finger cannot confirm. */
 export function createConfirmDiscardView(_, t) {
   return createListView([
     ...createMessageBlocks('confirmDiscard', null, t),
