@@ -6,7 +6,7 @@
  * A purchase is `{ storePurchaseId, environment, plan, isGranted, expiresAt, statedAt }`, with
  * times in epoch milliseconds. The first migration describes the fields.
  */
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
@@ -17,32 +17,37 @@ import { createGoogleVerifier } from './google.verifier.js';
 const GOOGLE_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const GOOGLE_SOCKET_TIMEOUT_MS = 10000;
 
-/** Returns `parseText` of the file. The error omits its cause, which may quote the secret. */
-function readSecretFile(path, expectedContent, parseText) {
-  const text = readFileSync(path, 'utf8');
+/** Returns `parseBytes` of the file. The error omits its cause, which may quote a secret. */
+function readCredentialFile(path, expectedContent, parseBytes) {
+  const bytes = readFileSync(path);
   try {
-    return parseText(text);
+    return parseBytes(bytes);
   } catch {
     throw new Error(`${path} must contain ${expectedContent}`);
   }
 }
 
-function parsePrivateKey(text) {
-  return createPrivateKey(text).export({ type: 'pkcs8', format: 'pem' });
+function parseCertificate(bytes) {
+  return new X509Certificate(bytes).raw;
 }
 
-function parseServiceAccount(text) {
-  const account = JSON.parse(text);
+function parsePrivateKey(pem) {
+  return createPrivateKey(pem).export({ type: 'pkcs8', format: 'pem' });
+}
+
+function parseServiceAccount(bytes) {
+  const account = JSON.parse(bytes.toString());
   return { email: account.client_email, key: parsePrivateKey(account.private_key) };
 }
 
 function loadAppleVerifier({
   appAppleId, issuerId, keyId, keyFile, rootCertificateFiles,
 }) {
-  const signingKey = readSecretFile(keyFile, 'a PEM private key', parsePrivateKey);
+  const signingKey = readCredentialFile(keyFile, 'a PEM private key', parsePrivateKey);
   return createAppleVerifier({
     appAppleId,
-    rootCertificates: rootCertificateFiles.map((path) => readFileSync(path)),
+    rootCertificates: rootCertificateFiles
+      .map((path) => readCredentialFile(path, 'an X.509 certificate', parseCertificate)),
     createApiClient: (environment) => (
       new AppStoreServerAPIClient(signingKey, keyId, issuerId, APPLICATION_ID, environment)
     ),
@@ -50,7 +55,7 @@ function loadAppleVerifier({
 }
 
 function loadGoogleVerifier({ serviceAccountFile }) {
-  const account = readSecretFile(serviceAccountFile, 'a service account key', parseServiceAccount);
+  const account = readCredentialFile(serviceAccountFile, 'a service account key', parseServiceAccount);
   return createGoogleVerifier(androidpublisher({
     version: 'v3',
     auth: new auth.JWT({ ...account, scopes: [GOOGLE_SCOPE] }),

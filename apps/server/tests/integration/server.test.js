@@ -54,6 +54,16 @@ function writeTemporaryFile(content) {
   return path;
 }
 
+function createAppleVariables(certificatePath) {
+  return {
+    APPLE_APP_ID: '1',
+    APPLE_ISSUER_ID: 'issuer',
+    APPLE_KEY_ID: 'key',
+    APPLE_KEY_FILE: writeTemporaryFile(generateKeyPair().privateKey),
+    APPLE_ROOT_CERTIFICATE_FILES: certificatePath,
+  };
+}
+
 it.each(STORES)('answers a purchase from %s with 503 when started without credentials', async (store) => {
   const user = await registerUser(await waitForServerUrl(spawnServer({ NODE_ENV: 'development' })));
   const { receipt } = await createFakeBilling().purchase('yearly');
@@ -63,13 +73,8 @@ it.each(STORES)('answers a purchase from %s with 503 when started without creden
 });
 
 it('refuses a fake receipt when started with Apple credentials', async () => {
-  const child = spawnServer({
-    APPLE_APP_ID: '1',
-    APPLE_ISSUER_ID: 'issuer',
-    APPLE_KEY_ID: 'key',
-    APPLE_KEY_FILE: writeTemporaryFile(generateKeyPair().privateKey),
-    APPLE_ROOT_CERTIFICATE_FILES: writeTemporaryFile(createSigningAuthority().rootCertificate),
-  });
+  const certificatePath = writeTemporaryFile(createSigningAuthority().rootCertificate);
+  const child = spawnServer(createAppleVariables(certificatePath));
   const user = await registerUser(await waitForServerUrl(child));
   const { receipt } = await createFakeBilling().purchase('yearly');
 
@@ -90,6 +95,13 @@ it('names a malformed credentials file without quoting it', async () => {
 
   expect(await waitForFailure(spawnServer({ GOOGLE_SERVICE_ACCOUNT_FILE: path })))
     .toEqual({ exitCode: 1, output: `${path} must contain a service account key\n` });
+});
+
+it('names a file that is not a certificate', async () => {
+  const path = writeTemporaryFile('<html>');
+
+  expect(await waitForFailure(spawnServer(createAppleVariables(path))))
+    .toEqual({ exitCode: 1, output: `${path} must contain an X.509 certificate\n` });
 });
 
 it('exits with one line when DATABASE_URL is missing', async () => {
