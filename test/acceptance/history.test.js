@@ -45,6 +45,17 @@ describe('History', () => {
     await expectVisible(phone.getByRole('heading', { name: 'Shots', exact: true }));
   });
 
+  it('calls a session Yesterday once midnight passes with the app open', async () => {
+    const { page, phone } = await openTestPreview({
+      nowMs: NOW_MS, sessions: [{ startedAt: NOW_MS }],
+    });
+    await expectVisible(phone.getByRole('heading', { name: 'Today' }));
+
+    await page.clock.fastForward('04:01:00');
+
+    await expectVisible(phone.getByRole('heading', { name: 'Yesterday' }));
+  });
+
   it('reaches the oldest of 90 sessions with under half of the rows mounted', async () => {
     const sessions = Array.from({ length: 90 }, (_, index) => ({
       id: `session-${index}`, startedAt: NOW_MS - index * DAY_MS, drillType: index === 89 ? 'lob' : null,

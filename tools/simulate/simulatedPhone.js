@@ -42,6 +42,7 @@ export function createSimulatedPhone({ chance, database, watchLink }) {
       watchLink: interceptCalls(watchLink, ['pullPending', 'ack', 'pushSettings', 'getStatus'], countCall),
       health: interceptCalls(health, ['getPermissionStatus', 'writeWorkout'], countCall),
       onDatabaseChange() {},
+      onStudentSessions() {},
     });
     await syncService.syncNow();
     await syncService.pushSettings('kmh');

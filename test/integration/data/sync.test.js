@@ -16,6 +16,7 @@ let link;
 let health;
 let watchMessages;
 let onDatabaseChange;
+let onStudentSessions;
 let syncService;
 
 beforeEach(async () => {
@@ -24,11 +25,12 @@ beforeEach(async () => {
   health = createFakeHealth();
   watchMessages = [];
   onDatabaseChange = vi.fn();
+  onStudentSessions = vi.fn();
   link.watchEndpoint.onMessage((text) => {
     watchMessages.push(v.parse(phoneMessageSchema, JSON.parse(text)));
   });
   syncService = createSyncService({
-    database, watchLink: link.watchLink, health, onDatabaseChange,
+    database, watchLink: link.watchLink, health, onDatabaseChange, onStudentSessions,
   });
 });
 
@@ -55,6 +57,16 @@ describe('sessions from the watch', () => {
     await syncService.syncNow();
 
     expect(await database.executeSql('SELECT code FROM achievements')).toContainEqual({ code: 'firstSession' });
+  });
+
+  it('are reported by name for students only', async () => {
+    await createProfile(database, { id: 'student', name: 'Asha', nowMs: 1 });
+    sendSession('own');
+    sendSession('lesson', { profileId: 'student' });
+
+    await syncService.syncNow();
+
+    expect(onStudentSessions.mock.calls).toEqual([[['Asha']]]);
   });
 
   it('wait while the watch is out of reach', async () => {

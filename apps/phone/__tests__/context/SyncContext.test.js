@@ -48,6 +48,14 @@ describe('SyncProvider', () => {
     expect(await screen.findByText('synced 1')).toBeOnTheScreen();
   });
 
+  it('says whose session has arrived when it is not the owner’s', async () => {
+    const { link } = await renderSynced();
+
+    link.watchEndpoint.sendSession('late', JSON.stringify(createSessionPayload({ profileId: 'deleted' })));
+
+    expect(await screen.findByText('New in History for Unassigned')).toBeOnTheScreen();
+  });
+
   it('writes a pending workout on returning from the health settings', async () => {
     const health = createFakeHealth({ permissionStatus: 'denied' });
     AppState.addEventListener.mockClear();

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { invalidateDatabaseQueries } from '../hooks/useDatabaseQuery.js';
 import { useProfiles } from '../hooks/useProfiles.js';
 import { createSyncService } from '../services/sync/syncService.js';
@@ -9,11 +10,14 @@ import { createRequiredContext } from './createRequiredContext.js';
 import { useDatabase } from './DatabaseContext.js';
 import { useServices } from './ServicesContext.js';
 import { useSettings } from './SettingsContext.js';
+import { useToast } from './ToastContext.js';
 
 const [SyncContext, useSyncService] = createRequiredContext('SyncProvider');
 
 /** Syncs on launch, on foreground and on arrival. It sits above the paywall, for free players. */
 export function SyncProvider({ children }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
   const { watchLink, health } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
@@ -21,8 +25,13 @@ export function SyncProvider({ children }) {
   const { data: profiles } = useProfiles();
 
   const syncService = useMemo(() => createSyncService({
-    database, watchLink, health, onDatabaseChange: () => invalidateDatabaseQueries(queryClient),
-  }), [database, watchLink, health, queryClient]);
+    database,
+    watchLink,
+    health,
+    onDatabaseChange: () => invalidateDatabaseQueries(queryClient),
+    // History shows one profile, so a student's session would otherwise arrive unseen.
+    onStudentSessions: (names) => showToast(t('sync.arrivedFor', { names: names.join(', ') }), 'info'),
+  }), [database, watchLink, health, queryClient, showToast, t]);
 
   useEffect(() => {
     syncService.syncNow();

@@ -32,7 +32,7 @@ function getHealthState({ healthState, profileId }, source) {
 /**
  * Stores a validated session record in one transaction. source is 'watch' or 'file', and only a
  * file overrides a tombstone. A stored session is never changed. Returns
- * `{ kind: 'imported' | 'duplicate' | 'deleted' }`.
+ * `{ kind: 'imported', profileId }` or `{ kind: 'duplicate' | 'deleted' }`.
  */
 export async function importSessionRecord(database, record, source) {
   const { session, profileState } = record;
@@ -62,7 +62,7 @@ export async function importSessionRecord(database, record, source) {
   }
   await database.sqlBatch(statements);
   await unlockAchievements(database, profileId);
-  return { kind: 'imported' };
+  return { kind: 'imported', profileId };
 }
 
 /**

@@ -23,6 +23,7 @@ export default {
   },
   sync: {
     syncedAt: 'Synced {{time}}',
+    arrivedFor: 'New in History for {{names}}',
     failureTitle: 'The last sync didn’t finish',
     state: {
       syncing: 'Syncing…',

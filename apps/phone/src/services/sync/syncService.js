@@ -23,15 +23,24 @@ function selectWatchFields({
 /**
  * Keeps the database, the watch and the health store in step. getState() returns status
  * ('syncing', 'synced' or 'failed'), watchStatus, lastSyncedAt and the counts of sessions that
- * stay on the watch. onDatabaseChange is called after a sync has written to the database.
+ * stay on the watch. onDatabaseChange is called after a sync has written to the database, and
+ * onStudentSessions(profileNames) after it has stored sessions that are not the owner's.
  */
 export function createSyncService({
-  database, watchLink, health, onDatabaseChange,
+  database, watchLink, health, onDatabaseChange, onStudentSessions,
 }) {
   const { getState, updateState, subscribe } = createStore(INITIAL_STATE);
   let speedUnit = null;
   let pushedSettingsText = null;
   let lastTask = Promise.resolve();
+
+  async function reportStudentSessions(results) {
+    const profileIds = results.map((result) => result.profileId);
+    const profileNames = (await listProfiles(database))
+      .filter(({ id }) => id !== OWNER_PROFILE_ID && profileIds.includes(id))
+      .map(({ name }) => name);
+    if (profileNames.length > 0) onStudentSessions(profileNames);
+  }
 
   async function importSessions() {
     const results = await pullSessions({ database, watchLink }).catch((error) => {
@@ -40,7 +49,10 @@ export function createSyncService({
       throw error;
     });
     const countKind = (kind) => results.filter((result) => result.kind === kind).length;
-    if (countKind('imported') > 0) onDatabaseChange();
+    if (countKind('imported') > 0) {
+      onDatabaseChange();
+      await reportStudentSessions(results);
+    }
     updateState({ unreadableCount: countKind('invalid'), newerVersionCount: countKind('newerVersion') });
     const failure = results.find((result) => result.kind === 'failed');
     if (failure) throw new Error(`Could not store session ${failure.sessionId}: ${failure.reason}`);
