@@ -44,8 +44,8 @@ describe('formatTip', () => {
     expect(formatCorrection({ level: 'beginner' }).body).toMatch(/^Good work: 8 of 22/);
   });
 
-  it('does not tell a beginner that nothing went right', () => {
-    const { body } = formatCorrection({ level: 'beginner', parameters: { successCount: 0 } });
+  it('does not tell a beginner that almost nothing went right', () => {
+    const { body } = formatCorrection({ level: 'beginner', parameters: { successCount: 2 } });
 
     expect(body).toMatch(/^You put in 22 of these/);
   });

@@ -86,6 +86,14 @@ describe('createSessionTips', () => {
     expect(tips).toMatchObject([{ code: 'improved', parameters: { scoreGain: 14 } }]);
   });
 
+  it.each([[4, 'highQuality'], [40, 'improved']])('praises a small gain over %i swings as %s', (swingCount, expectedCode) => {
+    const baselines = [createBaseline({ meanScore: 80 })];
+
+    const [tip] = getTips(createSwings(swingCount, { score: 84 }), { baselines });
+
+    expect(tip.code).toBe(expectedCode);
+  });
+
   it('ignores a baseline of fewer than 20 swings', () => {
     const baselines = [createBaseline({ n: 19 })];
 

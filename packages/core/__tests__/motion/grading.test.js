@@ -8,7 +8,7 @@ import {
 function gradeFeatures(features, options) {
   return gradeSwing(
     {
-      hesitation: 0, peakSpeed: 80, followThroughDegrees: 100, hasFollowThrough: true, ...features,
+      hesitation: 0, peakSpeed: 80, followThroughDegrees: 90, hasFollowThrough: true, ...features,
     },
     { shotType: 'drive', skillLevel: 'intermediate', ...options },
   );
@@ -98,7 +98,7 @@ it.each([
   ['intermediate', 'yellow'],
   ['advanced', 'red'],
 ])('grades one modest swing at %s level as %s', (skillLevel, expectedGrade) => {
-  const features = { hesitation: 0.08, peakSpeed: 65, followThroughDegrees: 80 };
+  const features = { hesitation: 0.08, peakSpeed: 65, followThroughDegrees: 72 };
 
   expect(gradeFeatures(features, { skillLevel }).grade).toBe(expectedGrade);
 });

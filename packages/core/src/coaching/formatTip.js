@@ -2,6 +2,9 @@ import { convertSpeed } from '../display/index.js';
 
 const PRAISE_CODES = ['improved', 'highQuality'];
 
+/** A beginner is told what went right, but "1 of 15" does not encourage. */
+const MIN_CITED_SUCCESS_SHARE = 0.25;
+
 function formatPraise({ code, shotType, parameters }, t) {
   const values = { ...parameters, shots: t(`terms:shotNoun.${shotType}_other`) };
   return {
@@ -17,9 +20,9 @@ function formatShotName(shotType, strokeSide, t) {
 }
 
 function formatEvidence({ code, level, parameters }, t, speedUnit) {
-  // A beginner is told what went right, so a count of zero needs its own sentence.
-  const hasNoSuccess = level === 'beginner' && parameters.successCount === 0;
-  return t(`coaching:evidence.${code}.${hasNoSuccess ? 'beginnerWithoutSuccess' : level}`, {
+  const hasLittleSuccess = level === 'beginner'
+    && parameters.successCount < MIN_CITED_SUCCESS_SHARE * parameters.swingCount;
+  return t(`coaching:evidence.${code}.${hasLittleSuccess ? 'beginnerWithLittleSuccess' : level}`, {
     ...parameters,
     speed: Math.round(convertSpeed(parameters.speed, speedUnit)),
     referenceSpeed: Math.round(convertSpeed(parameters.referenceSpeed, speedUnit)),

@@ -4,6 +4,8 @@ import { MIN_BASELINE_SWING_COUNT } from '../motion/grading.js';
 
 /** The gain over baseline.meanScore that counts as an improvement. */
 const MIN_SCORE_GAIN = 3;
+/** Recorded scores of one type vary by about this much, so a few swings need a larger gain. */
+const SCORE_DEVIATION = 15;
 
 /**
  * Returns `{ code, parameters }` when shotSwings beat their baseline or average a green score,
@@ -16,6 +18,7 @@ export function createPraiseTip(shotSwings, baseline) {
   const parameters = {
     swingCount, greenCount, qualityScore, scoreGain,
   };
-  if (scoreGain >= MIN_SCORE_GAIN) return { code: 'improved', parameters };
+  const minScoreGain = Math.max(MIN_SCORE_GAIN, SCORE_DEVIATION / Math.sqrt(swingCount));
+  if (scoreGain >= minScoreGain) return { code: 'improved', parameters };
   return qualityScore >= MIN_GREEN_SCORE ? { code: 'highQuality', parameters } : null;
 }

@@ -4,16 +4,16 @@ import { getRamp } from './signal.js';
 export const MIN_BASELINE_SWING_COUNT = 20;
 
 /**
- * An intermediate player's targets. The drive's and the serve's are close to the recorded club
- * player's, and the others scale the drive's by how each shot is coached. Touch shots are not
- * better for being faster.
+ * An intermediate player's targets. Those of the common shots are close to the recorded club
+ * player's medians, and the others scale the drive's by how each shot is coached. Touch shots are
+ * not better for being faster.
  */
 const SHOT_TARGETS = {
   serve: { speed: 80, followThroughDegrees: 130, isTouchShot: false },
-  drive: { speed: 80, followThroughDegrees: 100, isTouchShot: false },
-  crossCourt: { speed: 85, followThroughDegrees: 105, isTouchShot: false },
-  boast: { speed: 60, followThroughDegrees: 70, isTouchShot: true },
-  drop: { speed: 32, followThroughDegrees: 45, isTouchShot: true },
+  drive: { speed: 80, followThroughDegrees: 90, isTouchShot: false },
+  crossCourt: { speed: 85, followThroughDegrees: 95, isTouchShot: false },
+  boast: { speed: 70, followThroughDegrees: 70, isTouchShot: true },
+  drop: { speed: 32, followThroughDegrees: 40, isTouchShot: true },
   lob: { speed: 42, followThroughDegrees: 80, isTouchShot: true },
   volley: { speed: 65, followThroughDegrees: 70, isTouchShot: false },
   kill: { speed: 100, followThroughDegrees: 80, isTouchShot: false },

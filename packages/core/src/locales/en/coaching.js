@@ -16,25 +16,25 @@ export default {
   evidence: {
     smoothness: {
       beginner: 'Good work: {{successCount}} of {{swingCount}} flowed well.',
-      beginnerWithoutSuccess: 'You put in {{swingCount}} of these, and rhythm comes with practice.',
+      beginnerWithLittleSuccess: 'You put in {{swingCount}} of these, and rhythm comes with practice.',
       intermediate: 'Your swing had a hitch on {{faultCount}} of {{swingCount}}.',
-      advanced: 'Smoothness averaged {{componentScore}}, with {{faultCount}} of {{swingCount}} under 80.',
+      advanced: 'Smoothness averaged {{componentScore}}, with {{faultCount}} of {{swingCount}} below target.',
     },
     followThrough: {
       beginner: 'Good work: {{successCount}} of {{swingCount}} had a full finish.',
-      beginnerWithoutSuccess: 'You put in {{swingCount}} of these, and a full finish is the next step.',
+      beginnerWithLittleSuccess: 'You put in {{swingCount}} of these, and a full finish is the next step.',
       intermediate: 'Your swing stopped short on {{faultCount}} of {{swingCount}}.',
-      advanced: 'Follow-through averaged {{componentScore}}, with {{faultCount}} of {{swingCount}} under 80.',
+      advanced: 'Follow-through averaged {{componentScore}}, with {{faultCount}} of {{swingCount}} below target.',
     },
     tooSlow: {
       beginner: 'Good work: {{successCount}} of {{swingCount}} had the right pace.',
-      beginnerWithoutSuccess: 'You put in {{swingCount}} of these, and pace comes with confidence.',
+      beginnerWithLittleSuccess: 'You put in {{swingCount}} of these, and pace comes with confidence.',
       intermediate: 'Your swing was short of pace on {{faultCount}} of {{swingCount}}.',
       advanced: 'Speed scored {{componentScore}}: {{faultCount}} of {{swingCount}} were slow, averaging {{speed}} {{unit}} against a target of {{referenceSpeed}}.',
     },
     tooFast: {
       beginner: 'Good work: {{successCount}} of {{swingCount}} had the right weight.',
-      beginnerWithoutSuccess: 'You put in {{swingCount}} of these, and touch comes with practice.',
+      beginnerWithLittleSuccess: 'You put in {{swingCount}} of these, and touch comes with practice.',
       intermediate: 'You overhit {{faultCount}} of {{swingCount}}.',
       advanced: 'Speed scored {{componentScore}}: {{faultCount}} of {{swingCount}} were overhit, averaging {{speed}} {{unit}} against a target of {{referenceSpeed}}.',
     },
