@@ -1,3 +1,5 @@
+import { clamp } from '../../packages/core/src/motion/signal.js';
+
 /** A shot starts and ends in the ready position, this long before and after contact. */
 export const PREPARATION_MS = 1200;
 export const RECOVERY_MS = 800;
@@ -10,12 +12,14 @@ const HITCH_MS = 160;
 /** The share of the downswing that a hitch covers at a quality of 0. */
 const MAX_HITCH = 0.25;
 
-const READY_POSE = { heading: 0, elevation: -30, roll: -90 };
+const READY_POSE = {
+  tilt: 0, heading: 0, elevation: -30, roll: -90,
+};
 /** At contact the palm faces forwards on a forehand, and tilts down on a backhand. */
 const CONTACT_ROLL = { forehand: -90, backhand: -50 };
 
 function clampFraction(fraction) {
-  return Math.min(1, Math.max(0, fraction));
+  return clamp(fraction, 0, 1);
 }
 
 function easeInOut(fraction) {
@@ -29,7 +33,8 @@ function getHitch(timeBeforeTopMs) {
 
 /**
  * Returns a function from the time since contact, in ms, to a right forearm's heading, elevation
- * and roll in degrees. A lower quality adds a hitch and cuts the follow-through short.
+ * and roll, and the tilt of the swing's plane, in degrees. A lower quality adds a hitch and cuts
+ * the follow-through short.
  */
 export function createArmMotion(shape, { strokeSide, quality, speedFactor }) {
   const direction = strokeSide === 'forehand' ? 1 : -1;
@@ -59,6 +64,7 @@ export function createArmMotion(shape, { strokeSide, quality, speedFactor }) {
       heading: blendFromReady(READY_POSE.heading, direction * heading),
       elevation: blendFromReady(READY_POSE.elevation, elevation),
       roll: blendFromReady(READY_POSE.roll, CONTACT_ROLL[strokeSide] + direction * roll),
+      tilt: blendFromReady(READY_POSE.tilt, direction * shape.tilt),
     };
   };
 }

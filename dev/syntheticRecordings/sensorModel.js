@@ -1,14 +1,14 @@
+import { GRAVITY } from '../../packages/core/src/motion/orientation.js';
+import { DEGREES_PER_RADIAN } from '../../packages/core/src/motion/signal.js';
 import { getCrossProduct, getDotProduct, subtractVectors } from '../../packages/core/src/motion/vectors.js';
 
-const GRAVITY = 9.81;
 const ARM_RADIUS_METERS = 0.45;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const DERIVATIVE_STEP_MS = 2;
 
 /** Returns the axes of a watch on a right wrist, with +x towards the elbow, in court axes. */
 function getDeviceAxes(pose) {
-  const [heading, elevation, roll] = [pose.heading, pose.elevation, pose.roll]
-    .map((degrees) => degrees * RADIANS_PER_DEGREE);
+  const [heading, elevation, roll, tilt] = [pose.heading, pose.elevation, pose.roll, pose.tilt ?? 0]
+    .map((degrees) => degrees / DEGREES_PER_RADIAN);
   const xAxis = {
     x: -Math.cos(elevation) * Math.cos(heading),
     y: -Math.cos(elevation) * Math.sin(heading),
@@ -21,7 +21,11 @@ function getDeviceAxes(pose) {
     y: unrolledYAxis.y * Math.cos(roll) + unrolledZAxis.y * Math.sin(roll),
     z: unrolledZAxis.z * Math.sin(roll),
   };
-  return [xAxis, yAxis, getCrossProduct(xAxis, yAxis)];
+  return [xAxis, yAxis, getCrossProduct(xAxis, yAxis)].map(({ x, y, z }) => ({
+    x,
+    y: y * Math.cos(tilt) - z * Math.sin(tilt),
+    z: y * Math.sin(tilt) + z * Math.cos(tilt),
+  }));
 }
 
 /** Returns the ideal [ax, ay, az, gx, gy, gz] at timeMs of an arm that moves as getPose says. */

@@ -1,3 +1,5 @@
+import { getRamp } from '../../packages/core/src/motion/signal.js';
+
 /**
  * How each shot is played at its best, from coaching descriptions. Angles are in degrees:
  * backswing and followThrough are the forearm's heading before and after contact, elevations are
@@ -9,16 +11,16 @@ const SHOT_SHAPES = {
     backswing: 110, followThrough: 160, elevations: [25, 36, 5], roll: 135, downswingMs: 115,
   },
   drive: {
-    backswing: 95, followThrough: 135, elevations: [15, -30, -10], roll: 80, downswingMs: 118,
+    backswing: 95, followThrough: 122, elevations: [15, -30, -10], roll: 80, downswingMs: 118,
   },
   crossCourt: {
-    backswing: 128, followThrough: 145, elevations: [25, -25, -10], roll: 160, downswingMs: 150,
+    backswing: 128, followThrough: 132, elevations: [25, -25, -10], roll: 160, downswingMs: 150,
   },
   boast: {
     backswing: 85, followThrough: 100, elevations: [0, -22, -15], roll: 0, downswingMs: 130,
   },
   drop: {
-    backswing: 60, followThrough: 70, elevations: [-15, -35, -35], roll: 120, downswingMs: 175,
+    backswing: 60, followThrough: 63, elevations: [-15, -35, -35], roll: 120, downswingMs: 175,
   },
   lob: {
     backswing: 75, followThrough: 75, elevations: [-25, -42, 38], roll: 110, downswingMs: 175,
@@ -36,6 +38,16 @@ const SPEED_VARIATION = 0.03;
 const FOLLOW_THROUGH_VARIATION = 0.08;
 const ELEVATION_VARIATIONS_DEGREES = [12, 7, 10];
 
+/**
+ * The most that a swing's plane tilts, in degrees. Ground strokes reach for balls at any height,
+ * whereas a lob must rise and a kill must descend.
+ */
+const MAX_TILT_DEGREES = {
+  serve: 20, drive: 70, crossCourt: 60, boast: 70, drop: 25, lob: 20, volley: 45, kill: 15,
+};
+/** The quality at which the plane never tilts, then the quality at which it tilts the most. */
+const TILT_QUALITY_RAMP = [0.95, 0.65];
+
 /** Returns the shape of one swing of type. getNoise returns random numbers from -1 to 1. */
 export function createShotShape(type, quality, getNoise) {
   const shape = SHOT_SHAPES[type];
@@ -48,5 +60,6 @@ export function createShotShape(type, quality, getNoise) {
     elevations: shape.elevations.map((degrees, index) => (
       degrees + getVariation(ELEVATION_VARIATIONS_DEGREES[index])
     )),
+    tilt: MAX_TILT_DEGREES[type] * getRamp(quality, ...TILT_QUALITY_RAMP) * getNoise(),
   };
 }
