@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { SHOT_TYPES } from '../../src/index.js';
 import { getReferenceSpeed, gradeSwing } from '../../src/motion/grading.js';
 import {
-  analyzeSamples, analyzeShots, DRIVE, generateRows,
+  analyzeSamples, analyzeShots, DRIVE, generateRows, repeatShot,
 } from './support.js';
 
 function gradeFeatures(features, options) {
@@ -36,9 +36,9 @@ describe('smoothness', () => {
   });
 
   it.each(SHOT_TYPES)('of a %s ignores the stop at the top of the backswing', (type) => {
-    const [swing] = analyzeShots([{ type, quality: 1 }]);
+    const swings = analyzeShots(repeatShot({ type, quality: 1, pauseMs: 0 }, 20));
 
-    expect(swing.smoothnessScore).toBeGreaterThanOrEqual(95);
+    expect(Math.min(...swings.map((swing) => swing.smoothnessScore))).toBeGreaterThanOrEqual(95);
   });
 
   it.each(SHOT_TYPES)('of a %s does not fall with ball contact', (type) => {

@@ -21,12 +21,20 @@ function getRegainedRate(sweepRates, startIndex, endIndex) {
   return regainedRate;
 }
 
+function findLocalMinimumIndex(values, startIndex) {
+  let index = startIndex;
+  while (values[index + 1] < values[index]) index += 1;
+  while (values[index - 1] < values[index]) index -= 1;
+  return index;
+}
+
 /**
  * Returns the sweep rate lost and then regained before contact, as a share of peakSweepRate.
- * Slowing at topIndex, the top of the backswing, is part of every swing and does not count.
+ * Slowing around topIndex, the top of the backswing, is part of every swing and does not count.
  */
 export function getHesitation(sweepRates, { topIndex, peakSweepRate }) {
-  const regainedRate = getRegainedRate(sweepRates, SWING_START_INDEX, topIndex)
-    + getRegainedRate(sweepRates, topIndex, END_INDEX);
+  const slowestIndex = findLocalMinimumIndex(sweepRates, topIndex);
+  const regainedRate = getRegainedRate(sweepRates, SWING_START_INDEX, slowestIndex)
+    + getRegainedRate(sweepRates, slowestIndex, END_INDEX);
   return regainedRate / Math.max(peakSweepRate, MIN_REFERENCE_RATE);
 }
