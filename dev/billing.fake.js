@@ -3,8 +3,6 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const DURATION_MS_BY_PLAN = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
 const PRICE_BY_PLAN = { monthly: 4.99, yearly: 29.99, lifetime: 79.99 };
 
-export const PURCHASE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed'];
-
 function createTransaction(plan) {
   const nowMs = Date.now();
   return {
@@ -90,7 +88,7 @@ export function createFakeBilling({ storage = null, ownedPlan = null } = {}) {
   };
 
   const controls = {
-    /** Sets how every later purchase ends: one of PURCHASE_OUTCOMES. */
+    /** Sets how every later purchase ends: 'purchased', 'pending', 'cancelled' or 'failed'. */
     setPurchaseOutcome(outcome) {
       purchaseOutcome = outcome;
     },

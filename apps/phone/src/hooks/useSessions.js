@@ -2,8 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDatabase } from '../context/DatabaseContext.js';
 import { getSessionRecord } from '../database/sessionRecords.js';
 import {
-  deleteSession, getSession, listSessionPage, moveSession, updateSessionNotes,
-  updateSessionOpponent,
+  deleteSession, listSessionPage, moveSession, updateSessionNotes, updateSessionOpponent,
 } from '../database/sessions.js';
 import {
   DATABASE_QUERY_KEY, DATABASE_QUERY_OPTIONS, useDatabaseMutation, useDatabaseQuery,
@@ -24,11 +23,6 @@ export function useSessionPages(profileId) {
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   });
-}
-
-/** data is the session with its summary figures, or null once it is deleted. */
-export function useSession(sessionId) {
-  return useDatabaseQuery(['session', sessionId], (database) => getSession(database, sessionId));
 }
 
 /** data is `{ session, swings, games, points, tips }`, or null once the session is deleted. */
