@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   stacked: { paddingVertical: SPACING.xs },
   name: { minWidth: 88 },
-  fill: { flexGrow: 1 },
+  fill: { flex: 1 },
   bar: { minWidth: SPACING.sm },
   figure: { minWidth: 26 },
 });
@@ -36,7 +36,7 @@ export default function ShotRow({ shot, maxSwingCount, onPress }) {
       style={isStacked ? styles.stacked : styles.inline}
     >
       <AppText style={styles.name}>{name}</AppText>
-      <View style={[styles.inline, styles.fill]}>
+      <View style={[styles.inline, !isStacked && styles.fill]}>
         <View aria-hidden style={styles.fill}>
           <GradeBar counts={shot} height={10} style={[styles.bar, { width: barWidth }]} />
         </View>
