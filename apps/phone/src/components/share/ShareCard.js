@@ -9,17 +9,10 @@ import { createCardContent } from './cardContent.js';
 import { CARD_SIZES, toPoints } from './cardLayout.js';
 import CardText from './CardText.js';
 
-/** Returns the width in pixels at which the court fits in the height that the text leaves. */
-function getCourtWidth({ sizeName, hasNames, hasGrades }) {
-  if (sizeName === 'story') return 908;
-  if (!hasGrades) return hasNames ? 670 : 860;
-  return hasNames ? 470 : 670;
-}
-
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: toPoints(86) },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  court: { flex: 1, justifyContent: 'center' },
+  court: { flex: 1, marginTop: toPoints(24), marginBottom: toPoints(36) },
   section: { marginTop: toPoints(40) },
   gradeBar: {
     gap: toPoints(6), marginBottom: toPoints(22), borderRadius: toPoints(9), overflow: 'hidden',
@@ -32,7 +25,6 @@ export default function ShareCard({ record, sizeName, names = null }) {
   const content = createCardContent(record, t);
   const paddingVertical = toPoints(CARD_SIZES[sizeName].verticalPadding);
   const hasGrades = content.gradeShares.length > 0;
-  const courtWidth = getCourtWidth({ sizeName, hasNames: names !== null, hasGrades });
   return (
     <ThemeProvider fixedThemeName="dark">
       <CardBackground />
@@ -41,7 +33,7 @@ export default function ShareCard({ record, sizeName, names = null }) {
           <CardText variant="brand">{t('appName')}</CardText>
           <CardText variant="overline" color="textMuted">{content.date}</CardText>
         </View>
-        <View style={styles.court}><CourtIllustration width={toPoints(courtWidth)} /></View>
+        <CourtIllustration style={styles.court} />
         <CardText variant="overline" color="accent">{content.overline}</CardText>
         <CardText variant="headline">{content.headline}</CardText>
         {names && <CardText variant="names">{names}</CardText>}

@@ -30,7 +30,7 @@ export default function EntitlementLoadingScreen() {
     <View style={styles.screen}>
       {isProgressShown && (
         <>
-          <CourtIllustration width={260} />
+          <CourtIllustration />
           <ActivityIndicator color={colors.accent} aria-hidden />
           <AppText color="textMuted" align="center">{t('pro:checking')}</AppText>
         </>
