@@ -9,6 +9,7 @@ export { default as ErrorState } from './components/ErrorState.js';
 export { default as Figure } from './components/Figure.js';
 export { default as GradeBar } from './components/GradeBar.js';
 export { default as Icon } from './components/Icon.js';
+export { default as IconBadge } from './components/IconBadge.js';
 export { default as IconButton } from './components/IconButton.js';
 export { default as IconLabel } from './components/IconLabel.js';
 export { default as ListGroup } from './components/ListGroup.js';

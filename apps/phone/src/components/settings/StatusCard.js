@@ -1,24 +1,22 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
-  AppText, Card, colorNamePropType, createThemedStyles, GUTTER, Icon, RADII,
+  AppText, Card, colorNamePropType, GUTTER, IconBadge,
 } from '../../design-system/index.js';
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
-  badge: { padding: GUTTER, borderRadius: RADII.pill, backgroundColor: colors.surfaceRaised },
   titles: { flex: 1 },
-}));
+});
 
 /** The status of something that the app connects to. children hold its action. */
 export default function StatusCard({
   icon, color, title, subtitle = null, advice, children = null,
 }) {
-  const styles = useStyles();
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.badge}><Icon name={icon} size={24} color={color} /></View>
+        <IconBadge icon={icon} size={48} color={color} />
         <View style={styles.titles}>
           <AppText variant="figureSmall" role="heading">{title}</AppText>
           {subtitle && <AppText variant="caption" color="textMuted">{subtitle}</AppText>}
