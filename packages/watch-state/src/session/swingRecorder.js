@@ -24,10 +24,15 @@ export function createSwingRecorder(log, playerStyle) {
 
   /** Tells the analyzer who serves next, at the start and after each point or undo. */
   function reportRallyContext() {
+    const {
+      server, winner, lastPoint, restEndsAt,
+    } = data.matchState;
+    // Before a game's first point, the players may be knocking up.
+    const isMidGame = lastPoint !== null && restEndsAt === null && !winner;
     reportedPoints = data.match.points;
     analyzer.setRallyContext({
-      isMyServe: data.matchState.server === 'me' && !data.matchState.winner,
-      rallyEndedAtMs: data.lastActivityAt - sensorOffsetMs,
+      isMyServe: server === 'me' && !winner,
+      rallyEndedAtMs: isMidGame ? data.lastActivityAt - sensorOffsetMs : null,
     });
   }
 
