@@ -12,14 +12,13 @@ const useStyles = createStylesHook({
   },
   large: { width: 144, height: 40 },
   regular: { minWidth: 98, height: 36, paddingHorizontal: 13 },
-  small: { maxWidth: 164, height: 20, gap: 2 },
+  small: { maxWidth: 164, height: 32 },
   label: { flexShrink: 1 },
 });
 
 function PillButton({ control, size }) {
   const styles = useStyles();
   const { label, icon, textColor: color } = control;
-  const isSmall = size === 'small';
 
   return (
     <ControlSurface
@@ -27,8 +26,8 @@ function PillButton({ control, size }) {
       style={[styles.pill, styles[size]]}
       touchAreaStyle={styles.touchArea}
     >
-      {icon && <WatchIcon icon={icon} color={color} size={isSmall ? 12 : 15} />}
-      <WatchText content={{ text: label, color }} variant={isSmall ? 'buttonSmall' : 'button'} style={styles.label} />
+      {icon && <WatchIcon icon={icon} color={color} size={15} />}
+      <WatchText content={{ text: label, color }} variant={size === 'small' ? 'buttonSmall' : 'button'} style={styles.label} />
     </ControlSurface>
   );
 }

@@ -10,8 +10,10 @@ const useStyles = createStylesHook({
     flexDirection: 'row', gap: 6, marginTop: 3, marginBottom: 1,
   },
   tile: {
-    width: 77, height: 70, borderRadius: 18, paddingTop: 3,
+    width: 77, height: 68, borderRadius: 18, marginTop: 2, paddingTop: 5,
   },
+  // Digits have no descenders, so the label can sit inside their line.
+  points: { marginBottom: -4 },
   pill: { width: 74, height: 38, borderRadius: 19 },
 });
 
@@ -25,7 +27,7 @@ function ScoreTiles({ tiles }) {
         const hasValue = value !== null;
         return (
           <ControlSurface key={tile.id} control={tile} style={hasValue ? styles.tile : styles.pill}>
-            {hasValue && <WatchText content={{ text: value, color }} variant="points" />}
+            {hasValue && <WatchText content={{ text: value, color }} variant="points" style={styles.points} />}
             <WatchText content={{ text: label, color }} variant={hasValue ? 'buttonSmall' : 'button'} />
           </ControlSurface>
         );

@@ -18,7 +18,7 @@ function ListScreen({ viewModel: { blocks, backControl } }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {blocks.map((block) => <ListBlock key={block.id} block={block} />)}
-      {backControl && <PillButton control={backControl} size="small" />}
+      {backControl && <PillButton control={backControl} size="regular" />}
     </ScrollView>
   );
 }

@@ -10,7 +10,9 @@ const useStyles = createStylesHook({
   column: { alignItems: 'center', marginBottom: -5 },
   headline: { maxWidth: 148 },
   // The line keeps its height while empty, so the shot name stays still when a cue appears.
-  cue: { minHeight: 14, marginTop: 2, marginBottom: 4 },
+  cue: {
+    maxWidth: 176, minHeight: 14, marginTop: 2, marginBottom: 4,
+  },
 });
 
 function PracticeScreen({ viewModel }) {

@@ -5,8 +5,11 @@ import { controlPropType, textPropType } from '../design-system/propTypes.js';
 import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
-/** Digits have no descenders, so the countdown needs less than its line height. */
-const useStyles = createStylesHook({ countdown: { marginTop: -4, marginBottom: -2 } });
+const useStyles = createStylesHook({
+  // Digits have no descenders, so the countdown needs less than its line height.
+  countdown: { marginTop: -4, marginBottom: -2 },
+  cue: { maxWidth: 176 },
+});
 
 function RestScreen({ viewModel }) {
   const styles = useStyles();
@@ -15,7 +18,7 @@ function RestScreen({ viewModel }) {
     <LiveFrame viewModel={viewModel}>
       <WatchText content={viewModel.headline} variant="buttonSmall" />
       <WatchText content={viewModel.countdown} variant="points" style={styles.countdown} />
-      <WatchText content={viewModel.cue} variant="body" />
+      <WatchText content={viewModel.cue} variant="footnote" style={styles.cue} />
       <ScoreTiles tiles={viewModel.tiles} />
     </LiveFrame>
   );

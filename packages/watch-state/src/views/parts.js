@@ -70,7 +70,7 @@ export function createPrimaryButtonBlock(action, label) {
 }
 
 export function createLinkBlock(action, label, variant = 'link') {
-  return createButtonBlock(action, { label, variant, size: 'small' });
+  return createButtonBlock(action, { label, variant });
 }
 
 export function createBackControl(action, t) {
