@@ -11,6 +11,10 @@ function callHost(page, methodName, argument) {
   );
 }
 
+function restartApp(page) {
+  return page.evaluate(() => window.devices.watch.restartApp());
+}
+
 function pushStudentProfiles(page, names) {
   const profiles = names.map((name, index) => ({
     id: `student-${index}`, name, skillLevel: 'intermediate', skillLevelUpdatedAt: 0, styleResetAt: 0, baselines: [],
@@ -22,7 +26,7 @@ function pushStudentProfiles(page, names) {
 }
 
 async function playHomeScene({
-  page, tapWatch, saveSession, selectSetting, captureScreen, capturePages,
+  page, tapWatch, playShots, selectSetting, captureScreen, capturePages,
 }) {
   await capturePages('home-first-launch');
   await tapWatch('Drill a Shot');
@@ -38,7 +42,10 @@ async function playHomeScene({
   await tapWatch(LONG_NAME);
   await selectSetting('link', 'unreachable');
   await tapWatch('Start Practice');
-  await saveSession();
+  await playShots(repeatShot(12, { type: 'drive', quality: 0.7 }));
+  await tapWatch('End');
+  await captureScreen('summary-student');
+  await tapWatch('Save');
   await captureScreen('home-pending');
 }
 
@@ -94,6 +101,8 @@ async function playPracticeScene({
   await captureScreen('summary-practice');
   await tapWatch('Discard');
   await captureScreen('prompt-discard');
+  await tapWatch('Yes, Discard');
+  await captureScreen('home');
 }
 
 async function playFaultScene({
@@ -101,7 +110,7 @@ async function playFaultScene({
 }) {
   await startMatch();
   await scoreGame(3, 2);
-  await page.evaluate(() => window.devices.watch.restartApp());
+  await restartApp(page);
   await captureScreen('prompt-resume');
   await tapWatch('Resume');
   await callHost(page, 'preemptWorkout');
@@ -114,6 +123,33 @@ async function playFaultScene({
   await captureScreen('summary-unfinished');
   await tapWatch('Save');
   await captureScreen('prompt-save-failed');
+}
+
+async function playStorageScene({ page, tapWatch, capturePages }) {
+  await page.evaluate(() => {
+    window.devices.watch.host.files.set('journal-damaged.jsonl', 'not\na journal');
+  });
+  await restartApp(page);
+  await capturePages('home-unreadable');
+  await tapWatch('Start Practice');
+  await callHost(page, 'setBatteryPercent', 4);
+  await callHost(page, 'setStorageFull', true);
+  await restartApp(page);
+  await capturePages('home-storage-full');
+}
+
+async function playRenderErrorScene({
+  page, watch, problems, captureScreen,
+}) {
+  await page.evaluate(() => {
+    const { host, status } = window.devices.watch;
+    const viewModel = { screen: 'home', layout: 'list', blocks: null };
+    status.updateValues({ runtime: { ...host.getRuntime(), getViewModel: () => viewModel } });
+  });
+  await watch.getByText('Display problem').waitFor();
+  await captureScreen('prompt-render-error');
+  // React has logged the error that this scene causes.
+  problems.splice(0);
 }
 
 async function playPermissionScene({
@@ -134,6 +170,8 @@ export default [
   { name: 'watch-match', playScene: playMatchScene },
   { name: 'watch-practice', playScene: playPracticeScene },
   { name: 'watch-faults', playScene: playFaultScene },
+  { name: 'watch-storage', playScene: playStorageScene },
+  { name: 'watch-render-error', playScene: playRenderErrorScene },
   {
     name: 'watch-permissions',
     options: { parameters: { motionPermission: 'denied', healthPermission: 'denied' } },

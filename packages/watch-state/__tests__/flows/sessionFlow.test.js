@@ -142,6 +142,15 @@ describe('15 idle minutes', () => {
 });
 
 describe('a workout that another app ends', () => {
+  it('vibrates, because its notice covers the score', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch();
+
+    watch.host.preemptWorkout();
+
+    expect(watch.listHaptics()).toEqual(['attention']);
+  });
+
   it('is reported, and play goes on', async () => {
     const watch = await launchWatch({ platform: 'watchOs' });
     await watch.startMatch([3, 2]);

@@ -139,17 +139,37 @@ describe('a journal', () => {
 
     expect(watch.findStatusItem('storage').icon).toBe('warning');
   });
+});
 
-  it('of a newer version is kept, reported, and blocks no other session', async () => {
+describe('a journal of a newer version', () => {
+  async function launchWithNewerJournal() {
     const watch = await launchWatch();
     await watch.startMatch([3, 2]);
     const newerText = watch.host.files.get(JOURNAL_NAME).replace('"schemaVersion":1', '"schemaVersion":2');
-    watch.host.files.set('journal-newer.jsonl', newerText);
+    watch.host.files.set(JOURNAL_NAME, newerText);
+    await watch.host.launchApp();
+    return { watch, newerText };
+  }
+
+  it('is kept', async () => {
+    const { watch, newerText } = await launchWithNewerJournal();
+
+    expect(watch.host.files.get(JOURNAL_NAME)).toBe(newerText);
+  });
+
+  it('is reported on the home screen', async () => {
+    const { watch } = await launchWithNewerJournal();
+
+    expect(watch.findBlock('notice').text).toBe('1 session can’t be opened');
+  });
+
+  it('does not block the recovery of another session', async () => {
+    const { watch } = await launchWithNewerJournal();
+    await watch.startMatch([1, 0]);
 
     await watch.host.launchApp();
-    await watch.tapControls('saveSession');
+    await watch.tapControls('resumeSession');
 
-    expect(watch.host.files.get('journal-newer.jsonl')).toBe(newerText);
-    expect(watch.findBlock('unreadable').text).toContain('1 session can’t be opened');
+    expect(watch.getPoints()).toEqual([1, 0]);
   });
 });

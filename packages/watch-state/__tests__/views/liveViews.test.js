@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { launchWatch } from '../../../../test/factories/watch.js';
+import { createPhoneProfile, launchWatch } from '../../../../test/factories/watch.js';
 
 const WEAK_SHOT = { quality: 0.1 };
 
@@ -23,7 +23,17 @@ describe('practice', () => {
 
     await watch.playSwings(10, WEAK_SHOT);
 
-    expect(watch.getViewModel().cue.text).not.toBe('');
+    expect(watch.getViewModel().cue.text).toMatch(/^[\w ]+$/);
+  });
+
+  it('names the shot of its cue once another shot is on screen', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('startPractice');
+    await watch.playSwings(10, WEAK_SHOT);
+
+    await watch.playSwings(1, { type: 'crossCourt' });
+
+    expect(watch.getViewModel().cue.text).toMatch(/^Drive: \w+/);
   });
 
   it('clears a heart rate that has stopped updating', async () => {
@@ -38,16 +48,23 @@ describe('practice', () => {
 });
 
 describe('a match', () => {
-  it('keeps its cue for the rest between games', async () => {
+  it('gives no cue during a game', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([10, 0]);
+
+    await watch.playSwings(10, WEAK_SHOT);
+
+    expect(watch.getViewModel()).not.toHaveProperty('cue');
+  });
+
+  it('gives a cue that names its shot between games', async () => {
     const watch = await launchWatch();
     await watch.startMatch([10, 0]);
     await watch.playSwings(10, WEAK_SHOT);
-    const rallyViewModel = watch.getViewModel();
 
     await watch.playRallies('me');
 
-    expect(rallyViewModel).not.toHaveProperty('cue');
-    expect(watch.getViewModel().cue.text).not.toMatch(/^(Games|$)/);
+    expect(watch.getViewModel().cue.text).toMatch(/^Drive: \w+/);
   });
 });
 
@@ -60,6 +77,15 @@ describe('the summary', () => {
 
     expect(watch.findBlock('result').text).toBe('Won 3–1');
     expect(watch.findBlock('games').text).toBe('11–7, 9–11, 11–3, 12–10');
+  });
+
+  it('names a student', async () => {
+    const watch = await launchWatch();
+    await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amira', name: 'Amira Khan' })] });
+
+    await watch.tapControls('openScreen:player', 'selectProfile:amira', 'startPractice', 'endSession');
+
+    expect(watch.findBlock('size').text).toMatch(/^Amira · 0 swings/);
   });
 
   it('counts every swing under a grade', async () => {

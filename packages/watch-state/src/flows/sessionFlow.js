@@ -50,7 +50,9 @@ export function createSessionFlow(files, services) {
 
   function handleWorkoutEnded(sessionId) {
     if (sessionId === recoveredWorkoutSessionId) recoveredWorkoutSessionId = null;
-    if (recording && sessionId === log.sessionId) prompt ??= 'workoutEnded';
+    if (!recording || prompt || sessionId !== log.sessionId) return;
+    setPrompt('workoutEnded');
+    effects.playHaptic('attention');
   }
 
   /** A student's session also runs a workout, which keeps the sensors on with the wrist down. */

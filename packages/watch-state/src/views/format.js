@@ -1,4 +1,7 @@
-import { convertSpeed, getDurationMinutes } from '@tinless/core';
+import { convertSpeed, formatTip, getDurationMinutes } from '@tinless/core';
+
+/** Leaves room for the level beside the name on the smallest screen. */
+const MAX_SHORT_NAME_LENGTH = 7;
 
 export function joinPhrases(firstPhrase, secondPhrase) {
   return `${firstPhrase} · ${secondPhrase}`;
@@ -26,6 +29,19 @@ export function formatGameCount({ myGames, oppGames }, t) {
 
 export function formatProfileName(profile, t) {
   return profile.name ?? t('terms:ownerProfileName');
+}
+
+export function shortenName(name) {
+  const characters = [...name.split(' ')[0]];
+  if (characters.length <= MAX_SHORT_NAME_LENGTH) return characters.join('');
+  return `${characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('')}…`;
+}
+
+/** Returns tip's cue, after the name of its shot unless that is shownShotType. */
+export function formatCue(tip, { t, speedUnit, shownShotType = null }) {
+  const { cue } = formatTip(tip, { t, speedUnit });
+  if (tip.shotType === shownShotType) return cue;
+  return t('live.shotCue', { shot: t(`terms:shotType.${tip.shotType}`), cue });
 }
 
 export function formatPracticeKind({ drillType }, t) {

@@ -1,26 +1,25 @@
-import { formatProfileName, joinPhrases } from './format.js';
+import { formatProfileName, joinPhrases, shortenName } from './format.js';
 import { createButtonBlock, createListView, createTextBlock } from './parts.js';
-
-/** Leaves room for the level beside the name on the smallest screen. */
-const MAX_SHORT_NAME_LENGTH = 7;
-
-function shortenName(name) {
-  const characters = [...name.split(' ')[0]];
-  if (characters.length <= MAX_SHORT_NAME_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('')}…`;
-}
 
 function createBrandBlock(t) {
   return createTextBlock('brand', 'brand', t('appName'));
 }
 
 /** Returns the most urgent one-line notice, or null. */
-function createNoticeBlock({ settings, outbox, finalizer }, t) {
-  const createNotice = (text, color) => createTextBlock('notice', 'footnote', text, color);
-  const count = outbox.countSessions() + finalizer.countSessions();
+function createNoticeBlock({
+  settings, outbox, finalizer, sessionFlow,
+}, t) {
+  const createNotice = (text, color = 'textMuted') => createTextBlock('notice', 'footnote', text, color);
+  const pendingCount = outbox.countSessions() + finalizer.countSessions();
+  const unreadableCount = sessionFlow.countUnreadableSessions();
   if (finalizer.hasFailed()) return createNotice(t('home.storageFull'), 'yellow');
-  if (count > 0) return createNotice(t('home.pendingCount', { count }), 'textMuted');
-  return settings.getSettings().hasStartedSession ? null : createNotice(t('home.wristHint'), 'textMuted');
+  if (pendingCount > 0) return createNotice(t('home.pendingCount', { count: pendingCount }));
+  if (unreadableCount > 0) return createNotice(t('home.unreadableCount', { count: unreadableCount }));
+  return settings.getSettings().hasStartedSession ? null : createNotice(t('home.wristHint'));
+}
+
+function createAdviceBlock(id, t) {
+  return createTextBlock(id, 'body', t(`home.${id}`), 'textMuted');
 }
 
 function createPlayerBlock({ settings }, t) {
@@ -40,7 +39,6 @@ export function createLoadingView(_, t) {
 }
 
 export function createHomeView(model, t) {
-  const count = model.sessionFlow.countUnreadableSessions();
   return createListView([
     createBrandBlock(t),
     createNoticeBlock(model, t),
@@ -50,9 +48,9 @@ export function createHomeView(model, t) {
     createButtonBlock('startPractice', { label: t('home.startPractice'), icon: 'practice', size: 'large' }),
     createPlayerBlock(model, t),
     createButtonBlock('openScreen:drill', {
-      label: t('home.drill'), accessibilityLabel: t('home.drillLabel'), icon: 'drill', variant: 'link', size: 'small',
+      label: t('home.drill'), accessibilityLabel: t('home.drillLabel'), icon: 'drill', size: 'large',
     }),
-    model.finalizer.hasFailed() && createTextBlock('storage', 'footnote', t('home.storageFullAdvice'), 'textMuted'),
-    count > 0 && createTextBlock('unreadable', 'footnote', t('home.unreadableCount', { count }), 'textMuted'),
+    model.finalizer.hasFailed() && createAdviceBlock('storageFullAdvice', t),
+    model.sessionFlow.countUnreadableSessions() > 0 && createAdviceBlock('unreadableAdvice', t),
   ]);
 }

@@ -20,7 +20,7 @@ const getHeartRateItem = memoizeOne((bpm, t) => (
 function createWarningItem({ device, sessionFlow }, t) {
   const { journal, data } = sessionFlow.getLog();
   if (journal.hasFailed()) {
-    return createStatusItem('storage', '', { icon: 'warning', iconColor: 'yellow', label: t('live.storageFullLabel') });
+    return createStatusItem('storage', t('live.storageFull'), { icon: 'warning', iconColor: 'yellow', label: t('live.storageFullLabel') });
   }
   if (data.isAutosaved) {
     return createStatusItem('battery', t('live.autosaved'), { icon: 'battery', iconColor: 'red', label: t('live.autosavedLabel') });

@@ -1,6 +1,8 @@
-import { formatTip, PLAYERS, roundTo } from '@tinless/core';
+import { PLAYERS, roundTo } from '@tinless/core';
 import memoizeOne from 'memoize-one';
-import { formatCountdown, formatGameCount, joinPhrases } from './format.js';
+import {
+  formatCountdown, formatCue, formatGameCount, joinPhrases,
+} from './format.js';
 import {
   createEndControl, createFullRing, createStatusItems, formatSwingName, getLastSwing,
 } from './liveParts.js';
@@ -106,7 +108,7 @@ function createRestView({ sessionFlow, settings }, t) {
     ring: { ...createFullRing('accent'), progress: roundTo(secondCount / match.format.restSeconds, 3) },
     headline: createText(t(`rest.gameResult.${winner}`, { myPoints, oppPoints })),
     countdown: createText(formatCountdown(secondCount), 'text', t('rest.remaining', { count: secondCount })),
-    cue: createText(tip ? formatTip(tip, { t, speedUnit }).cue : parts.gameCountText, 'textMuted'),
+    cue: createText(tip ? formatCue(tip, { t, speedUnit }) : parts.gameCountText, 'textMuted'),
     tiles: parts.tiles.map((tile) => ({ ...tile, value: null })),
     controls: parts.controls,
   };

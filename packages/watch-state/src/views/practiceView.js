@@ -1,5 +1,7 @@
-import { formatTip, isConfidentSwing } from '@tinless/core';
-import { formatPracticeKind, formatSpeed, joinPhrases } from './format.js';
+import { isConfidentSwing } from '@tinless/core';
+import {
+  formatCue, formatPracticeKind, formatSpeed, joinPhrases,
+} from './format.js';
 import {
   createEndControl, createFullRing, createStatusItems, formatSwingName, getLastSwing,
 } from './liveParts.js';
@@ -18,13 +20,14 @@ function createWaitingTexts({ sessionFlow, device }, t) {
 function createSwingTexts({ sessionFlow, settings }, swing, t) {
   const { speedUnit } = settings.getSettings();
   const tip = sessionFlow.getRecording().coach.getPracticeTip();
+  const shownShotType = isConfidentSwing(swing) ? swing.type : null;
   const side = t(`terms:strokeSide.${swing.strokeSide}`);
   const speed = formatSpeed(swing.peakSpeed, speedUnit, t);
   return {
-    caption: createText(isConfidentSwing(swing) ? joinPhrases(side, speed) : speed, 'textMuted'),
+    caption: createText(shownShotType ? joinPhrases(side, speed) : speed, 'textMuted'),
     headline: createText(formatSwingName(swing, t)),
     grade: createText(joinPhrases(t(`terms:grade.${swing.grade}`), String(swing.score)), swing.grade),
-    cue: createText(tip ? formatTip(tip, { t, speedUnit }).cue : '', 'textMuted'),
+    cue: createText(tip ? formatCue(tip, { t, speedUnit, shownShotType }) : '', 'textMuted'),
   };
 }
 

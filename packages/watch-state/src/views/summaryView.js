@@ -1,6 +1,9 @@
-import { formatTip, getMatchResult, GRADES } from '@tinless/core';
 import {
-  formatGameScore, formatPracticeKind, formatSessionSize, formatSpeed, roundSpeed,
+  formatTip, getMatchResult, GRADES, OWNER_PROFILE_ID,
+} from '@tinless/core';
+import {
+  formatGameScore, formatPracticeKind, formatSessionSize, formatSpeed, joinPhrases, roundSpeed,
+  shortenName,
 } from './format.js';
 import {
   createButtonBlock, createLabelBlock, createLinkBlock, createListView, createPrimaryButtonBlock,
@@ -17,6 +20,14 @@ function createResultBlock({ setup, matchState }, t) {
     })
     : formatPracticeKind(setup, t);
   return createTextBlock('result', result.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline', result);
+}
+
+/** Names a student, so that a coach sees whose session is about to be saved. */
+function createSizeBlock(log, settings, t) {
+  const { id, name } = settings.getProfile(log.data.setup.profileId);
+  const size = formatSessionSize(log, t);
+  const text = name && id !== OWNER_PROFILE_ID ? joinPhrases(shortenName(name), size) : size;
+  return createTextBlock('size', 'body', text, 'textMuted');
 }
 
 function createGradeBlock(summary, t) {
@@ -73,7 +84,7 @@ export function createSummaryView({ sessionFlow, settings }, t) {
   const gameBlocks = createGameBlocks(log.data, t);
   return createListView([
     createResultBlock(log.data, t),
-    createTextBlock('size', 'body', formatSessionSize(log, t), 'textMuted'),
+    createSizeBlock(log, settings, t),
     ...(hasSwings ? [createGradeBlock(summary, t)] : gameBlocks),
     tipText && createTextBlock('tipTitle', 'body', tipText.title),
     createPrimaryButtonBlock('saveSession', t('summary.save')),
