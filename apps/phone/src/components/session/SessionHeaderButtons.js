@@ -13,12 +13,12 @@ export default function SessionHeaderButtons({ sessionId }) {
     <View style={styles.row}>
       <IconButton
         icon="git-compare-outline"
-        label={t('session:compare')}
+        label={t('compare:title')}
         onPress={() => navigation.navigate('Compare', { sessionId })}
       />
       <IconButton
         icon="share-outline"
-        label={t('session:share')}
+        label={t('share:title')}
         onPress={() => navigation.navigate('ShareCard', { sessionId })}
       />
     </View>

@@ -1,7 +1,5 @@
 export default {
   title: 'Session',
-  compare: 'Compare',
-  share: 'Share',
   deleted: {
     title: 'This session has gone',
     message: 'It was deleted from this phone.',

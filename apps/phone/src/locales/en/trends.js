@@ -1,5 +1,4 @@
 export default {
-  title: 'Trends',
   empty: {
     title: 'Watch your game grow',
     message: 'Play a session on your watch, and your quality, speed and consistency start to build here.',

@@ -15,7 +15,7 @@ export default function TrendsScreen() {
   const query = useTrends({ profileId, rangeName });
 
   return (
-    <Screen title={t('trends:title')} titleAccessory={<ProfileFilter />}>
+    <Screen title={t('tab.trends')} titleAccessory={<ProfileFilter />}>
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {(overview) => (
           <TrendsOverview
