@@ -61,6 +61,13 @@ export default [
     await captureScreen('trends-first-session-history');
   }),
 
+  createScene('trends-level-change', {
+    sessions: [createSessionOn('2026-12-30', 84, { skillLevel: 'beginner' }), createSessionOn('2027-01-06')],
+  }, async ({ pressControl, captureScreen }) => {
+    await pressControl('button', 'Close');
+    await captureScreen('trends-level-change');
+  }),
+
   createScene('trends-after-a-break', {
     sessions: OPPONENT_NAMES.map((opponentName, index) => (
       createSessionOn(`2026-09-1${index}`, 75, { opponentName, gameScores: Array(3).fill([11, 7]) })

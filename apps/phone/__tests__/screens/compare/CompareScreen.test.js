@@ -52,6 +52,19 @@ describe('CompareScreen', () => {
     expect(await screen.findByText('No swings to compare')).toBeOnTheScreen();
   });
 
+  it('says when the sessions were graded at different levels', async () => {
+    await renderCompare([createSessionOn('2027-01-04', 85, { skillLevel: 'beginner' }), LATEST_SESSION]);
+
+    expect(await screen.findByText('Graded at different levels')).toBeOnTheScreen();
+  });
+
+  it('says nothing of levels when both sessions share one', async () => {
+    await renderCompare(SESSIONS);
+
+    await screen.findByText('Technique');
+    expect(screen.queryByText('Graded at different levels')).toBeNull();
+  });
+
   it('compares the shots by another metric', async () => {
     const { user } = await renderCompare(SESSIONS);
 

@@ -49,6 +49,12 @@ describe('TrendHistoryScreen', () => {
     expect(await screen.findByLabelText('Average quality: 60')).toBeOnTheScreen();
   });
 
+  it('says when quality was graded at different levels', async () => {
+    await renderHistory([createSessionOn('2026-11-02', 85, { skillLevel: 'beginner' }), ...SESSIONS]);
+
+    expect(screen.getByText('Graded at different levels')).toBeOnTheScreen();
+  });
+
   it('draws a year of daily play in at most 200 SVG nodes', async () => {
     const sessions = Array.from({ length: 360 }, (_, dayCount) => (
       createSessionOn(moment().subtract(dayCount, 'days').format('YYYY-MM-DD'), 50 + (dayCount % 40))

@@ -59,6 +59,12 @@ describe('the trends', () => {
     expect(await screen.findByText(/^One week isn’t a trend yet/)).toBeOnTheScreen();
   });
 
+  it('say when the level has changed since the period before', async () => {
+    await renderTrends([createSessionOn('2026-09-01', 85, { skillLevel: 'beginner' }), ...SESSIONS]);
+
+    expect(await screen.findByText('Graded at different levels')).toBeOnTheScreen();
+  });
+
   it('say when the range has no swings', async () => {
     await renderTrends(SESSIONS.slice(0, 1));
 

@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Touchable } from '../../design-system/index.js';
 import CardPair from '../common/CardPair.js';
+import MixedLevelsNotice from '../common/MixedLevelsNotice.js';
 import SparseTrendNotice from './SparseTrendNotice.js';
 import TrendChart from './TrendChart.js';
 import TrendHeadline from './TrendHeadline.js';
@@ -9,7 +10,9 @@ import { rangePropType, trendPropType } from './trendPropTypes.js';
 import TrendTile from './TrendTile.js';
 
 /** A chart of the first of trends and a tile for each other. Each calls onOpen(metric). */
-export default function TrendCards({ trends, range, onOpen }) {
+export default function TrendCards({
+  trends, range, hasLevelChange, onOpen,
+}) {
   const { t } = useTranslation();
   const [mainTrend, ...otherTrends] = trends;
 
@@ -26,6 +29,7 @@ export default function TrendCards({ trends, range, onOpen }) {
         )}
         <SparseTrendNotice trend={mainTrend} range={range} />
       </Card>
+      {hasLevelChange && <MixedLevelsNotice />}
       <CardPair>
         {otherTrends.map((trend) => (
           <TrendTile
@@ -43,5 +47,6 @@ export default function TrendCards({ trends, range, onOpen }) {
 TrendCards.propTypes = {
   trends: PropTypes.arrayOf(trendPropType).isRequired,
   range: rangePropType.isRequired,
+  hasLevelChange: PropTypes.bool.isRequired,
   onOpen: PropTypes.func.isRequired,
 };

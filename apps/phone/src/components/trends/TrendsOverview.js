@@ -48,7 +48,12 @@ export default function TrendsOverview({ overview, rangeName, onChangeRange }) {
         />
       )}
       <RangeControl rangeName={rangeName} onChange={onChangeRange} />
-      <TrendCards trends={overview.trends} range={overview.range} onOpen={openHistory} />
+      <TrendCards
+        trends={overview.trends}
+        range={overview.range}
+        hasLevelChange={overview.hasLevelChange}
+        onOpen={openHistory}
+      />
       <StreakCard streak={streak} />
       {achievementsCard}
       <OpponentsCard
@@ -65,6 +70,7 @@ TrendsOverview.propTypes = {
     profileId: PropTypes.string.isRequired,
     range: rangePropType.isRequired,
     trends: PropTypes.arrayOf(trendPropType).isRequired,
+    hasLevelChange: PropTypes.bool.isRequired,
     streak: streakPropType.isRequired,
     achievements: achievementsPropType.isRequired,
     opponentRecords: PropTypes.arrayOf(opponentRecordPropType).isRequired,

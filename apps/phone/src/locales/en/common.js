@@ -53,6 +53,10 @@ export default {
       body: 'Your watch has a newer version than this phone. It keeps everything until you update.',
     },
   },
+  mixedLevels: {
+    title: 'Graded at different levels',
+    body: 'A higher level has tougher targets, so the same swing can score less.',
+  },
   loading: 'Loading',
   loadError: {
     title: 'That didn’t load',

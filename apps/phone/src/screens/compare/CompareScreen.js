@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardPair from '../../components/common/CardPair.js';
+import MixedLevelsNotice from '../../components/common/MixedLevelsNotice.js';
 import BiggestChangeCard from '../../components/compare/BiggestChangeCard.js';
 import ComparedSessionCard from '../../components/compare/ComparedSessionCard.js';
 import MetricsCard from '../../components/compare/MetricsCard.js';
@@ -32,6 +33,7 @@ export default function CompareScreen() {
     }
     const { earlierSession, laterSession } = comparison;
     const hasSwings = earlierSession.swingCount > 0 && laterSession.swingCount > 0;
+    const hasMixedLevels = earlierSession.skillLevel !== laterSession.skillLevel;
     return (
       <>
         <CardPair canStack={false}>
@@ -39,6 +41,7 @@ export default function CompareScreen() {
           {renderSide('later', laterSession, earlierSession)}
         </CardPair>
         <BiggestChangeCard change={comparison.biggestChange} hasSwings={hasSwings} />
+        {hasSwings && hasMixedLevels && <MixedLevelsNotice />}
         <MetricsCard comparisons={comparison.form} />
         {hasSwings && <MetricsCard title={t('compare:technique')} comparisons={comparison.technique} />}
         {hasSwings && <ShotsCard shots={comparison.shots} />}

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import MixedLevelsNotice from '../../components/common/MixedLevelsNotice.js';
 import RangeControl from '../../components/trends/RangeControl.js';
 import ShotAveragesCard from '../../components/trends/ShotAveragesCard.js';
 import TrendHistory from '../../components/trends/TrendHistory.js';
@@ -24,7 +25,9 @@ export default function TrendHistoryScreen() {
     <Screen>
       <RangeControl rangeName={rangeName} onChange={setRangeName} />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-        {({ trend, range, shotComparisons }) => (
+        {({
+          trend, range, shotComparisons, hasLevelChange,
+        }) => (
           <>
             <TrendHistory
               trend={trend}
@@ -32,6 +35,7 @@ export default function TrendHistoryScreen() {
               shotType={shotType}
               onChangeShotType={setShotType}
             />
+            {hasLevelChange && metric === 'qualityScore' && <MixedLevelsNotice />}
             {shotComparisons.length > 0 && <ShotAveragesCard comparisons={shotComparisons} />}
             <TipCard
               icon="information-circle"
