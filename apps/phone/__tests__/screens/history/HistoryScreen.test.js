@@ -22,6 +22,12 @@ describe('the list', () => {
     expect(await screen.findByText('Play a session on your watch to see it here.')).toBeVisible();
   });
 
+  it('points to the player filter when only other players have sessions', async () => {
+    await renderApp({ sessions: [{ profileId: 'student' }] });
+
+    expect(await screen.findByText(/choose another player above/)).toBeVisible();
+  });
+
   it('groups sessions under their days, latest first', async () => {
     await renderApp({ sessions: createSessionsAt('2027-01-04T19:00Z', '2027-01-08T07:00Z', '2027-01-08T18:00Z') });
 

@@ -18,6 +18,7 @@ export default {
   empty: {
     title: 'The court is yours',
     message: 'Play a session on your watch to see it here.',
+    otherPlayers: '$t(history:empty.message) Or choose another player above.',
   },
   delete: {
     title: 'Delete this session?',
