@@ -31,6 +31,14 @@ it('changes the level', async () => {
   expect(await screen.findByText('Advanced · 2 sessions')).toBeVisible();
 });
 
+it('explains the Unassigned player', async () => {
+  const { user } = await renderRoute('Profiles', undefined, { sessions: [{ profileId: 'deleted' }] });
+
+  await user.press(await screen.findByText('Unassigned'));
+
+  expect(await screen.findByText('Sessions without a player')).toBeVisible();
+});
+
 it('opens History filtered by the player', async () => {
   const { user } = await openProfile('Amira');
 

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { OWNER_PROFILE_ID } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import { ListGroup, ListRow, SectionHeading } from '../../design-system/index.js';
+import { UNASSIGNED_PROFILE_NAME } from '../../database/profiles.js';
+import {
+  ListGroup, ListRow, SectionHeading, TipCard,
+} from '../../design-system/index.js';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDeleteProfile, useResetProfileStyle } from '../../hooks/useProfiles.js';
 import { profilePropType } from './profilePropType.js';
@@ -43,6 +46,9 @@ export default function ProfileActions({ profile }) {
   return (
     <>
       <SectionHeading>{t('profiles:edit.playHeading')}</SectionHeading>
+      {name === UNASSIGNED_PROFILE_NAME && (
+        <TipCard icon="help-circle" title={t('profiles:unassigned.title')} body={t('profiles:unassigned.body')} />
+      )}
       <ListGroup>
         <ListRow
           icon="time-outline"

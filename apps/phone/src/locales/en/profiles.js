@@ -22,6 +22,10 @@ export default {
     tipBody: 'Pick their name on the watch before they play. Their sessions stay apart from yours, and out of your health app.',
   },
   edit: { playHeading: 'On court', viewHistory: 'View history' },
+  unassigned: {
+    title: 'Sessions without a player',
+    body: 'They arrived for a player who isn’t on this phone. Open each one to move it, or change this name to keep them together.',
+  },
   style: {
     action: 'Reset learned style',
     learnedFrom_zero: 'Nothing learned yet',
