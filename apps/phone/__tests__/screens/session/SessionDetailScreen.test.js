@@ -50,6 +50,13 @@ describe('missing data', () => {
     expect(screen.queryByLabelText(/Heart rate through the session/)).toBeNull();
   });
 
+  it('leaves the swing figures out of a score-only match', async () => {
+    await renderSession({ ...WON_MATCH, swings: [] });
+
+    await screen.findByLabelText(/^Duration/);
+    expect(screen.queryByLabelText(/^(Quality|Swing speed|Consistency):/)).toBeNull();
+  });
+
   it('tells the player of a score-only match how to get grades', async () => {
     await renderSession({ ...WON_MATCH, swings: [] });
 

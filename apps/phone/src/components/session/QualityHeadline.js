@@ -17,16 +17,17 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, gap: 2 },
 });
 
-/** A quality ring beside the session's date and title. children follow title. */
+/** The session's date and title, beside the ring of qualityScore if any. children follow title. */
 export default function QualityHeadline({
   session, qualityScore = null, title, children,
 }) {
   const isStacked = useIsLargeText();
   const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const isHero = !isCompact && title.length <= MAX_HERO_TITLE_LENGTH;
+  const ringSize = isCompact ? RING_SIZE.compact : RING_SIZE.regular;
   return (
     <View style={[styles.headline, !isStacked && styles.inline]}>
-      <QualityRing score={qualityScore} size={isCompact ? RING_SIZE.compact : RING_SIZE.regular} />
+      {qualityScore !== null && <QualityRing score={qualityScore} size={ringSize} />}
       <View style={styles.text}>
         <AppText variant="overline" color="textMuted">
           {formatSessionStart(session)}

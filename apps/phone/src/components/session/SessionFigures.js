@@ -9,7 +9,7 @@ export default function SessionFigures({ session }) {
   const swingFigures = useSwingFigures(session);
   const minuteCount = getDurationMinutes(session.endedAt - session.startedAt);
   const figures = [
-    ...swingFigures,
+    ...(session.swingCount > 0 ? swingFigures : []),
     { label: t('session:figure.duration'), value: minuteCount, unit: t('session:unit.minutes') },
     { label: t('session:figure.heartRate'), value: session.avgHeartRate, unit: t('session:unit.heartRate') },
     { label: t('session:figure.energy'), value: session.calories, unit: t('session:unit.energy') },
