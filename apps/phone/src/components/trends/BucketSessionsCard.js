@@ -32,9 +32,9 @@ export default function BucketSessionsCard({
           isDisabled={bucketIndex === 0}
           onPress={() => onSelect(buckets[bucketIndex - 1])}
         />
-        <AppText variant="heading" role="heading" align="center" aria-live="polite" style={styles.title}>
-          {formatBucketDate(buckets[bucketIndex], range, t)}
-        </AppText>
+        <View accessible role="heading" aria-live="polite" style={styles.title}>
+          <AppText variant="heading" align="center">{formatBucketDate(buckets[bucketIndex], range, t)}</AppText>
+        </View>
         <IconButton
           icon="chevron-forward-circle"
           color="accent"
