@@ -76,6 +76,7 @@ export default function Screen({
         {isScrollable ? (
           <ScrollView
             automaticallyAdjustKeyboardInsets={hasNativeKeyboardInsets}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content, { paddingBottom: SPACING.md + contentBottomInset },
