@@ -41,8 +41,8 @@ export default function ChartCursor({ layout, point }) {
   const styles = useStyles();
   const { width, padding } = layout;
   const left = layout.scaleX(point.x);
-  const tooltipPosition = left > width / 2
-    ? { right: width - left + SPACING.sm, maxWidth: left - SPACING.sm }
+  const tooltipPosition = left > (padding.left + width) / 2
+    ? { right: width - left + SPACING.sm, maxWidth: left - padding.left }
     : { left: left + SPACING.sm, maxWidth: width - left - SPACING.sm };
 
   return (

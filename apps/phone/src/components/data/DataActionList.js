@@ -36,6 +36,7 @@ export default function DataActionList({ sessionCount, isBusy, actions }) {
           onPress={actions.exportCsv}
         />
       </ListGroup>
+      <AppText variant="footnote" color="textMuted">{t('data:privacyNote')}</AppText>
 
       <ListGroup>
         <ListRow
@@ -47,7 +48,6 @@ export default function DataActionList({ sessionCount, isBusy, actions }) {
           onPress={() => actions.deleteAll(sessionCount)}
         />
       </ListGroup>
-      <AppText variant="footnote" color="textMuted">{t('data:privacyNote')}</AppText>
     </>
   );
 }

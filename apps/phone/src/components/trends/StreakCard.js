@@ -7,7 +7,11 @@ import { streakPropType } from './trendPropTypes.js';
 
 const useStyles = createThemedStyles(({ colors, outline }) => ({
   card: {
-    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: GUTTER,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    paddingVertical: GUTTER,
   },
   summary: {
     flexDirection: 'row', alignItems: 'center', gap: GUTTER, maxWidth: '100%',
