@@ -66,7 +66,13 @@ module.exports = {
       rules: { 'react/jsx-props-no-spreading': 'off' },
     },
     {
-      files: ['dev/preview/**', 'test/acceptance/**', 'tools/screenshots/**', 'tools/checks/recordedMatch.js'],
+      files: [
+        'dev/preview/**',
+        'test/acceptance/**',
+        'tools/benchmark/phone/measureScreens.js',
+        'tools/checks/recordedMatch.js',
+        'tools/screenshots/**',
+      ],
       env: { browser: true },
     },
     { files: ['apps/*/__tests__/**'], env: { jest: true } },

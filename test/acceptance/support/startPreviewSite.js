@@ -8,16 +8,16 @@ const VITE_CONFIG_PATH = path.resolve(import.meta.dirname, '../../../dev/preview
 
 /**
  * Builds the preview and serves it beside a dev server with a temporary database, on free ports.
- * Returns `{ previewUrl, serverUrl, stopSite }`.
+ * Returns `{ previewUrl, serverUrl, siteDirectory, stopSite }`. The default nodeEnvironment selects
+ * React's development build, which reports the warnings that the tests fail on.
  */
-export async function startPreviewSite() {
-  const outDir = await mkdtemp(path.join(tmpdir(), 'tinless-preview-'));
+export async function startPreviewSite(nodeEnvironment = 'development') {
+  const siteDirectory = await mkdtemp(path.join(tmpdir(), 'tinless-preview-'));
   const config = {
     configFile: VITE_CONFIG_PATH,
     logLevel: 'error',
-    // React's development build reports the warnings that the tests fail on.
-    define: { 'process.env.NODE_ENV': '"development"' },
-    build: { outDir, emptyOutDir: true, minify: false },
+    define: { 'process.env.NODE_ENV': JSON.stringify(nodeEnvironment) },
+    build: { outDir: siteDirectory, emptyOutDir: true, minify: false },
     preview: { host: '127.0.0.1', port: 0 },
   };
   await build(config);
@@ -27,8 +27,10 @@ export async function startPreviewSite() {
   async function stopSite() {
     await previewServer.close();
     await stopServer();
-    await rm(outDir, { recursive: true });
+    await rm(siteDirectory, { recursive: true });
   }
 
-  return { previewUrl: previewServer.resolvedUrls.local[0], serverUrl, stopSite };
+  return {
+    previewUrl: previewServer.resolvedUrls.local[0], serverUrl, siteDirectory, stopSite,
+  };
 }
