@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { CONTACT_INDEX, getFrameIndex } from '../../src/motion/frames.js';
-import { getHorizontalSweepRate, trackOrientation } from '../../src/motion/orientation.js';
+import { CONTACT_INDEX } from '../../src/motion/frames.js';
+import { trackOrientation } from '../../src/motion/orientation.js';
 import { getDotProduct } from '../../src/motion/vectors.js';
 import { createArmWindow } from './support.js';
 
@@ -19,7 +19,5 @@ it.each([
   ['a clockwise sweep', (timeMs) => ({ heading: -0.18 * timeMs, elevation: 0, roll: 0 }), -Math.PI],
   ['a vertical sweep', (timeMs) => ({ heading: 0, elevation: 0.18 * timeMs, roll: -90 }), 0],
 ])('measures the horizontal rate of %s', (_, getPose, expectedRate) => {
-  const rate = getHorizontalSweepRate(trackArm(getPose), getFrameIndex(-100), getFrameIndex(100));
-
-  expect(rate).toBeCloseTo(expectedRate, 0);
+  expect(trackArm(getPose).horizontalSweepRate).toBeCloseTo(expectedRate, 0);
 });

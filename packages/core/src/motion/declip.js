@@ -14,26 +14,30 @@ const MAX_EXCESS_RATIO = 1;
 /** Contact cuts a run short while the rate still rises. Clipped recordings need this factor. */
 const EXCESS_GAIN = 2;
 
+function countEqualFrames(rates, startIndex) {
+  let endIndex = startIndex + 1;
+  while (Math.abs(rates[endIndex] - rates[startIndex]) < CLIP_TOLERANCE) endIndex += 1;
+  return endIndex - startIndex;
+}
+
 /** Returns rates with each clipped run replaced by a parabola that continues its entry slope. */
 function restoreClippedRuns(rates) {
-  let restoredRates = rates;
+  const restoredRates = rates.slice();
   let startIndex = SEARCH_RANGE[0];
   while (startIndex < SEARCH_RANGE[1]) {
     const level = rates[startIndex];
-    let endIndex = startIndex + 1;
-    while (Math.abs(rates[endIndex] - level) < CLIP_TOLERANCE) endIndex += 1;
-    const frameCount = endIndex - startIndex;
+    const isInRange = level > -MIN_CLIP_LEVEL && level < MIN_CLIP_LEVEL;
+    const frameCount = isInRange ? 1 : countEqualFrames(rates, startIndex);
 
-    if (frameCount > 1 && Math.abs(level) >= MIN_CLIP_LEVEL) {
+    if (frameCount > 1) {
       const slopeRatio = Math.max(0, 1 - rates[startIndex - SLOPE_FRAME_COUNT] / level)
         / SLOPE_FRAME_COUNT;
-      restoredRates = restoredRates.slice();
       for (let step = 1; step <= frameCount; step += 1) {
         const excessRatio = EXCESS_GAIN * slopeRatio * step * (1 - step / (frameCount + 1));
         restoredRates[startIndex + step - 1] *= 1 + Math.min(excessRatio, MAX_EXCESS_RATIO);
       }
     }
-    startIndex = endIndex;
+    startIndex += frameCount;
   }
   return restoredRates;
 }

@@ -2,11 +2,10 @@ import {
   CONTACT_INDEX, createFrameValues, FRAME_COUNT, FRAME_SECONDS, getFrameIndex, SWING_START_INDEX,
 } from './frames.js';
 import { getHesitation } from './hesitation.js';
-import { getHorizontalSweepRate } from './orientation.js';
 import {
   clamp, DEGREES_PER_RADIAN, getRangeMean, getRangeSum,
 } from './signal.js';
-import { getCrossProduct, getDotProduct, subtractVectors } from './vectors.js';
+import { getCrossProduct, getDotProduct, getTripleProduct } from './vectors.js';
 
 /** From the swing's centre of rotation to the racket head: 0.45 m of arm and 0.6 m of racket. */
 const SWING_RADIUS_METERS = 1.05;
@@ -25,7 +24,7 @@ const FINISH_INDEX = getFrameIndex(200);
 
 function getSweepRates({ gy, gz }) {
   const sweepRates = createFrameValues();
-  for (let index = SWING_START_INDEX; index < FRAME_COUNT; index += 1) {
+  for (let index = SWING_START_INDEX; index < CONTACT_INDEX + SPEED_FRAME_COUNT; index += 1) {
     sweepRates[index] = Math.hypot(gy[index], gz[index]);
   }
   return sweepRates;
@@ -52,12 +51,14 @@ function findTopIndex(forearmDirections) {
   const contactDirection = forearmDirections[CONTACT_INDEX];
   const swingAxis = getCrossProduct(forearmDirections[LATEST_TOP_INDEX], contactDirection);
   let index = LATEST_TOP_INDEX;
+  let cosine = getDotProduct(forearmDirections[index], contactDirection);
   for (; index > SWING_START_INDEX; index -= 1) {
     const previous = forearmDirections[index - 1];
-    const current = forearmDirections[index];
-    const isTurningForwards = getDotProduct(getCrossProduct(previous, current), swingAxis) >= 0;
-    const isApproaching = getDotProduct(subtractVectors(current, previous), contactDirection) >= 0;
+    const previousCosine = getDotProduct(previous, contactDirection);
+    const isTurningForwards = getTripleProduct(previous, forearmDirections[index], swingAxis) >= 0;
+    const isApproaching = cosine >= previousCosine;
     if (!isTurningForwards || !isApproaching) break;
+    cosine = previousCosine;
   }
   return index;
 }
@@ -77,10 +78,10 @@ function findFinishIndex(forearmDirections) {
 }
 
 /** A right-hander's forehand pronates. It also leads with the palm and sweeps anticlockwise. */
-function getStrokeSide({ gx, gy }, orientation) {
+function getStrokeSide({ gx, gy }, { horizontalSweepRate }) {
   const forehandRate = getRangeMean(gx, ...CONTACT_RANGE)
     - getRangeMean(gy, ...CONTACT_RANGE) / 2
-    + getHorizontalSweepRate(orientation, ...CONTACT_RANGE) / 2;
+    + horizontalSweepRate / 2;
   return forehandRate > 0 ? 'forehand' : 'backhand';
 }
 

@@ -8,6 +8,9 @@ const LEAD_MS = 1200;
 /** The slowest recorded downswings last this long. Earlier frames only locate gravity. */
 const SWING_LEAD_MS = 400;
 const EARLY_FRAME_MS = 40;
+/** The downswing and the ringing of contact. Before and after them the arm turns far slower. */
+const FAST_RANGE_MS = [-240, 120];
+const SLOW_FRAME_MS = 20;
 /** By then a recorded swing has slowed to about a tenth of its peak rate. */
 export const TRAIL_MS = 300;
 
@@ -17,7 +20,9 @@ function listOffsets(startMs, endMs, stepMs) {
 
 export const FRAME_OFFSETS_MS = [
   ...listOffsets(-LEAD_MS, -SWING_LEAD_MS, EARLY_FRAME_MS),
-  ...listOffsets(-SWING_LEAD_MS, TRAIL_MS, FRAME_MS),
+  ...listOffsets(-SWING_LEAD_MS, FAST_RANGE_MS[0], SLOW_FRAME_MS),
+  ...listOffsets(...FAST_RANGE_MS, FRAME_MS),
+  ...listOffsets(FAST_RANGE_MS[1], TRAIL_MS, SLOW_FRAME_MS),
 ];
 export const FRAME_COUNT = FRAME_OFFSETS_MS.length;
 
@@ -29,6 +34,8 @@ export function getFrameIndex(offsetMs) {
 export const SWING_START_INDEX = getFrameIndex(-SWING_LEAD_MS);
 export const CONTACT_INDEX = getFrameIndex(0);
 
+const ZERO_FRAME_VALUES = FRAME_OFFSETS_MS.map(() => 0);
+
 export function createFrameValues() {
-  return new Float64Array(FRAME_COUNT);
+  return ZERO_FRAME_VALUES.slice();
 }

@@ -1,7 +1,7 @@
 import {
-  FRAME_COUNT, FRAME_OFFSETS_MS, FRAME_SECONDS, getFrameIndex,
+  FRAME_COUNT, FRAME_OFFSETS_MS, FRAME_SECONDS, getFrameIndex, SWING_START_INDEX,
 } from './frames.js';
-import { getCrossProduct, getDotProduct, normalizeVector } from './vectors.js';
+import { getTripleProduct, normalizeVector } from './vectors.js';
 
 export const GRAVITY = 9.81;
 
@@ -22,9 +22,23 @@ const GRAVITY_WEIGHTS = FRAME_OFFSETS_MS.slice(0, GRAVITY_END_INDEX).map((offset
     * (offsetMs - FRAME_OFFSETS_MS[0]) * (FRAME_OFFSETS_MS[GRAVITY_END_INDEX] - offsetMs)
 ));
 
+/** Where rotation is strongest in recorded swings. */
+export const ROTATION_RANGE = [getFrameIndex(-110), getFrameIndex(90)];
+
+/** Returns the mean rate in rad/s at which the forearm sweeps anticlockwise, seen from above. */
+function getHorizontalSweepRate(forearmDirections, up) {
+  const [startIndex, endIndex] = ROTATION_RANGE;
+  let angle = 0;
+  for (let index = startIndex; index < endIndex; index += 2) {
+    angle += getTripleProduct(forearmDirections[index - 1], forearmDirections[index + 1], up);
+  }
+  return angle / ((endIndex - startIndex) * FRAME_SECONDS);
+}
+
 /**
- * Integrates the gyroscope over a motion window. Returns, in the axes of the window's first frame,
- * `up` and `forearmDirections`: for each frame, the unit vector from the elbow to the hand.
+ * Integrates the gyroscope over a motion window. Returns horizontalSweepRate around contact and, in
+ * the axes of the window's first frame, `up` and `forearmDirections`: for each frame from
+ * SWING_START_INDEX, the unit vector from the elbow to the hand.
  */
 export function trackOrientation({
   ax, ay, az, gx, gy, gz, startIndex,
@@ -54,11 +68,13 @@ export function trackOrientation({
     // Dividing by the squared norm here saves normalising the quaternion.
     const scale = 2 / (w * w + x * x + y * y + z * z);
 
-    forearmDirections[index] = {
-      x: scale * (y * y + z * z) - 1,
-      y: -scale * (x * y + w * z),
-      z: scale * (w * y - x * z),
-    };
+    if (index >= SWING_START_INDEX) {
+      forearmDirections[index] = {
+        x: scale * (y * y + z * z) - 1,
+        y: -scale * (x * y + w * z),
+        z: scale * (w * y - x * z),
+      };
+    }
 
     if (index < GRAVITY_END_INDEX && index >= startIndex) {
       const weight = GRAVITY_WEIGHTS[index];
@@ -73,15 +89,7 @@ export function trackOrientation({
       upZ += weight * (localZ + w * crossZ + x * crossY - y * crossX);
     }
   }
-  return { forearmDirections, up: normalizeVector({ x: upX, y: upY, z: upZ }) };
-}
-
-/** Returns the mean rate in rad/s at which the forearm sweeps anticlockwise, seen from above. */
-export function getHorizontalSweepRate({ forearmDirections, up }, startIndex, endIndex) {
-  let angle = 0;
-  for (let index = startIndex; index < endIndex; index += 1) {
-    const rotation = getCrossProduct(forearmDirections[index - 1], forearmDirections[index]);
-    angle += getDotProduct(rotation, up);
-  }
-  return angle / ((endIndex - startIndex) * FRAME_SECONDS);
+  const up = normalizeVector({ x: upX, y: upY, z: upZ });
+  const horizontalSweepRate = getHorizontalSweepRate(forearmDirections, up);
+  return { forearmDirections, up, horizontalSweepRate };
 }

@@ -10,7 +10,8 @@ export const MAX_EXAMPLE_COUNT = 20;
 const TYPICAL_SHARE = 0.8;
 
 /** Only the labels with the nearest means are searched example by example. */
-const CANDIDATE_LABEL_COUNT = 3;
+const MAX_CANDIDATE_COUNT = 3;
+const MAX_CANDIDATE_SQUARED_DISTANCE_RATIO = 2;
 
 /** A label that is a quarter further away than another is a sixth as probable. */
 const SQUARED_DISTANCE_EXPONENT = -4;
@@ -60,6 +61,24 @@ export function getFamiliarity(signature, exampleSignatures) {
   return getRamp(distance, ...FAMILIAR_DISTANCE_RAMP);
 }
 
+function listCandidates(vector, clusters) {
+  const ranked = clusters
+    .map((cluster) => ({ cluster, distance: getNearestSquaredDistance(vector, [cluster.mean]) }))
+    .sort(compareDistances);
+  return ranked
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(({ distance }) => distance <= MAX_CANDIDATE_SQUARED_DISTANCE_RATIO * ranked[0].distance)
+    .map(({ cluster }) => cluster);
+}
+
+function listWeights(vector, candidates) {
+  if (candidates.length === 1) return [1];
+  // Adding 1 keeps the weight of an exact match finite.
+  return candidates.map(({ examples }) => (
+    (1 + getNearestSquaredDistance(vector, examples)) ** SQUARED_DISTANCE_EXPONENT
+  ));
+}
+
 /**
  * Trains a nearest-neighbour classifier that maps a signature to a probability for each label with
  * enough examples. Returns null when there is no such label.
@@ -77,15 +96,8 @@ export function trainPersonalClassifier(signaturesByLabel) {
 
   return (signature) => {
     const vector = whitenVector(signature);
-    const candidates = clusters
-      .map((cluster) => ({ cluster, distance: getNearestSquaredDistance(vector, [cluster.mean]) }))
-      .sort(compareDistances)
-      .slice(0, CANDIDATE_LABEL_COUNT)
-      .map(({ cluster }) => cluster);
-    // Adding 1 keeps the weight of an exact match finite.
-    const weights = candidates.map(({ examples }) => (
-      (1 + getNearestSquaredDistance(vector, examples)) ** SQUARED_DISTANCE_EXPONENT
-    ));
+    const candidates = listCandidates(vector, clusters);
+    const weights = listWeights(vector, candidates);
     const weightSum = sum(weights);
     const probabilities = {};
     for (const label of labels) probabilities[label] = 0;

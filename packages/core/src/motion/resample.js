@@ -3,8 +3,6 @@ import {
 } from './frames.js';
 import { findSampleOffset, VALUES_PER_SAMPLE } from './sampleBuffer.js';
 
-const CHANNEL_COUNT = VALUES_PER_SAMPLE - 1;
-
 /** Three lost samples at 50 Hz. Interpolating across a longer gap would make up motion. */
 const MAX_INTERVAL_MS = 85;
 
@@ -15,7 +13,12 @@ const MAX_INTERVAL_MS = 85;
  */
 export function resampleWindow(buffer, contactTimeMs) {
   const { values, length } = buffer;
-  const [ax, ay, az, gx, gy, gz] = Array(CHANNEL_COUNT).fill(0).map(createFrameValues);
+  const ax = createFrameValues();
+  const ay = createFrameValues();
+  const az = createFrameValues();
+  const gx = createFrameValues();
+  const gy = createFrameValues();
+  const gz = createFrameValues();
   let startIndex = 0;
   let index = 0;
   let after = findSampleOffset(buffer, contactTimeMs + FRAME_OFFSETS_MS[0]);

@@ -64,8 +64,8 @@ export function getRuleProbabilities(features, driveReference, rally) {
 
   const probabilities = {};
   let unclaimedProbability = 1;
-  for (const [shotType, membership] of Object.entries(memberships)) {
-    probabilities[shotType] = unclaimedProbability * membership;
+  for (const shotType of Object.keys(memberships)) {
+    probabilities[shotType] = unclaimedProbability * memberships[shotType];
     unclaimedProbability -= probabilities[shotType];
   }
   return probabilities;

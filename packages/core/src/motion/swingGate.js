@@ -1,10 +1,9 @@
 import { CONTACT_INDEX, getFrameIndex } from './frames.js';
-import { getHorizontalSweepRate, GRAVITY, GRAVITY_END_INDEX } from './orientation.js';
+import { GRAVITY, GRAVITY_END_INDEX, ROTATION_RANGE } from './orientation.js';
 import { clamp, getRangeMean } from './signal.js';
 import { getDotProduct } from './vectors.js';
 
 /** Where each signal is strongest in recorded swings. */
-const ROTATION_RANGE = [getFrameIndex(-110), getFrameIndex(90)];
 const CENTRIPETAL_RANGE = [getFrameIndex(-130), getFrameIndex(70)];
 const IMPACT_RANGE = [getFrameIndex(-60), getFrameIndex(100)];
 
@@ -44,9 +43,8 @@ function getCentripetalAcceleration({ ax }, { forearmDirections, up }) {
 function getStrength(motionWindow, orientation) {
   const [rollRate, ...sweepRates] = [motionWindow.gx, motionWindow.gy, motionWindow.gz]
     .map((rates) => getRangeMean(rates, ...ROTATION_RANGE));
-  const horizontalSweepRate = getHorizontalSweepRate(orientation, ...ROTATION_RANGE);
   const sweepRate = VERTICAL_SWEEP_WEIGHT * Math.hypot(...sweepRates)
-    + (1 - VERTICAL_SWEEP_WEIGHT) * Math.abs(horizontalSweepRate);
+    + (1 - VERTICAL_SWEEP_WEIGHT) * Math.abs(orientation.horizontalSweepRate);
   return (Math.abs(rollRate) + sweepRate)
     * Math.sqrt(getCentripetalAcceleration(motionWindow, orientation));
 }

@@ -12,6 +12,13 @@ export function getCrossProduct(first, second) {
   };
 }
 
+/** For unit vectors, this is the sine of the turn from first to second about axis. */
+export function getTripleProduct(first, second, axis) {
+  return axis.x * (first.y * second.z - first.z * second.y)
+    + axis.y * (first.z * second.x - first.x * second.z)
+    + axis.z * (first.x * second.y - first.y * second.x);
+}
+
 export function subtractVectors(first, second) {
   return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
 }
