@@ -1,5 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { createSwingAnalyzer } from '@tinless/core';
+import {
+  describe, expect, it, vi,
+} from 'vitest';
 import { launchWatch } from '../../../../test/factories/watch.js';
+
+vi.mock('@tinless/core', async (importOriginal) => {
+  const core = await importOriginal();
+  return { ...core, createSwingAnalyzer: vi.fn(core.createSwingAnalyzer) };
+});
 
 describe('a drive while the player is to serve', () => {
   it.each([
@@ -15,4 +23,18 @@ describe('a drive while the player is to serve', () => {
 
     expect((await watch.saveSession()).swings).toMatchObject([{ type: expectedType }]);
   });
+});
+
+it.each(['confidence', 'peakSpeed', 'score'])('leaves out a swing whose %s is NaN', async (fieldName) => {
+  const analyzer = createSwingAnalyzer();
+  const corruptSwing = (swing) => ({ ...swing, [fieldName]: NaN });
+  createSwingAnalyzer.mockReturnValueOnce({
+    ...analyzer, pushSamples: (samples) => analyzer.pushSamples(samples).map(corruptSwing),
+  });
+  const watch = await launchWatch();
+  await watch.tapControls('startPractice');
+
+  await watch.playSwings(1);
+
+  expect((await watch.saveSession()).swings).toEqual([]);
 });

@@ -5,6 +5,9 @@ import { recordedSwingSchema } from '../storage/journalFormat.js';
 /** Delivery jitter stays below this. More means that the sensor clock paused or restarted. */
 const MAX_CLOCK_DRIFT_MS = 3000;
 
+/** The fields that bad motion could put out of range. The rest are enums, or parts of score. */
+const measurementsSchema = v.pick(recordedSwingSchema, ['confidence', 'peakSpeed', 'score', 'learningData']);
+
 /** Feeds motion to the swing analyzer, and logs its swings on the session's clock. */
 export function createSwingRecorder(log, playerStyle) {
   const { data } = log;
@@ -40,7 +43,7 @@ export function createSwingRecorder(log, playerStyle) {
   function recordSwing({ timeMs, ...measurements }) {
     const t = Math.round(timeMs + sensorOffsetMs);
     const swing = { t: Math.min(Math.max(t, data.startedAt), log.getTimeMs()), ...measurements };
-    if (data.swings.length < SESSION_LIMITS.swingCount && v.is(recordedSwingSchema, swing)) {
+    if (data.swings.length < SESSION_LIMITS.swingCount && v.is(measurementsSchema, swing)) {
       log.addEntry('swing', { swing });
     }
   }
