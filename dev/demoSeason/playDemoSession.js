@@ -43,7 +43,7 @@ export function playDemoSession(generators, plan, previousStyle) {
   const playerStyle = updatePlayerStyle(previousStyle, { swings: play.swings, drillType });
   const payload = createPayload({
     data,
-    report: createSessionReport(data, { getPlayerStyle: () => previousStyle }),
+    report: createSessionReport(data, previousStyle),
     profile: { skillLevel, skillLevelUpdatedAt: 0, styleResetAt: 0 },
     baselines: playerStyle.baselines,
     tipFormat: TIP_FORMAT,

@@ -86,7 +86,7 @@ export function createSessionFlow(files, services) {
   function endSession() {
     recording.swingRecorder.flushSamples();
     log.commitEntry('end', { endedAt: log.getEndTimeMs() });
-    report = createSessionReport(log.data, styles);
+    report = createSessionReport(log.data, styles.getPlayerStyle(log.data.setup.profileId));
     recording = null;
     setPrompt(null);
   }

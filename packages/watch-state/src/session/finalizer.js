@@ -69,7 +69,8 @@ export function createFinalizer({
 
   /** Takes over a session whose log has a save entry. shownReport is its summary's, if any. */
   function addSession(log, shownReport = null) {
-    const report = shownReport ?? createSessionReport(log.data, styles);
+    const playerStyle = styles.getPlayerStyle(log.data.setup.profileId);
+    const report = shownReport ?? createSessionReport(log.data, playerStyle);
     const job = { log, report, isWorkoutClosed: false };
     jobs.push(job);
     closeWorkout(log, () => {

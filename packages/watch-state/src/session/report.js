@@ -1,8 +1,7 @@
 import { createSessionTips, SESSION_LIMITS, summarizeSwings } from '@tinless/core';
 
 /** Returns the figures and ranked tips of a session, against the style from before it. */
-export function createSessionReport({ setup, swings }, styles) {
-  const { baselines } = styles.getPlayerStyle(setup.profileId);
+export function createSessionReport({ setup, swings }, { baselines }) {
   const tips = createSessionTips({ swings, skillLevel: setup.skillLevel, baselines });
   return { summary: summarizeSwings(swings), tips: tips.slice(0, SESSION_LIMITS.tipCount) };
 }
