@@ -1,10 +1,10 @@
 import { getSessionRecord } from '../../apps/phone/src/database/sessionRecords.js';
 import { listSessionPage } from '../../apps/phone/src/database/sessions.js';
 import { importTestSession } from '../../test/factories/database.js';
+import { FIXED_NOW_MS } from '../../test/factories/time.js';
+import { LONG_NAME } from './longName.js';
 
-const NOW_MS = Date.parse('2027-01-08T21:00:00Z');
 const SPARSE_STARTED_AT = Date.parse('2027-01-08T20:00:00Z');
-const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
 
 /** Adds sessions that reuse the swings and heart rate of the newest one in database. */
 async function importSparseSessions(database) {
@@ -28,7 +28,7 @@ async function importSparseSessions(database) {
 }
 
 /** Preview options for a History that starts with matches, a drill and a practice. */
-export const TYPICAL_SESSIONS = { demoWeekCount: 4, nowMs: NOW_MS };
+export const TYPICAL_SESSIONS = { demoWeekCount: 4, nowMs: FIXED_NOW_MS };
 
 /** Preview options for sessions that each lack something. */
 export const SPARSE_SESSIONS = { ...TYPICAL_SESSIONS, prepareDatabase: importSparseSessions };

@@ -1,7 +1,8 @@
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import { createSessionOn, FIXED_NOW_MS } from '../../../test/factories/time.js';
+import { LONG_NAME } from '../longName.js';
 
-const STUDENT = { id: 'student', name: 'Maximiliana Featherstonehaugh-Montgomery', nowMs: 0 };
+const STUDENT = { id: 'student', name: LONG_NAME, nowMs: 0 };
 
 /** Opens Compare from the owner's latest session, with the database in databaseCondition. */
 async function openCompare({ phone, selectSetting }, databaseCondition = 'working') {

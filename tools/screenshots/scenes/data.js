@@ -2,8 +2,9 @@ import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import { createDataDriver } from '../../../test/acceptance/support/dataDriver.js';
 import { createCoachDatabase } from '../../../test/factories/coachDatabase.js';
 import { createBackupBytes, createSessionFileBytes } from '../../../test/factories/dataFiles.js';
+import { LONG_NAME } from '../longName.js';
 
-const STUDENT = { id: 'long-name', name: 'Maximiliana Featherstonehaugh-Montgomery', nowMs: 0 };
+const STUDENT = { id: 'long-name', name: LONG_NAME, nowMs: 0 };
 
 /** Returns a scene that starts on the Your data screen. */
 function createScene(name, options, playSteps) {

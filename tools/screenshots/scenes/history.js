@@ -1,8 +1,7 @@
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import { filterByPlayer, swipeRowLeft } from '../../../test/acceptance/support/historyActions.js';
 import { createSwings } from '../../../test/factories/session.js';
-
-const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
+import { LONG_NAME } from '../longName.js';
 
 /** Makes the link deliver pendingSessions, or never answer when pendingSessions is null. */
 async function syncWith({ page, selectSetting }, pendingSessions) {

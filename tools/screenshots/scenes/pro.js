@@ -1,3 +1,5 @@
+import { goBack } from '../../../test/acceptance/support/sessionActions.js';
+
 const SESSIONS = [{ id: 'first' }, { id: 'second' }, { id: 'third' }];
 
 function tapButton(phone, name) {
@@ -63,7 +65,7 @@ async function playSubscriberStates({
   for (const [rowName, screenName] of [['Yearly', 'plan'], ['Privacy', 'privacy'], ['Terms', 'terms']]) {
     await tapButton(phone, rowName);
     await capturePages(screenName);
-    await phone.getByLabel(/back$/i).click();
+    await goBack(phone);
   }
 
   await clickControl('Expire plan');

@@ -1,4 +1,5 @@
-const LONG_NAME = 'Alexandra Featherstonehaugh-Cholmondeley';
+import { goBack } from '../../../test/acceptance/support/sessionActions.js';
+import { LONG_NAME } from '../longName.js';
 
 async function openWatchAndData({ page, phone }, healthStatus) {
   await page.evaluate((status) => {
@@ -35,7 +36,7 @@ export default [
       await clickButton('Delete player');
       await captureScreen('profiles-delete-confirmation');
       await clickButton('Cancel');
-      await phone.getByLabel(/back$/).click();
+      await goBack(phone);
       await clickButton('Add a player');
       await clickButton('Add player');
       await captureScreen('profiles-invalid-name');
@@ -48,6 +49,16 @@ export default [
       await selectSetting('database', 'failing');
       await clickButton('Save');
       await captureScreen('profiles-save-failed');
+    },
+  },
+  {
+    name: 'profiles-unassigned',
+    device: 'phone',
+    options: { sessions: [{ profileId: 'deleted' }] },
+    async playScene({ phone, capturePages }) {
+      await phone.getByRole('tab', { name: 'Profiles' }).click();
+      await phone.getByRole('button', { name: 'Unassigned' }).click();
+      await capturePages('profiles-unassigned');
     },
   },
   {
@@ -67,7 +78,7 @@ export default [
       await clickButton('Allow workouts');
       await selectSetting('link', 'unreachable');
       await captureScreen('watch-and-data-out-of-reach');
-      await phone.getByLabel(/back$/).click();
+      await goBack(phone);
       await selectSetting('link', 'notPaired');
       await selectSetting('healthPermission', 'denied');
       await clickButton(/^Watch/);

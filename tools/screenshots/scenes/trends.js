@@ -1,6 +1,7 @@
 import { createSessionOn, FIXED_NOW_MS } from '../../../test/factories/time.js';
+import { LONG_NAME } from '../longName.js';
 
-const OPPONENT_NAMES = ['Ali', 'Bo', 'Cat', 'Dev', 'Maximiliana Featherstonehaugh-Montgomery'];
+const OPPONENT_NAMES = ['Ali', 'Bo', 'Cat', 'Dev', LONG_NAME];
 
 function createScene(name, options, playSteps) {
   return {
@@ -77,7 +78,7 @@ export default [
     await capturePages('trends-no-streak');
     await pressControl('button', 'See all opponents');
     await captureScreen('trends-opponents');
-    await pressControl('button', /^Maximiliana/);
+    await pressControl('button', LONG_NAME);
     await captureScreen('trends-head-to-head-long-name');
   }),
 
