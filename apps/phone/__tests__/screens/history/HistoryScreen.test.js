@@ -1,19 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDatabase } from '../../../../../test/factories/database.js';
-import { parseLocalTime } from '../../../../../test/factories/time.js';
+import { FIXED_NOW_MS, parseLocalTime } from '../../../../../test/factories/time.js';
 import { createFakeHealth } from '../../../../../test/health.fake.js';
 import { createCoachDatabase } from '../../support/createCoachDatabase.js';
 import { failStatements } from '../../support/failStatements.js';
+import { fixClock } from '../../support/fixClock.js';
 import { renderApp, renderRoute } from '../../support/renderApp.js';
 
-const NOW_MS = Date.parse('2027-01-08T20:00:00Z');
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function createSessionsAt(...localTimes) {
   return localTimes.map((localTime, index) => ({ id: `session-${index}`, ...parseLocalTime(localTime) }));
 }
 
-beforeAll(() => jest.spyOn(Date, 'now').mockReturnValue(NOW_MS));
+fixClock();
 
 describe('the list', () => {
   it('says what to do when there is no session', async () => {
@@ -59,7 +59,7 @@ describe('the list', () => {
 
   it('loads older sessions when the end is reached', async () => {
     const sessions = Array.from({ length: 35 }, (_, index) => (
-      { id: `session-${index}`, startedAt: NOW_MS - index * DAY_MS }
+      { id: `session-${index}`, startedAt: FIXED_NOW_MS - index * DAY_MS }
     ));
     await renderApp({ sessions });
     const getLoadedDays = () => screen.getByTestId('session-list').props.data;

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../../../../test/factories/database.js';
 import { createSessionOn } from '../../../../../test/factories/time.js';
 import { dragChartTo, layOutChart } from '../../support/charts.js';
+import { failStatements } from '../../support/failStatements.js';
 import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
 
@@ -73,14 +74,11 @@ describe('the trends', () => {
 
   it('load on a retry after a database error', async () => {
     const database = await createTestDatabase();
-    let isFailing = true;
-    const executeSql = (sql, parameters) => (isFailing && sql.includes('AVG(')
-      ? Promise.reject(new Error('disk I/O error'))
-      : database.executeSql(sql, parameters));
-    const { user } = await renderTrends(SESSIONS, { database: { ...database, executeSql } });
+    const stopFailing = failStatements(database, /AVG\(/);
+    const { user } = await renderTrends(SESSIONS, { database });
     const retryButton = await screen.findByRole('button', { name: 'Try again' });
 
-    isFailing = false;
+    stopFailing();
     await user.press(retryButton);
 
     expect(await screen.findByLabelText('Average quality: 74')).toBeOnTheScreen();
