@@ -5,6 +5,7 @@ import {
   AppText, ListRow, Sheet, SPACING,
 } from '../../design-system/index.js';
 import { formatSessionDetails, formatSessionTitle, joinWithDots } from '../../utils/formatSessions.js';
+import { profilePropType } from '../profiles/profilePropType.js';
 
 const styles = StyleSheet.create({ content: { gap: SPACING.sm } });
 
@@ -41,11 +42,7 @@ SharedSessionSheet.propTypes = {
     session: PropTypes.shape({}).isRequired,
     swings: PropTypes.arrayOf(PropTypes.shape({})).isRequired,
   }).isRequired,
-  profiles: PropTypes.arrayOf(PropTypes.shape({
-    id: PropTypes.string.isRequired,
-    name: PropTypes.string.isRequired,
-    sessionCount: PropTypes.number.isRequired,
-  })).isRequired,
+  profiles: PropTypes.arrayOf(profilePropType).isRequired,
   onSelect: PropTypes.func.isRequired,
   onClose: PropTypes.func.isRequired,
 };

@@ -6,7 +6,7 @@ import { stylePropType } from '../propTypes.js';
 import { SPACING } from '../spacing.js';
 import AppText from './AppText.js';
 
-const VARIANT_BY_SIZE = { small: 'figureSmall', medium: 'figure', large: 'figureLarge' };
+const VARIANT_BY_SIZE = { medium: 'figure', large: 'figureLarge' };
 
 const styles = StyleSheet.create({
   valueRow: {

@@ -6,7 +6,7 @@ import ListRow from './ListRow.js';
 const THUMB_COLOR = '#FFFFFF';
 
 export default function SwitchRow({
-  title, subtitle = null, icon = null, isOn, onChange,
+  title, icon = null, isOn, onChange,
 }) {
   const { colors } = useTheme();
   // Unlike View, Switch does not translate aria-label on iOS.
@@ -20,12 +20,11 @@ export default function SwitchRow({
       ios_backgroundColor={colors.textMuted}
     />
   );
-  return <ListRow title={title} subtitle={subtitle} icon={icon} trailing={control} />;
+  return <ListRow title={title} icon={icon} trailing={control} />;
 }
 
 SwitchRow.propTypes = {
   title: PropTypes.string.isRequired,
-  subtitle: PropTypes.string,
   icon: PropTypes.string,
   isOn: PropTypes.bool.isRequired,
   onChange: PropTypes.func.isRequired,

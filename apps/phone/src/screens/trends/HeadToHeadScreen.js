@@ -1,9 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import SessionSummary from '../../components/common/SessionSummary.js';
+import EmptyHeadToHead from '../../components/trends/EmptyHeadToHead.js';
 import HeadToHeadCard from '../../components/trends/HeadToHeadCard.js';
 import {
-  Card, EmptyState, QueryContent, Screen, SectionHeading,
+  Card, QueryContent, Screen, SectionHeading,
 } from '../../design-system/index.js';
 import { useHeadToHead } from '../../hooks/useOpponentRecords.js';
 
@@ -15,9 +16,7 @@ export default function HeadToHeadScreen() {
   const query = useHeadToHead(useRoute().params);
 
   const renderHeadToHead = (headToHead) => {
-    if (!headToHead) {
-      return <EmptyState icon="people" title={t('trends:opponents.emptyTitle')} message={t('trends:opponents.empty')} />;
-    }
+    if (!headToHead) return <EmptyHeadToHead />;
     return (
       <>
         <HeadToHeadCard record={headToHead.record} />

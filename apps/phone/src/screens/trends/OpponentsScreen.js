@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import OpponentRow from '../../components/trends/OpponentRow.js';
+import EmptyHeadToHead from '../../components/trends/EmptyHeadToHead.js';
+import OpponentRecordRow from '../../components/trends/OpponentRecordRow.js';
 import {
-  Card, EmptyState, GUTTER, QueryContent, Screen, SPACING,
+  Card, GUTTER, QueryContent, Screen, SPACING,
 } from '../../design-system/index.js';
 import { useOpponentRecords } from '../../hooks/useOpponentRecords.js';
 
@@ -17,11 +17,10 @@ const styles = StyleSheet.create({
 });
 
 function renderRecord({ item }) {
-  return <Card style={styles.card}><OpponentRow record={item} /></Card>;
+  return <Card style={styles.card}><OpponentRecordRow record={item} /></Card>;
 }
 
 export default function OpponentsScreen() {
-  const { t } = useTranslation();
   const query = useOpponentRecords(useRoute().params.profileId);
 
   return (
@@ -33,7 +32,7 @@ export default function OpponentsScreen() {
         contentContainerStyle={styles.list}
         ListEmptyComponent={(
           <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-            {() => <EmptyState icon="people" title={t('trends:opponents.emptyTitle')} message={t('trends:opponents.empty')} />}
+            {() => <EmptyHeadToHead />}
           </QueryContent>
         )}
       />

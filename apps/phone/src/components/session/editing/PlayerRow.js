@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../context/ToastContext.js';
 import { ListRow, OptionSheet } from '../../../design-system/index.js';
 import { useMoveSession } from '../../../hooks/useSessions.js';
+import { profilePropType } from '../../profiles/profilePropType.js';
 import { sessionPropType } from '../propTypes.js';
 
 /** Shows the session's profile, and moves the session to another of profiles. */
@@ -44,8 +45,5 @@ export default function PlayerRow({ session, profiles }) {
 
 PlayerRow.propTypes = {
   session: sessionPropType.isRequired,
-  profiles: PropTypes.arrayOf(PropTypes.shape({
-    id: PropTypes.string.isRequired,
-    name: PropTypes.string.isRequired,
-  })).isRequired,
+  profiles: PropTypes.arrayOf(profilePropType).isRequired,
 };

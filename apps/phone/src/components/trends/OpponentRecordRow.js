@@ -5,7 +5,7 @@ import FigureRow from './FigureRow.js';
 import { formatOpponentRecord } from './formatOpponentRecord.js';
 import { opponentRecordPropType } from './trendPropTypes.js';
 
-export default function OpponentRow({ record }) {
+export default function OpponentRecordRow({ record }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const {
@@ -23,4 +23,4 @@ export default function OpponentRow({ record }) {
   );
 }
 
-OpponentRow.propTypes = { record: opponentRecordPropType.isRequired };
+OpponentRecordRow.propTypes = { record: opponentRecordPropType.isRequired };
