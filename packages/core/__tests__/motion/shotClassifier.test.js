@@ -91,6 +91,12 @@ describe('a drill', () => {
     expect(getTypes(analyzeShots([DRIVE], { playerStyle }))).toEqual(['drive']);
   });
 
+  it('of cross-courts is not mistaken for the usual drive as it goes on', () => {
+    const swings = analyzeShots(repeatShot({ type: 'crossCourt' }, 60), { drillType: 'crossCourt' });
+
+    expect(swings.at(-1).learningData.example.ruleType).toBe('crossCourt');
+  });
+
   it('of serves names no serve in the middle of a rally', () => {
     const playerStyle = learnDrill('serve', DRIVE);
 

@@ -26,6 +26,11 @@ function blendStrokes(first, second, secondWeight) {
   };
 }
 
+/** A drill of any other shot would bias the player's usual drive towards that shot. */
+export function includesUsualDrives(drillType) {
+  return !drillType || drillType === 'drive';
+}
+
 /** Returns driveMean with stroke added, if it has a drive's shape: a full swing at a low ball. */
 export function updateDriveMean(driveMean, stroke) {
   const isFullGroundStroke = stroke.backswingDegrees >= MIN_FULL_BACKSWING_DEGREES

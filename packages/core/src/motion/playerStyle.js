@@ -6,7 +6,7 @@ import {
   createIntegerSchema, createListSchema, createNumberSchema, speedSchema,
 } from '../schemas/fields.js';
 import { baselinesSchema } from '../schemas/transfer.js';
-import { EMPTY_DRIVE_MEAN, updateDriveMean } from './driveReference.js';
+import { EMPTY_DRIVE_MEAN, includesUsualDrives, updateDriveMean } from './driveReference.js';
 import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
 import { addExamples, MAX_EXAMPLE_COUNT, MIN_EXAMPLE_COUNT } from './personalClassifier.js';
 import { SIGNATURE_LENGTH } from './signature.js';
@@ -95,8 +95,7 @@ function learnDrill({ examples, ruleTypes }, swings, drillType) {
 }
 
 function updateSideStyle(sideStyle, swings, drillType) {
-  // A drill of lobs or kills would bias the player's usual drive towards that shot.
-  const strokes = (drillType ?? 'drive') === 'drive'
+  const strokes = includesUsualDrives(drillType)
     ? swings.map(({ peakSpeed, learningData }) => ({ peakSpeed, ...learningData }))
     : [];
   return {

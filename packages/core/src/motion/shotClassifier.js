@@ -1,5 +1,5 @@
 import { createDrillCorrector } from './drillCorrection.js';
-import { getDriveReference, updateDriveMean } from './driveReference.js';
+import { getDriveReference, includesUsualDrives, updateDriveMean } from './driveReference.js';
 import { getMostProbableLabel, moveProbability } from './probabilities.js';
 import { getRuleProbabilities, getServeOpportunity } from './shotRules.js';
 
@@ -32,7 +32,7 @@ export function createShotClassifier({ sideStyle, skillLevel, drillType }) {
     const ruleType = getMostProbableLabel(ruleProbabilities);
     const probabilities = applyDrills(ruleProbabilities, ruleType, swing);
     const type = getMostProbableLabel(probabilities);
-    driveMean = updateDriveMean(driveMean, swing.features);
+    if (includesUsualDrives(drillType)) driveMean = updateDriveMean(driveMean, swing.features);
     return { type, ruleType, confidence: probabilities[type] };
   };
 }
