@@ -3,8 +3,14 @@ import { describe, expect, it } from 'vitest';
 import {
   CORE_TRANSLATIONS, formatTip, SHOT_TYPES, SKILL_LEVELS,
 } from '../../src/index.js';
+import { TOUCH_SHOT_TYPES } from '../../src/motion/grading.js';
 
-const CORRECTION_CODES = ['smoothness', 'followThrough', 'tooSlow', 'tooFast'];
+const FAULTS = [
+  ...SHOT_TYPES.flatMap((shotType) => (
+    ['smoothness', 'followThrough', 'tooSlow'].map((code) => ({ shotType, code }))
+  )),
+  ...TOUCH_SHOT_TYPES.map((shotType) => ({ shotType, code: 'tooFast' })),
+];
 const MAX_CUE_LENGTH = 22;
 
 const t = await i18next.createInstance().init({
@@ -31,8 +37,8 @@ function formatCorrection({ speedUnit = 'kmh', parameters, ...overrides } = {}) 
   return formatTip(tip, { t, speedUnit });
 }
 
-const allCorrections = SHOT_TYPES.flatMap((shotType) => SKILL_LEVELS.flatMap(
-  (level) => CORRECTION_CODES.map((code) => formatCorrection({ shotType, level, code })),
+const allCorrections = FAULTS.flatMap((fault) => (
+  SKILL_LEVELS.map((level) => formatCorrection({ ...fault, level }))
 ));
 
 describe('formatTip', () => {
@@ -69,7 +75,7 @@ describe('formatTip', () => {
   });
 
   it('has distinct advice for every shot type, level and fault', () => {
-    expect(new Set(allCorrections.map((tip) => tip.body)).size).toBe(8 * 3 * 4);
+    expect(new Set(allCorrections.map((tip) => tip.body)).size).toBe(allCorrections.length);
   });
 
   it('leaves no translation key or placeholder in any correction', () => {

@@ -33,6 +33,10 @@ describe('createSessionTips', () => {
     expect(getTips(swings, { baselines })[0].code).toBe('tooFast');
   });
 
+  it('never calls a drive overhit, even when its reference has changed since grading', () => {
+    expect(getTips(createSwings(5, { speedScore: 40, peakSpeed: 90 }))[0].code).toBe('tooSlow');
+  });
+
   it('counts the swings that show the fault', () => {
     const swings = [
       ...createSwings(4, { followThroughScore: 30 }),

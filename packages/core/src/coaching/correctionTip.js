@@ -1,6 +1,7 @@
 import { summarizeSwings } from '../analytics/session/index.js';
 import { SCORE_COMPONENTS, STROKE_SIDES } from '../constants.js';
 import { MIN_GREEN_SCORE } from '../grades.js';
+import { TOUCH_SHOT_TYPES } from '../motion/grading.js';
 import { getRoundedMean } from '../statistics.js';
 
 /** A tip names one side when that side has this many swings and scores this much lower. */
@@ -29,6 +30,7 @@ function findWeakerSide(swings, component) {
 function findFault(swings, component, referenceSpeed) {
   const weakSwings = swings.filter((swing) => swing[component] < MIN_GREEN_SCORE);
   if (component !== 'speedScore') return { code: CODE_BY_COMPONENT[component], faultySwings: weakSwings };
+  if (!TOUCH_SHOT_TYPES.includes(swings[0].type)) return { code: 'tooSlow', faultySwings: weakSwings };
   const fastSwings = weakSwings.filter((swing) => swing.peakSpeed > referenceSpeed);
   const slowSwings = weakSwings.filter((swing) => swing.peakSpeed <= referenceSpeed);
   return fastSwings.length > slowSwings.length

@@ -5,19 +5,21 @@ export const MIN_BASELINE_SWING_COUNT = 20;
 
 /**
  * An intermediate player's targets. Those of the common shots are close to the recorded club
- * player's medians, and the others scale the drive's by how each shot is coached. Touch shots are
- * not better for being faster.
+ * player's medians, and the others scale the drive's by how each shot is coached.
  */
 const SHOT_TARGETS = {
-  serve: { speed: 80, followThroughDegrees: 130, isTouchShot: false },
-  drive: { speed: 80, followThroughDegrees: 90, isTouchShot: false },
-  crossCourt: { speed: 85, followThroughDegrees: 95, isTouchShot: false },
-  boast: { speed: 70, followThroughDegrees: 70, isTouchShot: true },
-  drop: { speed: 32, followThroughDegrees: 40, isTouchShot: true },
-  lob: { speed: 42, followThroughDegrees: 80, isTouchShot: true },
-  volley: { speed: 65, followThroughDegrees: 70, isTouchShot: false },
-  kill: { speed: 100, followThroughDegrees: 80, isTouchShot: false },
+  serve: { speed: 80, followThroughDegrees: 130 },
+  drive: { speed: 80, followThroughDegrees: 90 },
+  crossCourt: { speed: 85, followThroughDegrees: 95 },
+  boast: { speed: 70, followThroughDegrees: 70 },
+  drop: { speed: 32, followThroughDegrees: 40 },
+  lob: { speed: 42, followThroughDegrees: 80 },
+  volley: { speed: 65, followThroughDegrees: 70 },
+  kill: { speed: 100, followThroughDegrees: 80 },
 };
+
+/** These are not better for being faster, so only these can be overhit. */
+export const TOUCH_SHOT_TYPES = ['boast', 'drop', 'lob'];
 
 /** Factors on the intermediate targets, and the hesitation at which smoothness scores 0. */
 const LEVEL_TARGETS = {
@@ -51,7 +53,7 @@ export function gradeSwing(features, { baseline, shotType, skillLevel }) {
   const smoothness = getRamp(features.hesitation, levelTarget.maxHesitation, 0);
 
   const speedRatio = features.peakSpeed / getReferenceSpeed({ baseline, shotType, skillLevel });
-  const speed = shotTarget.isTouchShot
+  const speed = TOUCH_SHOT_TYPES.includes(shotType)
     ? getRamp(Math.abs(speedRatio - 1), ...TOUCH_DEVIATION_RAMP)
     : getRamp(speedRatio, ...TARGET_RATIO_RAMP);
 

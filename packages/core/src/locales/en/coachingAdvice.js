@@ -17,11 +17,6 @@ export default {
       fundamental: 'Step towards the front wall as you swing, so that the ball carries to the back.',
       refinement: 'Move your weight onto the front foot, so that the serve reaches the side wall beyond the receiver’s volley.',
     },
-    tooFast: {
-      cue: 'Height, not pace',
-      fundamental: 'Swing gently and aim high on the front wall.',
-      refinement: 'Trade pace for height, so that the serve dies in the corner instead of rebounding off the back wall.',
-    },
   },
   drive: {
     routine: 'Hit solo sets of twenty, each landing behind the service box.',
@@ -40,11 +35,6 @@ export default {
       fundamental: 'Turn your shoulders to face the side wall, then step into the shot.',
       refinement: 'Coil the shoulders and lead with the elbow, so that the racket head is fastest at the ball.',
     },
-    tooFast: {
-      cue: 'Length before power',
-      fundamental: 'Relax your grip and aim above the service line for easy length.',
-      refinement: 'Take a little off and hit higher, so that the second bounce dies at the back wall.',
-    },
   },
   crossCourt: {
     routine: 'Play boast and cross-court with a partner, aiming for the side wall behind the short line.',
@@ -62,11 +52,6 @@ export default {
       cue: 'Get it past the T',
       fundamental: 'Step into the ball and swing firmly, so that it gets past your opponent.',
       refinement: 'Hold your shoulder turn longer, then release it, so that the ball passes the T before it can be cut off.',
-    },
-    tooFast: {
-      cue: 'Width before pace',
-      fundamental: 'Slow down and aim for the side wall by the far service box.',
-      refinement: 'Take pace off and find the side wall by the service box, so that the ball stays out of the middle.',
     },
   },
   boast: {
@@ -155,11 +140,6 @@ export default {
       fundamental: 'Keep your wrist firm and step towards the ball.',
       refinement: 'Step across and meet the ball in front of your shoulder, with your weight behind it.',
     },
-    tooFast: {
-      cue: 'Use the ball’s pace',
-      fundamental: 'Keep the swing small: the ball already has pace.',
-      refinement: 'Shorten the swing and use the incoming pace: taking it early is the pressure.',
-    },
   },
   kill: {
     routine: 'Feed a high bounce at mid-court and kill it to bounce twice before the short line.',
@@ -177,11 +157,6 @@ export default {
       cue: 'Snap the racket head',
       fundamental: 'Start with the racket high and swing down firmly.',
       refinement: 'Start high and turn the forearm through contact, so that the ball is past before it sits up.',
-    },
-    tooFast: {
-      cue: 'Low beats hard',
-      fundamental: 'Aim low first, and add power later.',
-      refinement: 'Trade some power for cut: an overhit kill bounces up into the middle.',
     },
   },
 };
