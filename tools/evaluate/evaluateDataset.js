@@ -6,7 +6,7 @@ import {
   measureMix, measureSlowedRecall,
 } from './swingMeasures.js';
 import {
-  clipToLowRange, flipCrown, halveSampleRate, mirrorWrist,
+  addTimingFaults, clipToLowRange, flipCrown, halveSampleRate, mirrorWrist,
 } from './transforms.js';
 
 function addSwings(recordings) {
@@ -31,6 +31,7 @@ export function evaluateDataset(dataset) {
       leftWrist: measureInvariance(squash, mirrorWrist),
       crownFlipped: measureInvariance(squash, flipCrown),
       halfRate: measureInvariance(squash, halveSampleRate),
+      timingFaults: measureInvariance(squash, addTimingFaults),
       lowRange: measureInvariance(squash, clipToLowRange),
     },
     personalAccuracy: measurePersonalAccuracy(dataset.windows),

@@ -56,6 +56,11 @@ export const MEASURES = [
     speedChange: { target: 0.05, limit: 0.04 },
     minSameLabels: 0.8,
   }),
+  ...defineInvariance('Timing faults', 'timingFaults', {
+    sameSwings: { limit: 0.95 },
+    speedChange: { limit: 0.05 },
+    minSameLabels: 0.8,
+  }),
   ...defineInvariance('Low range', 'lowRange', {
     sameSwings: { target: 0.93, limit: 0.97 },
     speedChange: { target: 0.15, limit: 0.08 },

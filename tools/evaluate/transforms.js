@@ -1,4 +1,5 @@
 import { VALUES_PER_SAMPLE } from '@tinless/core';
+import Chance from 'chance';
 import { chunk } from 'simple-statistics';
 
 const GRAVITY = 9.81;
@@ -6,6 +7,9 @@ const GRAVITY = 9.81;
 /** The narrowest ranges that Wear OS allows: 4 g and 1000°/s. */
 const LOW_RANGE_ACCELERATION = 4 * GRAVITY;
 const LOW_RANGE_ROTATION = (1000 * Math.PI) / 180;
+
+const MAX_JITTER_MS = 4;
+const DROPPED_SAMPLE_PERCENT = 20;
 
 /** The time constant with which the gravity estimate follows the accelerometer. */
 const GRAVITY_TIME_CONSTANT_MS = 500;
@@ -25,6 +29,16 @@ export function flipCrown(samples) {
 
 export function halveSampleRate(samples) {
   return samples.filter((_, offset) => Math.floor(offset / VALUES_PER_SAMPLE) % 2 === 0);
+}
+
+/** Moves each timestamp by up to MAX_JITTER_MS and drops samples at random, alike on every run. */
+export function addTimingFaults(samples) {
+  const chance = new Chance(1);
+  return chunk(samples, VALUES_PER_SAMPLE)
+    .filter(() => !chance.bool({ likelihood: DROPPED_SAMPLE_PERCENT }))
+    .flatMap(([timeMs, ...values]) => (
+      [timeMs + chance.floating({ min: -MAX_JITTER_MS, max: MAX_JITTER_MS }), ...values]
+    ));
 }
 
 export function clipToLowRange(samples) {

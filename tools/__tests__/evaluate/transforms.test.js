@@ -1,6 +1,6 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
-  changeSpeed, clipToLowRange, flipCrown, halveSampleRate, mirrorWrist,
+  addTimingFaults, changeSpeed, clipToLowRange, flipCrown, halveSampleRate, mirrorWrist,
 } from '../../evaluate/transforms.js';
 
 const SAMPLE = [10, 1, 2, 3, 4, 5, 6];
@@ -18,6 +18,19 @@ it('flips a crown by negating ax, ay, gx and gy', () => {
 it('halves the rate by dropping every second sample', () => {
   expect(halveSampleRate([...SAMPLE, ...SAMPLE.with(0, 20), ...SAMPLE.with(0, 30)]))
     .toEqual([...SAMPLE, ...SAMPLE.with(0, 30)]);
+});
+
+describe('timing faults', () => {
+  const timesMs = addTimingFaults(Array(1000).fill(SAMPLE).flat())
+    .filter((_, offset) => offset % SAMPLE.length === 0);
+
+  it('drop about a fifth of the samples', () => {
+    expect(timesMs.length).toBeCloseTo(800, -2);
+  });
+
+  it('move timestamps by up to 4 ms', () => {
+    expect([Math.min(...timesMs), Math.max(...timesMs)]).toEqual(expectCloseValues([6, 14]));
+  });
 });
 
 it('clips at 4 g and 1000°/s', () => {
