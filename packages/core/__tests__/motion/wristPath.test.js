@@ -6,13 +6,11 @@ import { analyzeShots, DRIVE } from './support.js';
 
 const tracePath = (shot) => decodeWristPath(analyzeShots([shot])[0].wristPath);
 
-describe('the stored form', () => {
-  it('keeps each coordinate to the centimetre', () => {
-    const wristPath = encodeWristPath(Array(16).fill({ forward: -0.504, sideways: 0.25, up: 1 }));
+it('stores each coordinate to the centimetre', () => {
+  const wristPath = encodeWristPath(Array(16).fill({ forward: -0.504, sideways: 0.25, up: 1 }));
 
-    expect(decodeWristPath(wristPath))
-      .toEqual(Array(16).fill({ forward: -0.5, sideways: 0.25, up: 1 }));
-  });
+  expect(decodeWristPath(wristPath))
+    .toEqual(Array(16).fill({ forward: -0.5, sideways: 0.25, up: 1 }));
 });
 
 describe.each(STROKE_SIDES)('a %s drive', (strokeSide) => {

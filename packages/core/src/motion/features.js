@@ -22,6 +22,7 @@ const CONTACT_RANGE = [getFrameIndex(-100), getFrameIndex(120)];
 /** The ringing has ended by then, and the arm has not begun to recover. */
 const FINISH_INDEX = getFrameIndex(200);
 
+/** Returns the forearm's rate of turn for each frame that speed and hesitation depend on. */
 function getSweepRates({ gy, gz }) {
   const sweepRates = createFrameValues();
   for (let index = SWING_START_INDEX; index < CONTACT_INDEX + SPEED_FRAME_COUNT; index += 1) {

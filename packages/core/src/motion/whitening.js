@@ -1,6 +1,6 @@
 import { getRangeDotProduct } from './signal.js';
 
-/** There are about as many examples as dimensions, so correlations are only half believed. */
+/** With about as many examples as dimensions, estimated correlations are noisy. */
 const CORRELATION_SHRINKAGE = 0.5;
 /** The square of a signature's rounding error. Without it, identical examples divide by zero. */
 const MIN_VARIANCE = 0.5 ** 2;
