@@ -39,7 +39,7 @@ async function playMatch(preview) {
 /** Opens the match from History, and returns the swing count that its row showed. */
 async function openMatch({ phone }) {
   const row = phone.getByRole('button', { name: /^Match.*Won 3–1/ });
-  const swingCount = Number((await row.innerText()).match(/(\d+) swings/)[1]);
+  const swingCount = Number((await row.innerText()).match(/(\d+)\sswings/)[1]);
   await row.click();
   await phone.getByText(GAME_SCORES.map((score) => score.join('–')).join(' · ')).waitFor();
   return swingCount;
