@@ -1,6 +1,6 @@
 export const MIN_GREEN_SCORE = 80;
-export const MIN_YELLOW_SCORE = 55;
-export const MIN_CONFIDENCE = 0.5;
+const MIN_YELLOW_SCORE = 55;
+const MIN_CONFIDENCE = 0.5;
 
 /** Returns the grade of a swing score or a qualityScore, both integers from 0 to 100. */
 export function getGrade(score) {
