@@ -11,6 +11,8 @@ import { createCoachDatabase } from '../../factories/coachDatabase.js';
 import { createTestDatabase, dumpDatabase } from '../../factories/database.js';
 import { createBackupBytes, createSessionFileBytes, openFileBytes } from '../../factories/dataFiles.js';
 
+const SESSION_LINE_PATTERN = /^\{"kind":"session".*$/m;
+
 let backupText;
 let sessionFileText;
 let database;
@@ -23,7 +25,7 @@ beforeAll(async () => {
 beforeEach(async () => { database = await createTestDatabase(); });
 
 const openContent = (content) => openFileBytes(database, Buffer.from(content));
-const replaceFirstSessionLine = (line) => backupText.replace(/^\{"kind":"session".*$/m, line);
+const replaceFirstSessionLine = (line) => backupText.replace(SESSION_LINE_PATTERN, line);
 
 describe('a file that cannot be used', () => {
   it.each([
@@ -35,7 +37,7 @@ describe('a file that cannot be used', () => {
     ['a backup cut inside a line', 'truncated', () => backupText.slice(0, backupText.length / 2)],
     ['a backup cut between lines', 'truncated', () => backupText.slice(0, backupText.indexOf('{"kind":"end"'))],
     ['a backup with a broken header', 'damaged', () => backupText.replace('"createdAt"', '"created"')],
-    ['an edited session file', 'damaged', () => sessionFileText.replace('"score":75', '"score":750')],
+    ['an edited session file', 'damaged', () => sessionFileText.replace('"score":75', '"score":76')],
     ['two session files in one', 'damaged', () => sessionFileText.repeat(2)],
   ])('such as %s is refused as %s, and changes nothing', async (_, cause, createContent) => {
     const expectedDump = await dumpDatabase(database);
@@ -57,6 +59,7 @@ describe('a backup with one bad line', () => {
   it.each([
     ['is missing', () => ''],
     ['is not JSON', () => '{"kind":"session",\u0000\u0000'],
+    ['has one changed digit', () => backupText.match(SESSION_LINE_PATTERN)[0].replace('"score":75', '"score":76')],
     ['is deeply nested', () => '['.repeat(1e6) + ']'.repeat(1e6)],
     ['is over the size limit', () => 'x'.repeat(MAX_LINE_SIZE_BYTES + 1)],
   ])('restores the rest and counts the session whose line %s', async (_, createLine) => {

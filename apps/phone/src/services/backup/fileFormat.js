@@ -2,12 +2,14 @@ import {
   baselinesSchema, createIntegerSchema, createListSchema, createSessionRecordSchema, epochMsSchema,
   idSchema, nameSchema, parseDocument, sessionSchema, SKILL_LEVELS,
 } from '@tinless/core';
+import MurmurHash3 from 'imurmurhash';
 import * as v from 'valibot';
 import { settingsSchema } from '../settings/settingsStore.js';
 
 // A backup or session file is UTF-8 JSON Lines: a header, profiles, sessions and an end line.
 export const FILE_SCHEMA_VERSION = 1;
 const FORMAT_NAME = 'tinless';
+const CHECKSUM_PREFIX = ',"checksum":';
 const MAX_ACHIEVEMENT_COUNT = 200;
 
 /** About 11,000 sessions of 400 swings. Android's file reads take a 32-bit position. */
@@ -57,9 +59,21 @@ const profileLineSchema = v.object({
 
 export const bodyLineSchema = v.variant('kind', [profileLineSchema, sessionLineSchema]);
 
-/** Returns the result of parseDocument for one line. */
+/** Returns the last field and closing brace of the line that starts with fieldsText. */
+function encodeChecksum(fieldsText) {
+  return `${CHECKSUM_PREFIX}${new MurmurHash3(fieldsText).result()}}`;
+}
+
+function hasValidChecksum(text) {
+  const checksumIndex = text.lastIndexOf(CHECKSUM_PREFIX);
+  return text.slice(checksumIndex) === encodeChecksum(text.slice(0, checksumIndex));
+}
+
+/** Returns the result of parseDocument for one line, which is invalid if its checksum differs. */
 export function parseLine(text, lineSchema) {
-  return parseDocument(text, lineSchema, FILE_SCHEMA_VERSION);
+  const result = parseDocument(text, lineSchema, FILE_SCHEMA_VERSION);
+  if (result.kind !== 'valid' || hasValidChecksum(text)) return result;
+  return { kind: 'invalid', reason: 'checksum does not match the text of the line' };
 }
 
 /** Leaves out the columns that the database derives, which an import computes again. */
@@ -68,7 +82,8 @@ function selectSchemaFields(row, objectSchema) {
 }
 
 function encodeLine(content) {
-  return `${JSON.stringify(content)}\n`;
+  const fieldsText = JSON.stringify(content).slice(0, -'}'.length);
+  return `${fieldsText}${encodeChecksum(fieldsText)}\n`;
 }
 
 export function encodeHeaderLine(fields) {
