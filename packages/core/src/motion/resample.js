@@ -22,15 +22,21 @@ export function resampleWindow(buffer, contactTimeMs) {
   let startIndex = 0;
   let index = 0;
   let after = findSampleOffset(buffer, contactTimeMs + FRAME_OFFSETS_MS[0]);
+  let beforeMs = -Infinity;
+  let afterMs = values[after];
 
   for (; index < FRAME_COUNT; index += 1) {
     const timeMs = contactTimeMs + FRAME_OFFSETS_MS[index];
-    while (after < length && values[after] < timeMs) after += VALUES_PER_SAMPLE;
+    while (afterMs <= timeMs) {
+      beforeMs = afterMs;
+      after += VALUES_PER_SAMPLE;
+      afterMs = after < length ? values[after] : Infinity;
+    }
     const before = after - VALUES_PER_SAMPLE;
-    const intervalMs = before >= 0 && after < length ? values[after] - values[before] : Infinity;
+    const intervalMs = afterMs - beforeMs;
 
     if (intervalMs <= MAX_INTERVAL_MS) {
-      const afterWeight = (timeMs - values[before]) / intervalMs;
+      const afterWeight = (timeMs - beforeMs) / intervalMs;
       const beforeWeight = 1 - afterWeight;
       ax[index] = beforeWeight * values[before + 1] + afterWeight * values[after + 1];
       ay[index] = beforeWeight * values[before + 2] + afterWeight * values[after + 2];
