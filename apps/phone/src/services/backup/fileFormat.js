@@ -2,7 +2,7 @@ import {
   baselinesSchema, createIntegerSchema, createListSchema, createSessionRecordSchema, epochMsSchema,
   idSchema, nameSchema, parseDocument, sessionSchema, SKILL_LEVELS,
 } from '@tinless/core';
-import MurmurHash3 from 'imurmurhash';
+import CRC32 from 'crc-32';
 import * as v from 'valibot';
 import { settingsSchema } from '../settings/settingsStore.js';
 
@@ -61,7 +61,7 @@ export const bodyLineSchema = v.variant('kind', [profileLineSchema, sessionLineS
 
 /** Returns the last field and closing brace of the line that starts with fieldsText. */
 function encodeChecksum(fieldsText) {
-  return `${CHECKSUM_PREFIX}${new MurmurHash3(fieldsText).result()}}`;
+  return `${CHECKSUM_PREFIX}${CRC32.str(fieldsText)}}`;
 }
 
 function hasValidChecksum(text) {
