@@ -2,14 +2,9 @@ import { parseDocument, phoneMessageSchema, TRANSFER_SCHEMA_VERSION } from '@tin
 import { performAction } from './actions.js';
 
 /** An invalid or newer-version message is ignored: pending sessions stay, and are sent again. */
-function handlePhoneMessage({
-  settings, styles, outbox, finalizer,
-}, { messageText }) {
+function handlePhoneMessage({ settings, outbox, finalizer }, { messageText }) {
   const message = parseDocument(messageText, phoneMessageSchema, TRANSFER_SCHEMA_VERSION).value;
-  if (message?.kind === 'settings') {
-    settings.mergePhoneSettings(message);
-    styles.deleteUnusedStyles();
-  }
+  if (message?.kind === 'settings') settings.mergePhoneSettings(message);
   if (message?.kind === 'ack') {
     outbox.removeSessions(message.sessionIds, finalizer.retryFailedSessions);
   }

@@ -103,7 +103,6 @@ export function createSettingsStore(files, { effects, clock }) {
 
   return {
     getSettings: () => settings,
-    hasProfile: (profileId) => findProfile(profileId) !== undefined,
     getProfile,
     getSelectedProfile,
     selectProfile: (selectedProfileId) => updateSettings({ selectedProfileId }),

@@ -2,7 +2,6 @@ import {
   createPlayerStyle, epochMsSchema, idSchema, playerStyleSchema, updatePlayerStyle,
 } from '@tinless/core';
 import * as v from 'valibot';
-import { getStyleBaseName, listStyleFiles } from './fileNames.js';
 import { FILE_SCHEMA_VERSION, openDocument } from './openDocument.js';
 
 /** An id is needed only until its session reaches the outbox, and sessions do so in order. */
@@ -15,17 +14,17 @@ const styleFileSchema = v.object({
   playerStyle: playerStyleSchema,
 });
 
-/** Holds each profile's learned style. A file is parsed when its profile first plays. */
+/**
+ * Holds each profile's learned style. A file is parsed when its profile first plays. It outlives
+ * its profile, because a reinstalled phone app lists no student until a backup is restored.
+ */
 export function createStyleStore(files, { effects, settings }) {
-  const launchFiles = listStyleFiles(files);
-  const profileIdByFileName = new Map(launchFiles.map(({ name, profileId }) => [name, profileId]));
+  const styleFiles = files.filter((file) => file.name.startsWith('style-'));
   const documentByProfileId = new Map();
 
   function getDocument(profileId) {
     if (!documentByProfileId.has(profileId)) {
-      const existingFiles = launchFiles.filter(({ name }) => profileIdByFileName.has(name));
-      const baseName = getStyleBaseName(profileId);
-      documentByProfileId.set(profileId, openDocument(existingFiles, baseName, styleFileSchema));
+      documentByProfileId.set(profileId, openDocument(styleFiles, `style-${profileId}`, styleFileSchema));
     }
     return documentByProfileId.get(profileId);
   }
@@ -42,8 +41,7 @@ export function createStyleStore(files, { effects, settings }) {
   function learnSession({ setup: { sessionId, profileId, drillType }, swings }, onResult) {
     const { name, value: previousValue } = getDocument(profileId);
     const learnedSessionIds = previousValue?.learnedSessionIds ?? [];
-    const hasNewSwings = swings.length > 0 && !learnedSessionIds.includes(sessionId);
-    if (!hasNewSwings || !settings.hasProfile(profileId)) {
+    if (swings.length === 0 || learnedSessionIds.includes(sessionId)) {
       onResult({ isSuccess: true });
       return;
     }
@@ -54,25 +52,11 @@ export function createStyleStore(files, { effects, settings }) {
       learnedSessionIds: [...learnedSessionIds, sessionId].slice(-MAX_LEARNED_SESSION_ID_COUNT),
       playerStyle: updatePlayerStyle(getPlayerStyle(profileId), { swings, drillType }),
     };
-    profileIdByFileName.set(name, profileId);
     effects.requestEffect('writeFile', { name, text: JSON.stringify(value) }, (result) => {
       if (result.isSuccess) documentByProfileId.set(profileId, { name, value });
       onResult(result);
     });
   }
 
-  function deleteStyleFile(name, profileId) {
-    documentByProfileId.delete(profileId);
-    profileIdByFileName.delete(name);
-    effects.requestEffect('deleteFile', { name });
-  }
-
-  /** Deletes the styles of deleted profiles. A failure is retried after the next launch. */
-  function deleteUnusedStyles() {
-    profileIdByFileName.forEach((profileId, name) => {
-      if (!settings.hasProfile(profileId)) deleteStyleFile(name, profileId);
-    });
-  }
-
-  return { getPlayerStyle, learnSession, deleteUnusedStyles };
+  return { getPlayerStyle, learnSession };
 }
