@@ -42,8 +42,19 @@ describe('SegmentedControl', () => {
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('Drop');
   });
 
-  it('stacks its options at 200% text', async () => {
+  it('keeps short labels side by side at 200% text', async () => {
     await renderComponent(control, { fontScale: 2 });
+
+    expect(screen.getByLabelText('Shot')).toHaveStyle({ flexDirection: 'row' });
+  });
+
+  it('stacks its options at 200% text when a label is long', async () => {
+    const options = [...OPTIONS, { value: 'crossCourt', label: 'Cross-court' }];
+
+    await renderComponent(
+      <SegmentedControl label="Shot" options={options} value="drop" onChange={jest.fn()} />,
+      { fontScale: 2 },
+    );
 
     expect(screen.getByLabelText('Shot')).not.toHaveStyle({ flexDirection: 'row' });
   });

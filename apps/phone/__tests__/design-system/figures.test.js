@@ -31,13 +31,13 @@ describe('Delta', () => {
   it('shows a fall in red', async () => {
     await renderComponent(<Delta value={-2} />);
 
-    expect(screen.getByText('2')).toHaveStyle({ color: foregroundColors.red });
+    expect(screen.getByLabelText('Down 2')).toHaveStyle({ color: foregroundColors.red });
   });
 
   it('mutes a neutral change', async () => {
     await renderComponent(<Delta value={-2} isNeutral />);
 
-    expect(screen.getByText('2')).toHaveStyle({ color: foregroundColors.textMuted });
+    expect(screen.getByLabelText('Down 2')).toHaveStyle({ color: foregroundColors.textMuted });
   });
 });
 

@@ -33,3 +33,5 @@ export const TYPOGRAPHY = {
 export const MAX_FONT_SCALE_BY_VARIANT = {
   hero: 1.2, title: 1.3, subtitle: 1.5, figureLarge: 1.3, figure: 1.5,
 };
+
+export const MAX_ICON_FONT_SCALE = 1.6;

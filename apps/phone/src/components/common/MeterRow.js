@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Delta, ProgressBar, SPACING, SplitRow,
 } from '../../design-system/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { formatDelta } from '../../utils/formatNumbers.js';
 
 const styles = StyleSheet.create({
   meter: { gap: SPACING.xs },
+  fullWidth: { width: '100%' },
   pair: {
     flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'baseline', columnGap: SPACING.sm,
   },
@@ -21,6 +23,7 @@ export default function MeterRow({
   label, labelNote = null, value, valueNote = null, delta = null, isNeutral = false, fraction,
 }) {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText() && valueNote !== null;
   const description = t('labelledValue', {
     label: [label, labelNote].filter(Boolean).join(', '),
     value: [value, valueNote, delta !== null && formatDelta(delta, t)].filter(Boolean).join(', '),
@@ -28,7 +31,7 @@ export default function MeterRow({
   return (
     <View accessible aria-label={description} style={styles.meter}>
       <SplitRow>
-        <View style={styles.pair}>
+        <View style={[styles.pair, isStacked && styles.fullWidth]}>
           <AppText>{label}</AppText>
           {labelNote && <AppText variant="caption" color="textMuted">{labelNote}</AppText>}
         </View>

@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   header: { gap: GUTTER },
   headerAboveRows: { paddingBottom: SPACING.sm },
   dayHeading: { paddingVertical: SPACING.sm },
+  day: { flexShrink: 1 },
   row: { paddingBottom: SPACING.sm },
 });
 
@@ -80,7 +81,7 @@ export default function SessionList({ profileId }) {
 
   const renderDayHeading = ({ section }) => (
     <SplitRow style={styles.dayHeading}>
-      <AppText variant="overline" color="textMuted" role="heading">
+      <AppText variant="overline" color="textMuted" role="heading" style={styles.day}>
         {formatSessionDay(section.data[0], currentDayIndex, t)}
       </AppText>
       {section.key === sections[0].key && <SyncStatusLabel />}

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDelta, formatNumber } from '../../utils/formatNumbers.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -8,12 +8,10 @@ import Icon from './Icon.js';
 const UP_ARROW = { icon: 'caret-up', color: 'green' };
 const DOWN_ARROW = { icon: 'caret-down', color: 'red' };
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 2,
-  },
-  text: { flexShrink: 1 },
-});
+/** The arrow must scale like its text: on iOS, the first character sets the line height. */
+const UNLIMITED_FONT_SCALE = 0;
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });
 
 /**
  * An arrow with the size of a change, then suffix. value is the integer difference of two displayed
@@ -27,12 +25,12 @@ export default function Delta({ value, suffix = null, isNeutral = false }) {
   const appendSuffix = (text) => (suffix ? `${text} ${suffix}` : text);
 
   return (
-    <View accessible aria-label={appendSuffix(description)} style={styles.row}>
-      {value !== 0 && <Icon name={arrow.icon} size={16} color={color} />}
-      <AppText variant="label" color={color} style={styles.text}>
-        {appendSuffix(value === 0 ? description : formatNumber(Math.abs(value)))}
-      </AppText>
-    </View>
+    <AppText variant="label" color={color} aria-label={appendSuffix(description)} style={styles.text}>
+      {value !== 0 && (
+        <Icon name={arrow.icon} size={14} color={color} maxFontScale={UNLIMITED_FONT_SCALE} />
+      )}
+      {appendSuffix(value === 0 ? description : `\u00A0${formatNumber(Math.abs(value))}`)}
+    </AppText>
   );
 }
 

@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { colorNamePropType, stylePropType } from '../propTypes.js';
 import { SPACING } from '../spacing.js';
+import { MAX_ICON_FONT_SCALE } from '../typography.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
@@ -25,6 +26,7 @@ export default function IconLabel({
         name={icon}
         size={isCompact ? ICON_SIZE.compact : ICON_SIZE.regular}
         color={iconColor}
+        maxFontScale={MAX_ICON_FONT_SCALE}
       />
       <AppText style={styles.text} {...textProps} />
     </View>

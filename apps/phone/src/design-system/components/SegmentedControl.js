@@ -7,6 +7,9 @@ import { GUTTER, RADII, SPACING } from '../spacing.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
+/** Labels of up to this many characters stay side by side with large text. */
+const MAX_SHORT_LABEL_LENGTH = 5;
+
 const useStyles = createThemedStyles(({ colors, outline }) => ({
   track: { ...outline, borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
   inline: { flexDirection: 'row' },
@@ -24,7 +27,8 @@ export default function SegmentedControl({
   label, options, value, onChange, isCompact = false,
 }) {
   const styles = useStyles();
-  const isStacked = useIsLargeText() && options.length > 2;
+  const hasLongLabel = options.some((option) => option.label.length > MAX_SHORT_LABEL_LENGTH);
+  const isStacked = useIsLargeText() && hasLongLabel;
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.inline]}>
