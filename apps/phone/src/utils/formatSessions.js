@@ -45,7 +45,12 @@ export function formatMatchResult({ matchResult, myGameCount, oppGameCount }, t)
   return t(`terms:matchResult.${matchResult}`, { myGames: myGameCount, oppGames: oppGameCount });
 }
 
-/** Returns "11–7 · 9–11". */
+/** Returns "11–7" for a game, or for the score after a rally. */
+export function formatPoints({ myPoints, oppPoints }) {
+  return formatScore(myPoints, oppPoints);
+}
+
+/** Returns "11–7 · 9–11". A word joiner after each dash keeps a score on one line. */
 export function formatGameScores(games) {
-  return joinWithDots(games.map((game) => formatScore(game.myPoints, game.oppPoints)));
+  return joinWithDots(games.map(formatPoints)).replaceAll('–', '–\u2060');
 }

@@ -33,9 +33,9 @@ describe('the offer', () => {
     const options = await screen.findAllByRole('radio');
 
     expect(options.map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Yearly, £29.99 a year. £2.50 a month · save\u00A049%',
-      'Monthly, £4.99 a month. Cancel any time',
-      'Lifetime, £79.99 once. Pay once',
+      'Yearly, £29.99\u00A0a\u00A0year. £2.50 a month · save\u00A049%',
+      'Monthly, £4.99\u00A0a\u00A0month. Cancel any time',
+      'Lifetime, £79.99\u00A0once. Pay once',
     ]);
   });
 

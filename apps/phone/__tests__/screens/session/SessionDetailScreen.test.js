@@ -10,7 +10,7 @@ describe('the headline', () => {
     await renderSession(WON_MATCH);
 
     expect(await screen.findByText('Won 3–1')).toBeOnTheScreen();
-    expect(screen.getByText('11–7 · 9–11 · 12–10 · 11–6')).toBeOnTheScreen();
+    expect(screen.getByText('11–\u20607 · 9–\u206011 · 12–\u206010 · 11–\u20606')).toBeOnTheScreen();
   });
 
   it('says that a match is unfinished', async () => {

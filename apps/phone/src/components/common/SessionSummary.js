@@ -13,9 +13,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   content: { flex: 1, gap: 2 },
   titleLine: {
-    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs,
+    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm,
   },
-  inlineTitle: { flexGrow: 1, flexBasis: '50%' },
+  inlineTitle: { flexGrow: 1, flexBasis: '48%' },
   detailsLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   details: { flex: 1 },
   gradeBar: { marginTop: SPACING.xs },

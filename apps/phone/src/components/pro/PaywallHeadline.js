@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { AppText, SPACING } from '../../design-system/index.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { formatDate } from '../../utils/formatDates.js';
 
 const styles = StyleSheet.create({ lapse: { marginTop: SPACING.xs } });
@@ -16,12 +17,13 @@ function formatLapse({ expiresAt }, t) {
 export default function PaywallHeadline() {
   const { t } = useTranslation();
   const { entitlement } = useEntitlement();
+  const titleVariant = useIsNarrowWindow() ? 'subtitle' : 'title';
   const isLapsed = !entitlement.active && entitlement.plan !== null;
 
   return (
     <View>
       <AppText variant="overline" color="accent">{t('pro:name')}</AppText>
-      <AppText variant="title" role="heading">
+      <AppText variant={titleVariant} role="heading">
         {isLapsed ? t('pro:paywall.lapsedTitle') : t('pro:paywall.title')}
       </AppText>
       {isLapsed && (

@@ -1,12 +1,12 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, QualityRing, SPACING } from '../../design-system/index.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
 import { formatSessionStart } from '../../utils/formatSessions.js';
 import { sessionPropType } from './propTypes.js';
 
-const MIN_REGULAR_WINDOW_WIDTH = 360;
-const RING_SIZE = { regular: 114, compact: 92 };
+const RING_SIZE = { regular: 114, compact: 80 };
 
 /** A longer title does not fit beside the ring in the hero style. */
 const MAX_HERO_TITLE_LENGTH = 11;
@@ -22,7 +22,7 @@ export default function QualityHeadline({
   session, qualityScore = null, title, children,
 }) {
   const isStacked = useIsLargeText();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isCompact = useIsNarrowWindow();
   const isHero = !isCompact && title.length <= MAX_HERO_TITLE_LENGTH;
   const ringSize = isCompact ? RING_SIZE.compact : RING_SIZE.regular;
   return (

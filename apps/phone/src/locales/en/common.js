@@ -78,7 +78,7 @@ export default {
   delta: { up: 'Up {{amount}}', down: 'Down {{amount}}', none: 'No change' },
   gradeMix: '{{greenCount}} best, {{yellowCount}} good, {{redCount}} needs work',
   matchAgainst: 'Match v {{opponentName}}',
-  noSwings: 'No swings',
+  noSwings: 'No\u00A0swings',
   minuteCount: '{{count, number}}\u00A0min',
   sessionCount_one: '{{count, number}}\u00A0session',
   sessionCount_other: '{{count, number}}\u00A0sessions',

@@ -18,7 +18,7 @@ export default {
     profiles: 'A profile for each player you coach',
   },
   planName: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
-  planPrice: { monthly: '{{price}} a month', yearly: '{{price}} a year', lifetime: '{{price}} once' },
+  planPrice: { monthly: '{{price}}\u00A0a\u00A0month', yearly: '{{price}}\u00A0a\u00A0year', lifetime: '{{price}}\u00A0once' },
   planDetail: { monthly: 'Cancel any time', yearly: '{{monthlyPrice}} a month', lifetime: 'Pay once' },
   planDetailWithSaving: '{{detail}} · save\u00A0{{percent}}%',
   planLabel: '{{name}}, {{price}}. {{detail}}',

@@ -125,7 +125,7 @@ export default {
       },
     },
     server: { me: 'Your serve', opp: 'Their serve' },
-    box: { left: 'left box', right: 'right box' },
+    box: { left: 'left\u00A0box', right: 'right\u00A0box' },
   },
   ralliesWon: {
     title: 'Rallies won',

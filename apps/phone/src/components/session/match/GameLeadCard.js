@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText, Card, Icon, MIN_TOUCH_SIZE, SPACING, Touchable,
 } from '../../../design-system/index.js';
-import { formatGameScores } from '../../../utils/formatSessions.js';
+import { formatPoints } from '../../../utils/formatSessions.js';
 import { insightsPropType } from '../propTypes.js';
 import LeadChart from './LeadChart.js';
 
@@ -26,7 +26,7 @@ export default function GameLeadCard({ sessionId, insights }) {
       <View style={styles.rows}>
         {insights.games.map((game) => {
           const { gameIndex } = game;
-          const score = formatGameScores([game]);
+          const score = formatPoints(game);
           return (
             <Touchable
               key={gameIndex}

@@ -6,7 +6,7 @@ import {
   AppText, Card, ListGroup, Screen, SegmentedControl, SplitRow,
 } from '../../../design-system/index.js';
 import { useMatchInsights } from '../../../hooks/useMatchInsights.js';
-import { formatGameScores, joinWithDots } from '../../../utils/formatSessions.js';
+import { formatPoints, joinWithDots } from '../../../utils/formatSessions.js';
 import { recordPropType } from '../propTypes.js';
 import LeadChart from './LeadChart.js';
 import RallyRow from './RallyRow.js';
@@ -35,7 +35,7 @@ export default function RallyList({ record, initialGameIndex }) {
       <Card>
         <SplitRow>
           <AppText variant="subtitle" role="heading">
-            {t(`session:rallies.gameResult.${winner ?? 'unfinished'}`, { score: formatGameScores([game]) })}
+            {t(`session:rallies.gameResult.${winner ?? 'unfinished'}`, { score: formatPoints(game) })}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {joinWithDots([

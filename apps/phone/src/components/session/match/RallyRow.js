@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import {
   AppText, createThemedStyles, ListRow, RADII, SPACING,
 } from '../../../design-system/index.js';
-import { formatGameScores } from '../../../utils/formatSessions.js';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js';
+import { formatPoints } from '../../../utils/formatSessions.js';
 import { swingsPropType } from '../propTypes.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -27,11 +28,14 @@ function formatOutcome({ alert, winner }, t) {
 export default function RallyRow({ rally }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const isWon = rally.winner === 'me';
-  const score = formatGameScores([rally]);
+  const score = formatPoints(rally);
   const outcome = formatOutcome(rally, t);
-  const service = [t(`session:rallies.server.${rally.server}`), t(`session:rallies.box.${rally.box}`)];
+  const service = [t(`session:rallies.server.${rally.server}`), t(`session:rallies.box.${rally.box}`)].join(', ');
   const length = rally.swings.length > 0 ? t('swingCount', { count: rally.swings.length }) : null;
+  // Left to wrap, length would fit beside some rows of a narrow window and under others.
+  const isLengthBelow = isNarrowWindow && length !== null;
   const scoreBadge = (
     <View style={[styles.score, isWon && styles.wonScore]}>
       <AppText variant="figureSmall" color={isWon ? 'onAccent' : 'text'} align="center">{score}</AppText>
@@ -40,11 +44,11 @@ export default function RallyRow({ rally }) {
   return (
     <ListRow
       accessible
-      aria-label={[score, outcome, ...service, length].filter(Boolean).join(', ')}
+      aria-label={[score, outcome, service, length].filter(Boolean).join(', ')}
       leading={scoreBadge}
       title={outcome}
-      subtitle={service.join(', ')}
-      value={length}
+      subtitle={isLengthBelow ? `${service}\n${length}` : service}
+      value={isLengthBelow ? null : length}
     />
   );
 }

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext.js';
 import {
-  AppText, RADII, SPACING, SplitRow,
+  AppText, GUTTER, RADII, SPACING,
 } from '../../../design-system/index.js';
 import { formatNumber } from '../../../utils/formatNumbers.js';
 import { swingSummaryPropType } from '../propTypes.js';
 
 const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GUTTER },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill },
 });
@@ -18,7 +19,7 @@ export default function GradeLegend({ counts }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <SplitRow>
+    <View style={styles.legend}>
       {GRADES.map((grade) => {
         const label = t(`terms:grade.${grade}`);
         const value = formatNumber(counts[`${grade}Count`]);
@@ -30,7 +31,7 @@ export default function GradeLegend({ counts }) {
           </View>
         );
       })}
-    </SplitRow>
+    </View>
   );
 }
 
