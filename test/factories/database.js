@@ -23,12 +23,14 @@ export async function importTestSession(database, options) {
   return result;
 }
 
-/** Returns every row of every table as sorted JSON, without importedAt, for comparison. */
+/** Returns every row of every table as sorted JSON, without when and how a session arrived. */
 export async function dumpDatabase(database) {
   const dump = {};
   for (const { name } of await database.executeSql("SELECT name FROM sqlite_master WHERE type = 'table'")) {
     const rows = await database.executeSql(`SELECT * FROM ${name}`);
-    dump[name] = rows.map(({ importedAt, ...row }) => JSON.stringify(row)).sort();
+    dump[name] = rows
+      .map(({ importedAt, originalProfileId, ...row }) => JSON.stringify(row))
+      .sort();
   }
   return dump;
 }

@@ -54,6 +54,9 @@ async function editData(database) {
 async function deleteAndRestore(database) {
   const backupBytes = await createBackupBytes(database);
   await deleteAllData(database);
+  await importTestSession(database, { id: 'waiting', profileId: 'student' });
+  await openFileBytes(database, backupBytes);
+  // The second restore finds every session stored.
   await openFileBytes(database, backupBytes);
 }
 

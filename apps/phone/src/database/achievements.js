@@ -61,14 +61,16 @@ function findEarningSession(database, profileId, achievement) {
   return findSession(database, profileId, achievement);
 }
 
-/** Returns the statements that unlock code at session, or move its date back to session. */
-function createUnlockStatements(profileId, code, { startedAt, utcOffsetMinutes }) {
-  const parameters = [profileId, code, startedAt, utcOffsetMinutes];
+/** Returns the statements that unlock code at unlockedAt, or move its date back to unlockedAt. */
+export function createUnlockStatements(profileId, {
+  code, unlockedAt, utcOffsetMinutes, isNew,
+}) {
+  const parameters = [profileId, code, unlockedAt, utcOffsetMinutes];
   return [
     [
       `INSERT OR IGNORE INTO achievements (id, profileId, code, unlockedAt, utcOffsetMinutes, isNew)
-        SELECT id || '-' || ?2, id, ?2, ?3, ?4, 1 FROM profiles WHERE id = ?1`,
-      parameters,
+        SELECT id || '-' || ?2, id, ?2, ?3, ?4, ?5 FROM profiles WHERE id = ?1`,
+      [...parameters, Number(isNew)],
     ],
     [
       `UPDATE achievements SET unlockedAt = ?3, utcOffsetMinutes = ?4
@@ -100,7 +102,12 @@ export async function unlockAchievements(database, profileId) {
   const statements = [['UPDATE achievements SET isDateStale = 0 WHERE profileId = ?', [profileId]]];
   for (const achievement of undatedAchievements) {
     const session = await findEarningSession(database, profileId, achievement);
-    if (session) statements.push(...createUnlockStatements(profileId, achievement.code, session));
+    if (session) {
+      const { startedAt: unlockedAt, utcOffsetMinutes } = session;
+      statements.push(...createUnlockStatements(profileId, {
+        code: achievement.code, unlockedAt, utcOffsetMinutes, isNew: true,
+      }));
+    }
   }
   await database.sqlBatch(statements);
 }

@@ -1,6 +1,8 @@
 import { MAX_NAME_LENGTH, OWNER_PROFILE_ID } from '@tinless/core';
 import { findNameProblem } from '../utils/findNameProblem.js';
+import { createUnlockStatements } from './achievements.js';
 import { createProfileMergeStatements, listProfiles, UNASSIGNED_PROFILE_NAME } from './profiles.js';
+import { moveSession, updateSessionNotes, updateSessionOpponent } from './sessions.js';
 
 const DEFAULT_OWNER_NAME = 'Me';
 
@@ -23,6 +25,20 @@ function createDistinctName(name, otherNames) {
     distinctName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
   return distinctName;
+}
+
+/** Moves the sessions that arrived for profileId out of Unassigned, which goes once empty. */
+async function moveUnassignedSessions(database, profileId) {
+  const sessions = await database.executeSql(
+    `SELECT id, profileId FROM sessions
+      WHERE profileId IN (SELECT id FROM profiles WHERE name = ? AND id <> ?)
+        AND originalProfileId = ?`,
+    [UNASSIGNED_PROFILE_NAME, OWNER_PROFILE_ID, profileId],
+  );
+  for (const session of sessions) {
+    await moveSession(database, { sessionId: session.id, profileId });
+    await database.executeSql('DELETE FROM profiles WHERE id = ? AND sessionCount = 0', [session.profileId]);
+  }
 }
 
 /**
@@ -49,12 +65,34 @@ export async function restoreProfile(database, profile) {
       [name, id, OWNER_PROFILE_ID, DEFAULT_OWNER_NAME],
     ],
     ...createProfileMergeStatements(id, profile),
-    ...achievements.map(({ code, unlockedAt, utcOffsetMinutes }) => [
-      `INSERT OR IGNORE INTO achievements (id, profileId, code, unlockedAt, utcOffsetMinutes)
-        VALUES (?, ?, ?, ?, ?)`,
-      [`${id}-${code}`, id, code, unlockedAt, utcOffsetMinutes],
-    ]),
+    ...achievements.flatMap((achievement) => (
+      createUnlockStatements(id, { ...achievement, isNew: false })
+    )),
   ]);
+  await moveUnassignedSessions(database, id);
+}
+
+/**
+ * Copies the notes, opponent and profile of a backup's session to the stored session with the same
+ * id, where that has none of its own. The watch can resend a session, unedited, after a reinstall.
+ */
+export async function restoreSessionEdits(database, {
+  id: sessionId, notes, opponentName, profileId,
+}) {
+  const [storedSession] = await database.executeSql(
+    `SELECT notes, opponentName, profileId, originalProfileId,
+      EXISTS (SELECT 1 FROM profiles WHERE id = ?) AS hasBackupProfile FROM sessions WHERE id = ?`,
+    [profileId, sessionId],
+  );
+  if (!storedSession) return;
+  if (notes && !storedSession.notes) await updateSessionNotes(database, { sessionId, notes });
+  if (opponentName && !storedSession.opponentName) {
+    await updateSessionOpponent(database, { sessionId, opponentName });
+  }
+  const canMove = storedSession.originalProfileId !== null && storedSession.hasBackupProfile;
+  if (canMove && profileId !== storedSession.profileId) {
+    await moveSession(database, { sessionId, profileId });
+  }
 }
 
 /**

@@ -51,7 +51,11 @@ export async function importSessionRecord(database, record, source) {
   const statements = createRecordStatements({
     ...record,
     session: {
-      ...session, profileId, healthState: getHealthState(session, source), syncState: 'synced',
+      ...session,
+      profileId,
+      originalProfileId: source === 'file' && hasProfile ? null : session.profileId,
+      healthState: getHealthState(session, source),
+      syncState: 'synced',
     },
   });
   if (!hasProfile) {

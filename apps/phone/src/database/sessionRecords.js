@@ -13,7 +13,7 @@ const SESSION_COLUMNS = [
   'id', 'profileId', 'kind', 'startedAt', 'endedAt', 'utcOffsetMinutes', 'weekIndex', 'skillLevel',
   'avgHeartRate', 'calories', 'healthWorkoutId', 'healthState', 'matchFormat', 'matchResult',
   'drillType', 'opponentName', 'opponentKey', 'notes', 'syncState', 'maxSpeed', 'topShotType',
-  'myGameCount', 'oppGameCount', 'importedAt', ...SUMMARY_COLUMNS,
+  'myGameCount', 'oppGameCount', 'importedAt', 'originalProfileId', ...SUMMARY_COLUMNS,
 ];
 const CHILD_COLUMNS = {
   swings: [
@@ -54,6 +54,7 @@ export function createRecordStatements({
     ...summarizeSwings(swings),
     // History is never regraded: the watch's qualityScore, avgSpeed and consistency stand.
     ...session,
+    originalProfileId: session.originalProfileId ?? null,
     importedAt: Date.now(),
     weekIndex: getWeekIndex(session.startedAt, session.utcOffsetMinutes),
     matchFormat: JSON.stringify(session.matchFormat),

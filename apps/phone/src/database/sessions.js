@@ -77,7 +77,10 @@ export async function updateSessionOpponent(database, { sessionId, opponentName 
 }
 
 export async function moveSession(database, { sessionId, profileId }) {
-  await database.executeSql('UPDATE sessions SET profileId = ? WHERE id = ?', [profileId, sessionId]);
+  await database.executeSql(
+    'UPDATE sessions SET profileId = ?, originalProfileId = NULL WHERE id = ?',
+    [profileId, sessionId],
+  );
   await unlockAchievements(database, profileId);
 }
 

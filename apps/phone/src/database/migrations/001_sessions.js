@@ -3,6 +3,8 @@ import { DEFAULT_SKILL_LEVEL, OWNER_PROFILE_ID } from '@tinless/core';
 // Columns have the names of their JavaScript fields. A child row is keyed by its session and its
 // position in the record, so that one session's rows are stored together and in order.
 // opponentKey is getNameKey(opponentName), because SQLite folds the case of ASCII letters only.
+// originalProfileId is the profile that a session arrived for, and lets a restore move it. It is
+// NULL once the player or a file has chosen the session's profile.
 // notes takes NULL as '', because the iOS driver may bind an empty string as NULL.
 export default [
   `CREATE TABLE profiles (
@@ -22,6 +24,7 @@ export default [
   `CREATE TABLE sessions (
     id TEXT PRIMARY KEY NOT NULL,
     profileId TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+    originalProfileId TEXT,
     kind TEXT NOT NULL,
     startedAt INTEGER NOT NULL,
     endedAt INTEGER NOT NULL,

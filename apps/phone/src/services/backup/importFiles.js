@@ -1,4 +1,4 @@
-import { restoreProfile } from '../../database/backup.js';
+import { restoreProfile, restoreSessionEdits } from '../../database/backup.js';
 import { importSessionRecord } from '../../database/importer.js';
 import { bodyLineSchema, parseLine } from './fileFormat.js';
 import { createLineReader } from './lineReader.js';
@@ -25,6 +25,7 @@ export async function restoreBackup({
       const result = await importSessionRecord(database, line, 'file');
       readSessionIds.add(line.session.id);
       if (result.kind === 'imported') importedCount += 1;
+      else await restoreSessionEdits(database, line.session);
     }
     onProgress(reader.getPosition() / file.sizeBytes);
   }
