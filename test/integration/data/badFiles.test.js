@@ -61,6 +61,7 @@ describe('a backup with one bad line', () => {
     ['is not JSON', () => '{"kind":"session",\u0000\u0000'],
     ['has one changed digit', () => backupText.match(SESSION_LINE_PATTERN)[0].replace('"score":75', '"score":76')],
     ['is deeply nested', () => '['.repeat(1e6) + ']'.repeat(1e6)],
+    ['has a deeply nested extra field', () => backupText.match(SESSION_LINE_PATTERN)[0].replace('{', `{"extra":${'['.repeat(1e5)}${']'.repeat(1e5)},`)],
     ['is over the size limit', () => 'x'.repeat(MAX_LINE_SIZE_BYTES + 1)],
   ])('restores the rest and counts the session whose line %s', async (_, createLine) => {
     const result = await openContent(replaceFirstSessionLine(createLine()));
@@ -74,6 +75,14 @@ describe('a backup with one bad line', () => {
     expect(result).toMatchObject({ importedCount: 2, damagedProfileCount: 1 });
     expect(await getSession(database, 'practice')).toMatchObject({ profileName: 'Unassigned' });
   });
+
+  it('is completed by an intact copy, which returns those sessions to their profile', async () => {
+    await openContent(backupText.replace('"name":"Asha"', '"name":""'));
+
+    await openContent(backupText);
+
+    expect(await getSession(database, 'practice')).toMatchObject({ profileName: 'Asha' });
+  });
 });
 
 describe('a backup saved by a text editor', () => {
@@ -82,6 +91,8 @@ describe('a backup saved by a text editor', () => {
     ['Windows line endings', () => backupText.replaceAll('\n', '\r\n')],
     ['blank lines', () => `\n${backupText.replaceAll('\n', '\n\n')}`],
     ['no final line feed', () => backupText.trimEnd()],
+    ['a space after each key', () => backupText.replaceAll('":', '": ')],
+    ['escaped accents', () => backupText.replaceAll('ø', '\\u00f8')],
   ])('restores in full with %s', async (_, createContent) => {
     expect(await openContent(createContent())).toEqual({
       importedCount: 2, duplicateCount: 0, damagedSessionCount: 0, damagedProfileCount: 0,

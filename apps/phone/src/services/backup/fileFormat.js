@@ -69,10 +69,20 @@ function hasValidChecksum(text) {
   return text.slice(checksumIndex) === encodeChecksum(text.slice(0, checksumIndex));
 }
 
+/** Reverses an editor's changes to spacing and escapes, unless text is nested too deeply. */
+function normalizeJson(text) {
+  try {
+    return JSON.stringify(JSON.parse(text));
+  } catch {
+    return text;
+  }
+}
+
 /** Returns the result of parseDocument for one line, which is invalid if its checksum differs. */
 export function parseLine(text, lineSchema) {
   const result = parseDocument(text, lineSchema, FILE_SCHEMA_VERSION);
   if (result.kind !== 'valid' || hasValidChecksum(text)) return result;
+  if (hasValidChecksum(normalizeJson(text))) return result;
   return { kind: 'invalid', reason: 'checksum does not match the text of the line' };
 }
 
