@@ -30,6 +30,19 @@ describe('settings from the phone', () => {
     expect(getPlayerLabel(watch)).toBe('Me, Intermediate. Change');
   });
 
+  it('leave the owner selected when a profile returns after the owner has played', async () => {
+    const watch = await launchWatch();
+    const profiles = [createPhoneProfile({ id: 'amy', name: 'Amy' })];
+    await watch.pushSettings({ profiles });
+    await watch.tapControls('openScreen:player', 'selectProfile:amy');
+    await watch.pushSettings({ profiles: [] });
+    await watch.tapControls('startPractice', 'endSession', 'saveSession');
+
+    await watch.pushSettings({ profiles });
+
+    expect(getPlayerLabel(watch)).toBe('Me, Intermediate. Change');
+  });
+
   it('set the unit of swing speed', async () => {
     const watch = await launchWatch();
     await watch.pushSettings({ speedUnit: 'mph' });

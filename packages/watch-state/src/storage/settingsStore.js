@@ -97,6 +97,11 @@ export function createSettingsStore(files, { effects, clock }) {
     updateSettings({ speedUnit, profiles });
   }
 
+  /** A selected profile that the phone stopped listing is forgotten once the owner plays. */
+  function markSessionStarted() {
+    updateSettings({ hasStartedSession: true, selectedProfileId: getSelectedProfile().id });
+  }
+
   function updateMatchFormat(changes) {
     updateSettings({ matchFormat: { ...settings.matchFormat, ...changes } });
   }
@@ -106,7 +111,7 @@ export function createSettingsStore(files, { effects, clock }) {
     getProfile,
     getSelectedProfile,
     selectProfile: (selectedProfileId) => updateSettings({ selectedProfileId }),
-    markSessionStarted: () => updateSettings({ hasStartedSession: true }),
+    markSessionStarted,
     setSkillLevel,
     mergePhoneSettings,
     updateMatchFormat,
