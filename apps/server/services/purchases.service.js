@@ -28,10 +28,11 @@ export async function savePurchase(pool, store, purchase) {
 export async function linkPurchase(pool, userId, store, purchase) {
   await runQuery(pool, {
     text: `
-      INSERT INTO user_purchases (user_id, purchase_id)
-      SELECT $1, id FROM purchases WHERE store = $2 AND environment = $3 AND store_purchase_id = $4
-      ON CONFLICT DO NOTHING`,
-    values: [userId, store, purchase.environment, purchase.storePurchaseId],
+      INSERT INTO user_purchases (user_id, purchase_id, submitted_at)
+      SELECT $1, id, $5 FROM purchases
+      WHERE store = $2 AND environment = $3 AND store_purchase_id = $4
+      ON CONFLICT (user_id, purchase_id) DO UPDATE SET submitted_at = excluded.submitted_at`,
+    values: [userId, store, purchase.environment, purchase.storePurchaseId, new Date()],
   });
 }
 

@@ -4,6 +4,12 @@ import { runQuery } from '../lib/database.js';
 /** 256 random bits cannot be guessed, so a fast unsalted hash protects the stored token. */
 const TOKEN_BYTE_COUNT = 32;
 
+/**
+ * A sandbox purchase is free, and the tester's token outlives the test build. That build resends
+ * the receipt after this long. The released app has no such receipt, so it loses Pro.
+ */
+const SANDBOX_GRANT_DURATION_MS = 24 * 60 * 60 * 1000;
+
 function hashToken(token) {
   return hash('sha256', token, 'buffer');
 }
@@ -32,8 +38,9 @@ export async function findUserByToken(pool, token) {
       FROM anonymous_users
       LEFT JOIN user_purchases ON user_id = anonymous_users.id
       LEFT JOIN purchases ON purchases.id = purchase_id
+        AND (environment = 'production' OR submitted_at > $2)
       WHERE token_hash = $1`,
-    values: [hashToken(token)],
+    values: [hashToken(token), new Date(Date.now() - SANDBOX_GRANT_DURATION_MS)],
   });
   if (rows.length === 0) return null;
   return { id: rows[0].userId, purchases: rows.filter(({ id }) => id !== null) };

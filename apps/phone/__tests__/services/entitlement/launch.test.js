@@ -36,6 +36,23 @@ describe('a first launch', () => {
   });
 });
 
+describe('a sandbox purchase that the server has stopped counting', () => {
+  beforeEach(async () => {
+    await scenario.launchAndPurchase('lifetime');
+    scenario.server.setFault(() => createResponse(200, { active: false, plan: null, expiresAt: null }), ['GET']);
+  });
+
+  it('stays active in a test build, whose store lists it', async () => {
+    expect((await scenario.launchApp()).statuses).toEqual(['active']);
+  });
+
+  it('ends in the released app, whose store does not', async () => {
+    scenario.billing.clearDevicePurchases();
+
+    expect((await scenario.launchApp()).statuses).toEqual(['active', 'inactive']);
+  });
+});
+
 describe('a subscriber', () => {
   beforeEach(() => scenario.launchAndPurchase('monthly'));
 
