@@ -2,6 +2,7 @@ import {
   act, fireEvent, render, screen,
 } from '@testing-library/react-native';
 import { TAP_DEBOUNCE_MS } from '@tinless/watch-state';
+import { Dimensions } from 'react-native';
 import { launchWatch } from '../../../test/factories/watch.js';
 import App from '../App.js';
 
@@ -87,6 +88,24 @@ describe('the wrist app', () => {
     consoleError.mockRestore();
 
     expect(screen.getByRole('button', { name: 'Try Again' })).toBeOnTheScreen();
+  });
+});
+
+describe('at twice the system text size', () => {
+  beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
+
+  it.each([
+    ['a title keeps its size', 'Drill a shot', { fontSize: 20, lineHeight: 24 }],
+    ['a single line and its height grow by a tenth', 'Serve', { fontSize: 13 * 1.1, lineHeight: 17 * 1.1 }],
+    ['a paragraph doubles', /^Hit only that shot/, { fontSize: 22, lineHeight: 28 }],
+  ])('%s', async (_, text, expectedStyle) => {
+    const watch = await launchWatch();
+    await watch.tapControls('openScreen:drill');
+
+    renderApp(watch);
+
+    expect(screen.getByText(text)).toHaveStyle(expectedStyle);
+    expect(screen.getByText(text)).toHaveProp('allowFontScaling', false);
   });
 });
 

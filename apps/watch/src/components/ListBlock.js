@@ -31,7 +31,7 @@ function ListBlock({ block }) {
         <WatchText
           content={block}
           variant={block.style}
-          isSingleLine={false}
+          overflowMode="wrap"
           style={[styles.text, styles[block.style]]}
         />
       );

@@ -16,6 +16,7 @@ const useStyles = createStylesHook({
   label: { flexShrink: 1 },
 });
 
+/** A large button can hold a profile's name, which Android would shrink to under 6 dp. */
 function PillButton({ control, size }) {
   const styles = useStyles();
   const { label, icon, textColor: color } = control;
@@ -27,7 +28,12 @@ function PillButton({ control, size }) {
       touchAreaStyle={styles.touchArea}
     >
       {icon && <WatchIcon icon={icon} color={color} size={15} />}
-      <WatchText content={{ text: label, color }} variant={size === 'small' ? 'buttonSmall' : 'button'} style={styles.label} />
+      <WatchText
+        content={{ text: label, color }}
+        variant={size === 'small' ? 'buttonSmall' : 'button'}
+        overflowMode={size === 'large' ? 'truncate' : 'shrink'}
+        style={styles.label}
+      />
     </ControlSurface>
   );
 }

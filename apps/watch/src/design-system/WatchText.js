@@ -1,7 +1,7 @@
 import { FONT_FAMILIES } from '@tinless/core';
 import { COLOR_BY_TOKEN } from '@tinless/watch-state';
 import PropTypes from 'prop-types';
-import { Text } from 'react-native';
+import { Text, useWindowDimensions } from 'react-native';
 import { stylePropType, textPropType } from './propTypes.js';
 import { createStylesHook } from './scale.js';
 
@@ -44,20 +44,35 @@ const useStyles = createStylesHook({
   base: { textAlign: 'center', includeFontPadding: false },
 });
 
+/** Titles and figures are large already, and would grow past the rim. */
+function getMaxFontScale({ fontFamily }, isSingleLine) {
+  if ([display, displayStrong].includes(fontFamily)) return 1;
+  return isSingleLine ? MAX_SINGLE_LINE_FONT_SCALE : Infinity;
+}
+
+/** Replaces maxFontSizeMultiplier, which on Android limits fontSize but not lineHeight. */
+function useScaledFont(font, isSingleLine) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(font, isSingleLine));
+  return { ...font, fontSize: font.fontSize * fontScale, lineHeight: font.lineHeight * fontScale };
+}
+
+/** overflowMode says what text that is too wide for one line does. */
 function WatchText({
-  content, variant, isSingleLine = true, style = null,
+  content, variant, overflowMode = 'shrink', style = null,
 }) {
   const styles = useStyles();
   const { text, color, accessibilityLabel } = content;
+  const isSingleLine = overflowMode !== 'wrap';
+  const font = useScaledFont(styles[variant], isSingleLine);
 
   return (
     <Text
-      style={[styles.base, styles[variant], { color: COLOR_BY_TOKEN[color] }, style]}
+      style={[styles.base, font, { color: COLOR_BY_TOKEN[color] }, style]}
       role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
       aria-label={accessibilityLabel === text ? undefined : accessibilityLabel}
       numberOfLines={isSingleLine ? 1 : undefined}
-      adjustsFontSizeToFit={isSingleLine}
-      maxFontSizeMultiplier={isSingleLine ? MAX_SINGLE_LINE_FONT_SCALE : undefined}
+      adjustsFontSizeToFit={overflowMode === 'shrink'}
+      allowFontScaling={false}
     >
       {text}
     </Text>
@@ -67,7 +82,7 @@ function WatchText({
 WatchText.propTypes = {
   content: textPropType.isRequired,
   variant: PropTypes.oneOf(Object.keys(FONT_BY_VARIANT)).isRequired,
-  isSingleLine: PropTypes.bool,
+  overflowMode: PropTypes.oneOf(['shrink', 'truncate', 'wrap']),
   style: stylePropType,
 };
 
