@@ -1,15 +1,22 @@
 import { readFileSync } from 'node:fs';
 import {
-  createSwingAnalyzer, isConfidentSwing, SHOT_TYPES, SKILL_LEVELS, STROKE_SIDES, VALUES_PER_SAMPLE,
+  createSwingAnalyzer, getGrade, isConfidentSwing, SHOT_TYPES, SKILL_LEVELS, STROKE_SIDES,
+  VALUES_PER_SAMPLE,
 } from '@tinless/core';
+import { mean } from 'simple-statistics';
 import { describe, expect, it } from 'vitest';
 import { analyzeRecording } from '../../tools/recordings/analyzeRecording.js';
 import { parseRecording } from '../../tools/recordings/parseRecording.js';
 import { generateRecording } from '../syntheticRecordings/index.js';
 
 const DRIVE_DURATION_MS = 2000;
+const REPEAT_COUNT = 30;
 
 const analyzeShot = (shot) => analyzeRecording(generateRecording({ shots: [shot] }).samples);
+
+function analyzeRepeatedShot(shot) {
+  return analyzeRecording(generateRecording({ shots: Array(REPEAT_COUNT).fill(shot) }).samples);
+}
 
 function readCommittedRecording(fileName) {
   const url = new URL(`../recordings/${fileName}`, import.meta.url);
@@ -28,8 +35,18 @@ describe.each(STROKE_SIDES)('on the %s', (strokeSide) => {
   });
 });
 
-it.each([[0.9, 'green'], [0.4, 'yellow'], [0.1, 'red']])('grades quality %d as %s', (quality, grade) => {
-  expect(analyzeShot({ type: 'drive', quality })).toMatchObject([{ grade }]);
+it.each([[0.9, 'green'], [0.4, 'yellow'], [0.1, 'red']])('grades quality %d as %s on average', (quality, grade) => {
+  const swings = analyzeRepeatedShot({ type: 'drive', quality });
+
+  expect(getGrade(mean(swings.map((swing) => swing.score)))).toBe(grade);
+});
+
+it.each(SHOT_TYPES)('gives a %s of quality 0.6 both full and short finishes', (type) => {
+  const swings = analyzeRepeatedShot({ type, quality: 0.6 });
+
+  const fullFinishCount = swings.filter((swing) => getGrade(swing.followThroughScore) === 'green').length;
+  expect(fullFinishCount).toBeGreaterThan(REPEAT_COUNT / 5);
+  expect(fullFinishCount).toBeLessThan(REPEAT_COUNT);
 });
 
 describe.each(SKILL_LEVELS)('the committed drive, at %s level', (skillLevel) => {

@@ -31,7 +31,8 @@ export function createSwingPool(chance, skillLevel) {
     .map((shot, index) => ({
       ...shot, swing: swings.find(({ timeMs }) => Math.abs(timeMs - contactTimesMs[index]) < 400),
     }))
-    .filter((shot) => shot.swing)
+    // A drill's swings must all have its type, so misnamed shots are left out.
+    .filter((shot) => shot.swing?.type === shot.type)
     .sort((first, second) => first.quality - second.quality);
   const shotsByType = Object.fromEntries(
     SHOT_TYPES.map((type) => [type, gradedShots.filter((shot) => shot.type === type)]),

@@ -11,6 +11,8 @@ const HITCH_MS = 160;
 
 /** The share of the downswing that a hitch covers at a quality of 0. */
 const MAX_HITCH = 0.25;
+/** A slower downswing has a smaller hitch, so that the two keep the same ratio of speeds. */
+const FULL_HITCH_DOWNSWING_MS = 125;
 
 const READY_POSE = {
   tilt: 0, heading: 0, elevation: -30, roll: -90,
@@ -42,13 +44,14 @@ export function createArmMotion(shape, { strokeSide, quality, speedFactor }) {
   const downswingMs = shape.downswingMs / speedFactor;
   const followThrough = shape.followThrough * (0.35 + 0.65 * quality);
   const followThroughMs = (downswingMs * followThrough) / shape.backswing;
+  const maxHitch = MAX_HITCH * clampFraction(FULL_HITCH_DOWNSWING_MS / shape.downswingMs);
 
   return (timeMs) => {
     const backswing = easeInOut((timeMs + downswingMs + BACKSWING_MS) / BACKSWING_MS);
     const downswing = (timeMs + downswingMs) / downswingMs;
     const finish = 1 - (1 - clampFraction(timeMs / followThroughMs)) ** 2;
     const recovery = easeInOut((timeMs - FINISH_HOLD_END_MS) / (RECOVERY_MS - FINISH_HOLD_END_MS));
-    const hitch = MAX_HITCH * (1 - quality) ** 2 * getHitch(-timeMs - downswingMs);
+    const hitch = maxHitch * (1 - quality) ** 2 * getHitch(-timeMs - downswingMs);
 
     const heading = shape.backswing * (clampFraction(downswing) ** 2 + hitch - 1)
       + followThrough * finish;

@@ -8,25 +8,25 @@ import { getRamp } from '../../packages/core/src/motion/signal.js';
  */
 const SHOT_SHAPES = {
   serve: {
-    backswing: 110, followThrough: 160, elevations: [25, 36, 5], roll: 135, downswingMs: 115,
+    backswing: 110, followThrough: 180, elevations: [25, 36, -40], roll: 135, downswingMs: 115,
   },
   drive: {
-    backswing: 95, followThrough: 122, elevations: [15, -30, -10], roll: 80, downswingMs: 118,
+    backswing: 95, followThrough: 130, elevations: [15, -30, 0], roll: 80, downswingMs: 118,
   },
   crossCourt: {
     backswing: 128, followThrough: 132, elevations: [25, -25, -10], roll: 160, downswingMs: 150,
   },
   boast: {
-    backswing: 85, followThrough: 100, elevations: [0, -22, -15], roll: 0, downswingMs: 130,
+    backswing: 85, followThrough: 112, elevations: [0, -22, -15], roll: 0, downswingMs: 130,
   },
   drop: {
-    backswing: 60, followThrough: 63, elevations: [-15, -35, -35], roll: 120, downswingMs: 175,
+    backswing: 60, followThrough: 76, elevations: [-15, -35, -35], roll: 120, downswingMs: 175,
   },
   lob: {
     backswing: 75, followThrough: 75, elevations: [-25, -42, 38], roll: 110, downswingMs: 175,
   },
   volley: {
-    backswing: 65, followThrough: 100, elevations: [45, 35, 10], roll: 90, downswingMs: 88,
+    backswing: 58, followThrough: 112, elevations: [45, 35, 0], roll: 90, downswingMs: 79,
   },
   kill: {
     backswing: 110, followThrough: 115, elevations: [45, -5, -65], roll: 130, downswingMs: 102,
@@ -37,6 +37,12 @@ const SHOT_SHAPES = {
 const SPEED_VARIATION = 0.03;
 const FOLLOW_THROUGH_VARIATION = 0.08;
 const ELEVATION_VARIATIONS_DEGREES = [12, 7, 10];
+
+/**
+ * Added to FOLLOW_THROUGH_VARIATION, in full at a quality of 0.5 and not at all at 0 or 1. The
+ * middle half of the recorded club player's drives finish from 52 to 110 degrees after contact.
+ */
+const MID_QUALITY_FOLLOW_THROUGH_VARIATION = 0.24;
 
 /**
  * The most that a swing's plane tilts, in degrees. Ground strokes reach for balls at any height,
@@ -53,10 +59,12 @@ export function createShotShape(type, quality, getNoise) {
   const shape = SHOT_SHAPES[type];
   if (!shape) throw new RangeError(`type must be a shot type, received ${type}`);
   const getVariation = (amplitude) => amplitude * (2 - quality) * getNoise();
+  const followThroughVariation = FOLLOW_THROUGH_VARIATION
+    + MID_QUALITY_FOLLOW_THROUGH_VARIATION * 4 * quality * (1 - quality);
   return {
     ...shape,
     downswingMs: shape.downswingMs * (1 + getVariation(SPEED_VARIATION)),
-    followThrough: shape.followThrough * (1 + getVariation(FOLLOW_THROUGH_VARIATION)),
+    followThrough: shape.followThrough * (1 + getVariation(followThroughVariation)),
     elevations: shape.elevations.map((degrees, index) => (
       degrees + getVariation(ELEVATION_VARIATIONS_DEGREES[index])
     )),

@@ -55,7 +55,7 @@ it("judges speed against the player's own drives", () => {
   const hardDrives = analyzeShots(repeatShot({ ...DRIVE, speedFactor: 1.5 }, 40));
   const playerStyle = updatePlayerStyle(createPlayerStyle(), { swings: hardDrives });
 
-  const [swing] = analyzeShots([{ type: 'kill' }], { playerStyle });
+  const [swing] = analyzeShots([{ type: 'kill', quality: 1 }], { playerStyle });
 
   expect(swing.type).not.toBe('kill');
 });
