@@ -27,5 +27,7 @@ CREATE TABLE purchases (
 CREATE TABLE user_purchases (
   user_id uuid NOT NULL REFERENCES anonymous_users ON DELETE CASCADE,
   purchase_id bigint NOT NULL REFERENCES purchases ON DELETE CASCADE,
+  -- When the user last sent the purchase's receipt.
+  submitted_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, purchase_id)
 );
