@@ -7,6 +7,8 @@ import { startPreviewSite } from '../../test/acceptance/support/startPreviewSite
 import { listRallyWinners } from '../../test/factories/match.js';
 
 const GAME_SCORES = [[11, 7], [9, 11], [12, 10], [11, 6]];
+// The phone follows each dash with a word joiner, U+2060.
+const SCORE_DASH = '–\u2060';
 
 const [recordingPath, minSwingCount] = process.argv.slice(2);
 if (!minSwingCount) {
@@ -41,7 +43,7 @@ async function openMatch({ phone }) {
   const row = phone.getByRole('button', { name: /^Match.*Won 3–1/ });
   const swingCount = Number((await row.innerText()).match(/(\d+)\sswings/)[1]);
   await row.click();
-  await phone.getByText(GAME_SCORES.map((score) => score.join('–')).join(' · ')).waitFor();
+  await phone.getByText(GAME_SCORES.map((score) => score.join(SCORE_DASH)).join(' · ')).waitFor();
   return swingCount;
 }
 
