@@ -9,7 +9,7 @@ export function waitFor(delayMs, signal) {
 /** Wraps call so that it is delayed while settingName is 'slow', and rejects while 'failing'. */
 export function addFaults(call, settings, settingName, slowDelayMs) {
   return async (...parameters) => {
-    const condition = settings.getValues()[settingName];
+    const condition = settings.getState()[settingName];
     if (condition === 'failing') throw new Error(`The preview's ${settingName} is set to fail`);
     if (condition === 'slow') await waitFor(slowDelayMs, parameters[1]?.signal);
     return call(...parameters);

@@ -1,7 +1,7 @@
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
+import { createStore } from '../../../apps/phone/src/services/createStore.js';
 import { createFakeHealth } from '../../../test/health.fake.js';
 import { createFakeBilling } from '../../billing.fake.js';
-import { createStore } from './createStore.js';
 import { addFaults, waitFor } from './faults.js';
 import { clearAppValues, keyValueStore, tokenStore } from './phoneValues.js';
 
@@ -48,7 +48,7 @@ export function createPhoneDevice({
   settings.observeValue('healthPermission', health.setPermissionStatus);
 
   function restartApp() {
-    status.updateValues({ launchCount: status.getValues().launchCount + 1 });
+    status.updateState({ launchCount: status.getState().launchCount + 1 });
   }
 
   function clearSessions() {

@@ -1,4 +1,4 @@
-import { createStore } from './createStore.js';
+import { createStore } from '../../../apps/phone/src/services/createStore.js';
 
 const STORAGE_KEY = 'previewSettings';
 
@@ -38,6 +38,18 @@ export function loadSettings(parameters) {
   ));
   const storedValues = JSON.parse(localStorage.getItem(STORAGE_KEY));
   const settings = createStore({ ...initialValues, ...storedValues });
-  settings.subscribe(() => localStorage.setItem(STORAGE_KEY, JSON.stringify(settings.getValues())));
-  return settings;
+  settings.subscribe(() => localStorage.setItem(STORAGE_KEY, JSON.stringify(settings.getState())));
+
+  /** Calls listener with the value of name, now and after each change of it. */
+  function observeValue(name, listener) {
+    let value = settings.getState()[name];
+    listener(value);
+    settings.subscribe(() => {
+      if (settings.getState()[name] === value) return;
+      value = settings.getState()[name];
+      listener(value);
+    });
+  }
+
+  return { ...settings, observeValue };
 }

@@ -1,6 +1,6 @@
+import { createStore } from '../../../apps/phone/src/services/createStore.js';
 import { parseRecording } from '../../../tools/recordings/parseRecording.js';
 import { createFakeWatchHost } from '../../watchHost.fake.js';
-import { createStore } from './createStore.js';
 import { waitFor } from './faults.js';
 
 const EVENT_INTERVAL_MS = 100;
@@ -19,9 +19,9 @@ export async function createWatchDevice({
   });
 
   function observeEffect({ type, haptic }) {
-    if (type === 'playHaptic') status.updateValues({ lastHaptic: haptic });
-    if (type === 'startSensors') status.updateValues({ areSensorsRunning: true });
-    if (type === 'stopSensors') status.updateValues({ areSensorsRunning: false });
+    if (type === 'playHaptic') status.updateState({ lastHaptic: haptic });
+    if (type === 'startSensors') status.updateState({ areSensorsRunning: true });
+    if (type === 'stopSensors') status.updateState({ areSensorsRunning: false });
   }
 
   const host = createFakeWatchHost({
@@ -36,31 +36,31 @@ export async function createWatchDevice({
   settings.observeValue('healthPermission', (value) => host.setPermission('health', value));
 
   async function restartApp() {
-    status.updateValues({ areSensorsRunning: false });
-    status.updateValues({ runtime: await host.launchApp() });
-    settings.updateValues({ wrist: 'raised' });
+    status.updateState({ areSensorsRunning: false });
+    status.updateState({ runtime: await host.launchApp() });
+    settings.updateState({ wrist: 'raised' });
   }
 
   async function runEventLoop() {
     await waitFor(EVENT_INTERVAL_MS);
-    if (!status.getValues().areSensorsRunning) host.stopRecording();
+    if (!status.getState().areSensorsRunning) host.stopRecording();
     host.setHeartRate(getSimulatedBpm(host.readClock().monotonicMs));
     host.emitDueEvents();
-    const skippedMs = (Number(settings.getValues().replaySpeed) - 1) * EVENT_INTERVAL_MS;
+    const skippedMs = (Number(settings.getState().replaySpeed) - 1) * EVENT_INTERVAL_MS;
     await host.advanceTime(Math.min(skippedMs, host.getRecordingRemainingMs()));
     const replaySecondsLeft = Math.ceil(host.getRecordingRemainingMs() / 1000);
-    if (replaySecondsLeft !== status.getValues().replaySecondsLeft) {
-      status.updateValues({ replaySecondsLeft });
+    if (replaySecondsLeft !== status.getState().replaySecondsLeft) {
+      status.updateState({ replaySecondsLeft });
     }
     runEventLoop();
   }
 
   function replayRecording(text, fileName) {
     const samples = parseRecording(text, fileName);
-    if (!status.getValues().areSensorsRunning) {
+    if (!status.getState().areSensorsRunning) {
       throw new Error('Start a practice or a match on the watch first.');
     }
-    status.updateValues({ replaySecondsLeft: Math.ceil(host.playRecording(samples) / 1000) });
+    status.updateState({ replaySecondsLeft: Math.ceil(host.playRecording(samples) / 1000) });
   }
 
   await restartApp();

@@ -7,5 +7,5 @@ export function useDevices() {
 }
 
 export function useStoreValues(store) {
-  return useSyncExternalStore(store.subscribe, store.getValues);
+  return useSyncExternalStore(store.subscribe, store.getState);
 }

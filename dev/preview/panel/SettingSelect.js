@@ -13,7 +13,7 @@ export default function SettingSelect({ name }) {
       <select
         id={name}
         value={values[name]}
-        onChange={(event) => settings.updateValues({ [name]: event.target.value })}
+        onChange={(event) => settings.updateState({ [name]: event.target.value })}
       >
         {options.map(([value, text]) => <option key={value} value={value}>{text}</option>)}
       </select>

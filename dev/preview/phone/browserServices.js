@@ -22,7 +22,7 @@ async function captureView(viewRef, { width, height }) {
 function createShareSheet(files, settings) {
   return {
     async shareFile({ uri, mimeType, fileName }) {
-      if (settings.getValues().shareSheet === 'failing') throw new Error('The share sheet is set to fail');
+      if (settings.getState().shareSheet === 'failing') throw new Error('The share sheet is set to fail');
       const isImage = uri.startsWith('data:');
       const href = isImage
         ? uri

@@ -12,7 +12,7 @@ const services = createFakePhoneServices({
 });
 
 await loadFonts();
-emulateFontScale(Number(devices.settings.getValues().fontScale));
+emulateFontScale(Number(devices.settings.getState().fontScale));
 const root = createRoot(document.getElementById('root'));
 root.render(<App services={services} />);
 window.addEventListener('pagehide', () => root.unmount());

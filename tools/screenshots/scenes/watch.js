@@ -144,7 +144,7 @@ async function playRenderErrorScene({
   await page.evaluate(() => {
     const { host, status } = window.devices.watch;
     const viewModel = { screen: 'home', layout: 'list', blocks: null };
-    status.updateValues({ runtime: { ...host.getRuntime(), getViewModel: () => viewModel } });
+    status.updateState({ runtime: { ...host.getRuntime(), getViewModel: () => viewModel } });
   });
   await watch.getByText('Display problem').waitFor();
   await captureScreen('prompt-render-error');
