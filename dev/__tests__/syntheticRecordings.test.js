@@ -5,6 +5,7 @@ import {
 } from '@tinless/core';
 import { mean } from 'simple-statistics';
 import { describe, expect, it } from 'vitest';
+import { analyzeShots, repeatShot } from '../../packages/core/__tests__/motion/support.js';
 import { analyzeRecording } from '../../tools/recordings/analyzeRecording.js';
 import { parseRecording } from '../../tools/recordings/parseRecording.js';
 import { generateRecording } from '../syntheticRecordings/index.js';
@@ -13,10 +14,6 @@ const DRIVE_DURATION_MS = 2000;
 const REPEAT_COUNT = 30;
 
 const analyzeShot = (shot) => analyzeRecording(generateRecording({ shots: [shot] }).samples);
-
-function analyzeRepeatedShot(shot) {
-  return analyzeRecording(generateRecording({ shots: Array(REPEAT_COUNT).fill(shot) }).samples);
-}
 
 function readCommittedRecording(fileName) {
   const url = new URL(`../recordings/${fileName}`, import.meta.url);
@@ -36,13 +33,13 @@ describe.each(STROKE_SIDES)('on the %s', (strokeSide) => {
 });
 
 it.each([[0.9, 'green'], [0.4, 'yellow'], [0.1, 'red']])('grades quality %d as %s on average', (quality, grade) => {
-  const swings = analyzeRepeatedShot({ type: 'drive', quality });
+  const swings = analyzeShots(repeatShot({ type: 'drive', quality }, REPEAT_COUNT));
 
   expect(getGrade(mean(swings.map((swing) => swing.score)))).toBe(grade);
 });
 
 it.each(SHOT_TYPES)('gives a %s of quality 0.6 both full and short finishes', (type) => {
-  const swings = analyzeRepeatedShot({ type, quality: 0.6 });
+  const swings = analyzeShots(repeatShot({ type, quality: 0.6 }, REPEAT_COUNT));
 
   const fullFinishCount = swings.filter((swing) => getGrade(swing.followThroughScore) === 'green').length;
   expect(fullFinishCount).toBeGreaterThan(REPEAT_COUNT / 5);
