@@ -92,7 +92,7 @@ export function createFakeWatchHost({
     };
   }
 
-  function subscribe(listener) {
+  function subscribeToEvents(listener) {
     const sessionId = workout.getRunningSessionId();
     const unsubscribers = [
       watchEndpoint.onMessage((messageText) => listener({ type: 'phoneMessage', messageText })),
@@ -108,7 +108,7 @@ export function createFakeWatchHost({
   async function launchApp() {
     if (app) killApp();
     const runtime = createWatchRuntime({
-      getLaunchState, readClock, createUuid, subscribe, runEffect,
+      getLaunchState, readClock, createUuid, subscribeToEvents, runEffect,
     });
     app = { runtime, ticks: null, sensors: null };
     await runtime.startApp();

@@ -28,7 +28,7 @@ export async function playInNode(steps) {
       files: storage.listLaunchFiles(),
       capabilities: { canOpenSettings: false, needsWorkoutInBackground: true },
     }),
-    subscribe(listener) {
+    subscribeToEvents(listener) {
       sendEvent = listener;
     },
     async runEffect(effect) {

@@ -69,7 +69,7 @@ async function runPurchase(plan) {
   return { kind: 'purchased', ...acceptTransaction(transaction) };
 }
 
-async function restore() {
+async function restorePurchases() {
   await TinlessBilling.syncTransactions();
   return getOwnedPurchases();
 }
@@ -99,7 +99,7 @@ function onEntitlementChange(listener) {
 export const billing = {
   getPlans,
   purchase: (plan) => runPurchase(plan).catch(() => ({ kind: 'failed' })),
-  restore,
+  restore: restorePurchases,
   getOwnedPurchases,
   onEntitlementChange,
   openSubscriptionManagement: () => TinlessBilling.openSubscriptionManagement(),

@@ -48,7 +48,7 @@ describe('a subscriber', () => {
 
   beforeEach(() => {
     listener = jest.fn();
-    unsubscribe = host.subscribe(listener);
+    unsubscribe = host.subscribeToEvents(listener);
     return flushPromises();
   });
 

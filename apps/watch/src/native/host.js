@@ -27,7 +27,7 @@ function readClock() {
   };
 }
 
-function subscribe(listener) {
+function subscribeToEvents(listener) {
   const forwardAs = (type) => (body) => listener({ ...body, type });
 
   async function handleAppStateChange(appState) {
@@ -57,6 +57,6 @@ export const host = {
   getLaunchState,
   readClock,
   createUuid: () => TinlessDevice.createUuid(),
-  subscribe,
+  subscribeToEvents,
   runEffect: async (effect) => HANDLER_BY_EFFECT_TYPE[effect.type](effect),
 };

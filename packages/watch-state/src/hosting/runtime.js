@@ -53,7 +53,7 @@ export function createWatchRuntime(host) {
   }
 
   async function startApp() {
-    unsubscribeFromHost = host.subscribe(sendEvent);
+    unsubscribeFromHost = host.subscribeToEvents(sendEvent);
     sendEvent({ type: 'launch', ...await host.getLaunchState() });
   }
 
