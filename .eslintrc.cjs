@@ -10,6 +10,7 @@ const DEVICE_LIBRARIES = [
   'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-share',
   'react-native-sqlite-storage',
   'react-native-view-shot',

@@ -2,8 +2,11 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@dr\\.pogodin',
+  'p-limit',
+  'p-timeout',
   'react-error-boundary',
   'victory[^/]*',
+  'yocto-queue',
 ];
 
 // Tests of dates expect one time zone on every machine.
