@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import {
-  parseDocument, PLAYERS, SERVICE_BOXES, STROKE_SIDES,
+  defineFormat, parseDocument, PLAYERS, SERVICE_BOXES, STROKE_SIDES,
 } from '@tinless/core';
 import * as v from 'valibot';
 import { readRecordingFile, readTextFile, resolveCallerPath } from '../recordings/readFiles.js';
@@ -28,7 +28,7 @@ const matchSchema = v.object({
 });
 
 function readJsonFile(path, schema) {
-  const result = parseDocument(readTextFile(path), schema, Infinity);
+  const result = parseDocument(readTextFile(path), defineFormat(schema), 1);
   if (result.kind !== 'valid') throw new Error(`${path}: ${result.reason}`);
   return result.value;
 }

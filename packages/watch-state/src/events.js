@@ -1,9 +1,9 @@
-import { parseDocument, phoneMessageSchema, TRANSFER_SCHEMA_VERSION } from '@tinless/core';
+import { parseDocument, phoneMessageFormat } from '@tinless/core';
 import { performAction } from './actions.js';
 
 /** An invalid or newer-version message is ignored: pending sessions stay, and are sent again. */
 function handlePhoneMessage({ settings, outbox, finalizer }, { messageText }) {
-  const message = parseDocument(messageText, phoneMessageSchema, TRANSFER_SCHEMA_VERSION).value;
+  const message = parseDocument(messageText, phoneMessageFormat).value;
   if (message?.kind === 'settings') settings.mergePhoneSettings(message);
   if (message?.kind === 'ack') {
     outbox.removeSessions(message.sessionIds, finalizer.retryFailedSessions);

@@ -1,6 +1,4 @@
-import {
-  OWNER_PROFILE_ID, parseDocument, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION,
-} from '@tinless/core';
+import { OWNER_PROFILE_ID, parseDocument, sessionPayloadFormat } from '@tinless/core';
 import { unlockAchievements } from './achievements.js';
 import { createProfileMergeStatements, UNASSIGNED_PROFILE_NAME } from './profiles.js';
 import { createRecordStatements } from './sessionRecords.js';
@@ -74,7 +72,7 @@ export async function importSessionRecord(database, record, source) {
  * or the 'invalid' or 'newerVersion' result of parseDocument.
  */
 export async function importWatchPayload(database, payloadText) {
-  const document = parseDocument(payloadText, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION);
+  const document = parseDocument(payloadText, sessionPayloadFormat);
   if (document.kind !== 'valid') return document;
   return importSessionRecord(database, document.value, 'watch');
 }

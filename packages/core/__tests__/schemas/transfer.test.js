@@ -1,19 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { createSessionPayload, createSwing } from '../../../../test/factories/session.js';
 import {
-  encodeAckMessage, parseDocument, phoneMessageSchema, sessionPayloadSchema,
-  TRANSFER_SCHEMA_VERSION,
+  encodeAckMessage, parseDocument, phoneMessageFormat, sessionPayloadFormat,
 } from '../../src/index.js';
 
 function parsePayload(payload) {
-  return parseDocument(JSON.stringify(payload), sessionPayloadSchema, TRANSFER_SCHEMA_VERSION);
+  return parseDocument(JSON.stringify(payload), sessionPayloadFormat);
 }
 
 describe('a session payload', () => {
   it('parses to the value that was sent', () => {
     const payload = createSessionPayload({ gameScores: [[11, 7], [3, 2]] });
 
-    expect(parsePayload(payload)).toEqual({ kind: 'valid', value: payload });
+    expect(parsePayload(payload).value).toEqual(payload);
   });
 
   it('reports a newer schemaVersion', () => {
@@ -23,7 +22,7 @@ describe('a session payload', () => {
   it('is invalid when truncated', () => {
     const text = JSON.stringify(createSessionPayload()).slice(0, -20);
 
-    expect(parseDocument(text, sessionPayloadSchema, TRANSFER_SCHEMA_VERSION).kind).toBe('invalid');
+    expect(parseDocument(text, sessionPayloadFormat).kind).toBe('invalid');
   });
 
   it('names the field that is out of range', () => {
@@ -51,7 +50,7 @@ describe('an acknowledgement', () => {
   it('carries its session ids', () => {
     const text = encodeAckMessage(['a', 'b']);
 
-    const { value } = parseDocument(text, phoneMessageSchema, TRANSFER_SCHEMA_VERSION);
+    const { value } = parseDocument(text, phoneMessageFormat);
 
     expect(value).toMatchObject({ kind: 'ack', sessionIds: ['a', 'b'] });
   });

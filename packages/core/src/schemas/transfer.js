@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { SHOT_TYPES, SKILL_LEVELS, SPEED_UNITS } from '../constants.js';
+import { defineFormat } from './document.js';
 import {
   createIntegerSchema, createListSchema, createNumberSchema, epochMsSchema, idSchema, nameSchema,
   speedSchema,
@@ -30,6 +31,8 @@ export const sessionPayloadSchema = createSessionRecordSchema({
   profileState: v.object(profileStateEntries),
 });
 
+export const sessionPayloadFormat = defineFormat(sessionPayloadSchema);
+
 /** A message sent from the phone to the watch. */
 export const phoneMessageSchema = v.variant('kind', [
   v.object({
@@ -44,6 +47,8 @@ export const phoneMessageSchema = v.variant('kind', [
     profiles: v.array(v.object({ id: idSchema, name: nameSchema, ...profileStateEntries })),
   }),
 ]);
+
+export const phoneMessageFormat = defineFormat(phoneMessageSchema);
 
 export function encodeAckMessage(sessionIds) {
   return JSON.stringify({ schemaVersion: TRANSFER_SCHEMA_VERSION, kind: 'ack', sessionIds });

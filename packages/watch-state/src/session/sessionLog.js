@@ -1,5 +1,5 @@
 import { createJournal } from '../storage/journal.js';
-import { FILE_SCHEMA_VERSION } from '../storage/openDocument.js';
+import { journalFormat } from '../storage/journalFormat.js';
 import { createSessionData } from './sessionData.js';
 
 export const IDLE_TIMEOUT_MS = 15 * 60000;
@@ -58,6 +58,6 @@ export function openSessionLog(sessionId, storedEntries, { effects, clock }) {
 export function startSessionLog(setup, services) {
   const log = openSessionLog(setup.sessionId, [], services);
   log.startClock();
-  log.commitEntry('start', { schemaVersion: FILE_SCHEMA_VERSION, setup });
+  log.commitEntry('start', { schemaVersion: journalFormat.version, setup });
   return log;
 }

@@ -1,9 +1,9 @@
 import {
-  createIntegerSchema, createNumberSchema, epochMsSchema, idSchema, learningDataSchema,
-  matchFormatSchema, parseDocument, PLAYERS, SERVICE_BOXES, sessionSchema, swingSchema,
+  createIntegerSchema, createNumberSchema, defineFormat, epochMsSchema, idSchema,
+  learningDataSchema, matchFormatSchema, parseDocument, PLAYERS, SERVICE_BOXES, sessionSchema,
+  swingSchema,
 } from '@tinless/core';
 import * as v from 'valibot';
-import { FILE_SCHEMA_VERSION } from './openDocument.js';
 
 /** Far above any human total, and within the session schema's limit. */
 export const MAX_KILOCALORIES = 50000;
@@ -30,7 +30,7 @@ const FIELDS_BY_ENTRY_TYPE = {
   point: { winner: v.picklist(PLAYERS) },
   undo: {},
   box: { box: v.picklist(SERVICE_BOXES) },
-  start: { schemaVersion: v.literal(FILE_SCHEMA_VERSION), setup: setupSchema },
+  start: { setup: setupSchema },
   resume: {},
   end: { endedAt: epochMsSchema },
   autosave: { isAutosaved: v.boolean() },
@@ -43,6 +43,9 @@ const entrySchema = v.variant('type', Object.entries(FIELDS_BY_ENTRY_TYPE).map((
     type: v.literal(type), seq: v.number(), timeMs: epochMsSchema, ...fields,
   })
 )));
+
+/** The format of one line. Only the start entry holds the schemaVersion. */
+export const journalFormat = defineFormat(entrySchema);
 
 /** Throws on a host's invalid uuid or utcOffsetMinutes, before any play depends on them. */
 export function parseSessionSetup(setup) {
@@ -64,7 +67,7 @@ export function decodeEntries(text) {
   const entries = [];
   let lastSeq = 0;
   for (const line of text.split('\n').filter(Boolean)) {
-    const entry = parseDocument(line, entrySchema, FILE_SCHEMA_VERSION).value;
+    const entry = parseDocument(line, journalFormat, 1).value;
     if (entry?.seq > lastSeq) {
       entries.push(entry);
       lastSeq = entry.seq;

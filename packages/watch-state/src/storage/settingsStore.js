@@ -1,12 +1,12 @@
 import {
-  baselinesSchema, DEFAULT_MATCH_FORMAT, DEFAULT_SKILL_LEVEL, DEFAULT_SPEED_UNIT, epochMsSchema,
-  idSchema, matchFormatSchema, nameSchema, OWNER_PROFILE_ID, SKILL_LEVELS, SPEED_UNITS,
+  baselinesSchema, DEFAULT_MATCH_FORMAT, DEFAULT_SKILL_LEVEL, DEFAULT_SPEED_UNIT, defineFormat,
+  encodeDocument, epochMsSchema, idSchema, matchFormatSchema, nameSchema, OWNER_PROFILE_ID,
+  SKILL_LEVELS, SPEED_UNITS,
 } from '@tinless/core';
 import * as v from 'valibot';
-import { FILE_SCHEMA_VERSION, openDocument } from './openDocument.js';
+import { openDocument } from './openDocument.js';
 
-const settingsSchema = v.object({
-  schemaVersion: v.literal(FILE_SCHEMA_VERSION),
+const settingsFormat = defineFormat(v.object({
   hasStartedSession: v.boolean(),
   matchFormat: matchFormatSchema,
   speedUnit: v.picklist(SPEED_UNITS),
@@ -19,7 +19,7 @@ const settingsSchema = v.object({
     styleResetAt: epochMsSchema,
     baselines: baselinesSchema,
   })), v.someItem((profile) => profile.id === OWNER_PROFILE_ID)),
-});
+}));
 
 /** name is null until the phone sends one. */
 const NEW_PROFILE = {
@@ -31,7 +31,6 @@ const NEW_PROFILE = {
 };
 
 const DEFAULT_SETTINGS = {
-  schemaVersion: FILE_SCHEMA_VERSION,
   hasStartedSession: false,
   matchFormat: DEFAULT_MATCH_FORMAT,
   speedUnit: DEFAULT_SPEED_UNIT,
@@ -51,14 +50,14 @@ function mergeProfile(phoneProfile, watchProfile = phoneProfile) {
 
 /** Holds profiles, units and match options, and writes them on each change. */
 export function createSettingsStore(files, { effects, clock }) {
-  const { name, value: storedSettings } = openDocument(files, 'settings', settingsSchema);
+  const { name, value: storedSettings } = openDocument(files, 'settings', settingsFormat);
   let settings = storedSettings ?? DEFAULT_SETTINGS;
-  let writtenText = JSON.stringify(settings);
+  let writtenText = encodeDocument(settings, settingsFormat);
 
   /** After a failed write the settings still apply, and the next update writes them again. */
   function updateSettings(changes) {
     settings = { ...settings, ...changes };
-    const text = JSON.stringify(settings);
+    const text = encodeDocument(settings, settingsFormat);
     if (text === writtenText) return;
     writtenText = text;
     effects.requestEffect('writeFile', { name, text }, ({ isSuccess }) => {

@@ -1,18 +1,18 @@
 import {
-  createPlayerStyle, epochMsSchema, idSchema, playerStyleSchema, updatePlayerStyle,
+  createPlayerStyle, defineFormat, encodeDocument, epochMsSchema, idSchema, playerStyleSchema,
+  updatePlayerStyle,
 } from '@tinless/core';
 import * as v from 'valibot';
-import { FILE_SCHEMA_VERSION, openDocument } from './openDocument.js';
+import { openDocument } from './openDocument.js';
 
 /** An id is needed only until its session reaches the outbox, and sessions do so in order. */
 const MAX_LEARNED_SESSION_ID_COUNT = 20;
 
-const styleFileSchema = v.object({
-  schemaVersion: v.literal(FILE_SCHEMA_VERSION),
+const styleFileFormat = defineFormat(v.object({
   styleResetAt: epochMsSchema,
   learnedSessionIds: v.array(idSchema),
   playerStyle: playerStyleSchema,
-});
+}));
 
 /**
  * Holds each profile's learned style. A file is parsed when its profile first plays. It outlives
@@ -24,7 +24,7 @@ export function createStyleStore(files, { effects, settings }) {
 
   function getDocument(profileId) {
     if (!documentByProfileId.has(profileId)) {
-      documentByProfileId.set(profileId, openDocument(styleFiles, `style-${profileId}`, styleFileSchema));
+      documentByProfileId.set(profileId, openDocument(styleFiles, `style-${profileId}`, styleFileFormat));
     }
     return documentByProfileId.get(profileId);
   }
@@ -47,12 +47,11 @@ export function createStyleStore(files, { effects, settings }) {
     }
     const { styleResetAt } = settings.getProfile(profileId);
     const value = {
-      schemaVersion: FILE_SCHEMA_VERSION,
       styleResetAt: Math.max(styleResetAt, previousValue?.styleResetAt ?? 0),
       learnedSessionIds: [...learnedSessionIds, sessionId].slice(-MAX_LEARNED_SESSION_ID_COUNT),
       playerStyle: updatePlayerStyle(getPlayerStyle(profileId), { swings, drillType }),
     };
-    effects.requestEffect('writeFile', { name, text: JSON.stringify(value) }, (result) => {
+    effects.requestEffect('writeFile', { name, text: encodeDocument(value, styleFileFormat) }, (result) => {
       if (result.isSuccess) documentByProfileId.set(profileId, { name, value });
       onResult(result);
     });

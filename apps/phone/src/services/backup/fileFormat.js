@@ -1,6 +1,6 @@
 import {
-  baselinesSchema, createIntegerSchema, createListSchema, createSessionRecordSchema, epochMsSchema,
-  idSchema, nameSchema, parseDocument, sessionSchema, SKILL_LEVELS,
+  baselinesSchema, createIntegerSchema, createListSchema, createSessionRecordSchema, defineFormat,
+  epochMsSchema, idSchema, nameSchema, parseDocument, sessionSchema, SKILL_LEVELS,
 } from '@tinless/core';
 import CRC32 from 'crc-32';
 import * as v from 'valibot';
@@ -80,7 +80,7 @@ function normalizeJson(text) {
 
 /** Returns the result of parseDocument for one line, which is invalid if its checksum differs. */
 export function parseLine(text, lineSchema) {
-  const result = parseDocument(text, lineSchema, FILE_SCHEMA_VERSION);
+  const result = parseDocument(text, defineFormat(lineSchema), FILE_SCHEMA_VERSION);
   if (result.kind !== 'valid' || hasValidChecksum(text)) return result;
   if (hasValidChecksum(normalizeJson(text))) return result;
   return { kind: 'invalid', reason: 'checksum does not match the text of the line' };

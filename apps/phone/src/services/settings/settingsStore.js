@@ -1,9 +1,10 @@
-import { DEFAULT_SPEED_UNIT, parseDocument, SPEED_UNITS } from '@tinless/core';
+import {
+  DEFAULT_SPEED_UNIT, defineFormat, encodeDocument, parseDocument, SPEED_UNITS,
+} from '@tinless/core';
 import * as v from 'valibot';
 import { APPEARANCES } from '../../design-system/themes.js';
 
 const STORAGE_KEY = 'settings';
-const SCHEMA_VERSION = 1;
 
 export const DEFAULT_SETTINGS = {
   speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system', hasReadSpeedExplanation: false,
@@ -15,14 +16,15 @@ export const settingsSchema = v.object({
   hasReadSpeedExplanation: v.fallback(v.boolean(), DEFAULT_SETTINGS.hasReadSpeedExplanation),
 });
 
+const settingsFormat = defineFormat(settingsSchema);
+
 /** Returns the stored settings. A missing or unreadable value gives its default. */
 export async function loadSettings(keyValueStore) {
   const text = await keyValueStore.getItem(STORAGE_KEY).catch(() => null);
-  const result = parseDocument(text, settingsSchema, SCHEMA_VERSION);
+  const result = parseDocument(text, settingsFormat);
   return result.kind === 'valid' ? result.value : DEFAULT_SETTINGS;
 }
 
 export function saveSettings(keyValueStore, settings) {
-  const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...settings });
-  return keyValueStore.setItem(STORAGE_KEY, text);
+  return keyValueStore.setItem(STORAGE_KEY, encodeDocument(settings, settingsFormat));
 }
