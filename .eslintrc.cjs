@@ -16,12 +16,27 @@ const DEVICE_LIBRARIES = [
   'react-native-view-shot',
 ];
 
+/** Directories of apps/phone/src, from the top layer down. A layer imports none above it. */
+const PHONE_LAYERS = [
+  ['providers', 'navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks', 'context', 'design-system'],
+  ['native', 'services'],
+  ['database'],
+  ['utils', 'config', 'locales'],
+].map((directories) => directories.map((directory) => `./apps/phone/src/${directory}`));
+
 /** Imports run one way: dev, test, tools -> apps -> watch-state -> core. */
 const IMPORT_ZONES = [
   { target: ['./apps', './packages'], from: ['./dev', './test', './tools'] },
   { target: './packages', from: './apps' },
   { target: './packages/core', from: './packages/watch-state' },
   ...APPS.map((app) => ({ target: `./apps/${app}`, from: './apps', except: [`./${app}`] })),
+  ...PHONE_LAYERS.slice(1).map((target, index) => (
+    { target, from: PHONE_LAYERS.slice(0, index + 1).flat() }
+  )),
+  { target: './apps/phone/src/design-system', from: './apps/phone/src/hooks' },
 ];
 
 module.exports = {

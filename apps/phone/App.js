@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import AppProviders from './src/context/AppProviders.js';
+import AppProviders from './src/providers/AppProviders.js';
 import AppNavigation from './src/navigation/AppNavigation.js';
 
 export default function App({ services }) {

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import DisplayProviders from './src/context/DisplayProviders.js';
+import DisplayProviders from './src/providers/DisplayProviders.js';
 import PrivacyScreen from './src/screens/pro/PrivacyScreen.js';
 
 /** The privacy policy, as Health Connect opens it. It runs beside App, so it opens no data. */

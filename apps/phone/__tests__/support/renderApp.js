@@ -10,7 +10,7 @@ import { createTestDatabase, importTestSession } from '../../../../test/factorie
 import { cacheEntitlement } from '../../../../test/factories/entitlement.js';
 import { createFakeWatchLink } from '../../../../test/watchLink.fake.js';
 import App from '../../App.js';
-import AppProviders from '../../src/context/AppProviders.js';
+import AppProviders from '../../src/providers/AppProviders.js';
 import RootNavigator from '../../src/navigation/RootNavigator.js';
 import { ROUTES_BY_TAB } from '../../src/navigation/stackRoutes.js';
 

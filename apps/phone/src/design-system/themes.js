@@ -23,7 +23,5 @@ export const THEMES = {
   highContrast: createTheme('highContrast', { isDark: true, outlineWidth: 1 }),
 };
 
-export const APPEARANCES = ['system', ...Object.keys(THEMES)];
-
 /** Values of the `color` prop of AppText and Icon. */
 export const FOREGROUND_COLOR_NAMES = Object.keys(THEMES.light.foregroundColors);

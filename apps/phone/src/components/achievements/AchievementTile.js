@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, SPACING } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import AchievementBadge from './AchievementBadge.js';
 import { achievementPropType } from './achievementPropTypes.js';
 import { formatAchievement } from './formatAchievement.js';

@@ -7,7 +7,7 @@ import {
   AppText, createThemedStyles, IconButton, RADII, SPACING, Touchable, useAnnouncement,
   useEntranceStyle,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { ICON_BY_ACHIEVEMENT_CODE } from './achievementIcons.js';
 import { achievementPropType } from './achievementPropTypes.js';
 import CelebrationBadge from './CelebrationBadge.js';

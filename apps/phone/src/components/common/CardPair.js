@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GUTTER },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Delta, ProgressBar, SPACING, SplitRow,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { formatDelta } from '../../utils/formatNumbers.js';
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, GradeBar, GUTTER, QualityRing, SPACING,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import {
   formatMatchResult, formatSessionDetails, formatSessionTitle,
 } from '../../utils/formatSessions.js';

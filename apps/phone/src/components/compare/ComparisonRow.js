@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   AppText, createThemedStyles, Delta, RADII, SPACING,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { formatDelta, formatNumber } from '../../utils/formatNumbers.js';
 import { valueComparisonPropType } from './comparePropTypes.js';
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import {
   AppText, Card, Figure, IconLabel, QueryContent, SPACING, SplitRow,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { useStreak, useWeekSummary } from '../../hooks/useWeeks.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
+import { useStreak, useWeekSummary } from './useWeeks.js';
 import { formatHoursAndMinutes } from '../../utils/formatNumbers.js';
 import WeekDays from './WeekDays.js';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { AppText, SPACING } from '../../design-system/index.js';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
+import { useIsNarrowWindow } from '../../design-system/useIsNarrowWindow.js';
 import { formatDate } from '../../utils/formatDates.js';
 
 const styles = StyleSheet.create({ lapse: { marginTop: SPACING.xs } });

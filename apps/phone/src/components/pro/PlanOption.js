@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   AppText, Card, createThemedStyles, RADII, SelectionIcon, SPACING,
 } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { formatPlanPrice } from '../../utils/formatPlans.js';
 import { offerPropType } from './offerPropType.js';
 

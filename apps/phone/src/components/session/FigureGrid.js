@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 import { Card, Figure } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },

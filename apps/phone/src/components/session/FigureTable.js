@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, createThemedStyles, SPACING } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { AppText, QualityRing, SPACING } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
+import { useIsNarrowWindow } from '../../design-system/useIsNarrowWindow.js';
 import { formatSessionStart } from '../../utils/formatSessions.js';
 import { sessionPropType } from './propTypes.js';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet } from '../../design-system/index.js';
-import { APPEARANCES } from '../../design-system/themes.js';
 import { useEditableSetting } from '../../hooks/useEditableSetting.js';
+import { APPEARANCES } from '../../services/settings/settingsStore.js';
 
 export default function AppearanceRow() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import {
   Button, ListGroup, Screen, SegmentedControl, SwitchRow,
 } from '../../design-system/index.js';
 import { usePlayerNames } from '../../hooks/usePlayerNames.js';
-import { useShareImage } from '../../hooks/useShareImage.js';
+import { useShareImage } from './useShareImage.js';
 import { recordPropType } from '../session/propTypes.js';
 import { CARD_SIZES } from './cardLayout.js';
 import CardPreview from './CardPreview.js';

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, SelectChip, SplitRow } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import BucketSessionsCard from './BucketSessionsCard.js';
 import SparseTrendNotice from './SparseTrendNotice.js';
 import TrendChart from './TrendChart.js';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../useIsLargeText.js';
 import { createThemedStyles } from '../createThemedStyles.js';
 import { optionsPropType, optionValuePropType } from '../propTypes.js';
 import { GUTTER, RADII, SPACING } from '../spacing.js';

@@ -8,7 +8,7 @@ import ComparedSessionCard from '../../components/compare/ComparedSessionCard.js
 import MetricsCard from '../../components/compare/MetricsCard.js';
 import ShotsCard from '../../components/compare/ShotsCard.js';
 import { EmptyState, QueryContent, Screen } from '../../design-system/index.js';
-import { useComparison } from '../../hooks/useComparison.js';
+import { useComparison } from './useComparison.js';
 
 const SKELETON_HEIGHTS = [172, 92, 310];
 

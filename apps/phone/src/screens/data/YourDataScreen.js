@@ -6,7 +6,7 @@ import SharedSessionSheet from '../../components/data/SharedSessionSheet.js';
 import TaskProgressCard from '../../components/data/TaskProgressCard.js';
 import { useToast } from '../../context/ToastContext.js';
 import { QueryContent, Screen } from '../../design-system/index.js';
-import { useDataActions } from '../../hooks/useDataActions.js';
+import { useDataActions } from './useDataActions.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
 import { countSessions } from '../../utils/countSessions.js';
 

@@ -8,8 +8,8 @@ import PurchaseButton from '../../components/pro/PurchaseButton.js';
 import PurchaseNotice from '../../components/pro/PurchaseNotice.js';
 import WaitingSessionsChip from '../../components/pro/WaitingSessionsChip.js';
 import { Button, Screen } from '../../design-system/index.js';
-import { useIsLargeText } from '../../hooks/useIsLargeText.js';
-import { usePaywall } from '../../hooks/usePaywall.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
+import { usePaywall } from './usePaywall.js';
 
 export default function PaywallScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import {
-  DEFAULT_SPEED_UNIT, defineFormat, encodeDocument, parseDocument, SPEED_UNITS,
+  COLORS_BY_THEME, DEFAULT_SPEED_UNIT, defineFormat, encodeDocument, parseDocument, SPEED_UNITS,
 } from '@tinless/core';
 import * as v from 'valibot';
-import { APPEARANCES } from '../../design-system/themes.js';
 
 const STORAGE_KEY = 'settings';
+
+export const APPEARANCES = ['system', ...Object.keys(COLORS_BY_THEME)];
 
 export const DEFAULT_SETTINGS = {
   speedUnit: DEFAULT_SPEED_UNIT, appearance: 'system', hasReadSpeedExplanation: false,

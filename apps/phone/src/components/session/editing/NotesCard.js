@@ -1,7 +1,7 @@
 import { MAX_NOTES_LENGTH } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, TextField } from '../../../design-system/index.js';
-import { useNotesDraft } from '../../../hooks/useNotesDraft.js';
+import { useNotesDraft } from './useNotesDraft.js';
 import { sessionPropType } from '../propTypes.js';
 
 export default function NotesCard({ session }) {

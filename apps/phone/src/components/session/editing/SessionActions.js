@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../context/ToastContext.js';
 import { ListGroup, ListRow } from '../../../design-system/index.js';
 import { useProfiles } from '../../../hooks/useProfiles.js';
-import { useSendSession } from '../../../hooks/useSendSession.js';
+import { useSendSession } from './useSendSession.js';
 import { useSessionDeletion } from '../../../hooks/useSessionDeletion.js';
 import { sessionPropType } from '../propTypes.js';
 import OpponentRow from './OpponentRow.js';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import {
   AppText, createThemedStyles, ListRow, RADII, SPACING,
 } from '../../../design-system/index.js';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow.js';
+import { useIsNarrowWindow } from '../../../design-system/useIsNarrowWindow.js';
 import { formatPoints } from '../../../utils/formatSessions.js';
 import { swingsPropType } from '../propTypes.js';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, GradeBar, Icon, SPACING, Touchable,
 } from '../../../design-system/index.js';
-import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
+import { useIsLargeText } from '../../../design-system/useIsLargeText.js';
 import { formatNumber } from '../../../utils/formatNumbers.js';
 import { swingSummaryPropType } from '../propTypes.js';
 

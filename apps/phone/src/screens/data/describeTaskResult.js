@@ -1,4 +1,4 @@
-import { MAX_FILE_SIZE_BYTES } from '../services/backup/fileFormat.js';
+import { MAX_FILE_SIZE_BYTES } from '../../services/backup/fileFormat.js';
 
 function describeRestore({
   importedCount, duplicateCount, damagedSessionCount, damagedProfileCount,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../context/ServicesContext.js';
-import { deleteAllData } from '../database/backup.js';
-import { useDatabaseMutation } from './useDatabaseQuery.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { deleteAllData } from '../../database/backup.js';
+import { useDatabaseMutation } from '../../hooks/useDatabaseQuery.js';
 
 /** Returns a function of sessionCount that resolves to `{ kind: 'deleted' | 'cancelled' }`. */
 export function useDeleteAllData() {

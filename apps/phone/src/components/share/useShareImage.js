@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useServices } from '../context/ServicesContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 
 /** Takes `{ width, height, fileName }`, and shares the view of viewRef as a PNG of that size. */
 export function useShareImage(viewRef) {

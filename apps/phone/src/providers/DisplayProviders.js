@@ -3,9 +3,9 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppBackground from '../components/common/AppBackground.js';
 import { i18n } from '../locales/index.js';
-import { ServicesProvider } from './ServicesContext.js';
-import { SettingsProvider } from './SettingsContext.js';
-import { ThemeProvider } from './ThemeContext.js';
+import { ServicesProvider } from '../context/ServicesContext.js';
+import { SettingsProvider } from '../context/SettingsContext.js';
+import { ThemeProvider } from '../context/ThemeContext.js';
 
 /** Everything that the design system needs to draw a screen. */
 export default function DisplayProviders({ services, children }) {

@@ -1,13 +1,14 @@
 import PropTypes from 'prop-types';
 import { ErrorBoundary } from 'react-error-boundary';
 import CrashScreen from '../screens/CrashScreen.js';
-import { DatabaseProvider } from './DatabaseContext.js';
+import RecoveryScreen from '../screens/data/RecoveryScreen.js';
+import { DatabaseProvider } from '../context/DatabaseContext.js';
 import DisplayProviders from './DisplayProviders.js';
-import { EntitlementProvider } from './EntitlementContext.js';
-import { ProfileFilterProvider } from './ProfileFilterContext.js';
+import { EntitlementProvider } from '../context/EntitlementContext.js';
+import { ProfileFilterProvider } from '../context/ProfileFilterContext.js';
 import QueryProvider from './QueryProvider.js';
-import { SyncProvider } from './SyncContext.js';
-import { ToastProvider } from './ToastContext.js';
+import { SyncProvider } from '../context/SyncContext.js';
+import { ToastProvider } from '../context/ToastContext.js';
 
 /** The data providers sit inside the error boundary, so that a retry starts them afresh. */
 export default function AppProviders({ services, children }) {
@@ -17,7 +18,7 @@ export default function AppProviders({ services, children }) {
         <ToastProvider>
           <QueryProvider>
             <EntitlementProvider>
-              <DatabaseProvider>
+              <DatabaseProvider FallbackComponent={RecoveryScreen}>
                 <SyncProvider>
                   <ProfileFilterProvider>{children}</ProfileFilterProvider>
                 </SyncProvider>

@@ -4,8 +4,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useToast } from '../context/ToastContext.js';
-import { useUpdateSessionNotes } from './useSessions.js';
+import { useToast } from '../../../context/ToastContext.js';
+import { useUpdateSessionNotes } from '../../../hooks/useSessions.js';
 
 const AUTOSAVE_DELAY_MS = 1000;
 

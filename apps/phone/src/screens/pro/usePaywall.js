@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useEntitlement } from '../context/EntitlementContext.js';
-import { useOffers, usePurchasePlan, useRestorePurchases } from './usePurchases.js';
+import { useEntitlement } from '../../context/EntitlementContext.js';
+import { useOffers, usePurchasePlan, useRestorePurchases } from '../../hooks/usePurchases.js';
 
 /** The paywall's state and actions. `outcome` is that of the latest purchase or restore. */
 export function usePaywall() {

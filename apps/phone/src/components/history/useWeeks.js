@@ -1,6 +1,6 @@
-import { loadStreak, loadWeekSummary } from '../database/weeks.js';
-import { useCurrentWeekIndex } from './useCalendar.js';
-import { useDatabaseQuery } from './useDatabaseQuery.js';
+import { loadStreak, loadWeekSummary } from '../../database/weeks.js';
+import { useCurrentWeekIndex } from '../../hooks/useCalendar.js';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 
 /** data is `{ currentWeekCount, bestWeekCount, hasPlayedThisWeek, recentWeeks }`. */
 export function useStreak(profileId) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../context/ServicesContext.js';
-import { useSettings } from '../context/SettingsContext.js';
-import { importSharedSession, restoreBackup } from '../services/backup/importFiles.js';
-import { processPickedFile } from '../services/backup/inspectFile.js';
-import { DEFAULT_SETTINGS } from '../services/settings/settingsStore.js';
-import { formatDate } from '../utils/formatDates.js';
-import { useDatabaseMutation } from './useDatabaseQuery.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useSettings } from '../../context/SettingsContext.js';
+import { importSharedSession, restoreBackup } from '../../services/backup/importFiles.js';
+import { processPickedFile } from '../../services/backup/inspectFile.js';
+import { DEFAULT_SETTINGS } from '../../services/settings/settingsStore.js';
+import { formatDate } from '../../utils/formatDates.js';
+import { useDatabaseMutation } from '../../hooks/useDatabaseQuery.js';
 
 /** A backup replaces only the settings that the player has not changed on this phone. */
 function selectRestoredSettings(backupSettings, currentSettings) {

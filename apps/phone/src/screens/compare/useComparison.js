@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useSettings } from '../context/SettingsContext.js';
-import { loadComparison } from '../database/comparison.js';
-import { useDatabaseQuery } from './useDatabaseQuery.js';
+import { useSettings } from '../../context/SettingsContext.js';
+import { loadComparison } from '../../database/comparison.js';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 
 /** data is the result of loadComparison. */
 export function useComparison({ sessionId, otherSessionId }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../context/ToastContext.js';
-import { describeTaskResult } from '../utils/describeTaskResult.js';
-import { useDataExports } from './useDataExports.js';
+import { useToast } from '../../context/ToastContext.js';
+import { describeTaskResult } from './describeTaskResult.js';
+import { useDataExports } from '../../hooks/useDataExports.js';
 import { useImportSharedSession, useOpenFile } from './useDataImports.js';
 import { useDataTask } from './useDataTask.js';
 import { useDeleteAllData } from './useDeleteAllData.js';
