@@ -1,3 +1,4 @@
+import { createErrorLog } from '../apps/phone/src/services/errorLog/errorLog.js';
 import { createFakeHealth } from '../test/health.fake.js';
 import { createFakeWatchLink } from '../test/watchLink.fake.js';
 import { createFakeBilling } from './billing.fake.js';
@@ -49,6 +50,7 @@ function createFakeHaptics() {
  */
 export function createFakePhoneServices(overrides) {
   return {
+    ...createErrorLog(createFakeKeyValueStore()),
     billing: createFakeBilling(),
     createUuid: () => crypto.randomUUID(),
     dialogs: createFakeDialogs(),

@@ -1,4 +1,5 @@
 import { Appearance } from 'react-native';
+import { createErrorLog } from '../services/errorLog/errorLog.js';
 import { billing } from './billing.js';
 import { getServerUrl } from './buildSettings.js';
 import { openDatabase } from './database.js';
@@ -13,6 +14,8 @@ import { tokenStore } from './tokenStore.js';
 import { createUuid } from './uuid.js';
 import { watchLink } from './watchLink.js';
 
+const { logError, readErrorLog } = createErrorLog(keyValueStore);
+
 export const services = {
   billing,
   createUuid,
@@ -23,7 +26,9 @@ export const services = {
   health,
   imageCapture,
   keyValueStore,
+  logError,
   openDatabase,
+  readErrorLog,
   serverUrl: getServerUrl(),
   setColorScheme: Appearance.setColorScheme,
   shareSheet,

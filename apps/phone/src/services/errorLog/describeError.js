@@ -1,0 +1,40 @@
+const MAX_MESSAGE_LENGTH = 300;
+const MAX_STACK_FRAME_COUNT = 8;
+const MAX_CAUSE_DEPTH = 3;
+
+/** The parts of a library's message that can hold a name, a note, a token or a receipt. */
+const PRIVATE_TEXT_PATTERNS = [
+  // A quoted value can itself contain quotes and line breaks, so the match runs to the end.
+  /(["“‘`{]|\B').*/s,
+  // So does that of a URI or a path, because a file name can contain spaces.
+  /(\b\w+:\/\/|\B\/\w).*/s,
+  // Identifiers and tokens: 20 or more characters that include a digit.
+  /(?=[\w.+/=-]*\d)[\w.+/=-]{20,}/g,
+];
+
+/** Captures the function name, and the line and column, of a V8 or Hermes stack frame. */
+const STACK_FRAME_PATTERN = /^ +at (\S+) \(.*?(:\d+:\d+)\)$/gm;
+
+function redactMessage(message) {
+  return PRIVATE_TEXT_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, '[redacted]'),
+    message.slice(0, MAX_MESSAGE_LENGTH),
+  );
+}
+
+function listStackFrames({ stack = '', message }) {
+  return [...stack.replace(message, '').matchAll(STACK_FRAME_PATTERN)]
+    .slice(0, MAX_STACK_FRAME_COUNT)
+    .map(([, functionName, position]) => `  at ${functionName}${position}`);
+}
+
+/** Returns the name, code, redacted message and stack of error and of its causes, as lines. */
+export function describeError(error, causeDepth = 0) {
+  if (typeof error?.message !== 'string') return redactMessage(String(error));
+  const title = [error.name, error.code].filter(Boolean).join(' ');
+  const lines = [`${title}: ${redactMessage(error.message)}`, ...listStackFrames(error)];
+  if (error.cause && causeDepth < MAX_CAUSE_DEPTH) {
+    lines.push(`Caused by ${describeError(error.cause, causeDepth + 1)}`);
+  }
+  return lines.join('\n');
+}
