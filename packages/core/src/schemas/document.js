@@ -21,11 +21,9 @@ function upgradeContent(content, schemaVersion, { upgradeSteps }) {
   return upgradeSteps.slice(schemaVersion - 1).reduce((value, runStep) => runStep(value), content);
 }
 
-function validateContent(content, { schema }) {
-  const { success, output, issues } = v.safeParse(schema, content, { abortEarly: true });
-  if (success) return { kind: 'valid', value: output };
-  const path = v.getDotPath(issues[0]);
-  return { kind: 'invalid', reason: path ? `${path}: ${issues[0].message}` : issues[0].message };
+function describeIssue(issue) {
+  const path = v.getDotPath(issue);
+  return path ? `${path}: ${issue.message}` : issue.message;
 }
 
 /**
@@ -39,8 +37,11 @@ export function parseDocument(text, format, defaultVersion = null) {
     const content = JSON.parse(text);
     const schemaVersion = content?.schemaVersion ?? defaultVersion;
     if (schemaVersion > format.version) return { kind: 'newerVersion', schemaVersion };
-    const result = validateContent(upgradeContent(content, schemaVersion, format), format);
-    return { ...result, schemaVersion };
+    const upgradedContent = upgradeContent(content, schemaVersion, format);
+    const result = v.safeParse(format.schema, upgradedContent, { abortEarly: true });
+    return result.success
+      ? { kind: 'valid', value: result.output, schemaVersion }
+      : { kind: 'invalid', reason: describeIssue(result.issues[0]) };
   } catch (error) {
     // Thrown by JSON.parse, or by an upgrade step on content that lacks its version's structure.
     return { kind: 'invalid', reason: error.message };
