@@ -5,6 +5,7 @@ const QUEUE_BY_EFFECT_TYPE = {
   startSensors: null,
   stopSensors: null,
   startWorkout: 'workout',
+  pauseWorkout: 'workout',
   saveWorkout: 'workout',
   discardWorkout: 'workout',
   playHaptic: null,
@@ -28,6 +29,10 @@ const PATTERN_MS_BY_HAPTIC = {
   matchOver: [0, 100, 80, 100, 80, 700],
   restWarning: [0, 120, 300, 120],
   restOver: [0, 600, 200, 600],
+  halfTime: [0, 400, 200, 120, 100, 120],
+  undo: [0, 160, 60, 30],
+  stop: [0, 200],
+  drillSwing: [0, 130],
   attention: [0, 350, 120, 80],
   saved: [0, 60, 60, 180],
 };

@@ -5,8 +5,8 @@ function dimControl(control) {
 }
 
 function dimBlock(block) {
-  if (block.type === 'button') return { ...block, control: dimControl(block.control) };
-  if (block.type === 'segments') return { ...block, controls: block.controls.map(dimControl) };
+  if (block.control) return { ...block, control: dimControl(block.control) };
+  if (block.controls) return { ...block, controls: block.controls.map(dimControl) };
   return block;
 }
 

@@ -1,4 +1,4 @@
-import { isConfidentSwing } from '@tinless/core';
+import { isConfidentSwing, roundTo } from '@tinless/core';
 import memoizeOne from 'memoize-one';
 import { createControl } from './parts.js';
 
@@ -52,6 +52,11 @@ export function formatSwingName(swing, t) {
 
 export function createFullRing(color = 'surfaceRaised') {
   return { color, trackColor: 'surfaceRaised', progress: 1 };
+}
+
+/** progress is a fraction from 0 to 1. */
+export function createProgressRing(color, progress) {
+  return { ...createFullRing(color), progress: roundTo(progress, 3) };
 }
 
 export function createEndControl(t) {

@@ -15,15 +15,16 @@ export function createText(text, color = 'text', accessibilityLabel = text) {
   return { text, color, accessibilityLabel };
 }
 
-/** A control's id is its action, which it keeps while disabled. */
+/** Returns a control whose id is `action`, also while disabled. caption is a second text line. */
 export function createControl(action, {
-  label = null, icon = null, accessibilityLabel = label, variant = 'secondary', isEnabled = true,
-  isSelected = false,
+  label = null, caption = null, icon = null, accessibilityLabel = label, variant = 'secondary',
+  isEnabled = true, isSelected = false,
 }) {
   const { fillColor, borderColor, textColor } = COLORS_BY_VARIANT[variant];
   return {
     id: action,
     label,
+    caption,
     icon,
     accessibilityLabel,
     action: isEnabled ? action : null,
@@ -73,11 +74,42 @@ export function createLinkBlock(action, label, variant = 'link') {
   return createButtonBlock(action, { label, variant });
 }
 
+/** Returns two controls side by side, each with its caption above its label. */
+export function createTogglesBlock(id, controls) {
+  return { id, type: 'toggles', controls };
+}
+
+/** Returns controls in two columns, each with its label below its icon. */
+export function createGridBlock(id, controls) {
+  return { id, type: 'grid', controls };
+}
+
+function createStepControl(icon, { action, accessibilityLabel, isEnabled }) {
+  return createControl(action, {
+    icon, accessibilityLabel, isEnabled, variant: isEnabled ? 'secondary' : 'disabled',
+  });
+}
+
+/** decrement and increment are each `{ action, accessibilityLabel, isEnabled }`. */
+export function createStepperBlock(id, {
+  value, label, decrement, increment,
+}) {
+  return {
+    id,
+    type: 'stepper',
+    value: String(value),
+    label,
+    controls: [createStepControl('minus', decrement), createStepControl('plus', increment)],
+  };
+}
+
 export function createBackControl(action, t) {
   return createControl(action, { label: t('back'), icon: 'back', variant: 'link' });
 }
 
-/** Returns a list layout. A falsy item of blocks is left out. */
+/** Returns a list layout without the falsy items of blocks. */
 export function createListView(blocks, backControl = null) {
-  return { layout: 'list', blocks: blocks.filter(Boolean), backControl };
+  return {
+    layout: 'list', ring: null, blocks: blocks.filter(Boolean), backControl,
+  };
 }

@@ -1,10 +1,11 @@
 import { WATCH_COLORS } from '@tinless/core';
 
 export const LAYOUTS = ['list', 'score', 'rest', 'practice'];
-export const BLOCK_TYPES = ['icon', 'text', 'button', 'segments', 'figures'];
+export const BLOCK_TYPES = ['icon', 'text', 'button', 'segments', 'toggles', 'grid', 'stepper', 'figures'];
 export const ICON_NAMES = [
   'match', 'practice', 'drill', 'undo', 'end', 'check', 'back', 'heart', 'motion',
-  'battery', 'warning', 'timer', 'trash',
+  'battery', 'warning', 'timer', 'trash', 'pause', 'play', 'edit', 'options', 'plus', 'minus',
+  'person',
 ];
 
 export const COLOR_BY_TOKEN = {
