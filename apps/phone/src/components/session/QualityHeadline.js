@@ -4,6 +4,7 @@ import { AppText, QualityRing, SPACING } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { useIsNarrowWindow } from '../../design-system/useIsNarrowWindow.js';
 import { formatSessionStart } from '../../utils/formatSessions.js';
+import GradeCaption from './GradeCaption.js';
 import { sessionPropType } from './propTypes.js';
 
 const RING_SIZE = { regular: 114, compact: 80 };
@@ -19,7 +20,7 @@ const styles = StyleSheet.create({
 
 /** The session's date and title, beside the ring of qualityScore if any. children follow title. */
 export default function QualityHeadline({
-  session, qualityScore = null, title, children,
+  session, qualityScore = null, title, children = null,
 }) {
   const isStacked = useIsLargeText();
   const isCompact = useIsNarrowWindow();
@@ -34,6 +35,7 @@ export default function QualityHeadline({
         </AppText>
         <AppText variant={isHero ? 'hero' : 'subtitle'} role="heading">{title}</AppText>
         {children}
+        {qualityScore !== null && <GradeCaption qualityScore={qualityScore} />}
       </View>
     </View>
   );
@@ -43,5 +45,5 @@ QualityHeadline.propTypes = {
   session: sessionPropType.isRequired,
   qualityScore: PropTypes.number,
   title: PropTypes.string.isRequired,
-  children: PropTypes.node.isRequired,
+  children: PropTypes.node,
 };

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../design-system/index.js';
 import { usePlayerNames } from '../../hooks/usePlayerNames.js';
 import { formatGameScores, formatMatchResult, formatSwingCount } from '../../utils/formatSessions.js';
-import AverageComparison from './AverageComparison.js';
 import { insightsPropType, sessionPropType } from './propTypes.js';
 import QualityHeadline from './QualityHeadline.js';
 
@@ -23,7 +22,6 @@ export default function SessionHeadline({ session, insights = null }) {
     >
       {playerNames && <AppText variant="label">{playerNames}</AppText>}
       {caption && <AppText variant="caption" color="textMuted">{caption}</AppText>}
-      <AverageComparison session={session} qualityScore={session.qualityScore} />
     </QualityHeadline>
   );
 }

@@ -1,12 +1,59 @@
 import { useRoute } from '@react-navigation/native';
-import RallyList from '../../components/session/match/RallyList.js';
-import SessionRecordLoader from '../../components/session/SessionRecordLoader.js';
+import { getDurationMinutes } from '@tinless/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText, Card, ListGroup, Screen, SegmentedControl, SplitRow,
+} from '../../design-system/index.js';
+import { useMatchInsights } from '../../hooks/useMatchInsights.js';
+import { formatPoints, joinWithDots } from '../../utils/formatSessions.js';
+import { recordPropType } from '../../components/session/propTypes.js';
+import LeadChart from '../../components/session/match/LeadChart.js';
+import RallyRow from '../../components/session/match/RallyRow.js';
+import { withSessionRecord } from './withSessionRecord.js';
 
-export default function RallyListScreen() {
-  const { sessionId, gameIndex } = useRoute().params;
+const CHART_HEIGHT = 88;
+
+function RallyListScreen({ record }) {
+  const { t } = useTranslation();
+  const [gameIndex, setGameIndex] = useState(useRoute().params.gameIndex);
+  const { games } = useMatchInsights(record);
+  const game = games.find((candidate) => candidate.gameIndex === gameIndex);
+  const { winner } = record.games.find(({ index }) => index === gameIndex);
+  const gameOptions = games.map((option) => ({
+    value: option.gameIndex, label: t('session:gameShort', { gameIndex: option.gameIndex }),
+  }));
   return (
-    <SessionRecordLoader sessionId={sessionId}>
-      {(record) => <RallyList record={record} initialGameIndex={gameIndex} />}
-    </SessionRecordLoader>
+    <Screen>
+      {games.length > 1 && (
+        <SegmentedControl
+          label={t('session:rallies.gamePicker')}
+          options={gameOptions}
+          value={gameIndex}
+          onChange={setGameIndex}
+        />
+      )}
+      <Card>
+        <SplitRow>
+          <AppText variant="subtitle" role="heading">
+            {t(`session:rallies.gameResult.${winner ?? 'unfinished'}`, { score: formatPoints(game) })}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {joinWithDots([
+              t('session:game', { gameIndex }),
+              t('minuteCount', { count: getDurationMinutes(game.endedAt - game.startedAt) }),
+            ])}
+          </AppText>
+        </SplitRow>
+        <LeadChart game={game} scaleGames={[game]} height={CHART_HEIGHT} />
+      </Card>
+      <ListGroup>
+        {game.rallies.map((rally) => <RallyRow key={rally.id} rally={rally} />)}
+      </ListGroup>
+    </Screen>
   );
 }
+
+RallyListScreen.propTypes = { record: recordPropType.isRequired };
+
+export default withSessionRecord(RallyListScreen, { skeletonHeights: [44, 168, 380] });

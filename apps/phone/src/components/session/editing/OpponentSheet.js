@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Button, Chip, GUTTER, Sheet, SPACING, TextField,
 } from '../../../design-system/index.js';
-import { useRecentOpponents } from '../../../hooks/useRecentSessions.js';
+import { useRecentOpponents } from './useRecentOpponents.js';
 import { useUpdateSessionOpponent } from '../../../hooks/useSessions.js';
 import { sessionPropType } from '../propTypes.js';
 

@@ -1,61 +1,66 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import {
-  useCallback, useEffect, useRef, useState,
-} from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useToast } from '../../../context/ToastContext.js';
+import { DATABASE_QUERY_KEY } from '../../../hooks/useDatabaseQuery.js';
 import { useUpdateSessionNotes } from '../../../hooks/useSessions.js';
 
 const AUTOSAVE_DELAY_MS = 1000;
 
-const getUnsavedNotesKey = (sessionId) => ['unsavedNotes', sessionId];
+/**
+ * The draft is `{ notes, status: 'edited' | 'saving' | 'failed' }` until notes is stored, then
+ * null. It is in the query cache so that it outlives the screen.
+ */
+const getDraftKey = (sessionId) => ['notesDraft', sessionId];
 
-/** State for notes whose write failed, or null. The query cache keeps it after unmounting. */
-function useUnsavedNotes(sessionId) {
+/** Returns a function that stores the session's draft, if it has one that is not being stored. */
+function useSaveDraft(sessionId) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
   const queryClient = useQueryClient();
-  const { data: unsavedNotes = null } = useQuery({
-    queryKey: getUnsavedNotesKey(sessionId), queryFn: skipToken, gcTime: Infinity,
-  });
-  const setUnsavedNotes = useCallback(
-    (notes) => queryClient.setQueryData(getUnsavedNotesKey(sessionId), notes),
-    [queryClient, sessionId],
-  );
-  return [unsavedNotes, setUnsavedNotes];
+  const { mutateAsync: updateNotes } = useUpdateSessionNotes();
+
+  return useCallback(() => {
+    const draftKey = getDraftKey(sessionId);
+    const draft = queryClient.getQueryData(draftKey);
+    if (!draft || draft.status === 'saving') return;
+    const { notes } = draft;
+    const replaceUneditedDraft = (nextDraft) => queryClient.setQueryData(
+      draftKey,
+      (latestDraft) => (latestDraft?.notes === notes ? nextDraft : latestDraft),
+    );
+    const clearDraft = () => {
+      // A reopened screen would show the cached record's previous notes while it refetches.
+      queryClient.removeQueries({ queryKey: DATABASE_QUERY_KEY, type: 'inactive' });
+      replaceUneditedDraft(null);
+    };
+    const reportFailure = () => {
+      replaceUneditedDraft({ notes, status: 'failed' });
+      showToast(t('session:notes.saveFailed'), 'error');
+    };
+    replaceUneditedDraft({ notes, status: 'saving' });
+    updateNotes({ sessionId, notes }).then(clearDraft, reportFailure);
+  }, [queryClient, sessionId, showToast, t, updateNotes]);
 }
 
 /**
  * Returns the editable notes of session. They are saved after a pause in typing, when the app
- * leaves the foreground and on unmount. Text that fails to save is restored on the next mount.
+ * leaves the foreground and on unmount.
  */
 export function useNotesDraft({ id: sessionId, notes: storedNotes }) {
-  const { t } = useTranslation();
-  const { showToast } = useToast();
-  const { mutateAsync: updateNotes } = useUpdateSessionNotes();
-  const [unsavedNotes, setUnsavedNotes] = useUnsavedNotes(sessionId);
-  // Null until the first edit, because storedNotes can be a cached value that is being refetched.
-  const [editedNotes, setEditedNotes] = useState(unsavedNotes);
-  const notes = editedNotes ?? storedNotes;
-  const draftRef = useRef({ notes, isDirty: unsavedNotes !== null });
-
-  const saveNotes = useCallback(async () => {
-    const draft = draftRef.current;
-    if (!draft.isDirty) return;
-    draft.isDirty = false;
-    try {
-      await updateNotes({ sessionId, notes: draft.notes });
-      setUnsavedNotes(null);
-    } catch {
-      draft.isDirty = true;
-      setUnsavedNotes(draft.notes);
-      showToast(t('session:notes.saveFailed'), 'error');
-    }
-  }, [sessionId, setUnsavedNotes, showToast, t, updateNotes]);
+  const queryClient = useQueryClient();
+  const saveNotes = useSaveDraft(sessionId);
+  const { data: draft } = useQuery({
+    queryKey: getDraftKey(sessionId), queryFn: skipToken, gcTime: Infinity,
+  });
+  // A controlled TextInput needs synchronous state, and the query cache notifies asynchronously.
+  const [typedNotes, setTypedNotes] = useState(draft?.notes);
 
   useEffect(() => {
     const timeoutId = setTimeout(saveNotes, AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [notes, saveNotes]);
+  }, [typedNotes, saveNotes]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveNotes);
@@ -65,12 +70,12 @@ export function useNotesDraft({ id: sessionId, notes: storedNotes }) {
     };
   }, [saveNotes]);
 
-  const editNotes = (text) => {
-    Object.assign(draftRef.current, { notes: text, isDirty: true });
-    setEditedNotes(text);
+  const editNotes = (notes) => {
+    setTypedNotes(notes);
+    queryClient.setQueryData(getDraftKey(sessionId), { notes, status: 'edited' });
   };
 
   return {
-    notes, editNotes, saveNotes, hasSaveFailed: unsavedNotes !== null,
+    notes: typedNotes ?? storedNotes, editNotes, saveNotes, hasSaveFailed: draft?.status === 'failed',
   };
 }

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { joinWithDots } from '../../../utils/formatSessions.js';
+import { joinWithDots } from '../../utils/formatSessions.js';
 
 const TICK_STEPS_MINUTES = [1, 2, 5, 10, 15, 30, 60];
 const MAX_TICK_COUNT = 5;
