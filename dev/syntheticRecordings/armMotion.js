@@ -38,12 +38,21 @@ function getHitch(timeBeforeTopMs) {
  * and roll, and the tilt of the swing's plane, in degrees. A lower quality adds a hitch and cuts
  * the follow-through short.
  */
-export function createArmMotion(shape, { strokeSide, quality, speedFactor }) {
+export function createArmMotion(shape, {
+  strokeSide = 'forehand',
+  quality,
+  speedFactor = 1,
+  backswingFactor = 1,
+  followThroughFactor = 0.35 + 0.65 * quality,
+  rollFactor = 1,
+  hesitation = (1 - quality) ** 2,
+}) {
   const direction = strokeSide === 'forehand' ? 1 : -1;
   const [topElevation, contactElevation, finishElevation] = shape.elevations;
-  const downswingMs = shape.downswingMs / speedFactor;
-  const followThrough = shape.followThrough * (0.35 + 0.65 * quality);
-  const followThroughMs = (downswingMs * followThrough) / shape.backswing;
+  const backswingDegrees = shape.backswing * backswingFactor;
+  const downswingMs = (shape.downswingMs * backswingFactor) / speedFactor;
+  const followThrough = shape.followThrough * followThroughFactor;
+  const followThroughMs = (downswingMs * followThrough) / backswingDegrees;
   const maxHitch = MAX_HITCH * clampFraction(FULL_HITCH_DOWNSWING_MS / shape.downswingMs);
 
   return (timeMs) => {
@@ -51,14 +60,14 @@ export function createArmMotion(shape, { strokeSide, quality, speedFactor }) {
     const downswing = (timeMs + downswingMs) / downswingMs;
     const finish = 1 - (1 - clampFraction(timeMs / followThroughMs)) ** 2;
     const recovery = easeInOut((timeMs - FINISH_HOLD_END_MS) / (RECOVERY_MS - FINISH_HOLD_END_MS));
-    const hitch = maxHitch * (1 - quality) ** 2 * getHitch(-timeMs - downswingMs);
+    const hitch = maxHitch * hesitation * getHitch(-timeMs - downswingMs);
 
-    const heading = shape.backswing * (clampFraction(downswing) ** 2 + hitch - 1)
+    const heading = backswingDegrees * (clampFraction(downswing) ** 2 + hitch - 1)
       + followThrough * finish;
     const elevation = topElevation
       + (contactElevation - topElevation) * easeInOut(downswing)
       + (finishElevation - contactElevation) * easeInOut(timeMs / ROLL_MS);
-    const roll = shape.roll * (easeInOut(timeMs / ROLL_MS + 0.5) - 0.5);
+    const roll = shape.roll * rollFactor * (easeInOut(timeMs / ROLL_MS + 0.5) - 0.5);
 
     const blendFromReady = (readyAngle, angle) => (
       readyAngle + (angle - readyAngle) * backswing * (1 - recovery)

@@ -28,12 +28,12 @@ export function generateRecording({
   let timeMs = 0;
 
   shots.forEach(({
-    type, strokeSide = 'forehand', quality = DEFAULT_QUALITY, speedFactor = 1, pauseMs, hasBallContact = true,
+    type, quality = DEFAULT_QUALITY, pauseMs, hasBallContact = true, ...technique
   }, shotIndex) => {
     const defaultPauseMs = type === 'serve' && shotIndex > 0 ? SERVE_PAUSE_MS : RALLY_PAUSE_MS;
     const contactTimeMs = timeMs + (pauseMs ?? defaultPauseMs) + PREPARATION_MS;
     const shape = createShotShape(type, quality, getNoise);
-    const getPose = createArmMotion(shape, { strokeSide, quality, speedFactor });
+    const getPose = createArmMotion(shape, { quality, ...technique });
     contactTimesMs.push(contactTimeMs);
 
     for (; timeMs < contactTimeMs + RECOVERY_MS; timeMs += 1000 / sampleRateHz) {

@@ -8,7 +8,7 @@ import {
 function gradeFeatures(features, options) {
   return gradeSwing(
     {
-      hesitation: 0, peakSpeed: 80, followThroughDegrees: 90, hasFollowThrough: true, ...features,
+      hesitationPercent: 0, peakSpeed: 80, followThroughDegrees: 90, ...features,
     },
     { shotType: 'drive', skillLevel: 'intermediate', ...options },
   );
@@ -61,7 +61,7 @@ describe('follow-through', () => {
   });
 
   it('takes the mean of the other components when it was not measured', () => {
-    expect(gradeFeatures({ followThroughDegrees: 0, hasFollowThrough: false }))
+    expect(gradeFeatures({ followThroughDegrees: null }))
       .toMatchObject({ smoothnessScore: 100, speedScore: 80, followThroughScore: 90 });
   });
 });
@@ -98,7 +98,7 @@ it.each([
   ['intermediate', 'yellow'],
   ['advanced', 'red'],
 ])('grades one modest swing at %s level as %s', (skillLevel, expectedGrade) => {
-  const features = { hesitation: 0.08, peakSpeed: 65, followThroughDegrees: 72 };
+  const features = { hesitationPercent: 8, peakSpeed: 65, followThroughDegrees: 72 };
 
   expect(gradeFeatures(features, { skillLevel }).grade).toBe(expectedGrade);
 });

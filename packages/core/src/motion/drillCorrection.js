@@ -9,10 +9,11 @@ const PERSONAL_WEIGHT = 0.8;
  * Returns a function that corrects the rules' probabilities for a swing's signature with the
  * drills of one side, or null when that side has none.
  */
-export function createDrillCorrector({ examples, ruleTypes }) {
+export function createDrillCorrector(drills) {
   const signaturesByType = Object.fromEntries(
-    Object.entries(examples).map(([shotType, texts]) => [shotType, texts.map(decodeInt8Base64)]),
+    drills.map(({ shotType, signatures }) => [shotType, signatures.map(decodeInt8Base64)]),
   );
+  const ruleTypes = Object.fromEntries(drills.map((drill) => [drill.shotType, drill.ruleType]));
   const classifySignature = trainPersonalClassifier(signaturesByType);
   if (!classifySignature) return null;
 

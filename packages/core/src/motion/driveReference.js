@@ -26,6 +26,16 @@ function blendStrokes(first, second, secondWeight) {
   };
 }
 
+/** Returns the mean of two drive means, in which `earlier` counts as at most MAX_SWING_COUNT. */
+export function mergeDriveMeans(earlier, later) {
+  if (later.swingCount === 0) return earlier;
+  const weightedCount = Math.min(earlier.swingCount, MAX_SWING_COUNT) + later.swingCount;
+  return {
+    swingCount: earlier.swingCount + later.swingCount,
+    ...blendStrokes(earlier, later, later.swingCount / weightedCount),
+  };
+}
+
 /** A drill of any other shot would bias the player's usual drive towards that shot. */
 export function includesUsualDrives(drillType) {
   return !drillType || drillType === 'drive';

@@ -106,12 +106,16 @@ export function extractFeatures(motionWindow, orientation) {
     finishIndex,
     strokeSide,
     peakSpeed: peakSweepRate * SWING_RADIUS_METERS * KMH_PER_METER_PER_SECOND,
-    contactElevationDegrees: getElevationDegrees(CONTACT_INDEX),
     liftDegrees: getElevationDegrees(FINISH_INDEX) - getElevationDegrees(CONTACT_INDEX),
-    backswingDegrees: getArcDegrees(topIndex),
-    followThroughDegrees: getArcDegrees(finishIndex),
-    hasFollowThrough: motionWindow.endIndex > FINISH_INDEX,
-    faceRotationDegrees: strokeSide === 'forehand' ? pronationDegrees : -pronationDegrees,
-    hesitation: getHesitation(sweepRates, { topIndex, peakSweepRate }),
+    backswingDegrees: Math.round(getArcDegrees(topIndex)),
+    downswingDegrees: Math.round(getArcDegrees(getFrameIndex(-200))),
+    followThroughDegrees: motionWindow.endIndex > FINISH_INDEX
+      ? Math.round(getArcDegrees(finishIndex))
+      : null,
+    faceRotationDegrees: Math.round(strokeSide === 'forehand' ? pronationDegrees : -pronationDegrees) + 0,
+    contactElevationDegrees: Math.round(getElevationDegrees(CONTACT_INDEX)) + 0,
+    hesitationPercent: Math.round(
+      100 * Math.min(1, getHesitation(sweepRates, { topIndex, peakSweepRate })),
+    ),
   };
 }

@@ -45,12 +45,35 @@ export function getReferenceSpeed({ baseline, shotType, skillLevel }) {
   return isUsable ? baseline.meanSpeed : getDefaultSpeed(shotType, skillLevel);
 }
 
+/** Returns the `{ min, max }` of measurement that counts as good technique. Either may be null. */
+export function getTargetZone({
+  measurement, shotType, skillLevel, baseline,
+}) {
+  const { followThroughFactor, maxHesitation } = LEVEL_TARGETS[skillLevel];
+  const referenceSpeed = getReferenceSpeed({ baseline, shotType, skillLevel });
+  const isTouchShot = TOUCH_SHOT_TYPES.includes(shotType);
+  const isCompact = isTouchShot || shotType === 'volley';
+  return {
+    peakSpeed: {
+      min: Math.round(0.8 * referenceSpeed),
+      max: isTouchShot ? Math.round(1.3 * referenceSpeed) : null,
+    },
+    followThroughDegrees: {
+      min: Math.round(0.8 * SHOT_TARGETS[shotType].followThroughDegrees * followThroughFactor),
+      max: shotType === 'serve' || shotType === 'volley' ? null : 140,
+    },
+    backswingDegrees: { min: isCompact ? 30 : 90, max: null },
+    faceRotationDegrees: { min: isCompact ? null : 80, max: null },
+    hesitationPercent: { min: null, max: Math.round(20 * maxHesitation) },
+  }[measurement];
+}
+
 /** Returns a swing's score, its three components (integers from 0 to 100) and its grade. */
 export function gradeSwing(features, { baseline, shotType, skillLevel }) {
   const shotTarget = SHOT_TARGETS[shotType];
   const levelTarget = LEVEL_TARGETS[skillLevel];
 
-  const smoothness = getRamp(features.hesitation, levelTarget.maxHesitation, 0);
+  const smoothness = getRamp(features.hesitationPercent / 100, levelTarget.maxHesitation, 0);
 
   const speedRatio = features.peakSpeed / getReferenceSpeed({ baseline, shotType, skillLevel });
   const speed = TOUCH_SHOT_TYPES.includes(shotType)
@@ -59,7 +82,7 @@ export function gradeSwing(features, { baseline, shotType, skillLevel }) {
 
   const targetDegrees = shotTarget.followThroughDegrees * levelTarget.followThroughFactor;
   // A follow-through lost in a sensor gap neither raises nor lowers the score.
-  const followThrough = features.hasFollowThrough
+  const followThrough = features.followThroughDegrees !== null
     ? getRamp(features.followThroughDegrees / targetDegrees, ...TARGET_RATIO_RAMP)
     : (smoothness + speed) / 2;
 
@@ -72,5 +95,6 @@ export function gradeSwing(features, { baseline, shotType, skillLevel }) {
     speedScore: Math.round(100 * speed),
     followThroughScore: Math.round(100 * followThrough),
     grade: getGrade(score),
+    referenceSpeed: Math.round(getReferenceSpeed({ baseline, shotType, skillLevel })),
   };
 }

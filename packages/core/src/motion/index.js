@@ -1,9 +1,13 @@
 export { addExamples, trainPersonalClassifier } from './personalClassifier.js';
 export {
-  createPlayerStyle, learningDataSchema, playerStyleSchema, updatePlayerStyle,
+  createPlayerStyle, derivePlayerStyle, getRacketHand, listTaughtShots, updatePlayerStyle,
 } from './playerStyle.js';
 export { getMostProbableLabel } from './probabilities.js';
 export { VALUES_PER_SAMPLE } from './sampleBuffer.js';
 export { createSignature, PHASE_EDGES_MS } from './signature.js';
 export { createSwingAnalyzer } from './swingAnalyzer.js';
 export { decodeWristPath, encodeWristPath, WRIST_PATH_CONTACT_INDEX } from './wristPath.js';
+export { getReferenceSpeed, getTargetZone, TOUCH_SHOT_TYPES } from './grading.js';
+export { convertVersion1Style, createStyleContribution } from './styleContribution.js';
+export { learningDataSchema, playerStyleSchema, styleContributionSchema } from './styleSchemas.js';
+export * from './measurements.js';

@@ -10,9 +10,12 @@ const DRILL_WEIGHT = 0.6;
  * Returns a function that names one session's swings on the side that sideStyle describes. Beside
  * type and confidence, it returns ruleType: the type that the rules alone would give.
  */
-export function createShotClassifier({ sideStyle, skillLevel, drillType }) {
-  const correctProbabilities = drillType ? null : createDrillCorrector(sideStyle);
-  let { driveMean } = sideStyle;
+export function createShotClassifier({
+  playerStyle, strokeSide, skillLevel, drillType,
+}) {
+  const drills = playerStyle.drills.filter((drill) => drill.strokeSide === strokeSide);
+  const correctProbabilities = drillType ? null : createDrillCorrector(drills);
+  let driveMean = playerStyle.usualStrokes[strokeSide];
 
   function applyDrills(ruleProbabilities, ruleType, { getSignature, rally }) {
     if (drillType) {

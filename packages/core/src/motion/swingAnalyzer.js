@@ -1,9 +1,11 @@
 import { DEFAULT_SKILL_LEVEL, STROKE_SIDES } from '../constants.js';
+import { SWING_MEASUREMENTS } from './measurements.js';
 import { roundTo } from '../statistics.js';
 import { extractFeatures } from './features.js';
 import { getFrameIndex } from './frames.js';
 import { gradeSwing } from './grading.js';
-import { createLearningData, createPlayerStyle } from './playerStyle.js';
+import { encodeInt8Base64 } from './int8Base64.js';
+import { createPlayerStyle } from './playerStyle.js';
 import { createShotClassifier } from './shotClassifier.js';
 import { createSignature, PHASE_EDGES_MS } from './signature.js';
 import { createSwingDetector } from './swingDetector.js';
@@ -32,7 +34,9 @@ export function createSwingAnalyzer({
 } = {}) {
   const classifierBySide = Object.fromEntries(STROKE_SIDES.map((strokeSide) => [
     strokeSide,
-    createShotClassifier({ sideStyle: playerStyle[strokeSide], skillLevel, drillType }),
+    createShotClassifier({
+      playerStyle, strokeSide, skillLevel, drillType,
+    }),
   ]));
   let rallyContext = PRACTICE_CONTEXT;
 
@@ -44,7 +48,9 @@ export function createSwingAnalyzer({
     const rally = describeRally(rallyContext, previousSwingMs, timeMs);
     const classifyShot = classifierBySide[features.strokeSide];
     const { type, ruleType, confidence } = classifyShot({ features, getSignature, rally });
-    const example = drillType ? { signature: getSignature(), ruleType } : null;
+    const example = drillType && {
+      signature: encodeInt8Base64(getSignature()), ruleType, isNamedUnaided: ruleType === drillType,
+    };
     const baseline = playerStyle.baselines.find(({ shotType }) => shotType === type);
     return {
       timeMs: Math.round(timeMs),
@@ -53,7 +59,8 @@ export function createSwingAnalyzer({
       confidence: roundTo(confidence, 2),
       peakSpeed: roundTo(features.peakSpeed, 1),
       wristPath: encodeWristPath(traceWristPath(orientation, features)),
-      learningData: createLearningData(features, example),
+      ...Object.fromEntries(SWING_MEASUREMENTS.map((name) => [name, features[name]])),
+      learningData: { example, wristEvidence: 0 },
       ...gradeSwing(features, { baseline, shotType: type, skillLevel }),
     };
   }

@@ -1,6 +1,6 @@
 import { CONTACT_INDEX } from './frames.js';
 import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
-import { getRangeSum } from './signal.js';
+import { DEGREES_PER_RADIAN, getRangeSum } from './signal.js';
 import {
   getCrossProduct, getDistance, getDotProduct, interpolateVectors, normalizeVector, subtractVectors,
 } from './vectors.js';
@@ -30,6 +30,21 @@ export function decodeWristPath(wristPath) {
     const [forward, sideways, up] = coordinates.slice(3 * index, 3 * index + 3);
     return { forward, sideways, up };
   });
+}
+
+/** Returns the forearm's angle from contact at a path point, whose distance is the chord. */
+function getArcDegrees({ forward, sideways, up }) {
+  const halfChordRatio = Math.min(1, Math.hypot(forward, sideways, up) / (2 * ARM_RADIUS_METERS));
+  return Math.round(2 * Math.asin(halfChordRatio) * DEGREES_PER_RADIAN);
+}
+
+/** Returns the backswingDegrees and followThroughDegrees of an encoded wristPath. */
+export function measureWristPath(wristPath) {
+  const points = decodeWristPath(wristPath);
+  return {
+    backswingDegrees: getArcDegrees(points[0]),
+    followThroughDegrees: getArcDegrees(points[POINT_COUNT - 1]),
+  };
 }
 
 /** Returns the stepCount + 1 points that divide the polyline through points into equal lengths. */

@@ -1,7 +1,7 @@
-import { mean, standardDeviation } from 'simple-statistics';
-import { SHOT_TYPES } from '../../constants.js';
+import { mean, sampleStandardDeviation, standardDeviation } from 'simple-statistics';
+import { SHOT_TYPES, STROKE_SIDES } from '../../constants.js';
 import { isConfidentSwing } from '../../grades.js';
-import { getRoundedMean } from '../../statistics.js';
+import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
 
 const MIN_TOP_SHOT_SWING_COUNT = 5;
 
@@ -10,26 +10,35 @@ function getConsistency(swings) {
   const speeds = swings.map((swing) => swing.peakSpeed);
   if (speeds.length < 2 || mean(speeds) === 0) return null;
   const variationPercent = (standardDeviation(speeds) / mean(speeds)) * 100;
-  return Math.round(Math.max(0, 100 - variationPercent));
+  return Math.max(0, 100 - variationPercent);
 }
 
 function countGrade(swings, grade) {
   return swings.filter((swing) => swing.grade === grade).length;
 }
 
-/** Returns the figures of any set of swings. A figure that cannot be computed is null. */
+function getFieldMean(swings, field) {
+  return swings.length === 0 ? null : mean(swings.map((swing) => swing[field]));
+}
+
+/**
+ * Returns the figures of swings, each null when it cannot be computed. Only qualityScore, the
+ * integer form of meanScore, is rounded.
+ */
 export function summarizeSwings(swings) {
+  const meanScore = getFieldMean(swings, 'score');
   return {
     swingCount: swings.length,
     greenCount: countGrade(swings, 'green'),
     yellowCount: countGrade(swings, 'yellow'),
     redCount: countGrade(swings, 'red'),
-    qualityScore: getRoundedMean(swings, 'score'),
-    avgSpeed: getRoundedMean(swings, 'peakSpeed', 1),
+    meanScore,
+    qualityScore: meanScore === null ? null : Math.round(meanScore),
+    avgSpeed: getFieldMean(swings, 'peakSpeed'),
     consistency: getConsistency(swings),
-    smoothnessScore: getRoundedMean(swings, 'smoothnessScore'),
-    speedScore: getRoundedMean(swings, 'speedScore'),
-    followThroughScore: getRoundedMean(swings, 'followThroughScore'),
+    smoothnessScore: getFieldMean(swings, 'smoothnessScore'),
+    speedScore: getFieldMean(swings, 'speedScore'),
+    followThroughScore: getFieldMean(swings, 'followThroughScore'),
   };
 }
 
@@ -45,10 +54,37 @@ export function summarizeShots(swings) {
     .sort((first, second) => second.swingCount - first.swingCount);
 }
 
-/** Returns the shot summary with the best qualityScore among those with 5 swings, or null. */
+/** Returns the shot summary with the best meanScore among those with 5 swings, or null. */
 export function findTopShot(shotSummaries) {
   const [topShot = null] = shotSummaries
     .filter((summary) => summary.swingCount >= MIN_TOP_SHOT_SWING_COUNT)
-    .sort((first, second) => second.qualityScore - first.qualityScore);
+    .sort((first, second) => second.meanScore - first.meanScore);
   return topShot;
+}
+
+function summarizeMeasurement(swings, measurement) {
+  const values = swings.map((swing) => swing[measurement]).filter(Number.isFinite);
+  if (values.length === 0) return null;
+  return {
+    measurement,
+    swingCount: values.length,
+    mean: mean(values),
+    standardDeviation: values.length > 1 ? sampleStandardDeviation(values) : 0,
+  };
+}
+
+/**
+ * Returns `{ shotType, strokeSide, measurement, swingCount, mean, standardDeviation }` for each
+ * coached measurement known in a confident swing. standardDeviation divides by swingCount - 1,
+ * and is 0 for one swing.
+ */
+export function summarizeMeasurements(swings) {
+  const confidentSwings = swings.filter(isConfidentSwing);
+  return SHOT_TYPES.flatMap((shotType) => STROKE_SIDES.flatMap((strokeSide) => {
+    const shotSwings = confidentSwings
+      .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide);
+    return COACHED_MEASUREMENTS
+      .flatMap((measurement) => summarizeMeasurement(shotSwings, measurement) ?? [])
+      .map((summary) => ({ shotType, strokeSide, ...summary }));
+  }));
 }

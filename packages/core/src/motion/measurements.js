@@ -1,0 +1,29 @@
+/** Integer fields of a swing that the grade and the shot rules read. Each is null when unknown. */
+export const SWING_MEASUREMENTS = [
+  'backswingDegrees',
+  'downswingDegrees',
+  'followThroughDegrees',
+  'faceRotationDegrees',
+  'contactElevationDegrees',
+  'hesitationPercent',
+  'referenceSpeed',
+];
+
+/** The score component that each coached measurement contributes to. */
+export const COMPONENT_BY_MEASUREMENT = {
+  peakSpeed: 'speedScore',
+  followThroughDegrees: 'followThroughScore',
+  backswingDegrees: 'smoothnessScore',
+  faceRotationDegrees: 'smoothnessScore',
+  hesitationPercent: 'smoothnessScore',
+};
+
+/** Swing fields that have a target zone, and so can be the subject of a tip, verdict or drill. */
+export const COACHED_MEASUREMENTS = Object.keys(COMPONENT_BY_MEASUREMENT);
+
+/** The forearm is this far above the horizontal only for a ball above the head. */
+const MIN_OVERHEAD_ELEVATION_DEGREES = 45;
+
+export function isOverheadSwing({ contactElevationDegrees }) {
+  return contactElevationDegrees >= MIN_OVERHEAD_ELEVATION_DEGREES;
+}
