@@ -1,6 +1,8 @@
-/** A watch's file directory in the Map `files`, with the faults that real storage has. */
+/** Returns a fake watch file directory, stored in the Map `files`, with injectable I/O failures. */
 export function createFakeWatchStorage(files, onFilesChange) {
+  const unreadableNames = new Set();
   let isFull = false;
+  let isDeleteFailing = false;
   let tornFraction = null;
 
   function assertFreeSpace(name) {
@@ -22,6 +24,7 @@ export function createFakeWatchStorage(files, onFilesChange) {
   }
 
   function deleteFile({ name }) {
+    if (isDeleteFailing) throw new Error(`I/O error while deleting ${name}`);
     files.delete(name);
     onFilesChange(files);
   }
@@ -31,8 +34,12 @@ export function createFakeWatchStorage(files, onFilesChange) {
     return files.get(name);
   }
 
+  /** text is null for an outbox file, which a host does not read, and after a failed read. */
   function listLaunchFiles() {
-    return [...files].map(([name, text]) => ({ name, text: name.startsWith('outbox-') ? null : text }));
+    return [...files].map(([name, text]) => {
+      const isUnread = unreadableNames.delete(name) || name.startsWith('outbox-');
+      return { name, text: isUnread ? null : text };
+    });
   }
 
   return {
@@ -40,6 +47,9 @@ export function createFakeWatchStorage(files, onFilesChange) {
     readFile,
     listLaunchFiles,
     setStorageFull: (shouldBeFull) => { isFull = shouldBeFull; },
+    setDeleteFailing: (shouldFail) => { isDeleteFailing = shouldFail; },
+    /** The next launch fails to read the file `name`. */
+    failNextRead: (name) => { unreadableNames.add(name); },
     /** The next append writes only this fraction of its text, and fails. */
     tearNextAppend: (fraction = 0.5) => { tornFraction = fraction; },
   };

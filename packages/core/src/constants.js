@@ -11,7 +11,7 @@ export const PLAYERS = ['me', 'opp'];
 export const SERVICE_BOXES = ['left', 'right'];
 
 export const MATCH_FORMAT_OPTIONS = {
-  bestOf: [5, 3],
+  bestOf: [5, 3, 1],
   pointsToWin: [11, 15],
   restSeconds: [90, 120],
 };

@@ -1,5 +1,8 @@
 import { DEFAULT_MATCH_FORMAT, PLAYERS, SERVICE_BOXES } from '../constants.js';
 import { getMatchState } from './matchState.js';
+import {
+  createGame, hasPoints, isPossibleScore, normalizeGames,
+} from './rules.js';
 
 function assertOneOf(parameterName, value, allowedValues) {
   if (!allowedValues.includes(value)) {
@@ -7,13 +10,24 @@ function assertOneOf(parameterName, value, allowedValues) {
   }
 }
 
-/** Returns a match as plain JSON: its setup, its point log and a new server's choice of box. */
+/**
+ * Returns a match as plain JSON. format is the format at the start, points is the point log, and
+ * chosenBox is a new server's choice of box.
+ */
 export function createMatch({ firstServer, firstBox = 'right', format = DEFAULT_MATCH_FORMAT }) {
   assertOneOf('firstServer', firstServer, PLAYERS);
   assertOneOf('firstBox', firstBox, SERVICE_BOXES);
   return {
-    firstServer, firstBox, format, points: [], chosenBox: null,
+    firstServer, firstBox, format, points: [], chosenBox: null, retiredPlayer: null,
   };
+}
+
+/** Appends a point-log entry. Every kind records the server and box from before it, for undo. */
+function appendPoint(match, { server, box }, fields) {
+  const point = {
+    winner: null, server, box, undone: false, change: null, ...fields,
+  };
+  return { ...match, points: [...match.points, point], chosenBox: null };
 }
 
 /** Returns match with a rally awarded to winner, or the same match once it is over. */
@@ -21,15 +35,54 @@ export function awardPoint(match, winner, timeMs) {
   assertOneOf('winner', winner, PLAYERS);
   const state = getMatchState(match);
   if (state.winner) return match;
-  const point = {
-    gameIndex: state.games.length,
-    winner,
-    server: state.server,
-    box: state.box,
+  return appendPoint(match, state, {
+    kind: 'rally', gameIndex: state.games.length, winner, scoredAt: timeMs,
+  });
+}
+
+/**
+ * Returns match with game gameIndex (from 1) set to myPoints–oppPoints, as one entry. A score that
+ * leaves that game unfinished, or decides the match, removes the later games. server defaults to
+ * the winner of that game, else to the current server.
+ */
+export function setScore(match, {
+  gameIndex, myPoints, oppPoints, server = null,
+}, timeMs) {
+  const state = getMatchState(match);
+  const score = { myPoints, oppPoints };
+  assertOneOf('gameIndex', gameIndex, state.games.map((_, offset) => offset + 1));
+  if (!isPossibleScore(score, state.format)) {
+    throw new RangeError(`myPoints and oppPoints must be a score of a game to ${state.format.pointsToWin}, received ${myPoints} and ${oppPoints}`);
+  }
+  const nextServer = server ?? createGame(score, state.format).winner ?? state.server;
+  assertOneOf('server', nextServer, PLAYERS);
+  return appendPoint(match, state, {
+    kind: 'setScore', gameIndex, change: { ...score, server: nextServer }, scoredAt: timeMs,
+  });
+}
+
+/** Returns false for a format that would have ended the match before a game that has points. */
+export function canSetFormat({ games }, format) {
+  return !games.slice(normalizeGames(games, format).length).some(hasPoints);
+}
+
+/** Returns match with format in force from now on, or the same match unless canSetFormat. */
+export function setFormat(match, format, timeMs) {
+  const state = getMatchState(match);
+  if (!canSetFormat(state, format)) return match;
+  return appendPoint(match, state, {
+    kind: 'format',
+    // The last game with points, so that a change during a rest adds no empty Game row.
+    gameIndex: Math.max(1, state.games.filter(hasPoints).length),
+    change: { previousFormat: state.format, format },
     scoredAt: timeMs,
-    undone: false,
-  };
-  return { ...match, points: [...match.points, point], chosenBox: null };
+  });
+}
+
+/** Returns match lost by retiredPlayer at its current score, or the same match once it is over. */
+export function retirePlayer(match, retiredPlayer) {
+  assertOneOf('retiredPlayer', retiredPlayer, PLAYERS);
+  return getMatchState(match).winner ? match : { ...match, retiredPlayer };
 }
 
 /** Returns match with a new server's box set, or the same match when the box must alternate. */
@@ -38,12 +91,12 @@ export function setServiceBox(match, box) {
   return getMatchState(match).canChooseBox ? { ...match, chosenBox: box } : match;
 }
 
-/** Returns whether a point can be undone at timeMs. A finished game reopens only during rest. */
-export function canUndoPoint({ lastPoint, restEndsAt }, timeMs) {
-  return lastPoint !== null && (restEndsAt === null || timeMs < restEndsAt);
+/** Returns whether lastPoint can be undone at timeMs. A finished game reopens only during rest. */
+export function canUndoPoint({ lastPoint, gameEndingPoint, restEndsAt }, timeMs) {
+  return lastPoint !== null && (lastPoint !== gameEndingPoint || timeMs < restEndsAt);
 }
 
-/** Returns match with its last counted point marked undone, or the same match if none can be. */
+/** Returns match with its last counted entry marked undone, or the same match if none can be. */
 export function undoPoint(match, timeMs) {
   const state = getMatchState(match);
   if (!canUndoPoint(state, timeMs)) return match;

@@ -1,4 +1,6 @@
+import { createMatch } from './match.js';
 import { getMatchState } from './matchState.js';
+import { NEW_GAME } from './rules.js';
 
 const RESULT_BY_WINNER = { me: 'won', opp: 'lost' };
 
@@ -6,9 +8,22 @@ export function getMatchResult({ winner }) {
   return RESULT_BY_WINNER[winner] ?? 'unfinished';
 }
 
+function createPointRows(points, games) {
+  const lastSeqByGameId = new Map();
+  return points.map(({ gameIndex, ...point }) => {
+    const gameId = games[gameIndex - 1].id;
+    const seq = (lastSeqByGameId.get(gameId) ?? 0) + 1;
+    lastSeqByGameId.set(gameId, seq);
+    return {
+      id: `${gameId}-p${seq}`, gameId, seq, ...point,
+    };
+  });
+}
+
 /**
- * Returns matchResult and the Game and Point rows of match. Undone points are kept, seq counts
- * from 1 within a game, and a game in which no point was ever scored has no row.
+ * Returns the session fields matchFormat (the final one), matchResult and retiredPlayer, and the
+ * Game and Point rows of match. Point rows are in log order and include undone entries. seq counts
+ * from 1 within a game. A game with no entry has no row.
  */
 export function createMatchRows(match, sessionId) {
   const state = getMatchState(match);
@@ -17,13 +32,31 @@ export function createMatchRows(match, sessionId) {
     id: `${sessionId}-g${offset + 1}`,
     sessionId,
     index: offset + 1,
-    // A game that holds only undone points is absent from state.games.
-    ...(state.games[offset] ?? { myPoints: 0, oppPoints: 0, winner: null }),
+    // state.games lacks a game that undo or a set-score entry removed.
+    ...(state.games[offset] ?? NEW_GAME),
   }));
-  const points = games.flatMap((game) => match.points
-    .filter((point) => point.gameIndex === game.index)
-    .map(({ gameIndex, ...point }, offset) => ({
-      id: `${game.id}-p${offset + 1}`, gameId: game.id, seq: offset + 1, ...point,
-    })));
-  return { matchResult: getMatchResult(state), games, points };
+  return {
+    matchFormat: state.format,
+    matchResult: getMatchResult(state),
+    retiredPlayer: match.retiredPlayer,
+    games,
+    points: createPointRows(match.points, games),
+  };
+}
+
+/** The inverse of createMatchRows: returns the match of a session record with a matchFormat. */
+export function createMatchFromRows({ session, games, points }) {
+  const indexByGameId = new Map(games.map((game) => [game.id, game.index]));
+  const firstFormatPoint = points.find((point) => point.kind === 'format');
+  return {
+    ...createMatch({
+      firstServer: points[0]?.server ?? 'me',
+      firstBox: points[0]?.box,
+      format: firstFormatPoint?.change.previousFormat ?? session.matchFormat,
+    }),
+    points: points.map(({
+      id, gameId, seq, ...point
+    }) => ({ ...point, gameIndex: indexByGameId.get(gameId) })),
+    retiredPlayer: session.retiredPlayer,
+  };
 }

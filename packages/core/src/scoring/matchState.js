@@ -1,52 +1,61 @@
 import {
-  addPointToGame, countGamesWon, getAlert, getMatchWinner, getOppositeBox,
+  countGamesWon, getAlert, getMatchWinner, getOtherPlayer,
 } from './rules.js';
+import { applyPoint, createScoreboard } from './scoreboard.js';
 
-const NEW_GAME = { myPoints: 0, oppPoints: 0, winner: null };
-const DEFAULT_BOX = 'right';
-
-function getGames(points, format) {
-  const games = [NEW_GAME];
-  for (const point of points) {
-    const game = addPointToGame(games.pop(), point.winner, format);
-    games.push(game);
-    if (game.winner && !getMatchWinner(games, format)) games.push(NEW_GAME);
-  }
-  return games;
-}
-
-/** A server chooses the box at the start of a game and after a hand-out, and then alternates. */
-function getService(match, lastPoint, isBetweenGames) {
-  if (!lastPoint) {
-    const box = match.chosenBox ?? match.firstBox;
-    return { server: match.firstServer, box, isNewServer: true };
-  }
-  const isNewServer = isBetweenGames || lastPoint.winner !== lastPoint.server;
-  const box = isNewServer ? (match.chosenBox ?? DEFAULT_BOX) : getOppositeBox(lastPoint.box);
-  return { server: lastPoint.winner, box, isNewServer };
+function listCountedPoints(match) {
+  return match.points.filter((point) => !point.undone);
 }
 
 /**
- * Derives the score, service and alert from match.points. The last of games is the one in play,
- * at 0–0 between games. restEndsAt is the rest deadline between games, and null at other times.
+ * Derives the format in force, the score, the service and the alert from match.points. The last of
+ * games is the one in play. gameEndingPoint and restEndsAt are null except between games.
  */
 export function getMatchState(match) {
-  const points = match.points.filter((point) => !point.undone);
-  const lastPoint = points[points.length - 1] ?? null;
-  const games = getGames(points, match.format);
-  const winner = getMatchWinner(games, match.format);
-  const isBetweenGames = lastPoint !== null && lastPoint.gameIndex < games.length;
-  const { server, box, isNewServer } = getService(match, lastPoint, isBetweenGames);
+  const points = listCountedPoints(match);
+  const {
+    format, games, service, gameEndingPoint,
+  } = points.reduce(applyPoint, createScoreboard(match));
+  const winner = match.retiredPlayer
+    ? getOtherPlayer(match.retiredPlayer)
+    : getMatchWinner(games, format);
   return {
+    format,
     games,
     myGames: countGamesWon(games, 'me'),
     oppGames: countGamesWon(games, 'opp'),
     winner,
-    server,
-    box,
-    canChooseBox: isNewServer && !winner,
-    alert: getAlert(games, match.format),
-    lastPoint,
-    restEndsAt: isBetweenGames ? lastPoint.scoredAt + match.format.restSeconds * 1000 : null,
+    server: service.server,
+    box: (service.isNewServer && match.chosenBox) || service.box,
+    canChooseBox: service.isNewServer && !winner,
+    alert: winner ? null : getAlert(games, format),
+    lastPoint: points.at(-1) ?? null,
+    gameEndingPoint,
+    restEndsAt: gameEndingPoint && gameEndingPoint.scoredAt + format.restSeconds * 1000,
   };
+}
+
+/**
+ * Returns the rally entries of match that are not undone, in order. Each gains the score after it
+ * (myPoints, oppPoints) and the state in which it was played (format, alert, leadingPointsBefore).
+ * The rallies of a game that a set-score entry removed are left out.
+ */
+export function listScoredRallies(match) {
+  let scoreboard = createScoreboard(match);
+  let rallies = [];
+  for (const point of listCountedPoints(match)) {
+    const { format, games } = scoreboard;
+    scoreboard = applyPoint(scoreboard, point);
+    if (point.kind === 'rally') {
+      const { myPoints, oppPoints } = scoreboard.games[games.length - 1];
+      const leadingPointsBefore = Math.max(games.at(-1).myPoints, games.at(-1).oppPoints);
+      rallies.push({
+        ...point, myPoints, oppPoints, format, alert: getAlert(games, format), leadingPointsBefore,
+      });
+    } else {
+      const gameCount = scoreboard.games.length;
+      rallies = rallies.filter((rally) => rally.gameIndex <= gameCount);
+    }
+  }
+  return rallies;
 }

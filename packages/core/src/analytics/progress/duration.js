@@ -4,3 +4,8 @@ const MS_PER_MINUTE = 60000;
 export function getDurationMinutes(durationMs) {
   return durationMs > 0 ? Math.max(1, Math.round(durationMs / MS_PER_MINUTE)) : 0;
 }
+
+/** Returns the total length of a session's playIntervals in milliseconds. */
+export function getPlayedMs({ startedAt, endedAt, playIntervals = [[startedAt, endedAt]] }) {
+  return playIntervals.reduce((totalMs, [startMs, endMs]) => totalMs + endMs - startMs, 0);
+}
