@@ -6,7 +6,7 @@ import { useToast } from '../../context/ToastContext.js';
 import {
   Button, Card, ListGroup, OptionRow, Screen, SectionHeading, TextField,
 } from '../../design-system/index.js';
-import { useDiscardConfirmation } from './useDiscardConfirmation.js';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
 import { findNameProblem } from '../../utils/findNameProblem.js';
 

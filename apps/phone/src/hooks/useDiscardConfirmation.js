@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/ServicesContext.js';
+import { useServices } from '../context/ServicesContext.js';
 
 /**
  * Asks before the screen closes while hasUnsavedChanges is true.
