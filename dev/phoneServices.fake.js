@@ -1,4 +1,5 @@
 import { createErrorLog } from '../apps/phone/src/services/errorLog/errorLog.js';
+import { DEFAULT_LOCALE } from '../apps/phone/src/utils/locale.js';
 import { createFakeHealth } from '../test/health.fake.js';
 import { createFakeWatchLink } from '../test/watchLink.fake.js';
 import { createFakeBilling } from './billing.fake.js';
@@ -60,6 +61,7 @@ export function createFakePhoneServices(overrides) {
     health: createFakeHealth(),
     imageCapture: { captureView: async (viewRef, { width, height }) => `memory:${width}x${height}.png` },
     keyValueStore: createFakeKeyValueStore(),
+    locale: DEFAULT_LOCALE,
     serverUrl: 'http://server.invalid',
     setColorScheme() {},
     shareSheet: createFakeShareSheet(),

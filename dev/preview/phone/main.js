@@ -7,8 +7,11 @@ import { emulateFontScale } from './emulateFontScale.js';
 
 // The frame gives the app a window of the phone's size. The devices outlive it in the parent page.
 const { devices } = window.parent;
+const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 const services = createFakePhoneServices({
-  ...devices.phone.services, ...createBrowserServices(devices),
+  ...devices.phone.services,
+  ...createBrowserServices(devices),
+  locale: { languageTag: new Intl.Locale(locale).baseName, is24Hour: !hour12 },
 });
 
 await loadFonts();

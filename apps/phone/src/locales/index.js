@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { CORE_TRANSLATIONS } from '@tinless/core';
 import { createInstance } from 'i18next';
+import { getLocale } from '../utils/locale.js';
 import common from './en/common.js';
 import compare from './en/compare.js';
 import data from './en/data.js';
@@ -37,3 +38,6 @@ i18n.init({
     },
   },
 });
+
+// Replaces i18next's number format, which follows the language and not the phone's region.
+i18n.services.formatter.add('number', (value) => getLocale().numberFormat.format(value));

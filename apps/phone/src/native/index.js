@@ -9,6 +9,7 @@ import { haptics } from './haptics.js';
 import { health } from './health.js';
 import { imageCapture } from './imageCapture.js';
 import { keyValueStore } from './keyValueStore.js';
+import { getDeviceLocale } from './locale.js';
 import { shareSheet } from './shareSheet.js';
 import { tokenStore } from './tokenStore.js';
 import { createUuid } from './uuid.js';
@@ -26,6 +27,7 @@ export const services = {
   health,
   imageCapture,
   keyValueStore,
+  locale: getDeviceLocale(),
   logError,
   openDatabase,
   readErrorLog,

@@ -1,14 +1,18 @@
 import PropTypes from 'prop-types';
+import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppBackground from '../components/common/AppBackground.js';
-import { i18n } from '../locales/index.js';
 import { ServicesProvider } from '../context/ServicesContext.js';
 import { SettingsProvider } from '../context/SettingsContext.js';
 import { ThemeProvider } from '../context/ThemeContext.js';
+import { i18n } from '../locales/index.js';
+import { setLocale } from '../utils/locale.js';
 
 /** Everything that the design system needs to draw a screen. */
 export default function DisplayProviders({ services, children }) {
+  // An effect would run after the children's first render.
+  useMemo(() => setLocale(services.locale), [services.locale]);
   return (
     <ServicesProvider services={services}>
       <I18nextProvider i18n={i18n}>

@@ -1,9 +1,13 @@
 import { getDayIndex } from '@tinless/core';
 import moment from 'moment';
+import { getLocale } from './locale.js';
 
+/** moment patterns for a region that puts the day first and uses a 24-hour clock. */
 const PATTERN_BY_STYLE = {
   isoDate: 'YYYY-MM-DD',
+  isoTime: 'HH:mm',
   time: 'HH:mm',
+  weekday: 'dddd',
   month: 'MMM',
   dayMonth: 'D MMM',
   dayMonthYear: 'D MMM YYYY',
@@ -14,6 +18,24 @@ const PATTERN_BY_STYLE = {
   longWeekdayDayMonthYear: 'dddd D MMMM YYYY',
 };
 
+const MONTH_FIRST_PATTERN_BY_STYLE = {
+  dayMonth: 'MMM D',
+  dayMonthYear: 'MMM D, YYYY',
+  weekdayDayMonth: 'ddd, MMM D',
+  weekdayDayMonthYear: 'ddd, MMM D, YYYY',
+  longDate: 'MMMM D, YYYY',
+  longWeekdayDayMonth: 'dddd, MMMM D',
+  longWeekdayDayMonthYear: 'dddd, MMMM D, YYYY',
+};
+
+const TWELVE_HOUR_PATTERN = 'h:mm\u00A0A';
+
+function getPattern(style) {
+  const { is24Hour, isMonthFirst } = getLocale();
+  if (style === 'time' && !is24Hour) return TWELVE_HOUR_PATTERN;
+  return (isMonthFirst && MONTH_FIRST_PATTERN_BY_STYLE[style]) || PATTERN_BY_STYLE[style];
+}
+
 /** moment#utcOffset reads values from -15 to 15 as hours, so the offset is added instead. */
 function getLocalMoment(epochMs, utcOffsetMinutes = moment(epochMs).utcOffset()) {
   return moment.utc(epochMs).add(utcOffsetMinutes, 'minutes');
@@ -21,7 +43,7 @@ function getLocalMoment(epochMs, utcOffsetMinutes = moment(epochMs).utcOffset())
 
 /** Formats epochMs in a style of PATTERN_BY_STYLE, at utcOffsetMinutes (default: the phone's). */
 export function formatDate(epochMs, style, utcOffsetMinutes) {
-  return getLocalMoment(epochMs, utcOffsetMinutes).format(PATTERN_BY_STYLE[style]);
+  return getLocalMoment(epochMs, utcOffsetMinutes).format(getPattern(style));
 }
 
 /**

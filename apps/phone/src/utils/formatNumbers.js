@@ -1,12 +1,12 @@
 import { getDurationMinutes } from '@tinless/core';
+import { getLocale } from './locale.js';
 
 export const MISSING_VALUE = '–';
 
-const integerFormat = new Intl.NumberFormat('en-GB');
-
 /** Returns value as a grouped integer ("1,186"), or a dash when value is null. */
 export function formatNumber(value) {
-  return Number.isFinite(value) ? integerFormat.format(Math.round(value)) : MISSING_VALUE;
+  if (!Number.isFinite(value)) return MISSING_VALUE;
+  return getLocale().numberFormat.format(Math.round(value));
 }
 
 /** Returns "11–7", for points, games or matches. */
