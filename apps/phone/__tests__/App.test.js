@@ -59,4 +59,23 @@ describe('the error boundary', () => {
 
     expect(await screen.findByRole('button', { name: 'Crash' })).toBeVisible();
   });
+
+  it('logs a render error', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { user, services } = await renderComponent(<CrashButton />);
+
+    await user.press(screen.getByRole('button', { name: 'Crash' }));
+
+    expect(await services.readErrorLog()).toContainEqual(expect.objectContaining({
+      operation: 'render', description: expect.stringContaining('Render failed'),
+    }));
+  });
+});
+
+describe('the locale', () => {
+  it('formats the times in History', async () => {
+    await renderApp({ sessions: [{}], services: { locale: { languageTag: 'en-US', is24Hour: false } } });
+
+    expect(await screen.findByText(/^6:30\sPM/)).toBeVisible();
+  });
 });

@@ -11,12 +11,12 @@ const [SettingsContext, useSettings] = createRequiredContext('SettingsProvider')
  * changes nothing, when the write fails. Children mount after loading, in the stored theme.
  */
 function SettingsProvider({ children }) {
-  const { keyValueStore } = useServices();
+  const { keyValueStore, logError } = useServices();
   const [settings, setSettings] = useState(null);
 
   useEffect(() => {
-    loadSettings(keyValueStore).then(setSettings);
-  }, [keyValueStore]);
+    loadSettings(keyValueStore, logError).then(setSettings);
+  }, [keyValueStore, logError]);
 
   const value = useMemo(() => ({
     ...settings,

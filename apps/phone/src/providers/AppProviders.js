@@ -14,7 +14,7 @@ import { ToastProvider } from '../context/ToastContext.js';
 export default function AppProviders({ services, children }) {
   return (
     <DisplayProviders services={services}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => services.logError('render', error)}>
         <ToastProvider>
           <QueryProvider>
             <EntitlementProvider>

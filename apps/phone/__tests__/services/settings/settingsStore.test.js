@@ -15,5 +15,14 @@ it.each([
   ['the stored text is not JSON', async () => '{"speedUnit":'],
   ['the read fails', () => Promise.reject(new Error('I/O error'))],
 ])('returns the defaults when %s', async (description, getItem) => {
-  expect(await loadSettings({ getItem })).toEqual(DEFAULT_SETTINGS);
+  expect(await loadSettings({ getItem }, () => {})).toEqual(DEFAULT_SETTINGS);
+});
+
+it('logs a failed read', async () => {
+  const error = new Error('I/O error');
+  const logError = jest.fn();
+
+  await loadSettings({ getItem: () => Promise.reject(error) }, logError);
+
+  expect(logError).toHaveBeenCalledWith('settings.load', error);
 });

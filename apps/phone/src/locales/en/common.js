@@ -1,3 +1,5 @@
+import sync from './sync.js';
+
 export default {
   appName: 'Tinless',
   tab: { history: 'History', trends: 'Trends', profiles: 'Profiles' },
@@ -21,38 +23,7 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  sync: {
-    syncedAt: 'Synced {{time}}',
-    arrivedFor: 'New in History for {{names}}',
-    failureTitle: 'The last sync didn’t finish',
-    state: {
-      syncing: 'Syncing…',
-      failed: 'Sync failed',
-      connected: 'Watch connected',
-      unreachable: 'Watch out of reach',
-      notInstalled: 'Not on your watch yet',
-      notPaired: 'No watch paired',
-    },
-    advice: {
-      syncing: 'Looking for new sessions on your watch, and sending it your players and units.',
-      failed: 'Nothing is lost: sessions stay on your watch until they are safely here. Check that this phone has free space.',
-      connected: 'Sessions arrive by themselves when you save them. Players, levels and units go the other way.',
-      unreachable: 'Play on. Sessions wait on your watch and arrive when it is near this phone again.',
-      notInstalled: 'Get Tinless from the app store on your watch. It’s free.',
-      notPaired: 'Pair your watch with this phone, then get Tinless from the app store on the watch.',
-    },
-    unreadable: {
-      title_one: '{{count, number}} session couldn’t be read',
-      title_other: '{{count, number}} sessions couldn’t be read',
-      body_one: 'It stays on your watch, and your other sessions sync as usual.',
-      body_other: 'They stay on your watch, and your other sessions sync as usual.',
-    },
-    newerVersion: {
-      title_one: 'Update Tinless to see {{count, number}} session',
-      title_other: 'Update Tinless to see {{count, number}} sessions',
-      body: 'Your watch has a newer version than this phone. It keeps everything until you update.',
-    },
-  },
+  sync,
   mixedLevels: {
     title: 'Graded at different levels',
     body: 'A higher level has tougher targets, so the same swing can score less.',
@@ -66,6 +37,12 @@ export default {
     title: 'That one hit the tin',
     message: 'Something went wrong in the app. Your sessions are safe on this phone.',
   },
+  errorLog: {
+    title: 'Share error log',
+    description: 'Helps us find a fault. It has no names or notes.',
+    empty: 'No errors have been logged',
+    failure: 'The log wasn’t shared. Please try again.',
+  },
   saveError: 'That change wasn’t saved. Please try again.',
   labelledValue: '{{label}}: {{value}}',
   noValue: 'not recorded',
@@ -76,7 +53,7 @@ export default {
   seeAll: 'See all',
   weekStreak: '{{count, number}}-week streak',
   delta: { up: 'Up {{amount}}', down: 'Down {{amount}}', none: 'No change' },
-  gradeMix: '{{greenCount}} best, {{yellowCount}} good, {{redCount}} needs work',
+  gradeMix: '{{greenCount, number}} best, {{yellowCount, number}} good, {{redCount, number}} needs work',
   matchAgainst: 'Match v {{opponentName}}',
   noSwings: 'No\u00A0swings',
   minuteCount: '{{count, number}}\u00A0min',

@@ -1,3 +1,4 @@
+import ErrorLogRow from '../../components/settings/ErrorLogRow.js';
 import HealthCard from '../../components/settings/HealthCard.js';
 import SpeedUnitRow from '../../components/settings/SpeedUnitRow.js';
 import WatchCard from '../../components/settings/WatchCard.js';
@@ -18,6 +19,7 @@ export default function WatchAndDataScreen() {
       <ListGroup>
         <SpeedUnitRow />
         <YourDataRow />
+        <ErrorLogRow />
       </ListGroup>
     </Screen>
   );

@@ -8,8 +8,8 @@ const PRIVATE_TEXT_PATTERNS = [
   /(["“‘`{]|\B').*/s,
   // So does that of a URI or a path, because a file name can contain spaces.
   /(\b\w+:\/\/|\B\/\w).*/s,
-  // Identifiers and tokens: 20 or more characters that include a digit.
-  /(?=[\w.+/=-]*\d)[\w.+/=-]{20,}/g,
+  // A UUID, token or receipt. The shortest, a UUID, has 36 characters.
+  /[\w.+/=-]{36,}/g,
 ];
 
 /** Captures the function name, and the line and column, of a V8 or Hermes stack frame. */
@@ -18,8 +18,8 @@ const STACK_FRAME_PATTERN = /^ +at (\S+) \(.*?(:\d+:\d+)\)$/gm;
 function redactMessage(message) {
   return PRIVATE_TEXT_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, '[redacted]'),
-    message.slice(0, MAX_MESSAGE_LENGTH),
-  );
+    message,
+  ).slice(0, MAX_MESSAGE_LENGTH);
 }
 
 function listStackFrames({ stack = '', message }) {

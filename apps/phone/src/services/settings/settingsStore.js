@@ -20,8 +20,9 @@ export const settingsSchema = v.object({
 const settingsFormat = defineFormat(settingsSchema);
 
 /** Returns the stored settings. A missing or unreadable value gives its default. */
-export async function loadSettings(keyValueStore) {
-  const text = await keyValueStore.getItem(STORAGE_KEY).catch(() => null);
+export async function loadSettings(keyValueStore, logError) {
+  const text = await keyValueStore.getItem(STORAGE_KEY)
+    .catch((error) => logError('settings.load', error));
   const result = parseDocument(text, settingsFormat);
   return result.kind === 'valid' ? result.value : DEFAULT_SETTINGS;
 }
