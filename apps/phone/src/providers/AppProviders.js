@@ -32,6 +32,6 @@ export default function AppProviders({ services, children }) {
 }
 
 AppProviders.propTypes = {
-  services: PropTypes.shape({}).isRequired,
+  services: PropTypes.shape({ logError: PropTypes.func.isRequired }).isRequired,
   children: PropTypes.node.isRequired,
 };

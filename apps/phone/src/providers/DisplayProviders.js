@@ -29,6 +29,6 @@ export default function DisplayProviders({ services, children }) {
 }
 
 DisplayProviders.propTypes = {
-  services: PropTypes.shape({}).isRequired,
+  services: PropTypes.shape({ locale: PropTypes.shape({}).isRequired }).isRequired,
   children: PropTypes.node.isRequired,
 };

@@ -8,8 +8,8 @@ const PRIVATE_TEXT_PATTERNS = [
   /(["“‘`{]|\B').*/s,
   // So does that of a URI or a path, because a file name can contain spaces.
   /(\b\w+:\/\/|\B\/\w).*/s,
-  // A UUID, token or receipt. The shortest, a UUID, has 36 characters.
-  /[\w.+/=-]{36,}/g,
+  // A UUID, token or receipt, all of which are longer than any word.
+  /[\w.+/=-]{32,}/g,
 ];
 
 /** Captures the function name, and the line and column, of a V8 or Hermes stack frame. */
