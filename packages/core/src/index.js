@@ -8,6 +8,7 @@ export * from './display/index.js';
 export * from './grades.js';
 export * from './locales/index.js';
 export * from './motion/index.js';
+export * from './names.js';
 export * from './schemas/index.js';
 export * from './scoring/index.js';
 export * from './statistics.js';

@@ -2,6 +2,7 @@ export * from './document.js';
 export * from './entitlement.js';
 export * from './fields.js';
 export * from './match.js';
+export * from './profile.js';
 export * from './session.js';
 export * from './sessionLimits.js';
 export * from './sessionRecord.js';
