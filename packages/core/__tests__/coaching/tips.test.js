@@ -1,126 +1,162 @@
 import { describe, expect, it } from 'vitest';
-import { createSwing, createSwings } from '../../../../test/factories/session.js';
-import { createSessionTips, selectLiveTip } from '../../src/index.js';
+import { createSessionTips, findMainFault, getTipShotTypes } from '../../src/index.js';
+import {
+  BASELINES, createFaultlessSwings, createFaultySwings, getZone,
+} from './support.js';
 
-const createBaseline = (overrides) => ({
-  shotType: 'drive', meanSpeed: 80, meanScore: 70, n: 20, ...overrides,
-});
+const PLAYER = { skillLevel: 'intermediate', baselines: BASELINES };
 
-function getTips(swings, { skillLevel = 'intermediate', baselines = [] } = {}) {
-  return createSessionTips({ swings, skillLevel, baselines });
-}
+const getTips = (swings, player) => createSessionTips({ swings, ...PLAYER, ...player });
+const listCodes = (swings, player) => getTips(swings, player).map((tip) => tip.code);
 
-const getLiveTip = (swings) => selectLiveTip({ swings, skillLevel: 'intermediate', baselines: [] });
-
-describe('createSessionTips', () => {
+describe('a correction', () => {
   it.each([
-    ['smoothnessScore', 'smoothness'],
-    ['followThroughScore', 'followThrough'],
-  ])('corrects %s when it is the weakest component', (component, expectedCode) => {
-    expect(getTips(createSwings(5, { [component]: 40 }))[0].code).toBe(expectedCode);
+    'backswing', 'smoothness', 'rotation', 'followThrough', 'longFollowThrough', 'tooSlow',
+  ])('names the fault %s of a drive', (code) => {
+    expect(listCodes(createFaultySwings(10, code))).toEqual([code]);
   });
 
-  it('asks for more pace when speed is weakest and below the baseline', () => {
-    const swings = createSwings(5, { speedScore: 40, peakSpeed: 50 });
-
-    expect(getTips(swings, { baselines: [createBaseline()] })[0].code).toBe('tooSlow');
+  it('names the fault tooFast of a drop', () => {
+    expect(listCodes(createFaultySwings(10, 'tooFast', { type: 'drop' }))).toEqual(['tooFast']);
   });
 
-  it('asks for less pace on drops above their baseline', () => {
-    const swings = createSwings(5, { type: 'drop', speedScore: 40, peakSpeed: 60 });
-    const baselines = [createBaseline({ shotType: 'drop', meanSpeed: 35 })];
+  it('cites the count, the mean and the limit of the faulty swings', () => {
+    const { min } = getZone('followThroughDegrees');
 
-    expect(getTips(swings, { baselines })[0].code).toBe('tooFast');
+    const [tip] = getTips([...createFaultySwings(6, 'followThrough'), ...createFaultlessSwings(4)]);
+
+    expect(tip.parameters).toMatchObject({
+      swingCount: 10, faultCount: 6, successCount: 4, faultMean: min - 5, faultLimit: min,
+    });
   });
 
-  it('never calls a drive overhit, even when its reference has changed since grading', () => {
-    expect(getTips(createSwings(5, { speedScore: 40, peakSpeed: 90 }))[0].code).toBe('tooSlow');
-  });
-
-  it('counts the swings that show the fault', () => {
+  it('counts no swing whose measurement is null', () => {
     const swings = [
-      ...createSwings(4, { followThroughScore: 30 }),
-      ...createSwings(2, { followThroughScore: 90 }),
+      ...createFaultySwings(10, 'followThrough'),
+      ...createFaultlessSwings(3, { followThroughDegrees: null }),
     ];
 
-    expect(getTips(swings)[0].parameters).toMatchObject({ faultCount: 4, swingCount: 6 });
+    expect(getTips(swings)[0].parameters).toMatchObject({ swingCount: 10, faultCount: 10 });
   });
 
-  it('names the side that is clearly weaker', () => {
+  it('names the side that has the fault', () => {
     const swings = [
-      ...createSwings(5, { strokeSide: 'forehand', followThroughScore: 70 }),
-      ...createSwings(5, { strokeSide: 'backhand', followThroughScore: 40 }),
+      ...createFaultlessSwings(30),
+      ...createFaultySwings(10, 'followThrough', { strokeSide: 'backhand' }),
     ];
 
-    expect(getTips(swings)[0].parameters.strokeSide).toBe('backhand');
+    expect(getTips(swings)[0].parameters).toMatchObject({ strokeSide: 'backhand', swingCount: 10 });
   });
 
-  it('names no side when both are equally weak', () => {
-    const swings = ['forehand', 'backhand'].flatMap((strokeSide) => createSwings(5, { strokeSide }));
+  it('names no side when both have the fault', () => {
+    const swings = ['forehand', 'backhand']
+      .flatMap((strokeSide) => createFaultySwings(10, 'followThrough', { strokeSide }));
 
     expect(getTips(swings)[0].parameters.strokeSide).toBeNull();
   });
 
-  it('puts the larger fault first', () => {
+  it('covers every shot with the same fault', () => {
     const swings = [
-      ...createSwings(10, { type: 'drive', smoothnessScore: 70 }),
-      ...createSwings(10, { type: 'lob', smoothnessScore: 30 }),
+      ...createFaultySwings(10, 'followThrough', { type: 'drop' }),
+      ...createFaultySwings(20, 'followThrough'),
     ];
 
-    expect(getTips(swings).map((tip) => tip.shotType)).toEqual(['lob', 'drive']);
-  });
-
-  it('gives a beginner one correction', () => {
-    const swings = ['drive', 'lob', 'drop'].flatMap((type) => createSwings(5, { type }));
-
-    expect(getTips(swings, { skillLevel: 'beginner' })).toHaveLength(1);
-  });
-
-  it('gives no tip from two swings', () => {
-    expect(getTips(createSwings(2, { score: 20 }))).toEqual([]);
-  });
-
-  it('gives no tip from swings below 0.5 confidence', () => {
-    expect(getTips(createSwings(9, { score: 20, confidence: 0.3 }))).toEqual([]);
-  });
-
-  it('praises a score above the baseline', () => {
-    const tips = getTips(createSwings(5, { score: 84 }), { baselines: [createBaseline()] });
-
-    expect(tips).toMatchObject([{ code: 'improved', parameters: { scoreGain: 14 } }]);
-  });
-
-  it.each([[4, 'highQuality'], [40, 'improved']])('praises a small gain over %i swings as %s', (swingCount, expectedCode) => {
-    const baselines = [createBaseline({ meanScore: 80 })];
-
-    const [tip] = getTips(createSwings(swingCount, { score: 84 }), { baselines });
-
-    expect(tip.code).toBe(expectedCode);
-  });
-
-  it('ignores a baseline of fewer than 20 swings', () => {
-    const baselines = [createBaseline({ n: 19 })];
-
-    expect(getTips(createSwings(5, { score: 84 }), { baselines })[0].code).toBe('highQuality');
+    expect(getTips(swings).map(getTipShotTypes)).toEqual([['drive', 'drop']]);
   });
 });
 
-describe('selectLiveTip', () => {
-  it('returns null before the first swing', () => {
-    expect(getLiveTip([])).toBeNull();
+describe('no correction is given', () => {
+  it('for drives at 86 km/h against a baseline of 88', () => {
+    expect(listCodes(createFaultlessSwings(10, { peakSpeed: 86 }))).toEqual(['highQuality']);
   });
 
-  it('is about the type of the last swing', () => {
-    expect(getLiveTip([...createSwings(4), createSwing({ type: 'boast' })]).shotType).toBe('boast');
+  it('for green swings outside a target zone', () => {
+    expect(listCodes(createFaultySwings(10, 'backswing', { score: 85 }))).toEqual(['highQuality']);
   });
 
-  it('praises a run of green swings', () => {
-    expect(getLiveTip(createSwings(3, { score: 85, smoothnessScore: 75 })).code).toBe('highQuality');
+  it('for a fault in a fifth of the swings', () => {
+    const swings = [...createFaultySwings(4, 'backswing'), ...createFaultlessSwings(16)];
+
+    expect(listCodes(swings)).toEqual(['highQuality']);
   });
 
-  it('corrects a red swing that follows green ones', () => {
-    const redSwing = createSwing({ score: 50, followThroughScore: 30 });
+  it('for a fault in one swing', () => {
+    const swings = [...createFaultySwings(1, 'backswing'), ...createFaultlessSwings(2)];
 
-    expect(getLiveTip([...createSwings(9, { score: 95 }), redSwing]).code).toBe('followThrough');
+    expect(listCodes(swings)).toEqual(['highQuality']);
+  });
+
+  it('for speed while the baseline has fewer than 20 swings', () => {
+    const baselines = [{ ...BASELINES[0], n: 19 }];
+
+    expect(listCodes(createFaultySwings(79, 'tooSlow', { peakSpeed: 20 }), { baselines })).toEqual(['noFault']);
+  });
+
+  it('for speed when half of the drives have their usual pace', () => {
+    const swings = [...createFaultySwings(10, 'tooSlow'), ...createFaultlessSwings(10)];
+
+    expect(listCodes(swings)).toEqual(['noFault']);
+  });
+});
+
+describe('the tips of a session', () => {
+  const swingsWithThreeFaults = [
+    ...createFaultySwings(10, 'backswing', { type: 'drive', backswingDegrees: 0 }),
+    ...createFaultySwings(30, 'smoothness', { type: 'lob', hesitationPercent: 90 }),
+    ...createFaultySwings(20, 'followThrough', { type: 'drop', followThroughDegrees: 0 }),
+  ];
+
+  it('are ordered by the number of faulty swings', () => {
+    expect(listCodes(swingsWithThreeFaults)).toEqual(['smoothness', 'followThrough', 'backswing']);
+  });
+
+  it('hold one correction for a beginner', () => {
+    expect(getTips(swingsWithThreeFaults, { skillLevel: 'beginner' })).toHaveLength(1);
+  });
+
+  it('do not praise a corrected shot with a green mean', () => {
+    const swings = [...createFaultySwings(6, 'followThrough'), ...createFaultlessSwings(14)];
+
+    expect(listCodes(swings)).toEqual(['followThrough']);
+  });
+
+  it('end with praise for one shot', () => {
+    const swings = [
+      ...createFaultlessSwings(30, { type: 'serve' }),
+      ...createFaultlessSwings(10, { type: 'volley' }),
+      ...createFaultySwings(10, 'followThrough'),
+    ];
+
+    expect(getTips(swings)).toMatchObject([{ code: 'followThrough' }, { code: 'highQuality', shotType: 'serve' }]);
+  });
+
+  it('leave out three kills beside a well-sampled shot', () => {
+    const swings = [...createFaultySwings(10, 'followThrough'), ...createFaultlessSwings(3, { type: 'kill' })];
+
+    expect(getTips(swings).map((tip) => tip.shotType)).toEqual(['drive']);
+  });
+
+  it('cover the most played shot of a short session', () => {
+    const swings = [...createFaultlessSwings(3), ...createFaultlessSwings(4, { type: 'drop' })];
+
+    expect(getTips(swings).map((tip) => tip.shotType)).toEqual(['drop']);
+  });
+
+  it('are empty after two swings', () => {
+    expect(getTips(createFaultySwings(2, 'followThrough'))).toEqual([]);
+  });
+
+  it('are empty when every swing is below 0.5 confidence', () => {
+    expect(getTips(createFaultySwings(12, 'followThrough', { confidence: 0.3 }))).toEqual([]);
+  });
+});
+
+describe('findMainFault', () => {
+  it('returns the first correction', () => {
+    expect(findMainFault({ swings: createFaultySwings(10, 'backswing'), ...PLAYER }).code).toBe('backswing');
+  });
+
+  it('returns null when there is only praise', () => {
+    expect(findMainFault({ swings: createFaultlessSwings(10), ...PLAYER })).toBeNull();
   });
 });

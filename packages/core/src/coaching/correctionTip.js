@@ -1,65 +1,64 @@
-import { summarizeSwings } from '../analytics/session/index.js';
-import { SCORE_COMPONENTS, STROKE_SIDES } from '../constants.js';
-import { MIN_GREEN_SCORE } from '../grades.js';
-import { TOUCH_SHOT_TYPES } from '../motion/grading.js';
+import { mode, modeFast } from 'simple-statistics';
+import { STROKE_SIDES } from '../constants.js';
 import { getRoundedMean } from '../statistics.js';
+import {
+  countPenalizedSwings, FAULT_BY_CODE, FAULT_CODES, getFaultLimit, hasFault, isSpeedFault,
+} from './faults.js';
 
-/** A tip names one side when that side has this many swings and scores this much lower. */
-const MIN_SIDE_SWING_COUNT = 5;
-const MIN_SIDE_SCORE_GAP = 6;
+/** A fault is a habit when it is in this many swings below green, and this share of a shot's. */
+const MIN_PENALIZED_COUNT = 2;
+const MIN_PENALIZED_SHARE = 0.25;
+/** A player varies the pace on purpose, so a speed fault must be in most swings. */
+const MIN_PENALIZED_SPEED_SHARE = 0.6;
+/** One side of a shot is reviewed alone from this many swings. */
+const MIN_SIDE_SWING_COUNT = 10;
 
-const CODE_BY_COMPONENT = { smoothnessScore: 'smoothness', followThroughScore: 'followThrough' };
-
-function findWeakestComponent(summary) {
-  return [...SCORE_COMPONENTS].sort((first, second) => summary[first] - summary[second])[0];
-}
-
-/** Returns the only side played, the side that is clearly weaker in component, or null. */
-function findWeakerSide(swings, component) {
-  return STROKE_SIDES.find((strokeSide) => {
-    const sideSwings = swings.filter((swing) => swing.strokeSide === strokeSide);
-    const otherSwings = swings.filter((swing) => swing.strokeSide !== strokeSide);
-    if (otherSwings.length === 0) return true;
-    if (sideSwings.length < MIN_SIDE_SWING_COUNT) return false;
-    const scoreGap = getRoundedMean(otherSwings, component) - getRoundedMean(sideSwings, component);
-    return scoreGap >= MIN_SIDE_SCORE_GAP;
-  }) ?? null;
-}
-
-/** Returns the code of the fault behind a low component, and the swings that show it. */
-function findFault(swings, component, referenceSpeed) {
-  const weakSwings = swings.filter((swing) => swing[component] < MIN_GREEN_SCORE);
-  if (component !== 'speedScore') return { code: CODE_BY_COMPONENT[component], faultySwings: weakSwings };
-  if (!TOUCH_SHOT_TYPES.includes(swings[0].type)) return { code: 'tooSlow', faultySwings: weakSwings };
-  const fastSwings = weakSwings.filter((swing) => swing.peakSpeed > referenceSpeed);
-  const slowSwings = weakSwings.filter((swing) => swing.peakSpeed <= referenceSpeed);
-  return fastSwings.length > slowSwings.length
-    ? { code: 'tooFast', faultySwings: fastSwings }
-    : { code: 'tooSlow', faultySwings: slowSwings };
+/** Returns shotSwings, and then the swings of each side that has MIN_SIDE_SWING_COUNT. */
+function listSwingGroups(shotSwings) {
+  const sideGroups = STROKE_SIDES
+    .map((strokeSide) => shotSwings.filter((swing) => swing.strokeSide === strokeSide))
+    .filter((swings) => swings.length >= MIN_SIDE_SWING_COUNT);
+  return [shotSwings, ...sideGroups];
 }
 
 /**
- * Returns `{ code, parameters }` for the weakest component of shotSwings, which are all of one
- * type, or null when every component averages a green score.
+ * Returns 0 unless the fault is a habit in swings. The square root lets a constant fault in a rare
+ * shot, or on one side, outrank an occasional fault in a common shot.
  */
-export function createCorrectionTip(shotSwings, referenceSpeed) {
-  const shotSummary = summarizeSwings(shotSwings);
-  const component = findWeakestComponent(shotSummary);
-  if (shotSummary[component] >= MIN_GREEN_SCORE) return null;
+function getPriority(swings, code, player) {
+  const penalizedCount = countPenalizedSwings(swings, code, player);
+  const minShare = isSpeedFault(code) ? MIN_PENALIZED_SPEED_SHARE : MIN_PENALIZED_SHARE;
+  const isHabit = penalizedCount >= Math.max(MIN_PENALIZED_COUNT, minShare * swings.length);
+  return isHabit ? penalizedCount / Math.sqrt(swings.length) : 0;
+}
 
-  const strokeSide = findWeakerSide(shotSwings, component);
-  const swings = shotSwings.filter((swing) => !strokeSide || swing.strokeSide === strokeSide);
-  const { code, faultySwings } = findFault(swings, component, referenceSpeed);
+function createParameters(swings, code, player) {
+  const { measurement } = FAULT_BY_CODE[code];
+  const measuredSwings = swings.filter((swing) => swing[measurement] !== null);
+  const faultySwings = swings.filter((swing) => hasFault(swing, code, player));
+  const focusStrokeSide = modeFast(faultySwings.map((swing) => swing.strokeSide));
+  const isOneSide = swings.every((swing) => swing.strokeSide === focusStrokeSide);
   return {
-    code,
-    parameters: {
-      strokeSide,
-      swingCount: swings.length,
-      faultCount: faultySwings.length,
-      successCount: swings.filter((swing) => swing[component] >= MIN_GREEN_SCORE).length,
-      componentScore: getRoundedMean(swings, component),
-      speed: getRoundedMean(faultySwings, 'peakSpeed'),
-      referenceSpeed: Math.round(referenceSpeed),
-    },
+    strokeSide: isOneSide ? focusStrokeSide : null,
+    focusStrokeSide,
+    swingCount: measuredSwings.length,
+    faultCount: faultySwings.length,
+    successCount: measuredSwings.length - faultySwings.length,
+    faultMean: getRoundedMean(faultySwings, measurement),
+    faultLimit: mode(faultySwings.map((swing) => getFaultLimit(swing, code, player))),
   };
+}
+
+/**
+ * Returns `{ code, parameters, priority }` for the main fault of shotSwings, which are all of one
+ * type, or null when no fault is a habit.
+ */
+export function createCorrectionTip(shotSwings, player) {
+  const [{ swings, code, priority }] = listSwingGroups(shotSwings)
+    .flatMap((group) => FAULT_CODES.map((faultCode) => (
+      { swings: group, code: faultCode, priority: getPriority(group, faultCode, player) }
+    )))
+    .sort((first, second) => second.priority - first.priority);
+  if (priority === 0) return null;
+  return { code, parameters: createParameters(swings, code, player), priority };
 }

@@ -1,2 +1,6 @@
 export * from './formatTip.js';
+export * from './liveTip.js';
+export {
+  getTipFocus, getTipShotTypes, isCorrection, listShownTips,
+} from './tipFields.js';
 export * from './tips.js';

@@ -1,8 +1,7 @@
 import { createSessionTips, selectLiveTip } from '@tinless/core';
 import memoizeOne from 'memoize-one';
 
-/** A practice cue stays for this many swings, long enough to read and try. */
-const PRACTICE_CUE_SWING_INTERVAL = 5;
+/** The recent swings that rank the faults of the last one. */
 const PRACTICE_CUE_SWING_COUNT = 10;
 
 /** About one game. */
@@ -22,10 +21,8 @@ export function createLiveCoach({ data }, { baselines }) {
     return createSessionTips({ swings, skillLevel, baselines })[0] ?? null;
   });
 
-  function getPracticeTip() {
-    const swingCount = data.swings.length;
-    return selectPracticeTip(swingCount - (swingCount % PRACTICE_CUE_SWING_INTERVAL));
-  }
-
-  return { getPracticeTip, getRestTip: () => selectRestTip(data.matchState.lastPoint.scoredAt) };
+  return {
+    getPracticeTip: () => selectPracticeTip(data.swings.length),
+    getRestTip: () => selectRestTip(data.matchState.lastPoint.scoredAt),
+  };
 }

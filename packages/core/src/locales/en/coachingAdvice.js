@@ -2,6 +2,11 @@
 export default {
   serve: {
     routine: 'Serve ten from each box to the side wall, just behind the receiver’s box.',
+    backswing: {
+      cue: 'Racket back, then toss',
+      fundamental: 'Take the racket back before you toss the ball.',
+      refinement: 'Set a full backswing before the toss: it is the one shot for which you have all the time you want.',
+    },
     smoothness: {
       cue: 'Toss, then swing',
       fundamental: 'Have the racket up before you toss, then swing in one easy movement.',
@@ -79,6 +84,11 @@ export default {
   },
   drop: {
     routine: 'Feed yourself at the short line and count how many of twenty stay within a racket’s width of the side wall.',
+    backswing: {
+      cue: 'Lift the racket first',
+      fundamental: 'Lift the racket a little above the ball, so that you can stroke it instead of poking it.',
+      refinement: 'Show a short backswing with the racket head above the ball, so that there is room to cut it.',
+    },
     smoothness: {
       cue: 'Short and steady',
       fundamental: 'Reach out with your racket early and give the ball one gentle push.',
@@ -102,6 +112,11 @@ export default {
   },
   lob: {
     routine: 'Play boast and lob, aiming for the side wall just under the out line.',
+    backswing: {
+      cue: 'Racket back and low',
+      fundamental: 'Take the racket back and below the ball as you step in.',
+      refinement: 'Prepare as you lunge, so that the lift comes from the whole arm and not from the wrist.',
+    },
     smoothness: {
       cue: 'Get under it early',
       fundamental: 'Bend your knees, put the racket under the ball and lift in one movement.',
@@ -125,6 +140,11 @@ export default {
   },
   volley: {
     routine: 'Volley straight to yourself from the short line, in sets of thirty.',
+    backswing: {
+      cue: 'Turn, racket up',
+      fundamental: 'Turn your shoulders and lift the racket beside your head as the ball comes.',
+      refinement: 'Turn your shoulders as you read the ball, so that even a short swing has something behind it.',
+    },
     smoothness: {
       cue: 'Racket up on the T',
       fundamental: 'Wait on the T with your racket up, then give the ball one short punch.',

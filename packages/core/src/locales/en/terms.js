@@ -34,6 +34,13 @@ export default {
     speedScore: 'Speed',
     followThroughScore: 'Follow-through',
   },
+  measurement: {
+    peakSpeed: 'Swing speed',
+    followThroughDegrees: 'Follow-through',
+    backswingDegrees: 'Backswing',
+    faceRotationDegrees: 'Forearm turn',
+    hesitationPercent: 'Hesitation',
+  },
   skillLevel: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   speedUnit: { kmh: 'km/h', mph: 'mph' },
   player: { me: 'Me', opp: 'Opp' },
