@@ -1,6 +1,6 @@
 import { OWNER_PROFILE_ID } from '@tinless/core';
 import { createProfile, renameProfile } from '../../apps/phone/src/database/profiles.js';
-import { createTestDatabase, importTestSession } from './database.js';
+import { createTestDatabase, importTestSession, markAllAchievementsSeen } from './database.js';
 
 export const COACH_MATCH_OPTIONS = {
   id: 'match',
@@ -38,7 +38,6 @@ export async function createCoachDatabase() {
   await importTestSession(database, {
     id: 'practice', profileId: 'student', startedAt: Date.parse('2027-01-05T10:00:00Z'),
   });
-  // The coach has seen each achievement's celebration.
-  await database.executeSql('UPDATE achievements SET isNew = 0');
+  await markAllAchievementsSeen(database);
   return database;
 }

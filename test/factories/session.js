@@ -1,5 +1,5 @@
 import {
-  createMatchRows, DEFAULT_MATCH_FORMAT, getGrade, OWNER_PROFILE_ID, summarizeSwings,
+  createMatchRows, getGrade, GRADING_VERSION, OWNER_PROFILE_ID, retirePlayer, summarizeSwings,
   TRANSFER_SCHEMA_VERSION,
 } from '@tinless/core';
 import { playMatch } from './match.js';
@@ -22,6 +22,13 @@ export function createSwing({ score = 75, ...overrides } = {}) {
     speedScore: score,
     followThroughScore: score,
     peakSpeed: 80,
+    backswingDegrees: 110,
+    downswingDegrees: 150,
+    followThroughDegrees: 90,
+    faceRotationDegrees: 70,
+    contactElevationDegrees: -20,
+    hesitationPercent: 0,
+    referenceSpeed: 80,
     wristPath: 'A'.repeat(64),
     ...overrides,
   };
@@ -31,34 +38,44 @@ export function createSwings(swingCount, overrides) {
   return Array.from({ length: swingCount }, () => createSwing(overrides));
 }
 
-function createMatchFields(gameScores, sessionId, startedAt) {
+function createMatchFields({
+  id, startedAt, gameScores, format, retiredPlayer,
+}) {
   if (!gameScores) {
     return {
-      kind: 'practice', matchFormat: null, matchResult: null, games: [], points: [],
+      kind: 'practice', matchFormat: null, matchResult: null, retiredPlayer: null, games: [], points: [],
     };
   }
-  const match = playMatch(gameScores, { startMs: startedAt, rallyDurationMs: RALLY_DURATION_MS });
-  return { kind: 'match', matchFormat: DEFAULT_MATCH_FORMAT, ...createMatchRows(match, sessionId) };
+  const match = playMatch(gameScores, {
+    format, startMs: startedAt, rallyDurationMs: RALLY_DURATION_MS,
+  });
+  const finalMatch = retiredPlayer ? retirePlayer(match, retiredPlayer) : match;
+  return { kind: 'match', ...createMatchRows(finalMatch, id) };
 }
 
 /**
  * Returns a valid session with its children: a match when gameScores is given, else a practice.
- * swings are renumbered and spaced 4 s apart. Other options override fields of the session.
+ * format overrides fields of the default match format. swings are renumbered and spaced 4 s apart.
+ * Other options override fields of the session.
  */
 export function createSessionRecord({
   id = 'session-1', startedAt = DEFAULT_STARTED_AT, swings = createSwings(3), gameScores = null,
-  tips = [], ...overrides
+  format = {}, retiredPlayer = null, tips = [], endedAt = startedAt + 40 * 60000, ...overrides
 } = {}) {
-  const { games, points, ...matchFields } = createMatchFields(gameScores, id, startedAt);
+  const { games, points, ...matchFields } = createMatchFields({
+    id, startedAt, gameScores, format, retiredPlayer,
+  });
   const { qualityScore, avgSpeed, consistency } = summarizeSwings(swings);
   return {
     session: {
       id,
       profileId: OWNER_PROFILE_ID,
       startedAt,
-      endedAt: startedAt + 40 * 60000,
+      endedAt,
+      playIntervals: [[startedAt, endedAt]],
       utcOffsetMinutes: 0,
       skillLevel: 'intermediate',
+      gradingVersion: GRADING_VERSION,
       qualityScore,
       avgSpeed,
       consistency,
@@ -68,6 +85,7 @@ export function createSessionRecord({
       healthWorkoutId: null,
       healthState: 'skipped',
       drillType: null,
+      drill: null,
       opponentName: null,
       notes: '',
       syncState: 'pending',

@@ -26,7 +26,7 @@ describe('connectDatabase', () => {
 
     const connection = await connectDatabase(async () => database);
 
-    expect(connection).toEqual({ kind: 'failed', reason: 'table swings already exists' });
+    expect(connection).toMatchObject({ kind: 'failed', error: { message: 'table swings already exists' } });
     expect(await database.executeSql('SELECT name FROM sqlite_master')).toEqual([{ name: 'swings' }]);
   });
 
@@ -42,6 +42,6 @@ describe('connectDatabase', () => {
 
     const connection = await connectDatabase(() => openTestDatabase(bytes));
 
-    expect(connection).toEqual({ kind: 'failed', reason: 'file is not a database' });
+    expect(connection).toMatchObject({ kind: 'failed', error: { message: 'file is not a database' } });
   });
 });

@@ -1,10 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { OWNER_PROFILE_ID } from '@tinless/core';
-import {
-  loadAchievements, markAchievementsSeen, unlockAchievements,
-} from '../../../apps/phone/src/database/achievements.js';
+import { loadAchievements } from '../../../apps/phone/src/database/achievements.js';
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
-import { deleteSession } from '../../../apps/phone/src/database/sessions.js';
+import { deleteSession, moveSession } from '../../../apps/phone/src/database/sessions.js';
+import { importTestSession, markAllAchievementsSeen } from '../../factories/database.js';
 import { createSwings } from '../../factories/session.js';
 import { createHistory } from './support.js';
 
@@ -17,7 +16,7 @@ async function findUnlocked(database, code) {
   return unlocked.find((achievement) => achievement.code === code);
 }
 
-describe('unlockAchievements', () => {
+describe('loadAchievements', () => {
   it.each([
     ['hundredGreens', { swings: createSwings(99, { score: 80 }) }, { swings: createSwings(1, { score: 80 }) }],
     ['greenSession', { swings: createSwings(49, { score: 95 }) }, { swings: createSwings(50, { score: 80 }) }],
@@ -47,40 +46,58 @@ describe('unlockAchievements', () => {
     expect(await findUnlocked(database, 'firstSession')).toMatchObject({ unlockedAt: Date.parse(WEEK_1) });
   });
 
-  it('keeps an achievement and its date after its session is deleted', async () => {
+  it('withdraws the achievements of a deleted session', async () => {
     const database = await createHistory([WEEK_1]);
 
     await deleteSession(database, 'session-0');
-    await unlockAchievements(database, OWNER_PROFILE_ID);
 
-    expect(await findUnlocked(database, 'firstSession')).toMatchObject({ unlockedAt: Date.parse(WEEK_1) });
+    expect(await findUnlocked(database, 'firstSession')).toBeUndefined();
   });
 
-  it('does not make a seen achievement new again', async () => {
-    const database = await createHistory([WEEK_1]);
+  it('keeps a seen achievement that a remaining session also earns, with that session’s date', async () => {
+    const database = await createHistory([WEEK_1, WEEK_2]);
+    await markAllAchievementsSeen(database);
 
-    await markAchievementsSeen(database, { profileId: OWNER_PROFILE_ID, codes: ['firstSession'] });
-    await unlockAchievements(database, OWNER_PROFILE_ID);
+    await deleteSession(database, 'session-0');
 
-    expect(await findUnlocked(database, 'firstSession')).toMatchObject({ isNew: 0 });
+    expect(await findUnlocked(database, 'firstSession'))
+      .toMatchObject({ unlockedAt: Date.parse(WEEK_2), isNew: false });
   });
 
-  it('gives a student nothing for the sessions of the owner', async () => {
-    const database = await createHistory([WEEK_1]);
-    await createProfile(database, { id: 'student', name: 'Amira', nowMs: 0 });
+  it('withdraws a streak when the only session of one of its weeks is deleted', async () => {
+    const database = await createHistory([WEEK_1, WEEK_2, WEEK_3]);
 
-    await unlockAchievements(database, 'student');
+    await deleteSession(database, 'session-1');
 
-    expect((await loadAchievements(database, 'student')).unlocked).toEqual([]);
+    expect(await findUnlocked(database, 'threeWeekStreak')).toBeUndefined();
   });
 });
 
-describe('loadAchievements', () => {
-  it('reports the progress of a locked achievement', async () => {
-    const database = await createHistory([{ localTime: WEEK_1, drillType: 'drop' }, WEEK_2]);
+describe('after a won match moves from the owner to a student', () => {
+  async function createDatabaseWithMovedWin() {
+    const database = await createHistory([
+      WEEK_1, { localTime: WEEK_2, gameScores: [WON, WON, WON] },
+    ]);
+    await createProfile(database, { id: 'student', name: 'Amira', nowMs: 1 });
+    await markAllAchievementsSeen(database);
+    await moveSession(database, { sessionId: 'session-1', profileId: 'student' });
+    return database;
+  }
 
-    const { locked } = await loadAchievements(database, OWNER_PROFILE_ID);
+  it.each([
+    [OWNER_PROFILE_ID, ['firstSession']],
+    ['student', ['firstSession', 'firstWin', 'straightGamesWin']],
+  ])('%s has only the achievements of their own sessions', async (profileId, expectedCodes) => {
+    const { unlocked } = await loadAchievements(await createDatabaseWithMovedWin(), profileId);
 
-    expect(locked).toContainEqual(expect.objectContaining({ code: 'fiveDrills', progress: 1 }));
+    expect(unlocked.map(({ code }) => code)).toEqual(expectedCodes);
+  });
+
+  it('the owner’s next win unlocks firstWin as new', async () => {
+    const database = await createDatabaseWithMovedWin();
+
+    await importTestSession(database, { id: 'own-win', gameScores: [WON, WON, WON] });
+
+    expect(await findUnlocked(database, 'firstWin')).toMatchObject({ isNew: true });
   });
 });

@@ -4,7 +4,6 @@ import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { loadComparison } from '../../../apps/phone/src/database/comparison.js';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
 import { listOpponentRecords, loadHeadToHead } from '../../../apps/phone/src/database/opponentRecords.js';
-import { getPreviousShotQuality } from '../../../apps/phone/src/database/previousQuality.js';
 import {
   createProfile, deleteProfile, renameProfile, resetProfileStyle, updateSkillLevel,
 } from '../../../apps/phone/src/database/profiles.js';
@@ -71,16 +70,13 @@ async function readData(database) {
   await listOpponentRecords(database, OWNER_PROFILE_ID);
   await loadHeadToHead(database, { ...options, opponentName: 'søren' });
   await loadComparison(database, { ...options, sessionId: 'week-0' });
-  await getPreviousShotQuality(database, {
-    ...options, startedAt: NOW_MS, skillLevel: 'intermediate', shotType: 'drive',
-  });
   await dumpDatabase(database);
 }
 
 /** Runs every query of the phone app on database, which must be empty. */
 export async function runWorkload(database) {
   const connection = await connectDatabase(async () => database);
-  if (connection.kind !== 'ready') throw new Error(connection.reason);
+  if (connection.kind !== 'ready') throw connection.error;
   for (const writeData of [importSessions, editData, deleteAndRestore]) {
     await writeData(database);
     await readData(database);

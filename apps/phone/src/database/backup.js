@@ -1,6 +1,5 @@
-import { MAX_NAME_LENGTH, OWNER_PROFILE_ID } from '@tinless/core';
-import { findNameProblem } from '../utils/findNameProblem.js';
-import { createUnlockStatements } from './achievements.js';
+import { createDistinctName, OWNER_PROFILE_ID } from '@tinless/core';
+import { createMarkSeenStatements, loadAchievements } from './achievements.js';
 import { createProfileMergeStatements, listProfiles, UNASSIGNED_PROFILE_NAME } from './profiles.js';
 import { moveSession, updateSessionNotes, updateSessionOpponent } from './sessions.js';
 
@@ -10,21 +9,8 @@ export async function listProfilesWithAchievements(database) {
   const profiles = await listProfiles(database);
   return Promise.all(profiles.map(async (profile) => ({
     ...profile,
-    achievements: await database.executeSql(
-      'SELECT code, unlockedAt, utcOffsetMinutes FROM achievements WHERE profileId = ?',
-      [profile.id],
-    ),
+    achievements: (await loadAchievements(database, profile.id)).unlocked,
   })));
-}
-
-/** Returns name, followed by a number when otherNames already has it. */
-function createDistinctName(name, otherNames) {
-  let distinctName = name;
-  for (let number = 2; findNameProblem(distinctName, otherNames) === 'duplicate'; number += 1) {
-    const suffix = ` ${number}`;
-    distinctName = name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return distinctName;
 }
 
 /** Moves the sessions that arrived for profileId out of Unassigned, which goes once empty. */
@@ -65,9 +51,7 @@ export async function restoreProfile(database, profile) {
       [name, id, OWNER_PROFILE_ID, DEFAULT_OWNER_NAME],
     ],
     ...createProfileMergeStatements(id, profile),
-    ...achievements.flatMap((achievement) => (
-      createUnlockStatements(id, { ...achievement, isNew: false })
-    )),
+    ...createMarkSeenStatements(id, achievements.map(({ code }) => code)),
   ]);
   await moveUnassignedSessions(database, id);
 }
@@ -102,10 +86,18 @@ export async function restoreSessionEdits(database, {
 export async function deleteAllData(database) {
   await database.sqlBatch([
     ['DELETE FROM sessions', []],
-    ['DELETE FROM achievements', []],
+    ['DELETE FROM seenAchievements', []],
     ['DELETE FROM profiles WHERE id <> ?', [OWNER_PROFILE_ID]],
     ["UPDATE profiles SET name = ?, baselines = '[]', baselinesUpdatedAt = 0", [DEFAULT_OWNER_NAME]],
   ]);
   // Without VACUUM the deleted rows stay in the file's free pages.
   await database.executeSql('VACUUM');
+}
+
+export async function countChangedSessions(database, sinceMs) {
+  const [{ sessionCount }] = await database.executeSql(
+    'SELECT COUNT(*) AS sessionCount FROM sessions WHERE importedAt > ? OR editedAt > ?',
+    [sinceMs, sinceMs],
+  );
+  return sessionCount;
 }

@@ -1,11 +1,12 @@
 import { MIGRATIONS } from './migrations/index.js';
+import { convertReleasedSessions } from './releasedSessions.js';
 
 /**
- * Opens the database and applies each missing migration in its own transaction. Returns
- * `{ kind: 'ready', database }`, `{ kind: 'newerVersion' }` for a database written by a later
- * release, or `{ kind: 'failed', reason }`. A failure deletes nothing.
+ * Opens the database, applies each missing migration in its own transaction and calls
+ * convertReleasedSessions with onProgress. Returns `{ kind: 'ready', database }`,
+ * `{ kind: 'newerVersion' }` or `{ kind: 'failed', error }`. A failure deletes nothing.
  */
-export async function connectDatabase(openDatabase) {
+export async function connectDatabase(openDatabase, onProgress = () => {}) {
   try {
     const database = await openDatabase();
     // SQLite ignores this pragma inside a transaction, so it cannot be part of a batch.
@@ -17,8 +18,14 @@ export async function connectDatabase(openDatabase) {
       const statements = [...MIGRATIONS[version], `PRAGMA user_version = ${version + 1}`];
       await database.sqlBatch(statements.map((sql) => [sql, []]));
     }
+    await convertReleasedSessions(database, onProgress);
     return { kind: 'ready', database };
   } catch (error) {
-    return { kind: 'failed', reason: error.message };
+    return { kind: 'failed', error };
   }
+}
+
+/** Copies the write-ahead log into the database file and truncates it. No effect without WAL. */
+export async function checkpointDatabase(database) {
+  await database.executeSql('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -1,30 +1,27 @@
-import { getNameKey } from '../utils/getNameKey.js';
-import { decodeSessionRow } from './sessions.js';
-
-const NO_LIMIT = -1;
-const LATEST_MATCH_COUNT = 20;
+import { getNameKey, summarizeOpponents } from '@tinless/core';
+import { listSessionPage } from './sessions.js';
 
 /** Returns up to maxCount records against named opponents, most recently played first. */
-export function listOpponentRecords(database, profileId, maxCount = NO_LIMIT) {
-  return database.executeSql(
-    `SELECT * FROM opponentRecords WHERE profileId = ?
-      ORDER BY lastPlayedAt DESC LIMIT CAST(? AS INTEGER)`,
-    [profileId, maxCount],
+export async function listOpponentRecords(database, profileId, maxCount = Infinity) {
+  const spellings = await database.executeSql(
+    `SELECT opponentKey, opponentName, MAX(startedAt) AS lastPlayedAt, COUNT(*) AS matchCount,
+        SUM(matchResult IS 'won') AS winCount, SUM(matchResult IS 'lost') AS lossCount,
+        SUM(myGameCount) AS myGameCount, SUM(oppGameCount) AS oppGameCount
+      FROM sessions WHERE profileId = ? AND opponentKey IS NOT NULL
+      GROUP BY opponentKey, opponentName`,
+    [profileId],
   );
+  return summarizeOpponents(spellings).slice(0, maxCount);
 }
 
-/** Returns the record against opponentName with its latest sessions, or null without a match. */
-export async function loadHeadToHead(database, { profileId, opponentName }) {
-  const parameters = [profileId, getNameKey(opponentName)];
-  const [record] = await database.executeSql(
-    'SELECT * FROM opponentRecords WHERE profileId = ? AND opponentKey = ?',
-    parameters,
-  );
-  if (!record) return null;
-  const rows = await database.executeSql(
-    `SELECT * FROM sessions WHERE profileId = ? AND opponentKey = ?
-      ORDER BY startedAt DESC LIMIT ${LATEST_MATCH_COUNT}`,
-    parameters,
-  );
-  return { record, sessions: rows.map(decodeSessionRow) };
+/** Returns the record against opponentName, or null when the profile has no such match. */
+export async function getOpponentRecord(database, { profileId, opponentName }) {
+  const records = await listOpponentRecords(database, profileId);
+  const opponentKey = getNameKey(opponentName);
+  return records.find((record) => record.opponentKey === opponentKey) ?? null;
+}
+
+export async function loadHeadToHead(database, filter) {
+  const record = await getOpponentRecord(database, filter);
+  return record && { record, sessions: (await listSessionPage(database, filter)).sessions };
 }

@@ -1,4 +1,6 @@
-import { DEFAULT_SKILL_LEVEL, nameSchema, OWNER_PROFILE_ID } from '@tinless/core';
+import {
+  cleanName, createDistinctName, DEFAULT_SKILL_LEVEL, nameSchema, OWNER_PROFILE_ID,
+} from '@tinless/core';
 import * as v from 'valibot';
 
 /** The profile with this name holds late sessions of deleted profiles, until it is renamed. */
@@ -12,21 +14,30 @@ export async function listProfiles(database) {
   return [owner, ...others.sort((first, second) => first.name.localeCompare(second.name))];
 }
 
+/** Returns name, with a numeric suffix if a profile other than profileId has it. */
+export async function findDistinctName(database, { profileId, name }) {
+  const otherProfiles = await database.executeSql('SELECT name FROM profiles WHERE id <> ?', [profileId]);
+  return createDistinctName(name, otherProfiles.map((profile) => profile.name));
+}
+
 /** Returns the id of the new profile. */
 export async function createProfile(database, {
   id, name, skillLevel = DEFAULT_SKILL_LEVEL, nowMs,
 }) {
   await database.executeSql(
-    'INSERT INTO profiles (id, name, skillLevel, skillLevelUpdatedAt, createdAt) VALUES (?, ?, ?, ?, ?)',
-    [id, v.parse(nameSchema, name), skillLevel, nowMs, nowMs],
+    `INSERT INTO profiles (id, name, skillLevel, nameUpdatedAt, skillLevelUpdatedAt, createdAt)
+      VALUES (?1, ?2, ?3, ?4, ?4, ?4)`,
+    [id, v.parse(nameSchema, cleanName(name)), skillLevel, nowMs],
   );
   return id;
 }
 
+/** Renaming an unassigned profile makes it a student. */
 export async function renameProfile(database, { profileId, name }) {
   await database.executeSql(
-    'UPDATE profiles SET name = ? WHERE id = ?',
-    [v.parse(nameSchema, name), profileId],
+    `UPDATE profiles SET name = ?, nameUpdatedAt = MAX(?, nameUpdatedAt + 1),
+      kind = CASE kind WHEN 'unassigned' THEN 'student' ELSE kind END WHERE id = ?`,
+    [v.parse(nameSchema, cleanName(name)), Date.now(), profileId],
   );
 }
 

@@ -1,123 +1,108 @@
 import {
-  countGamesWon, findTopShot, getWeekIndex, summarizeShots, summarizeSwings,
+  findTopShot, getPlayedMs, getWeekIndex, isConfidentSwing, summarizeMeasurements, summarizeShots,
+  summarizeSwings,
 } from '@tinless/core';
-import { getNameKey } from '../utils/getNameKey.js';
-import { createInsertStatements } from './insertStatements.js';
-import { decodeSessionRow } from './sessions.js';
+import {
+  createMatchColumns, createMatchStatements, listGames, listPoints,
+} from './matchRows.js';
+import { createOpponentColumns, EDIT_TIME_COLUMNS } from './sessionEdits.js';
+import { getSession } from './sessions.js';
+import { createChildStatements, createInsertStatements, listChildRows } from './statements.js';
+import { createSwingStatements, listSwings } from './swings.js';
 
 const SUMMARY_COLUMNS = [
-  'swingCount', 'greenCount', 'yellowCount', 'redCount', 'qualityScore', 'avgSpeed', 'consistency',
-  'smoothnessScore', 'speedScore', 'followThroughScore',
+  'swingCount', 'greenCount', 'yellowCount', 'redCount', 'meanScore', 'qualityScore', 'avgSpeed',
+  'consistency', 'smoothnessScore', 'speedScore', 'followThroughScore',
 ];
+const TIME_COLUMNS = ['importedAt', 'editedAt', ...EDIT_TIME_COLUMNS];
 const SESSION_COLUMNS = [
-  'id', 'profileId', 'kind', 'startedAt', 'endedAt', 'utcOffsetMinutes', 'weekIndex', 'skillLevel',
-  'avgHeartRate', 'calories', 'healthWorkoutId', 'healthState', 'matchFormat', 'matchResult',
-  'drillType', 'opponentName', 'opponentKey', 'notes', 'syncState', 'maxSpeed', 'topShotType',
-  'myGameCount', 'oppGameCount', 'importedAt', 'originalProfileId', ...SUMMARY_COLUMNS,
+  'id', 'profileId', 'originalProfileId', 'kind', 'startedAt', 'endedAt', 'playIntervals',
+  'playedMs', 'utcOffsetMinutes', 'weekIndex', 'skillLevel', 'gradingVersion', 'avgHeartRate',
+  'calories', 'healthWorkoutId', 'healthState', 'matchFormat', 'matchResult', 'retiredPlayer',
+  'myGameCount', 'oppGameCount', 'gameScores', 'drillType', 'drill', 'opponentName', 'opponentKey',
+  'notes', 'syncState', 'maxSpeed', 'topShotType', ...TIME_COLUMNS, ...SUMMARY_COLUMNS,
 ];
-const CHILD_COLUMNS = {
-  swings: [
-    'id', 't', 'type', 'strokeSide', 'confidence', 'grade', 'score', 'smoothnessScore', 'speedScore',
-    'followThroughScore', 'peakSpeed', 'wristPath',
-  ],
-  games: ['id', 'gameIndex', 'myPoints', 'oppPoints', 'winner'],
-  points: ['id', 'gameId', 'seq', 'winner', 'server', 'box', 'undone', 'scoredAt'],
-  tips: ['id', 'shotType', 'level', 'text', 'code', 'parameters'],
-};
-
-/**
- * Android runs a query again for each 2 MB cursor window that its result fills.
- * A swing takes about 400 bytes there, so a page of this size stays inside one window.
- */
-const CHILD_PAGE_ROW_COUNT = 2500;
-
-function createChildStatements(tableName, sessionId, rows) {
-  return createInsertStatements(
-    tableName,
-    ['sessionId', 'position', ...CHILD_COLUMNS[tableName]],
-    rows.map((row, position) => ({ ...row, sessionId, position })),
-  );
-}
+const SHOT_COLUMNS = ['sessionId', 'shotType', 'referenceSpeed', ...SUMMARY_COLUMNS];
+const MEASUREMENT_COLUMNS = [
+  'sessionId', 'shotType', 'strokeSide', 'measurement', 'swingCount', 'mean', 'standardDeviation',
+];
+const TIPS_TABLE = { tableName: 'tips', columns: ['id', 'shotType', 'level', 'text', 'code', 'parameters'] };
 
 function findMaxSpeed(swings) {
   if (swings.length === 0) return null;
   return swings.reduce((maxSpeed, swing) => Math.max(maxSpeed, swing.peakSpeed), 0);
 }
 
-/** Returns the statements that insert a session, its children and the summaries of its swings. */
-export function createRecordStatements({
-  session, swings, games, points, tips,
-}) {
-  const sessionId = session.id;
-  const shotSummaries = summarizeShots(swings).map((summary) => ({ ...summary, sessionId }));
-  const sessionRow = {
+function getMeanReferenceSpeed(swings, shotType) {
+  const speeds = swings
+    .filter((swing) => swing.type === shotType && isConfidentSwing(swing))
+    .map((swing) => swing.referenceSpeed)
+    .filter(Number.isFinite);
+  return speeds.length === 0 ? null : speeds.reduce((sum, speed) => sum + speed) / speeds.length;
+}
+
+function createSessionRow(record, shotSummaries) {
+  const { session, swings, editTimes } = record;
+  return {
+    ...Object.fromEntries(TIME_COLUMNS.map((column) => [column, 0])),
     ...summarizeSwings(swings),
-    // History is never regraded: the watch's qualityScore, avgSpeed and consistency stand.
     ...session,
-    originalProfileId: session.originalProfileId ?? null,
-    importedAt: Date.now(),
-    weekIndex: getWeekIndex(session.startedAt, session.utcOffsetMinutes),
+    ...editTimes,
+    ...createMatchColumns(record),
+    ...createOpponentColumns(session.opponentName),
+    playIntervals: JSON.stringify(session.playIntervals),
     matchFormat: JSON.stringify(session.matchFormat),
-    opponentKey: session.opponentName && getNameKey(session.opponentName),
+    drill: JSON.stringify(session.drill),
+    playedMs: getPlayedMs(session),
+    weekIndex: getWeekIndex(session.startedAt, session.utcOffsetMinutes),
     maxSpeed: findMaxSpeed(swings),
-    topShotType: findTopShot(shotSummaries)?.shotType ?? null,
-    myGameCount: countGamesWon(games, 'me'),
-    oppGameCount: countGamesWon(games, 'opp'),
+    topShotType: findTopShot(shotSummaries)?.shotType,
   };
+}
+
+/** Returns the statements that insert a session, its children and the summaries of its swings. */
+export function createRecordStatements(record) {
+  const { session, swings, tips } = record;
+  const sessionId = session.id;
+  const shotRows = summarizeShots(swings).map((summary) => ({
+    ...summary, sessionId, referenceSpeed: getMeanReferenceSpeed(swings, summary.shotType),
+  }));
+  const measurementRows = summarizeMeasurements(swings).map((row) => ({ ...row, sessionId }));
   const heartRateRow = { sessionId, samples: JSON.stringify(session.heartRateSamples) };
-  const gameRows = games.map((game) => ({ ...game, gameIndex: game.index }));
-  const pointRows = points.map((point) => ({ ...point, undone: Number(point.undone) }));
   const tipRows = tips.map((tip) => ({ ...tip, parameters: JSON.stringify(tip.parameters) }));
   return [
-    ...createInsertStatements('sessions', SESSION_COLUMNS, [sessionRow]),
+    ...createInsertStatements('sessions', SESSION_COLUMNS, [createSessionRow(record, shotRows)]),
     ...createInsertStatements('heartRates', ['sessionId', 'samples'], [heartRateRow]),
-    ...createInsertStatements('shotSummaries', ['sessionId', 'shotType', ...SUMMARY_COLUMNS], shotSummaries),
-    ...createChildStatements('swings', sessionId, swings),
-    ...createChildStatements('games', sessionId, gameRows),
-    ...createChildStatements('points', sessionId, pointRows),
-    ...createChildStatements('tips', sessionId, tipRows),
+    ...createInsertStatements('shotSummaries', SHOT_COLUMNS, shotRows),
+    ...createInsertStatements('measurementSummaries', MEASUREMENT_COLUMNS, measurementRows),
+    ...createSwingStatements(sessionId, swings),
+    ...createMatchStatements(record),
+    ...createChildStatements(TIPS_TABLE, sessionId, tipRows),
   ];
 }
 
-async function listChildRows(database, tableName, sessionId) {
-  const rows = [];
-  let page;
-  do {
-    page = await database.executeSql(
-      `SELECT sessionId, ${CHILD_COLUMNS[tableName].join(', ')} FROM ${tableName}
-        WHERE sessionId = ? AND position >= ? ORDER BY position LIMIT ${CHILD_PAGE_ROW_COUNT}`,
-      [sessionId, rows.length],
-    );
-    rows.push(...page);
-  } while (page.length === CHILD_PAGE_ROW_COUNT);
-  return rows;
+async function listTips(database, sessionId) {
+  const rows = await listChildRows(database, TIPS_TABLE, sessionId);
+  return rows.map((row) => ({ ...row, sessionId, parameters: JSON.parse(row.parameters) }));
 }
 
-/** Returns the session with its heartRateSamples, or null when sessionId is unknown. */
+/** Returns the result of getSession with heartRateSamples, or null when sessionId is unknown. */
 export async function getSessionWithHeartRate(database, sessionId) {
-  const [row] = await database.executeSql(
-    `SELECT sessions.*, heartRates.samples AS heartRateSamples
-      FROM sessions JOIN heartRates ON heartRates.sessionId = sessions.id WHERE sessions.id = ?`,
-    [sessionId],
-  );
-  if (!row) return null;
-  return { ...decodeSessionRow(row), heartRateSamples: JSON.parse(row.heartRateSamples) };
+  const session = await getSession(database, sessionId);
+  const [heartRate] = await database.executeSql('SELECT samples FROM heartRates WHERE sessionId = ?', [sessionId]);
+  if (!session || !heartRate) return null;
+  return { ...session, heartRateSamples: JSON.parse(heartRate.samples) };
 }
 
 /** Returns `{ session, swings, games, points, tips }`, or null when sessionId is unknown. */
 export async function getSessionRecord(database, sessionId) {
-  const swings = await listChildRows(database, 'swings', sessionId);
-  const games = await listChildRows(database, 'games', sessionId);
-  const points = await listChildRows(database, 'points', sessionId);
-  const tips = await listChildRows(database, 'tips', sessionId);
+  const children = {
+    swings: await listSwings(database, sessionId),
+    games: await listGames(database, sessionId),
+    points: await listPoints(database, sessionId),
+    tips: await listTips(database, sessionId),
+  };
   // Read last, so that a concurrent delete gives null rather than a session without children.
   const session = await getSessionWithHeartRate(database, sessionId);
-  if (!session) return null;
-  return {
-    session,
-    swings,
-    games: games.map(({ gameIndex, ...game }) => ({ ...game, index: gameIndex })),
-    points: points.map(({ sessionId: _, ...point }) => ({ ...point, undone: point.undone === 1 })),
-    tips: tips.map((tip) => ({ ...tip, parameters: JSON.parse(tip.parameters) })),
-  };
+  return session && { session, ...children };
 }

@@ -1,35 +1,47 @@
-import { nameSchema, notesSchema } from '@tinless/core';
+import {
+  cleanName, createListSchema, getNameKey, nameSchema, notesSchema, OWNER_PROFILE_ID, pointSchema,
+  SESSION_LIMITS,
+} from '@tinless/core';
 import * as v from 'valibot';
-import { getNameKey } from '../utils/getNameKey.js';
-import { unlockAchievements } from './achievements.js';
+import { pruneSeenAchievements } from './achievements.js';
+import { createEditStatements } from './sessionEdits.js';
 
 const SESSION_PAGE_SIZE = 30;
 const FIRST_PAGE_CURSOR = { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
 
-const SELECT_SESSIONS = `SELECT sessions.*,
-  (SELECT name FROM profiles WHERE profiles.id = sessions.profileId) AS profileName FROM sessions`;
+// CROSS JOIN fixes the join order, so that an index of sessions bounds the query.
+const SELECT_SESSIONS = `SELECT sessions.*, profiles.name AS profileName, profiles.kind AS profileKind
+  FROM sessions CROSS JOIN profiles ON profiles.id = sessions.profileId`;
 
 export function decodeSessionRow(row) {
-  return { ...row, matchFormat: JSON.parse(row.matchFormat) };
+  return {
+    ...row,
+    playIntervals: JSON.parse(row.playIntervals),
+    matchFormat: JSON.parse(row.matchFormat),
+    gameScores: JSON.parse(row.gameScores),
+    drill: JSON.parse(row.drill),
+  };
 }
 
-/** Returns the session with its summary figures and profileName, or null for an unknown id. */
+/** Returns the session with its summary, profileName and profileKind, or null for an unknown id. */
 export async function getSession(database, sessionId) {
-  const [row] = await database.executeSql(`${SELECT_SESSIONS} WHERE id = ?`, [sessionId]);
+  const [row] = await database.executeSql(`${SELECT_SESSIONS} WHERE sessions.id = ?`, [sessionId]);
   return row ? decodeSessionRow(row) : null;
 }
 
 /**
- * Returns `{ sessions, nextCursor }`, newest first. A null profileId selects every profile,
- * a null cursor selects the first page, and nextCursor is null on the last page.
+ * Returns `{ sessions, nextCursor }`, newest first. A null profileId or opponentName does not
+ * filter, a null cursor selects the first page, and nextCursor is null on the last page.
  */
-export async function listSessionPage(database, { profileId = null, cursor = null } = {}) {
+export async function listSessionPage(database, { profileId, opponentName, cursor } = {}) {
   const { startedAt, id } = cursor ?? FIRST_PAGE_CURSOR;
+  const opponentKey = opponentName && getNameKey(opponentName);
+  const filters = Object.entries({ profileId, opponentKey }).filter(([, value]) => value);
   const rows = await database.executeSql(
-    `${SELECT_SESSIONS}
-      WHERE startedAt <= ? AND (startedAt < ? OR id < ?) ${profileId ? 'AND profileId = ?' : ''}
-      ORDER BY startedAt DESC, id DESC LIMIT ${SESSION_PAGE_SIZE + 1}`,
-    [startedAt, startedAt, id, ...(profileId ? [profileId] : [])],
+    `${SELECT_SESSIONS} WHERE startedAt <= ? AND (startedAt < ? OR sessions.id < ?)
+      ${filters.map(([column]) => `AND ${column} = ?`).join(' ')}
+      ORDER BY startedAt DESC, sessions.id DESC LIMIT ${SESSION_PAGE_SIZE + 1}`,
+    [startedAt, startedAt, id, ...filters.map(([, value]) => value)],
   );
   const sessions = rows.slice(0, SESSION_PAGE_SIZE).map(decodeSessionRow);
   if (rows.length <= SESSION_PAGE_SIZE) return { sessions, nextCursor: null };
@@ -37,17 +49,9 @@ export async function listSessionPage(database, { profileId = null, cursor = nul
   return { sessions, nextCursor: { startedAt: lastSession.startedAt, id: lastSession.id } };
 }
 
-export async function countSessionsImportedAfter(database, epochMs) {
-  const [{ sessionCount }] = await database.executeSql(
-    'SELECT COUNT(*) AS sessionCount FROM sessions WHERE importedAt > ?',
-    [epochMs],
-  );
-  return sessionCount;
-}
-
 /** Awaits visitSession(session, visitedFraction) for every session, newest first, page by page. */
 export async function visitSessions(database, visitSession) {
-  const sessionCount = await countSessionsImportedAfter(database, 0);
+  const [{ sessionCount }] = await database.executeSql('SELECT COUNT(*) AS sessionCount FROM sessions');
   let visitedCount = 0;
   let cursor = null;
   do {
@@ -61,30 +65,48 @@ export async function visitSessions(database, visitSession) {
 }
 
 export async function updateSessionNotes(database, { sessionId, notes }) {
-  await database.executeSql(
-    'UPDATE sessions SET notes = ? WHERE id = ?',
-    [v.parse(notesSchema, notes), sessionId],
-  );
+  const session = { id: sessionId, notes: v.parse(notesSchema, notes) };
+  await database.sqlBatch(createEditStatements('notesUpdatedAt', { session }));
 }
 
 /** A null or blank opponentName removes the opponent. */
 export async function updateSessionOpponent(database, { sessionId, opponentName }) {
-  const name = opponentName?.trim() ? v.parse(nameSchema, opponentName) : null;
-  await database.executeSql(
-    'UPDATE sessions SET opponentName = ?, opponentKey = ? WHERE id = ?',
-    [name, name && getNameKey(name), sessionId],
-  );
+  const name = cleanName(opponentName ?? '');
+  const session = { id: sessionId, opponentName: name && v.parse(nameSchema, name) };
+  await database.sqlBatch(createEditStatements('opponentUpdatedAt', { session }));
 }
 
-export async function moveSession(database, { sessionId, profileId }) {
-  await database.executeSql(
-    'UPDATE sessions SET profileId = ?, originalProfileId = NULL WHERE id = ?',
-    [profileId, sessionId],
-  );
-  await unlockAchievements(database, profileId);
+/** Replaces the result, games and point log of a match with the output of createMatchRows. */
+export async function updateSessionMatch(database, {
+  sessionId, matchResult, retiredPlayer, games, points,
+}) {
+  await database.sqlBatch(createEditStatements('matchUpdatedAt', {
+    session: { id: sessionId, matchResult, retiredPlayer },
+    games,
+    points: v.parse(createListSchema(pointSchema, SESSION_LIMITS.pointCount), points),
+  }));
 }
 
-/** Deletes the session. Foreign keys delete its children, and a trigger writes its tombstone. */
-export async function deleteSession(database, sessionId) {
-  await database.executeSql('DELETE FROM sessions WHERE id = ?', [sessionId]);
+/** Runs statements that take sessionId out of its profile, which can withdraw achievements. */
+async function removeFromProfile(database, sessionId, statements) {
+  const session = await getSession(database, sessionId);
+  if (!session) return;
+  await database.sqlBatch(statements);
+  await pruneSeenAchievements(database, session.profileId);
+}
+
+/** A move to the owner sets healthState to 'pending', unless the workout is already written. */
+export function moveSession(database, { sessionId, profileId }) {
+  return removeFromProfile(database, sessionId, [
+    ...createEditStatements('profileUpdatedAt', { session: { id: sessionId, profileId } }),
+    [
+      "UPDATE sessions SET healthState = 'pending' WHERE id = ? AND profileId = ? AND healthState = 'skipped'",
+      [sessionId, OWNER_PROFILE_ID],
+    ],
+  ]);
+}
+
+/** Foreign keys delete the session's children, and a trigger writes its tombstone. */
+export function deleteSession(database, sessionId) {
+  return removeFromProfile(database, sessionId, [['DELETE FROM sessions WHERE id = ?', [sessionId]]]);
 }

@@ -1,31 +1,18 @@
-import { RECENT_WEEK_COUNT, summarizeStreak, summarizeWeek } from '@tinless/core';
+import { summarizeStreak, summarizeWeek } from '@tinless/core';
 
-/** Returns the length of the profile's longest streak, in weeks. */
-export async function getBestWeekCount(database, profileId) {
-  const [run] = await database.executeSql(
-    `SELECT lastWeekIndex - firstWeekIndex + 1 AS weekCount FROM weekRuns
-      WHERE profileId = ? ORDER BY lastWeekIndex - firstWeekIndex DESC LIMIT 1`,
-    [profileId],
-  );
-  return run?.weekCount ?? 0;
-}
-
-/** Returns the result of summarizeStreak as of weekIndex, plus bestWeekCount. */
+/** Returns the result of summarizeStreak as of weekIndex. */
 export async function loadStreak(database, { profileId, weekIndex }) {
-  const recentRuns = await database.executeSql(
-    'SELECT firstWeekIndex, lastWeekIndex FROM weekRuns WHERE profileId = ? AND lastWeekIndex > ?',
-    [profileId, weekIndex - RECENT_WEEK_COUNT],
-  );
-  const bestWeekCount = await getBestWeekCount(database, profileId);
-  return { ...summarizeStreak(recentRuns, weekIndex), bestWeekCount };
+  const rows = await database.executeSql('SELECT DISTINCT weekIndex FROM sessions WHERE profileId = ?', [profileId]);
+  return summarizeStreak(rows.map((row) => row.weekIndex), weekIndex);
 }
 
-/** Returns the result of summarizeWeek for the profile's sessions in weekIndex. */
+/** Returns the result of summarizeWeek for weekIndex. A null profileId selects every profile. */
 export async function loadWeekSummary(database, { profileId, weekIndex }) {
+  // Listing every profile lets SQLite use the index on (profileId, weekIndex).
   const sessions = await database.executeSql(
-    `SELECT startedAt, endedAt, utcOffsetMinutes, swingCount FROM sessions
-      WHERE profileId = ? AND weekIndex = ?`,
-    [profileId, weekIndex],
+    `SELECT startedAt, utcOffsetMinutes, playedMs, swingCount FROM sessions
+      WHERE weekIndex = ? AND profileId IN (${profileId ? '?' : 'SELECT id FROM profiles'})`,
+    profileId ? [weekIndex, profileId] : [weekIndex],
   );
   return summarizeWeek(sessions);
 }

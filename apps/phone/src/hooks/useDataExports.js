@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabase } from '../context/DatabaseContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useSettings } from '../context/SettingsContext.js';
-import { countSessionsImportedAfter } from '../database/sessions.js';
+import { countChangedSessions } from '../database/backup.js';
 import { writeCsvFile } from '../services/backup/exportCsv.js';
 import { writeBackupFile } from '../services/backup/exportFiles.js';
 import { loadLastBackupTime, saveLastBackupTime } from '../services/backup/lastBackupStore.js';
@@ -15,7 +15,7 @@ export function useLastBackup() {
   return useDatabaseQuery(['lastBackup'], async (database) => {
     const createdAt = await loadLastBackupTime(keyValueStore);
     if (createdAt === null) return null;
-    return { createdAt, newSessionCount: await countSessionsImportedAfter(database, createdAt) };
+    return { createdAt, newSessionCount: await countChangedSessions(database, createdAt) };
   });
 }
 

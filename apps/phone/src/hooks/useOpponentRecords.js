@@ -1,4 +1,4 @@
-import { listOpponentRecords, loadHeadToHead } from '../database/opponentRecords.js';
+import { getOpponentRecord, listOpponentRecords, loadHeadToHead } from '../database/opponentRecords.js';
 import { useDatabaseQuery } from './useDatabaseQuery.js';
 
 export function useOpponentRecords(profileId) {
@@ -6,6 +6,11 @@ export function useOpponentRecords(profileId) {
     ['opponentRecords', profileId],
     (database) => listOpponentRecords(database, profileId),
   );
+}
+
+/** filter is `{ profileId, opponentName }`. data is the result of getOpponentRecord. */
+export function useOpponentRecord(filter) {
+  return useDatabaseQuery(['opponentRecord', filter], (database) => getOpponentRecord(database, filter));
 }
 
 /** filter is `{ profileId, opponentName }`. data is the result of loadHeadToHead. */

@@ -1,8 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDatabase } from '../context/DatabaseContext.js';
+import { useSync } from '../context/SyncContext.js';
 import { getSessionRecord } from '../database/sessionRecords.js';
 import {
-  deleteSession, listSessionPage, moveSession, updateSessionNotes, updateSessionOpponent,
+  deleteSession, listSessionPage, moveSession, updateSessionMatch, updateSessionNotes,
+  updateSessionOpponent,
 } from '../database/sessions.js';
 import {
   DATABASE_QUERY_KEY, DATABASE_QUERY_OPTIONS, useDatabaseMutation, useDatabaseQuery,
@@ -12,13 +14,15 @@ function flattenPages({ pages }) {
   return pages.flatMap((page) => page.sessions);
 }
 
-/** data is the loaded sessions, newest first. A null profileId selects every profile. */
-export function useSessionPages(profileId) {
+/** data is the loaded sessions, newest first. A null argument does not filter. */
+export function useSessionPages(profileId, opponentName = null) {
   const database = useDatabase();
   return useInfiniteQuery({
     ...DATABASE_QUERY_OPTIONS,
-    queryKey: [...DATABASE_QUERY_KEY, 'sessionPages', profileId],
-    queryFn: ({ pageParam }) => listSessionPage(database, { profileId, cursor: pageParam }),
+    queryKey: [...DATABASE_QUERY_KEY, 'sessionPages', profileId, opponentName],
+    queryFn: ({ pageParam }) => (
+      listSessionPage(database, { profileId, opponentName, cursor: pageParam })
+    ),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
@@ -43,9 +47,18 @@ export function useUpdateSessionOpponent() {
   return useDatabaseMutation(updateSessionOpponent);
 }
 
-/** Takes `{ sessionId, profileId }`. */
+/** Takes `{ sessionId, matchResult, retiredPlayer, games, points }`. */
+export function useUpdateSessionMatch() {
+  return useDatabaseMutation(updateSessionMatch);
+}
+
+/** Takes `{ sessionId, profileId }`. The sync that follows writes a pending workout. */
 export function useMoveSession() {
-  return useDatabaseMutation(moveSession);
+  const { syncNow } = useSync();
+  return useDatabaseMutation(async (database, variables) => {
+    await moveSession(database, variables);
+    syncNow();
+  });
 }
 
 /** Takes a sessionId. */

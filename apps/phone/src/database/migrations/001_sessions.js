@@ -1,5 +1,3 @@
-import { DEFAULT_SKILL_LEVEL, OWNER_PROFILE_ID } from '@tinless/core';
-
 // Columns have the names of their JavaScript fields. A child row is keyed by its session and its
 // position in the record, so that one session's rows are stored together and in order.
 // opponentKey is getNameKey(opponentName), because SQLite folds the case of ASCII letters only.
@@ -19,7 +17,7 @@ export default [
     sessionCount INTEGER NOT NULL DEFAULT 0
   )`,
   `INSERT INTO profiles (id, name, skillLevel, createdAt)
-    VALUES ('${OWNER_PROFILE_ID}', 'Me', '${DEFAULT_SKILL_LEVEL}', 0)`,
+    VALUES ('owner', 'Me', 'intermediate', 0)`,
 
   `CREATE TABLE sessions (
     id TEXT PRIMARY KEY NOT NULL,

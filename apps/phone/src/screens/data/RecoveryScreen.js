@@ -49,7 +49,7 @@ export default function RecoveryScreen({ failure, isRetrying, onRetry }) {
       {failure.kind === 'failed' && (
         <TipCard title={t('data:recovery.lastResortTitle')} body={t('data:recovery.lastResort')}>
           <AppText variant="footnote" color="textMuted" selectable>
-            {t('data:recovery.details', { reason: failure.reason })}
+            {t('data:recovery.details', { reason: failure.error.message })}
           </AppText>
         </TipCard>
       )}
@@ -60,7 +60,7 @@ export default function RecoveryScreen({ failure, isRetrying, onRetry }) {
 RecoveryScreen.propTypes = {
   failure: PropTypes.shape({
     kind: PropTypes.oneOf(['failed', 'newerVersion']).isRequired,
-    reason: PropTypes.string,
+    error: PropTypes.shape({ message: PropTypes.string }),
   }).isRequired,
   isRetrying: PropTypes.bool.isRequired,
   onRetry: PropTypes.func.isRequired,

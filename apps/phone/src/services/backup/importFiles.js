@@ -22,7 +22,7 @@ export async function restoreBackup({
       await restoreProfile(database, line);
       readProfileIds.add(line.id);
     } else if (line?.kind === 'session') {
-      const result = await importSessionRecord(database, line, 'file');
+      const result = await importSessionRecord(database, line, 'ownBackup');
       readSessionIds.add(line.session.id);
       if (result.kind === 'imported') importedCount += 1;
       else await restoreSessionEdits(database, line.session);
@@ -40,5 +40,5 @@ export async function restoreBackup({
 
 /** Stores another player's session under profileId. Returns the result of importSessionRecord. */
 export function importSharedSession(database, { record, profileId }) {
-  return importSessionRecord(database, { ...record, session: { ...record.session, profileId } }, 'file');
+  return importSessionRecord(database, { ...record, session: { ...record.session, profileId } }, 'playerFile');
 }

@@ -1,31 +1,53 @@
 import { describe, expect, it } from 'vitest';
-import { findSessionReachingTotal, selectFeaturedAchievements, summarizeAchievements } from '@tinless/core';
+import { selectFeaturedAchievements, summarizeAchievements } from '@tinless/core';
+
+function createSession(overrides) {
+  return {
+    startedAt: 1,
+    utcOffsetMinutes: 0,
+    weekIndex: 0,
+    playedMs: 0,
+    swingCount: 0,
+    greenCount: 0,
+    qualityScore: null,
+    drillType: null,
+    matchResult: null,
+    retiredPlayer: null,
+    myGameCount: 0,
+    oppGameCount: 0,
+    ...overrides,
+  };
+}
+
+function listUnlockedCodes(sessionOverrides) {
+  const { unlocked } = summarizeAchievements(sessionOverrides.map(createSession));
+  return unlocked.map(({ code }) => code);
+}
 
 describe('summarizeAchievements', () => {
   it('lists unlocked achievements newest first', () => {
-    const rows = [{ code: 'firstSession', unlockedAt: 1 }, { code: 'firstWin', unlockedAt: 2 }];
-
-    const { unlocked } = summarizeAchievements(rows, {});
-
-    expect(unlocked.map(({ code }) => code)).toEqual(['firstWin', 'firstSession']);
+    expect(listUnlockedCodes([{ startedAt: 1 }, { startedAt: 2, greenCount: 100 }]))
+      .toEqual(['hundredGreens', 'firstSession']);
   });
 
   it('lists the locked achievement nearest to its target first', () => {
-    const { locked } = summarizeAchievements([], { greenCount: 40, drillCount: 4 });
+    const { locked } = summarizeAchievements(Array(4).fill(createSession({ drillType: 'drop' })));
 
     expect(locked[0]).toMatchObject({ code: 'fiveDrills', progress: 4, target: 5 });
   });
-});
 
-describe('findSessionReachingTotal', () => {
-  const sessions = [{ amount: 60 }, { amount: 40 }, { amount: 5 }];
-
-  it('returns the session that brings the total to the target', () => {
-    expect(findSessionReachingTotal(sessions, 100)).toBe(sessions[1]);
+  it.each([
+    ['a single game', { myGameCount: 1 }],
+    ['a retirement at 2–0', { myGameCount: 2, retiredPlayer: 'opp' }],
+    ['a retirement at 2–1', { myGameCount: 2, oppGameCount: 1, retiredPlayer: 'opp' }],
+  ])('counts %s as a win but not as a straight-games or deciding-game win', (_, overrides) => {
+    expect(listUnlockedCodes([{ matchResult: 'won', ...overrides }])).toEqual(['firstSession', 'firstWin']);
   });
 
-  it('returns null while the total is below the target', () => {
-    expect(findSessionReachingTotal(sessions, 106)).toBeNull();
+  it('rounds minuteCount after adding playedMs', () => {
+    const { locked } = summarizeAchievements(Array(4).fill(createSession({ playedMs: 90000 })));
+
+    expect(locked.find(({ code }) => code === 'thousandMinutes').progress).toBe(6);
   });
 });
 

@@ -3,8 +3,7 @@ import { summarizeWeek } from '@tinless/core';
 import { parseLocalTime } from '../../../../../test/factories/time.js';
 
 function createSession(localTime) {
-  const time = parseLocalTime(localTime);
-  return { ...time, endedAt: time.startedAt + 1000, swingCount: 300 };
+  return { ...parseLocalTime(localTime), playedMs: 1000, swingCount: 300 };
 }
 
 describe('summarizeWeek', () => {

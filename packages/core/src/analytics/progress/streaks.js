@@ -1,24 +1,27 @@
-export const RECENT_WEEK_COUNT = 8;
+const RECENT_WEEK_COUNT = 8;
 
-function findRun(weekRuns, weekIndex) {
-  return weekRuns.find((run) => run.firstWeekIndex <= weekIndex && weekIndex <= run.lastWeekIndex);
+/** Maps each of weekIndexes to the number of consecutive played weeks that end with it. */
+export function getStreakLengths(weekIndexes) {
+  const lengthByWeekIndex = new Map();
+  for (const weekIndex of [...weekIndexes].sort((first, second) => first - second)) {
+    lengthByWeekIndex.set(weekIndex, (lengthByWeekIndex.get(weekIndex - 1) ?? 0) + 1);
+  }
+  return lengthByWeekIndex;
 }
 
 /**
- * Returns the streak as of currentWeekIndex, which does not break it while it has no session.
- * weekRuns lists maximal runs of consecutive played weeks as { firstWeekIndex, lastWeekIndex }.
- * recentWeeks ends with the current week.
+ * Returns the streak of the played weekIndexes as of currentWeekIndex. A current week without a
+ * session does not end the streak. The last item of recentWeeks is the current week.
  */
-export function summarizeStreak(weekRuns, currentWeekIndex) {
-  const hasPlayedThisWeek = findRun(weekRuns, currentWeekIndex) !== undefined;
-  const lastWeekIndex = hasPlayedThisWeek ? currentWeekIndex : currentWeekIndex - 1;
-  const currentRun = findRun(weekRuns, lastWeekIndex);
+export function summarizeStreak(weekIndexes, currentWeekIndex) {
+  const lengths = getStreakLengths(weekIndexes);
   return {
-    currentWeekCount: currentRun ? lastWeekIndex - currentRun.firstWeekIndex + 1 : 0,
-    hasPlayedThisWeek,
+    currentWeekCount: lengths.get(currentWeekIndex) ?? lengths.get(currentWeekIndex - 1) ?? 0,
+    bestWeekCount: Math.max(0, ...lengths.values()),
+    hasPlayedThisWeek: lengths.has(currentWeekIndex),
     recentWeeks: Array.from({ length: RECENT_WEEK_COUNT }, (_, offset) => {
       const weekIndex = currentWeekIndex - RECENT_WEEK_COUNT + 1 + offset;
-      return { weekIndex, isPlayed: findRun(weekRuns, weekIndex) !== undefined };
+      return { weekIndex, isPlayed: lengths.has(weekIndex) };
     }),
   };
 }

@@ -8,7 +8,7 @@ export function summarizeWeek(sessions) {
   );
   return {
     sessionCount: sessions.length,
-    durationMs: sum(sessions.map((session) => session.endedAt - session.startedAt)),
+    durationMs: sum(sessions.map((session) => session.playedMs)),
     swingCount: sum(sessions.map((session) => session.swingCount)),
     playedDays: Array.from({ length: DAYS_PER_WEEK }, (_, index) => weekdayIndexes.includes(index)),
   };
