@@ -2,6 +2,7 @@ export * from './achievements.js';
 export * from './calendar.js';
 export * from './change.js';
 export * from './duration.js';
+export * from './focus.js';
 export * from './opponents.js';
 export * from './ranges.js';
 export * from './streaks.js';

@@ -1,0 +1,88 @@
+import { getTargetZone } from '../../motion/grading.js';
+import { assessChanges, getZoneDistance, hasChanged } from './change.js';
+import { MIN_CHANGE_SWING_COUNT } from './subjects.js';
+
+export const FOCUS_DRILL_SETS = { setCount: 3, setSize: 20 };
+
+/** Each figure covers this many of the latest sessions, so that a long focus shows recent form. */
+export const FOCUS_SESSION_COUNT = 8;
+
+/** Sessions since the start that a claim of change needs, and that a final status needs. */
+const MIN_TESTED_SESSION_COUNT = 2;
+const MIN_SETTLED_SESSION_COUNT = 3;
+
+const isMatch = (row) => row.kind === 'match';
+const isDrill = (row) => row.drillType !== null;
+const takeLatest = (rows) => rows.slice(-FOCUS_SESSION_COUNT);
+
+/** Returns the rows most like match play: enough matches, else all but drills, else drills. */
+function selectReferenceRows(rows) {
+  const matchRows = rows.filter(isMatch);
+  if (matchRows.length >= MIN_SETTLED_SESSION_COUNT) return takeLatest(matchRows);
+  return takeLatest(rows.every(isDrill) ? rows : rows.filter((row) => !isDrill(row)));
+}
+
+/** Returns 'better', 'worse' or 'overshot' for a change against zone, or null for no change. */
+function rateFocusChange(change, zone) {
+  if (!hasChanged(change) || change.later.sessionCount < MIN_TESTED_SESSION_COUNT) return null;
+  const min = zone.min ?? -Infinity;
+  const max = zone.max ?? Infinity;
+  const shouldIncrease = change.earlier.mean - min < max - change.earlier.mean;
+  if (shouldIncrease !== (change.status === 'increased')) return 'worse';
+  const isPastZone = shouldIncrease ? change.later.mean > max : change.later.mean < min;
+  return isPastZone ? 'overshot' : 'better';
+}
+
+function getFocusStatus({ practiceChange, matchChange, zone }) {
+  const isSettled = (change) => change.later.sessionCount >= MIN_SETTLED_SESSION_COUNT
+    && change.later.swingCount >= MIN_CHANGE_SWING_COUNT;
+  const isOnTarget = isSettled(matchChange) && getZoneDistance(matchChange.later.mean, zone) === 0;
+  const matchRating = rateFocusChange(matchChange, zone);
+  const practiceRating = rateFocusChange(practiceChange, zone);
+
+  if (matchRating === 'better' && isOnTarget) return 'reached';
+  if (matchRating) return `${matchRating}InMatches`;
+  if (isOnTarget) return 'onTarget';
+  if (practiceRating) return `${practiceRating}InPractice`;
+  const settledChanges = [practiceChange, matchChange].filter(isSettled);
+  if (settledChanges.length === 0) return 'tooEarly';
+  return settledChanges.some(({ status }) => status === 'steady') ? 'steady' : 'noReference';
+}
+
+/**
+ * Assesses focus from rows: one summarizeMeasurements row of its subject for each session, oldest
+ * first, with the session's sessionId, startedAt, kind and drillType. The source session is left
+ * out of the test, because it was selected for being poor.
+ *
+ * Returns zone, the summaries `before`, `practice` (drills included) and `matches`, rowsByGroup
+ * with the rows of each, and a status:
+ * - tooEarly, steady, or noReference when nothing earlier can be compared.
+ * - better, worse or overshot, with the suffix InPractice or InMatches.
+ * - reached (better) or onTarget (no change found), once the mean in matches is inside zone.
+ */
+export function assessFocus({ focus, rows, skillLevel }) {
+  const isSource = (row) => row.sessionId === focus.sourceSessionId;
+  const otherRows = rows.filter((row) => !isSource(row));
+  const laterRows = otherRows.filter((row) => row.startedAt >= focus.startedAt);
+  const practiceRows = laterRows.filter((row) => !isMatch(row));
+  const matchRows = laterRows.filter(isMatch);
+  const referenceRows = selectReferenceRows(
+    otherRows.filter((row) => row.startedAt < focus.startedAt),
+  );
+  const beforeRows = referenceRows.length > 0 ? referenceRows : rows.filter(isSource);
+
+  const assessGroup = (earlierRows, groupRows) => assessChanges({
+    earlierRows, laterRows: takeLatest(groupRows), subjects: [focus], familyCount: 2,
+  })[0];
+  const practiceChange = assessGroup(referenceRows, practiceRows);
+  const matchChange = assessGroup(referenceRows.filter((row) => !isDrill(row)), matchRows);
+  const zone = getTargetZone({ ...focus, skillLevel });
+  return {
+    status: getFocusStatus({ practiceChange, matchChange, zone }),
+    zone,
+    before: assessGroup(beforeRows, []).earlier,
+    practice: practiceChange.later,
+    matches: matchChange.later,
+    rowsByGroup: { before: beforeRows, practice: practiceRows, matches: matchRows },
+  };
+}
