@@ -91,7 +91,8 @@ module.exports = {
       ],
       env: { browser: true },
     },
-    { files: ['apps/*/__tests__/**'], env: { jest: true } },
+    { files: ['apps/*/__tests__/**', 'test/*.setup.js'], env: { jest: true } },
+    { files: ['test/checkPropTypes.setup.js'], rules: { 'no-console': 'off', 'react/forbid-foreign-prop-types': 'off' } },
     { files: ['dev/**', 'tools/**'], rules: { 'no-console': 'off' } },
     {
       // Development code uses any workspace and any of the workspaces' dependencies.

@@ -19,6 +19,7 @@ function createProject(appName, setupFiles) {
     roots: [`<rootDir>/apps/${appName}/__tests__`],
     testMatch: ['**/*.test.js'],
     setupFiles,
+    setupFilesAfterEnv: ['<rootDir>/test/checkPropTypes.setup.js'],
     transform: {
       '\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${__dirname}/apps/${appName}/babel.config.cjs` }],
     },
