@@ -6,6 +6,7 @@ import { getLocale } from '../utils/locale.js';
 import common from './en/common.js';
 import compare from './en/compare.js';
 import data from './en/data.js';
+import focus from './en/focus.js';
 import history from './en/history.js';
 import pro from './en/pro.js';
 import profiles from './en/profiles.js';
@@ -28,6 +29,7 @@ i18n.init({
       common,
       compare,
       data,
+      focus,
       history,
       pro,
       profiles,

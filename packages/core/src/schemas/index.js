@@ -1,6 +1,7 @@
 export * from './document.js';
 export * from './entitlement.js';
 export * from './fields.js';
+export * from './focus.js';
 export * from './match.js';
 export * from './profile.js';
 export * from './session.js';
