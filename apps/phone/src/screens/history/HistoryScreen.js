@@ -1,15 +1,126 @@
+import { useScrollToTop } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ProfileFilter from '../../components/common/ProfileFilter.js';
-import SessionList from '../../components/history/SessionList.js';
-import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import { Screen } from '../../design-system/index.js';
+import {
+  RefreshControl, SectionList, StyleSheet, View,
+} from 'react-native';
+import { useSync } from '../../context/SyncContext.js';
+import { useTheme } from '../../context/ThemeContext.js';
+import {
+  AppText, ErrorState, GUTTER, QueryContent, Skeleton, SPACING, SplitRow,
+} from '../../design-system/index.js';
+import { useCurrentDayIndex } from '../../hooks/useCalendar.js';
+import { useSessionPages } from '../../hooks/useSessions.js';
+import { formatSessionDay } from '../../utils/formatDates.js';
+import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
+import SyncFailureNotice from '../../components/sync/SyncFailureNotice.js';
+import SyncStatusLabel from '../../components/sync/SyncStatusLabel.js';
+import UnreadableSessionNotices from '../../components/sync/UnreadableSessionNotices.js';
+import EmptyHistory from './EmptyHistory.js';
+import HealthAccessNotice from '../../components/history/HealthAccessNotice.js';
+import SessionRow from '../../components/history/SessionRow.js';
+import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
-export default function HistoryScreen() {
-  const { t } = useTranslation();
-  const { profileId } = useProfileFilter();
+/** A day takes at least three cells (heading, row, footer), and six days fill a screen. */
+const INITIAL_CELL_COUNT = 18;
+const RENDERED_SCREEN_COUNT = 7;
+const ROW_HEIGHT = 76;
+const FIRST_PAGE_SKELETON_HEIGHTS = [WEEK_CARD_HEIGHT, ...Array(4).fill(ROW_HEIGHT)];
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.sm },
+  header: { gap: GUTTER },
+  headerAboveRows: { paddingBottom: SPACING.sm },
+  dayHeading: { paddingVertical: SPACING.sm },
+  day: { flexShrink: 1 },
+  row: { paddingBottom: SPACING.sm },
+});
+
+function renderSession({ item }) {
+  return <View style={styles.row}><SessionRow session={item} /></View>;
+}
+
+function renderEmptyList(query) {
   return (
-    <Screen title={t('tab.history')} titleAccessory={<ProfileFilter />} isScrollable={false}>
-      <SessionList key={profileId} profileId={profileId} />
-    </Screen>
+    <QueryContent query={query} skeletonHeights={FIRST_PAGE_SKELETON_HEIGHTS}>
+      {() => <EmptyHistory />}
+    </QueryContent>
   );
 }
+
+function renderFooter(query) {
+  if (query.isFetchNextPageError) return <ErrorState onRetry={query.fetchNextPage} />;
+  if (query.isRefetchError) return <ErrorState onRetry={query.refetch} />;
+  return query.hasNextPage ? <Skeleton heights={[ROW_HEIGHT]} /> : null;
+}
+
+/** The sessions of profileId by day, loaded a page at a time. Pulling down syncs. */
+export default function SessionList({ profileId }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { syncNow } = useSync();
+  const currentDayIndex = useCurrentDayIndex();
+  const query = useSessionPages(profileId);
+  const sections = useMemo(() => groupSessionsByDay(query.data ?? []), [query.data]);
+  const hasSessions = sections.length > 0;
+  const hasPendingWorkout = hasSessions && query.data[0].healthState === 'pending';
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const refreshSessions = async () => {
+    setIsRefreshing(true);
+    await syncNow();
+    setIsRefreshing(false);
+  };
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  };
+
+  const renderDayHeading = ({ section }) => (
+    <SplitRow style={styles.dayHeading}>
+      <AppText variant="overline" color="textMuted" role="heading" style={styles.day}>
+        {formatSessionDay(section.data[0], currentDayIndex, t)}
+      </AppText>
+      {section.key === sections[0].key && <SyncStatusLabel />}
+    </SplitRow>
+  );
+
+  return (
+    <SectionList
+      ref={listRef}
+      testID="session-list"
+      sections={sections}
+      renderItem={renderSession}
+      renderSectionHeader={renderDayHeading}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={INITIAL_CELL_COUNT}
+      windowSize={RENDERED_SCREEN_COUNT}
+      onEndReached={loadNextPage}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={(
+        <View style={[styles.header, hasSessions && styles.headerAboveRows]}>
+          {hasSessions && <WeekCard profileId={profileId} />}
+          <SyncFailureNotice />
+          <UnreadableSessionNotices />
+          {hasPendingWorkout && <HealthAccessNotice />}
+        </View>
+      )}
+      ListEmptyComponent={renderEmptyList(query)}
+      ListFooterComponent={renderFooter(query)}
+      refreshControl={(
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshSessions}
+          tintColor={colors.textMuted}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+        />
+      )}
+    />
+  );
+}
+
+SessionList.propTypes = { profileId: PropTypes.string.isRequired };
