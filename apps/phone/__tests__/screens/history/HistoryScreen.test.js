@@ -93,6 +93,44 @@ describe('the list', () => {
   });
 });
 
+describe('with Everyone selected', () => {
+  async function renderEveryone() {
+    const { user } = await renderApp({ database: await createCoachDatabase() });
+    await user.press(await screen.findByRole('button', { name: 'Player: Me' }));
+    await user.press(screen.getByRole('radio', { name: /Everyone/ }));
+    return user;
+  }
+
+  it('lists the sessions of every player', async () => {
+    await renderEveryone();
+
+    expect(await screen.findAllByLabelText(/Lob drill/)).toHaveLength(2);
+    expect(screen.getByLabelText(/Practice/)).toBeVisible();
+  });
+
+  it('names the player in each row', async () => {
+    await renderEveryone();
+
+    expect(await screen.findAllByRole('button', { name: /Amira.*Synced$/ })).toHaveLength(2);
+  });
+
+  it('shows the owner in Trends', async () => {
+    const user = await renderEveryone();
+
+    await user.press(screen.getByLabelText('Trends'));
+
+    expect(await screen.findByRole('button', { name: 'Player: Me' })).toBeVisible();
+  });
+});
+
+it('does not offer Everyone with one profile', async () => {
+  const { user } = await renderApp();
+
+  await user.press(await screen.findByRole('button', { name: 'Player: Me' }));
+
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+});
+
 it('leads to health access when a workout is waiting for it', async () => {
   const health = createFakeHealth({ permissionStatus: 'undetermined' });
   const { user } = await renderApp({ sessions: [{ healthState: 'pending' }], services: { health } });

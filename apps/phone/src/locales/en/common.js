@@ -47,6 +47,7 @@ export default {
   labelledValue: '{{label}}: {{value}}',
   noValue: 'not recorded',
   player: 'Player',
+  everyone: 'Everyone',
   quality: 'Quality',
   topShot: 'Top shot',
   onCourt: 'On court',

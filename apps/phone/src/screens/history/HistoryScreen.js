@@ -5,21 +5,23 @@ import { useTranslation } from 'react-i18next';
 import {
   RefreshControl, SectionList, StyleSheet, View,
 } from 'react-native';
+import ProfileFilter from '../../components/common/ProfileFilter.js';
+import HealthAccessNotice from '../../components/history/HealthAccessNotice.js';
+import SessionRow from '../../components/history/SessionRow.js';
+import SyncFailureNotice from '../../components/sync/SyncFailureNotice.js';
+import SyncStatusLabel from '../../components/sync/SyncStatusLabel.js';
+import UnreadableSessionNotices from '../../components/sync/UnreadableSessionNotices.js';
+import { useProfileFilter } from '../../context/ProfileFilterContext.js';
 import { useSync } from '../../context/SyncContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import {
-  AppText, ErrorState, GUTTER, QueryContent, Skeleton, SPACING, SplitRow,
+  AppText, ErrorState, GUTTER, QueryContent, Screen, Skeleton, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useCurrentDayIndex } from '../../hooks/useCalendar.js';
 import { useSessionPages } from '../../hooks/useSessions.js';
 import { formatSessionDay } from '../../utils/formatDates.js';
 import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
-import SyncFailureNotice from '../../components/sync/SyncFailureNotice.js';
-import SyncStatusLabel from '../../components/sync/SyncStatusLabel.js';
-import UnreadableSessionNotices from '../../components/sync/UnreadableSessionNotices.js';
 import EmptyHistory from './EmptyHistory.js';
-import HealthAccessNotice from '../../components/history/HealthAccessNotice.js';
-import SessionRow from '../../components/history/SessionRow.js';
 import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
 /** A day takes at least three cells (heading, row, footer), and six days fill a screen. */
@@ -37,10 +39,6 @@ const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.sm },
 });
 
-function renderSession({ item }) {
-  return <View style={styles.row}><SessionRow session={item} /></View>;
-}
-
 function renderEmptyList(query) {
   return (
     <QueryContent query={query} skeletonHeights={FIRST_PAGE_SKELETON_HEIGHTS}>
@@ -55,8 +53,8 @@ function renderFooter(query) {
   return query.hasNextPage ? <Skeleton heights={[ROW_HEIGHT]} /> : null;
 }
 
-/** The sessions of profileId by day, loaded a page at a time. Pulling down syncs. */
-export default function SessionList({ profileId }) {
+/** The sessions of profileId, or of every profile when it is null. Pulling down syncs. */
+function SessionList({ profileId = null }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { syncNow } = useSync();
@@ -78,6 +76,10 @@ export default function SessionList({ profileId }) {
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   };
+
+  const renderSession = ({ item }) => (
+    <View style={styles.row}><SessionRow session={item} hasPlayerName={profileId === null} /></View>
+  );
 
   const renderDayHeading = ({ section }) => (
     <SplitRow style={styles.dayHeading}>
@@ -123,4 +125,15 @@ export default function SessionList({ profileId }) {
   );
 }
 
-SessionList.propTypes = { profileId: PropTypes.string.isRequired };
+SessionList.propTypes = { profileId: PropTypes.string };
+
+export default function HistoryScreen() {
+  const { t } = useTranslation();
+  const { profileId, isEveryone } = useProfileFilter();
+  const listedProfileId = isEveryone ? null : profileId;
+  return (
+    <Screen title={t('tab.history')} titleAccessory={<ProfileFilter canSelectEveryone />} isScrollable={false}>
+      <SessionList key={listedProfileId} profileId={listedProfileId} />
+    </Screen>
+  );
+}

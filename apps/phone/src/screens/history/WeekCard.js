@@ -1,11 +1,13 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { loadStreak, loadWeekSummary } from '../../database/weeks.js';
 import {
   AppText, Card, Figure, IconLabel, QueryContent, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
-import { useStreak, useWeekSummary } from './useWeeks.js';
+import { useCurrentWeekIndex } from '../../hooks/useCalendar.js';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { formatHoursAndMinutes } from '../../utils/formatNumbers.js';
 import WeekDays from './WeekDays.js';
 
@@ -15,11 +17,18 @@ const styles = StyleSheet.create({
   wideFigure: { width: '48%', marginBottom: SPACING.sm },
 });
 
-/** This week at a glance: the streak, the totals and the days played. */
-export default function WeekCard({ profileId }) {
+/** Returns the result of loadWeekSummary with streakWeekCount. Only one profile has a streak. */
+async function loadWeek(database, options) {
+  const streak = options.profileId && await loadStreak(database, options);
+  const summary = await loadWeekSummary(database, options);
+  return { ...summary, streakWeekCount: streak?.currentWeekCount ?? 0 };
+}
+
+/** The current week's streak, totals and days played. A null profileId selects every profile. */
+export default function WeekCard({ profileId = null }) {
   const { t } = useTranslation();
-  const weekQuery = useWeekSummary(profileId);
-  const streakWeekCount = useStreak(profileId).data?.currentWeekCount ?? 0;
+  const options = { profileId, weekIndex: useCurrentWeekIndex() };
+  const weekQuery = useDatabaseQuery(['week', options], (database) => loadWeek(database, options));
   const figureStyle = useIsLargeText() && styles.wideFigure;
 
   return (
@@ -28,9 +37,9 @@ export default function WeekCard({ profileId }) {
         <Card>
           <SplitRow>
             <AppText variant="overline" color="textMuted" role="heading">{t('history:week.title')}</AppText>
-            {streakWeekCount > 0 && (
+            {week.streakWeekCount > 0 && (
               <IconLabel isCompact icon="flame" variant="label" color="accent">
-                {t('weekStreak', { count: streakWeekCount })}
+                {t('weekStreak', { count: week.streakWeekCount })}
               </IconLabel>
             )}
           </SplitRow>
@@ -59,4 +68,4 @@ export default function WeekCard({ profileId }) {
   );
 }
 
-WeekCard.propTypes = { profileId: PropTypes.string.isRequired };
+WeekCard.propTypes = { profileId: PropTypes.string };
