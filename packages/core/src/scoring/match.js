@@ -43,7 +43,7 @@ export function awardPoint(match, winner, timeMs) {
 /**
  * Returns match with game gameIndex (from 1) set to myPoints–oppPoints, as one entry. A score that
  * leaves that game unfinished, or decides the match, removes the later games. server defaults to
- * the winner of that game, else to the current server.
+ * the winner of that game while no later game has points, else to the current server.
  */
 export function setScore(match, {
   gameIndex, myPoints, oppPoints, server = null,
@@ -54,7 +54,9 @@ export function setScore(match, {
   if (!isPossibleScore(score, state.format)) {
     throw new RangeError(`myPoints and oppPoints must be a score of a game to ${state.format.pointsToWin}, received ${myPoints} and ${oppPoints}`);
   }
-  const nextServer = server ?? createGame(score, state.format).winner ?? state.server;
+  const hasLaterPoints = state.games.slice(gameIndex).some(hasPoints);
+  const gameWinner = hasLaterPoints ? null : createGame(score, state.format).winner;
+  const nextServer = server ?? gameWinner ?? state.server;
   assertOneOf('server', nextServer, PLAYERS);
   return appendPoint(match, state, {
     kind: 'setScore', gameIndex, change: { ...score, server: nextServer }, scoredAt: timeMs,
