@@ -1,4 +1,5 @@
 export * from './analytics/comparison/index.js';
+export * from './analytics/heartRate.js';
 export * from './analytics/match/index.js';
 export * from './analytics/progress/index.js';
 export * from './analytics/session/index.js';
