@@ -1,11 +1,11 @@
 import {
-  GRADES, idSchema, SHOT_TYPES, STROKE_SIDES,
+  FOCUS_DRILL_SETS, GRADES, idSchema, SHOT_TYPES, STROKE_SIDES,
 } from '@tinless/core';
 import * as v from 'valibot';
 
 /** The set options, in the order that the toggle cycles through. null is open-ended. */
 export const SET_PLANS = [
-  { setCount: 3, setSize: 20 },
+  FOCUS_DRILL_SETS,
   { setCount: 3, setSize: 10 },
   { setCount: 5, setSize: 20 },
   { setCount: null, setSize: null },

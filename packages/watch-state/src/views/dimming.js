@@ -1,7 +1,15 @@
-/** Replaces a control's fill with its outline, since an OLED pixel draws power only when lit. */
+function dimTextColor(color) {
+  return color === 'onAccent' ? 'accent' : color;
+}
+
+/** Removes control's fill and keeps its border, because an OLED pixel draws power only when lit. */
 function dimControl(control) {
-  const textColor = control.textColor === 'onAccent' ? 'accent' : control.textColor;
-  return { ...control, fillColor: 'background', textColor };
+  return {
+    ...control,
+    fillColor: 'background',
+    textColor: dimTextColor(control.textColor),
+    captionColor: dimTextColor(control.captionColor),
+  };
 }
 
 function dimBlock(block) {

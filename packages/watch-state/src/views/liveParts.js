@@ -1,4 +1,4 @@
-import { isConfidentSwing, roundTo } from '@tinless/core';
+import { getSwingNameKey, roundTo } from '@tinless/core';
 import memoizeOne from 'memoize-one';
 import { createControl } from './parts.js';
 
@@ -17,12 +17,11 @@ const getHeartRateItem = memoizeOne((bpm, t) => (
 ));
 
 /** Returns the most urgent warning, or null. The status line has room for one. */
-function createWarningItem({ device, sessionFlow }, t) {
-  const { journal, data } = sessionFlow.getLog();
-  if (journal.hasFailed()) {
+export function createWarningItem({ device, sessionFlow }, t) {
+  if (sessionFlow.getLog().journal.hasFailed()) {
     return createStatusItem('storage', t('live.storageFull'), { icon: 'warning', iconColor: 'yellow', label: t('live.storageFullLabel') });
   }
-  if (data.isAutosaved) {
+  if (device.isBatteryCritical()) {
     return createStatusItem('battery', t('live.autosaved'), { icon: 'battery', iconColor: 'red', label: t('live.autosavedLabel') });
   }
   if (!device.isBatteryLow()) return null;
@@ -45,9 +44,8 @@ export function getLastSwing({ swings }) {
   return swings[swings.length - 1] ?? null;
 }
 
-/** An unclear swing is named by its side alone. */
 export function formatSwingName(swing, t) {
-  return t(isConfidentSwing(swing) ? `terms:shotType.${swing.type}` : `terms:strokeSide.${swing.strokeSide}`);
+  return t(getSwingNameKey(swing));
 }
 
 export function createFullRing(color = 'surfaceRaised') {

@@ -32,6 +32,7 @@ export function createControl(action, {
     fillColor,
     borderColor,
     textColor,
+    captionColor: textColor === 'text' ? 'textMuted' : textColor,
   };
 }
 
@@ -110,6 +111,6 @@ export function createBackControl(action, t) {
 /** Returns a list layout without the falsy items of blocks. */
 export function createListView(blocks, backControl = null) {
   return {
-    layout: 'list', ring: null, blocks: blocks.filter(Boolean), backControl,
+    layout: 'list', ring: null, blocks: blocks.filter(Boolean), visibleBlockId: null, backControl,
   };
 }

@@ -1,44 +1,114 @@
-import { isConfidentSwing } from '@tinless/core';
+import { formatFocus, formatTipCue, isConfidentSwing } from '@tinless/core';
+import { createDrillRestView } from '../drills/drillRestView.js';
+import { isOnDrillSide } from '../drills/drillSets.js';
+import { formatDrillName } from '../drills/formatDrill.js';
+import { formatPracticeKind, formatSpeed, joinPhrases } from './format.js';
 import {
-  formatCue, formatPracticeKind, formatSpeed, joinPhrases,
-} from './format.js';
-import {
-  createEndControl, createFullRing, createStatusItems, formatSwingName, getLastSwing,
+  createEndControl, createFullRing, createProgressRing, createStatusItems, createWarningItem,
+  formatSwingName, getLastSwing,
 } from './liveParts.js';
 import { createText } from './parts.js';
 
-function createWaitingTexts({ sessionFlow, device }, t) {
-  const canSenseMotion = device.canSenseMotion();
+/** caption and cue are strings. overrides are fields of the layout. */
+function createPracticeLayout(model, { caption, cue, ...overrides }, t) {
+  const swingCount = model.sessionFlow.getLog().data.swings.length;
   return {
-    caption: createText(formatPracticeKind(sessionFlow.getLog().data.setup, t), 'textMuted'),
-    headline: createText(t(canSenseMotion ? 'live.ready' : 'live.noMotion')),
+    layout: 'practice',
+    ring: createFullRing(),
+    caption: createText(caption, 'textMuted'),
+    headlineStyle: 'shot',
+    headlineSuffix: null,
     grade: createText(''),
-    cue: createText(t(canSenseMotion ? 'live.firstSwingHint' : 'live.noMotionHint'), 'textMuted'),
+    cue: createText(cue),
+    statusItems: createStatusItems(model, t('swingCount', { count: swingCount }), t),
+    controls: [createEndControl(t)],
+    ...overrides,
   };
 }
 
-function createSwingTexts({ sessionFlow, settings }, swing, t) {
-  const { speedUnit } = settings.getSettings();
+function createGradeText({ grade, score }, t) {
+  return createText(joinPhrases(t(`terms:grade.${grade}`), String(score)), grade);
+}
+
+function formatLastSwingCue({ sessionFlow }, t) {
   const tip = sessionFlow.getRecording().coach.getPracticeTip();
-  const shownShotType = isConfidentSwing(swing) ? swing.type : null;
+  return tip ? formatTipCue(tip, t) : '';
+}
+
+function createNoticeView(model, { headlineKey, cueKey }, t) {
+  return createPracticeLayout(model, {
+    caption: formatPracticeKind(model.sessionFlow.getLog().data.setup, t),
+    headline: createText(t(headlineKey)),
+    cue: t(cueKey),
+  }, t);
+}
+
+function createSwingView(model, swing, t) {
   const side = t(`terms:strokeSide.${swing.strokeSide}`);
-  const speed = formatSpeed(swing.peakSpeed, speedUnit, t);
-  return {
-    caption: createText(shownShotType ? joinPhrases(side, speed) : speed, 'textMuted'),
+  const speed = formatSpeed(swing.peakSpeed, model.settings.getSettings().speedUnit, t);
+  return createPracticeLayout(model, {
+    ring: createFullRing(swing.grade),
+    caption: isConfidentSwing(swing) ? joinPhrases(side, speed) : speed,
     headline: createText(formatSwingName(swing, t)),
-    grade: createText(joinPhrases(t(`terms:grade.${swing.grade}`), String(swing.score)), swing.grade),
-    cue: createText(tip ? formatCue(tip, { t, speedUnit, shownShotType }) : '', 'textMuted'),
+    grade: createGradeText(swing, t),
+    cue: formatLastSwingCue(model, t),
+  }, t);
+}
+
+/** Returns the `{ grade, cue }` of a drill. The focus's cue stays unless another fault cost Best. */
+function createDrillFeedback(model, swing, t) {
+  const { drill, drillType } = model.sessionFlow.getLog().data.setup;
+  const focus = { ...drill, shotType: drillType };
+  const focusCue = drill.measurement && formatFocus(focus, { t }).cue;
+  if (!swing) {
+    const { vibrationGrade } = model.settings.getSettings().drillSettings;
+    return {
+      grade: createText(formatDrillName(focus, t), 'accent'),
+      cue: focusCue ?? t(vibrationGrade ? `drill:vibrationHint.${vibrationGrade}` : 'live.firstSwingHint'),
+    };
+  }
+  if (!isOnDrillSide(swing, drill)) {
+    return { grade: createText(t('drill:notCounted'), 'textMuted'), cue: t(`drill:sideOnly.${drill.strokeSide}`) };
+  }
+  const hasOtherFault = swing.grade !== 'green' && model.sessionFlow.getRecording().drill.isSuccess(swing);
+  return {
+    grade: createGradeText(swing, t),
+    cue: focusCue && !hasOtherFault ? focusCue : formatLastSwingCue(model, t),
   };
+}
+
+function createDrillSetView(model, { finishedSets, currentSwings, restEndsAt }, t) {
+  const { data } = model.sessionFlow.getLog();
+  const { setCount, setSize } = data.setup.drill;
+  const lastSwing = getLastSwing(data);
+  const swing = lastSwing?.t >= restEndsAt ? lastSwing : null;
+  const ringColor = currentSwings[currentSwings.length - 1]?.grade;
+  const setNumber = finishedSets.length + 1;
+  const setFields = setSize === null
+    ? { ring: createFullRing(ringColor), caption: formatPracticeKind(data.setup, t) }
+    : {
+      ring: createProgressRing(ringColor, currentSwings.length / setSize),
+      caption: t('drill:set', { setNumber, setCount: Math.max(setCount, setNumber) }),
+      headlineSuffix: createText(t('drill:setSize', { setSize }), 'textMuted', t('drill:setSizeLabel', { setSize })),
+    };
+  return createPracticeLayout(model, {
+    ...setFields,
+    ...createDrillFeedback(model, swing, t),
+    headline: createText(String(currentSwings.length)),
+    headlineStyle: 'points',
+    statusItems: [createWarningItem(model, t)].filter(Boolean),
+  }, t);
 }
 
 export function createPracticeView(model, t) {
-  const { data } = model.sessionFlow.getLog();
-  const swing = getLastSwing(data);
-  return {
-    layout: 'practice',
-    ring: createFullRing(swing?.grade),
-    ...(swing ? createSwingTexts(model, swing, t) : createWaitingTexts(model, t)),
-    statusItems: createStatusItems(model, t('swingCount', { count: data.swings.length }), t),
-    controls: [createEndControl(t)],
-  };
+  const { sessionFlow, device } = model;
+  if (!device.canSenseMotion()) {
+    return createNoticeView(model, { headlineKey: 'live.noMotion', cueKey: 'live.noMotionHint' }, t);
+  }
+  const drillProgress = sessionFlow.getRecording().drill?.getProgress();
+  if (drillProgress?.restRemainingMs > 0) return createDrillRestView(model, t);
+  if (drillProgress) return createDrillSetView(model, drillProgress, t);
+  const swing = getLastSwing(sessionFlow.getLog().data);
+  if (swing) return createSwingView(model, swing, t);
+  return createNoticeView(model, { headlineKey: 'live.ready', cueKey: 'live.firstSwingHint' }, t);
 }

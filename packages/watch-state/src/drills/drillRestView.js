@@ -1,0 +1,60 @@
+import { formatCountdown } from '../views/format.js';
+import { createProgressRing } from '../views/liveParts.js';
+import {
+  createControl, createGridBlock, createListView, createPrimaryButtonBlock, createTextBlock,
+} from '../views/parts.js';
+import { SET_REST_MS } from './drillSets.js';
+
+const COLOR_BY_DIRECTION = { up: 'green', down: 'yellow', same: 'textMuted' };
+
+function createComparisonBlock(difference, previousSetNumber, t) {
+  const direction = { 1: 'up', '-1': 'down', 0: 'same' }[Math.sign(difference)];
+  const values = { difference: Math.abs(difference), setNumber: previousSetNumber };
+  return {
+    ...createTextBlock('comparison', 'status', t(`drill:comparison.${direction}`, values), COLOR_BY_DIRECTION[direction]),
+    accessibilityLabel: t(`drill:comparisonLabel.${direction}`, values),
+  };
+}
+
+function createResultBlocks(runner, { measurement, setSize }, t) {
+  const { finishedSets } = runner.getProgress();
+  const [successCount, previousCount] = finishedSets.slice(-2).reverse()
+    .map((swings) => swings.filter(runner.isSuccess).length);
+  return [
+    createTextBlock('result', 'points', t('drill:result', { successCount, setSize })),
+    createTextBlock('criterion', 'body', t(`drill:criterion.${measurement ?? 'grade'}`)),
+    finishedSets.length > 1
+      && createComparisonBlock(successCount - previousCount, finishedSets.length - 1, t),
+  ];
+}
+
+/** Returns the view between two sets, or after the last one. */
+export function createDrillRestView({ sessionFlow }, t) {
+  const runner = sessionFlow.getRecording().drill;
+  const { finishedSets, restRemainingMs } = runner.getProgress();
+  const resultBlocks = createResultBlocks(runner, sessionFlow.getLog().data.setup.drill, t);
+  const setNumber = finishedSets.length;
+  const createCaptionBlock = (text) => createTextBlock('caption', 'status', text, 'textMuted');
+  if (restRemainingMs === Infinity) {
+    return {
+      ...createListView([
+        createCaptionBlock(t('drill:done', { setNumber })),
+        ...resultBlocks,
+        createGridBlock('actions', [
+          createControl('skipDrillRest', { icon: 'plus', label: t('drill:extraSet') }),
+          createControl('endSession', { icon: 'check', label: t('live.end'), variant: 'primary' }),
+        ]),
+      ]),
+      ring: createProgressRing('accent', 1),
+    };
+  }
+  const secondCount = Math.ceil(restRemainingMs / 1000);
+  return {
+    ...createListView([
+      createCaptionBlock(t('drill:rest', { setNumber, countdown: formatCountdown(secondCount) })),
+      ...resultBlocks,
+      createPrimaryButtonBlock('skipDrillRest', t('drill:nextSet')),
+    ]),
+    ring: createProgressRing('accent', (secondCount * 1000) / SET_REST_MS),
+  };
+}

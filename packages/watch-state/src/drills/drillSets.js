@@ -1,0 +1,44 @@
+import { getTargetZone, isOverheadSwing } from '@tinless/core';
+
+export const SET_REST_MS = 30000;
+
+/** A null drill.strokeSide accepts both sides. */
+export function isOnDrillSide(swing, drill) {
+  return drill.strokeSide === null || swing.strokeSide === drill.strokeSide;
+}
+
+/**
+ * Splits the swings of a drill's session data into finishedSets, each a list of swings, and the
+ * currentSwings that follow. Swings on the other side or during a rest are in neither. restEndsAt
+ * is the end of the latest rest. After the last planned set, only a nextSet entry ends the rest.
+ */
+export function splitIntoSets({ setup: { drill }, swings, nextSetTimesMs }) {
+  const finishedSets = [];
+  let currentSwings = [];
+  let restEndsAt = 0;
+  for (const swing of swings) {
+    if (isOnDrillSide(swing, drill) && swing.t >= restEndsAt) currentSwings.push(swing);
+    if (currentSwings.length === drill.setSize) {
+      const isLastSet = finishedSets.length + 1 >= drill.setCount;
+      const nextSetAt = nextSetTimesMs.find((timeMs) => timeMs > swing.t) ?? Infinity;
+      restEndsAt = isLastSet ? nextSetAt : Math.min(nextSetAt, swing.t + SET_REST_MS);
+      finishedSets.push(currentSwings);
+      currentSwings = [];
+    }
+  }
+  return { finishedSets, currentSwings, restEndsAt };
+}
+
+/** Returns whether swing is in the target zone of drill.measurement or, if that is null, green. */
+export function isSuccessfulSwing(swing, { drill, drillType, skillLevel }, baselines) {
+  const { measurement } = drill;
+  if (measurement === null) return swing.grade === 'green';
+  const { min, max } = getTargetZone({
+    measurement,
+    shotType: drillType,
+    skillLevel,
+    baseline: baselines.find(({ shotType }) => shotType === drillType),
+    isOverhead: isOverheadSwing(swing),
+  });
+  return swing[measurement] >= (min ?? -Infinity) && swing[measurement] <= (max ?? Infinity);
+}
