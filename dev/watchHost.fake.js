@@ -26,6 +26,7 @@ export function createFakeWatchHost({
 } = {}) {
   const isWatchOs = platform === 'watchOs';
   const effectLog = [];
+  const errorLog = [];
   const permissions = { motion: 'granted', health: 'granted' };
   let permissionAnswer = 'granted';
   let batteryPercent = 80;
@@ -37,6 +38,7 @@ export function createFakeWatchHost({
 
   const getMonotonicMs = () => clock.getMonotonicMs() + skippedMs;
   const emitEvent = (event) => app?.listener(event);
+  const logError = (operation, error) => errorLog.push({ operation, error });
   const sensorFeed = createFakeSensorFeed();
   const storage = createFakeWatchStorage(files, onFilesChange);
   const workout = createFakeWatchWorkout({
@@ -88,7 +90,9 @@ export function createFakeWatchHost({
       files: storage.listLaunchFiles(),
       permissions: { ...permissions },
       batteryPercent,
-      capabilities: { canOpenSettings: !isWatchOs, needsWorkoutInBackground: isWatchOs },
+      capabilities: {
+        canOpenSettings: !isWatchOs, needsWorkoutInBackground: isWatchOs, hasHealthStore: isWatchOs,
+      },
     };
   }
 
@@ -108,7 +112,7 @@ export function createFakeWatchHost({
   async function launchApp() {
     if (app) killApp();
     const runtime = createWatchRuntime({
-      getLaunchState, readClock, createUuid, subscribeToEvents, runEffect,
+      getLaunchState, readClock, createUuid, subscribeToEvents, runEffect, logError,
     });
     app = { runtime, ticks: null, sensors: null };
     await runtime.startApp();
@@ -149,12 +153,15 @@ export function createFakeWatchHost({
   return {
     files,
     effectLog,
+    errorLog,
     writtenWorkouts: workout.writtenWorkouts,
     launchApp,
     killApp,
     /** The app dies in place of running the effect that follows the next effectCount. */
     killAfterEffects(effectCount) { remainingEffectCount = effectCount; },
     getRuntime: () => app?.runtime ?? null,
+    getWorkoutState: workout.getWorkoutState,
+    areTicksRunning: () => Boolean(app?.ticks),
     areSensorsRunning: () => Boolean(app?.sensors),
     readClock,
     emitEvent,
@@ -168,6 +175,8 @@ export function createFakeWatchHost({
     getRecordingRemainingMs: () => sensorFeed.getRemainingMs(getMonotonicMs()),
     stopRecording: sensorFeed.clearRecordings,
     setStorageFull: storage.setStorageFull,
+    setDeleteFailing: storage.setDeleteFailing,
+    failNextRead: storage.failNextRead,
     tearNextAppend: storage.tearNextAppend,
     setHeartRate: workout.setHeartRate,
     setLocked: workout.setLocked,

@@ -4,25 +4,41 @@ const KILOCALORIES_PER_MINUTE = 12;
 /** A watch's workout service. Only a watch with a health store writes workouts itself. */
 export function createFakeWatchWorkout({ hasHealthStore, isPermitted, getMonotonicMs }) {
   const writtenWorkouts = [];
+  /** `{ sessionId, previousActiveMs, activeSinceMs }`, without activeSinceMs while paused. */
   let runningWorkout = null;
   let heartRateBpm = null;
   let nextReadingAtMs = 0;
   let isLocked = false;
 
+  function isWorkoutActive() {
+    return runningWorkout?.activeSinceMs !== undefined;
+  }
+
+  function getActiveMs() {
+    return runningWorkout.previousActiveMs + getMonotonicMs() - runningWorkout.activeSinceMs;
+  }
+
   function startWorkout({ sessionId }) {
     if (!isPermitted()) throw new Error('The health permission is not granted');
-    if (runningWorkout?.sessionId === sessionId) return;
-    runningWorkout = { sessionId, startedAtMs: getMonotonicMs() };
+    if (runningWorkout?.sessionId !== sessionId) {
+      runningWorkout = { sessionId, previousActiveMs: 0 };
+    }
+    runningWorkout.activeSinceMs ??= getMonotonicMs();
     nextReadingAtMs = 0;
+  }
+
+  function pauseWorkout({ sessionId }) {
+    if (runningWorkout?.sessionId !== sessionId || !isWorkoutActive()) return;
+    runningWorkout = { sessionId, previousActiveMs: getActiveMs() };
   }
 
   function discardWorkout({ sessionId }) {
     if (runningWorkout?.sessionId === sessionId) runningWorkout = null;
   }
 
-  function saveWorkout({ sessionId, endedAt }) {
+  function saveWorkout({ sessionId, playIntervals }) {
     if (hasHealthStore && runningWorkout?.sessionId === sessionId) {
-      writtenWorkouts.push({ sessionId, endedAt, workoutId: `workout-${sessionId}` });
+      writtenWorkouts.push({ sessionId, playIntervals, workoutId: `workout-${sessionId}` });
     }
     discardWorkout({ sessionId });
     const workout = writtenWorkouts.find((candidate) => candidate.sessionId === sessionId);
@@ -32,9 +48,9 @@ export function createFakeWatchWorkout({ hasHealthStore, isPermitted, getMonoton
 
   function takeDueEvents() {
     const nowMs = getMonotonicMs();
-    if (!runningWorkout || heartRateBpm === null || nowMs < nextReadingAtMs) return [];
+    if (!isWorkoutActive() || heartRateBpm === null || nowMs < nextReadingAtMs) return [];
     nextReadingAtMs = nowMs + READING_INTERVAL_MS;
-    const kilocalories = ((nowMs - runningWorkout.startedAtMs) / 60000) * KILOCALORIES_PER_MINUTE;
+    const kilocalories = (getActiveMs() / 60000) * KILOCALORIES_PER_MINUTE;
     return [{ type: 'heartRate', bpm: heartRateBpm }, { type: 'calories', kilocalories }];
   }
 
@@ -45,7 +61,11 @@ export function createFakeWatchWorkout({ hasHealthStore, isPermitted, getMonoton
   }
 
   return {
-    effectHandlers: { startWorkout, saveWorkout, discardWorkout },
+    effectHandlers: {
+      startWorkout, pauseWorkout, saveWorkout, discardWorkout,
+    },
+    /** Returns 'running', 'paused' or null. */
+    getWorkoutState: () => runningWorkout && (isWorkoutActive() ? 'running' : 'paused'),
     writtenWorkouts,
     getRunningSessionId: () => runningWorkout?.sessionId ?? null,
     takeDueEvents,

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import WatchFace from './src/components/WatchFace.js';
 import { TapContext } from './src/context/TapContext.js';
+import { TimeOfDayContext } from './src/context/TimeOfDayContext.js';
 import ListScreen from './src/screens/ListScreen.js';
 import PracticeScreen from './src/screens/PracticeScreen.js';
 import RenderErrorScreen from './src/screens/RenderErrorScreen.js';
@@ -17,17 +18,24 @@ const SCREEN_BY_LAYOUT = {
 };
 
 /** Draws the runtime's view model. The session lives in the runtime, not in any component. */
-function App({ services: { runtime } }) {
+function App({ services: { runtime, timeOfDay, logError } }) {
   const viewModel = useSyncExternalStore(runtime.subscribe, runtime.getViewModel);
+  const timeOfDayText = useSyncExternalStore(timeOfDay.subscribe, timeOfDay.getText);
   const Screen = SCREEN_BY_LAYOUT[viewModel.layout];
 
   return (
     <WatchFace>
-      <ErrorBoundary FallbackComponent={RenderErrorScreen} resetKeys={[viewModel]}>
-        <TapContext.Provider value={runtime.sendTap}>
-          <Screen key={viewModel.screen} viewModel={viewModel} />
-        </TapContext.Provider>
-      </ErrorBoundary>
+      <TimeOfDayContext.Provider value={timeOfDayText}>
+        <ErrorBoundary
+          FallbackComponent={RenderErrorScreen}
+          resetKeys={[viewModel]}
+          onError={(error) => logError('render', error)}
+        >
+          <TapContext.Provider value={runtime.sendTap}>
+            <Screen key={viewModel.screen} viewModel={viewModel} />
+          </TapContext.Provider>
+        </ErrorBoundary>
+      </TimeOfDayContext.Provider>
     </WatchFace>
   );
 }
@@ -39,6 +47,11 @@ App.propTypes = {
       getViewModel: PropTypes.func.isRequired,
       sendTap: PropTypes.func.isRequired,
     }).isRequired,
+    timeOfDay: PropTypes.shape({
+      subscribe: PropTypes.func.isRequired,
+      getText: PropTypes.func.isRequired,
+    }).isRequired,
+    logError: PropTypes.func.isRequired,
   }).isRequired,
 };
 

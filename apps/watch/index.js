@@ -6,15 +6,18 @@ import App from './App.js';
 import appConfig from './app.json';
 import BackGestureView from './src/native/BackGestureView.js';
 import { host } from './src/native/host.js';
+import { logError } from './src/native/logError.js';
 import { waitUntilLinkIdle } from './src/native/phoneLink.js';
 import { waitUntilTicksStop } from './src/native/ticks.js';
+import { timeOfDay } from './src/native/timeOfDay.js';
 
 const runtime = createWatchRuntime(host);
-const services = { runtime };
+const services = { runtime, timeOfDay, logError };
+const isScrollable = () => runtime.getViewModel().layout === 'list';
 
 function Root() {
   return (
-    <BackGestureView onBack={runtime.goBack}>
+    <BackGestureView onBack={runtime.goBack} isScrollable={isScrollable}>
       <App services={services} />
     </BackGestureView>
   );
@@ -29,4 +32,4 @@ async function runSessionTask() {
 
 AppRegistry.registerComponent(appConfig.name, () => Root);
 AppRegistry.registerHeadlessTask('TinlessSessionTask', () => runSessionTask);
-runtime.startApp();
+runtime.startApp().catch((error) => logError('launch', error));

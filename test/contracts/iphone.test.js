@@ -6,7 +6,11 @@ import { readJavaScriptUsage } from './support/javaScriptUsage.js';
 import { readSwiftBridge } from './support/swiftBridge.js';
 import { readSwiftTarget } from './support/swiftSources.js';
 
-const ANDROID_ONLY_FIELDS = ['offerToken', 'isSubscription', 'utcOffsetMinutes'];
+const ANDROID_ONLY_FIELDS = [
+  'offerToken', 'isSubscription', 'replacedProductId', 'replacedReceipt',
+  // An Apple Watch has already stored its heart rate and energy samples in HealthKit.
+  'utcOffsetMinutes', 'kilocalories', 'heartRateSamples',
+];
 
 describe('the Swift of the phone app', () => {
   const usage = readJavaScriptUsage('phone');
@@ -49,7 +53,6 @@ describe('the Swift of the phone app', () => {
     ['PurchaseReply', PHONE_MESSAGES.purchaseResult],
     ['ProductRequest', PHONE_ARGUMENTS.offerToPurchase],
     ['WorkoutRequest', PHONE_ARGUMENTS.workout],
-    ['HeartRateSample', PHONE_ARGUMENTS.workout.heartRateSamples[0]],
   ])('gives %s the fields that the adapter tests use', (structName, example) => {
     const fields = Object.keys(example).filter((field) => !ANDROID_ONLY_FIELDS.includes(field));
 

@@ -6,6 +6,7 @@ const transaction = {
   store: 'google',
   receipt: 'purchase-token',
   isPending: false,
+  isSuspended: false,
   isFinished: false,
 };
 
@@ -26,11 +27,16 @@ export const PHONE_MESSAGES = {
 };
 
 export const PHONE_ARGUMENTS = {
-  offerToPurchase: { productId: 'tinless.pro.yearly', isSubscription: true, offerToken: 'base-plan-token' },
+  offerToPurchase: {
+    productId: 'tinless.pro.yearly',
+    isSubscription: true,
+    offerToken: 'base-plan-token',
+    replacedProductId: null,
+    replacedReceipt: null,
+  },
   workout: {
     sessionId: 'session-1',
-    startedAt: 1800000000000,
-    endedAt: 1800002400000,
+    playIntervals: [[1800000000000, 1800000300000], [1800002100000, 1800002400000]],
     utcOffsetMinutes: 60,
     kilocalories: 480,
     heartRateSamples: [{ timeMs: 1800000005000, bpm: 151 }],

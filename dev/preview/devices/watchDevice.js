@@ -15,8 +15,9 @@ export async function createWatchDevice({
   settings, storage, watchEndpoint, platform,
 }) {
   const status = createStore({
-    runtime: null, lastHaptic: null, areSensorsRunning: false, replaySecondsLeft: 0,
+    runtime: null, lastHaptic: null, areSensorsRunning: false, replaySecondsLeft: 0, timeOfDayText: '',
   });
+  const timeOfDay = { subscribe: status.subscribe, getText: () => status.getState().timeOfDayText };
 
   function observeEffect({ type, haptic }) {
     if (type === 'playHaptic') status.updateState({ lastHaptic: haptic });
@@ -52,6 +53,8 @@ export async function createWatchDevice({
     if (replaySecondsLeft !== status.getState().replaySecondsLeft) {
       status.updateState({ replaySecondsLeft });
     }
+    const timeOfDayText = new Date(host.readClock().epochMs).toTimeString().slice(0, 'HH:MM'.length);
+    if (timeOfDayText !== timeOfDay.getText()) status.updateState({ timeOfDayText });
     runEventLoop();
   }
 
@@ -67,6 +70,6 @@ export async function createWatchDevice({
   settings.observeValue('wrist', (position) => host.setAmbient(position === 'lowered'));
   runEventLoop();
   return {
-    host, status, restartApp, replayRecording,
+    host, status, timeOfDay, restartApp, replayRecording,
   };
 }

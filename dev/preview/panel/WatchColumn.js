@@ -22,7 +22,7 @@ export default function WatchColumn() {
       <div className="watch-case">
         <div className="watch-bezel">
           <section className="watch-screen" aria-label="Watch" style={{ width: size, height: size }}>
-            <WatchApp services={{ runtime }} />
+            <WatchApp services={{ runtime, timeOfDay: watch.timeOfDay, logError: console.error }} />
           </section>
         </div>
       </div>

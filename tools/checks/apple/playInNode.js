@@ -1,6 +1,10 @@
 import { createWatchRuntime } from '@tinless/watch-state';
 import { createFakeWatchStorage } from '../../../dev/watchStorage.fake.js';
 
+const CAPABILITIES = {
+  canOpenSettings: false, needsWorkoutInBackground: true, hasHealthStore: true,
+};
+
 /** driver/StepPlayer.swift gives the same answers. */
 const VALUE_BY_EFFECT_TYPE = {
   requestPermission: { status: 'granted' },
@@ -22,12 +26,17 @@ export async function playInNode(steps) {
   let hasViewModelChanged = false;
 
   const host = {
-    readClock: () => ({ epochMs: currentStep.epochMs, monotonicMs: currentStep.monotonicMs }),
+    readClock() {
+      const { epochMs, monotonicMs, utcOffsetMinutes } = currentStep;
+      return { epochMs, monotonicMs, utcOffsetMinutes };
+    },
     getLaunchState: async () => ({
       ...currentStep,
       files: storage.listLaunchFiles(),
-      capabilities: { canOpenSettings: false, needsWorkoutInBackground: true },
+      capabilities: CAPABILITIES,
     }),
+    // Only the writes that a setStorageFull step causes to fail are logged.
+    logError() {},
     subscribeToEvents(listener) {
       sendEvent = listener;
     },

@@ -16,7 +16,7 @@ export function createStepBuilder() {
 
   function addStep(type, fields) {
     steps.push({
-      type, epochMs: START_EPOCH_MS + monotonicMs, monotonicMs, ...fields,
+      type, epochMs: START_EPOCH_MS + monotonicMs, monotonicMs, utcOffsetMinutes: 60, ...fields,
     });
   }
 
@@ -40,7 +40,7 @@ export function createStepBuilder() {
   function tapControls(...actions) {
     for (const action of actions) {
       advanceTime(TAP_DEBOUNCE_MS);
-      addStep('tap', { action, uuid: `session-${steps.length}`, utcOffsetMinutes: 60 });
+      addStep('tap', { action, uuid: `session-${steps.length}` });
     }
   }
 

@@ -6,18 +6,19 @@ const { TinlessHealth } = NativeModules;
 const MIN_WORKOUT_DURATION_MS = 1000;
 
 function toWorkout({
-  id, startedAt, endedAt, utcOffsetMinutes, calories, heartRateSamples,
+  id, playIntervals, utcOffsetMinutes, calories, heartRateSamples,
 }) {
-  const workoutEndedAt = Math.max(endedAt, startedAt + MIN_WORKOUT_DURATION_MS);
+  const [[startMs]] = playIntervals;
+  const [lastStartMs, lastEndMs] = playIntervals.at(-1);
+  const endMs = Math.max(lastEndMs, startMs + MIN_WORKOUT_DURATION_MS);
   return {
     sessionId: id,
-    startedAt,
-    endedAt: workoutEndedAt,
+    playIntervals: [...playIntervals.slice(0, -1), [lastStartMs, endMs]],
     utcOffsetMinutes,
     kilocalories: calories || null,
     // One sample outside the workout would make the store refuse all of it.
     heartRateSamples: heartRateSamples
-      .filter(([timeMs]) => timeMs >= startedAt && timeMs < workoutEndedAt)
+      .filter(([timeMs]) => timeMs >= startMs && timeMs < endMs)
       .map(([timeMs, bpm]) => ({ timeMs, bpm: Math.round(bpm) })),
   };
 }
@@ -35,8 +36,8 @@ async function requestPermission() {
 }
 
 export const health = {
-  /** Resolves to the workout's id, or to null after a denial or a failure. */
-  writeWorkout: (session) => TinlessHealth.writeWorkout(toWorkout(session)).catch(() => null),
+  /** Resolves to the workout's id. Rejects after a denial or a failure. */
+  writeWorkout: (session) => TinlessHealth.writeWorkout(toWorkout(session)),
   getPermissionStatus,
   requestPermission,
   openSettings: () => TinlessHealth.openSettings(),

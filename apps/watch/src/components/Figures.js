@@ -5,7 +5,7 @@ import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
-  row: { flexDirection: 'row', gap: 14, marginBottom: 4 },
+  row: { flexDirection: 'row', gap: 10, marginBottom: 4 },
 });
 
 function Figures({ figures }) {
@@ -16,7 +16,7 @@ function Figures({ figures }) {
       {figures.map((figure) => (
         <View key={figure.id} accessible aria-label={figure.accessibilityLabel}>
           <WatchText content={{ text: figure.value, color: figure.color }} variant="figure" />
-          <WatchText content={{ text: figure.label, color: 'textMuted' }} variant="footnote" />
+          <WatchText content={{ text: figure.label, color: 'textMuted' }} variant="body" />
         </View>
       ))}
     </View>

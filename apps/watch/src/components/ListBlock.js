@@ -4,9 +4,12 @@ import { colorPropType, controlPropType, iconPropType } from '../design-system/p
 import { createStylesHook } from '../design-system/scale.js';
 import WatchIcon from '../design-system/WatchIcon.js';
 import WatchText from '../design-system/WatchText.js';
+import ControlGrid from './ControlGrid.js';
 import Figures from './Figures.js';
 import PillButton from './PillButton.js';
 import Segments from './Segments.js';
+import Stepper from './Stepper.js';
+import Toggles from './Toggles.js';
 
 const useStyles = createStylesHook({
   text: { maxWidth: 152, marginBottom: 2 },
@@ -24,14 +27,20 @@ function ListBlock({ block }) {
       return <PillButton control={block.control} size={block.size} />;
     case 'segments':
       return <Segments controls={block.controls} />;
+    case 'toggles':
+      return <Toggles controls={block.controls} />;
+    case 'grid':
+      return <ControlGrid controls={block.controls} />;
+    case 'stepper':
+      return <Stepper value={block.value} label={block.label} controls={block.controls} />;
     case 'figures':
       return <Figures figures={block.figures} />;
     default:
       return (
         <WatchText
           content={block}
-          variant={block.style}
-          overflowMode="wrap"
+          variant={block.style === 'footnote' ? 'body' : block.style}
+          maxLineCount={0}
           style={[styles.text, styles[block.style]]}
         />
       );
@@ -45,6 +54,8 @@ ListBlock.propTypes = {
     color: colorPropType,
     style: PropTypes.string,
     size: PropTypes.string,
+    value: PropTypes.string,
+    label: PropTypes.string,
     control: controlPropType,
     controls: PropTypes.arrayOf(controlPropType),
     figures: PropTypes.arrayOf(PropTypes.shape({})),

@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { controlPropType, ringPropType } from '../design-system/propTypes.js';
 import RimControls from './RimControls.js';
 import RimRing from './RimRing.js';
+import TimeOfDay from './TimeOfDay.js';
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
 
-/** The ring and bottom controls of every live layout. children sit directly above the controls. */
+/** Draws the ring, the time of day and the bottom controls of a live layout around children. */
 function LiveFrame({ viewModel: { ring, isDimmed, controls }, children }) {
   return (
     <View style={styles.frame}>
       <RimRing ring={ring} isDimmed={isDimmed} />
+      <TimeOfDay />
       <View style={styles.content}>{children}</View>
       <RimControls controls={controls} />
     </View>

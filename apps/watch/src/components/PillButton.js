@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { View } from 'react-native';
 import ControlSurface from '../design-system/ControlSurface.js';
 import { controlPropType } from '../design-system/propTypes.js';
 import { createStylesHook } from '../design-system/scale.js';
@@ -6,20 +7,24 @@ import WatchIcon from '../design-system/WatchIcon.js';
 import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
-  touchArea: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: 2 },
+  touchArea: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: 1.5 },
   pill: {
-    flexDirection: 'row', gap: 5, borderRadius: 22, paddingHorizontal: 8,
+    flexDirection: 'row', gap: 5, borderRadius: 22, paddingHorizontal: 7, paddingVertical: 2,
   },
-  large: { width: 144, height: 40 },
-  regular: { minWidth: 98, height: 36, paddingHorizontal: 13 },
-  small: { maxWidth: 164, height: 32 },
-  label: { flexShrink: 1 },
+  large: { width: 150, minHeight: 43 },
+  regular: {
+    minWidth: 98, maxWidth: 150, minHeight: 43, paddingHorizontal: 12,
+  },
+  small: { maxWidth: 146, paddingHorizontal: 0 },
+  texts: { flexShrink: 1 },
 });
 
-/** A large button can hold a profile's name, which Android would shrink to under 6 dp. */
 function PillButton({ control, size }) {
   const styles = useStyles();
-  const { label, icon, textColor: color } = control;
+  const {
+    label, caption, icon, textColor: color, captionColor,
+  } = control;
+  const isSmall = size === 'small';
 
   return (
     <ControlSurface
@@ -28,12 +33,10 @@ function PillButton({ control, size }) {
       touchAreaStyle={styles.touchArea}
     >
       {icon && <WatchIcon icon={icon} color={color} size={15} />}
-      <WatchText
-        content={{ text: label, color }}
-        variant={size === 'small' ? 'buttonSmall' : 'button'}
-        overflowMode={size === 'large' ? 'truncate' : 'shrink'}
-        style={styles.label}
-      />
+      <View style={styles.texts}>
+        <WatchText content={{ text: label, color }} variant={isSmall ? 'status' : 'button'} maxLineCount={isSmall ? 1 : 0} />
+        {caption && <WatchText content={{ text: caption, color: captionColor }} variant="body" maxLineCount={0} />}
+      </View>
     </ControlSurface>
   );
 }

@@ -6,16 +6,18 @@ import { createStylesHook } from '../design-system/scale.js';
 import WatchIcon from '../design-system/WatchIcon.js';
 import WatchText from '../design-system/WatchText.js';
 
-const POSITIONS_BY_COUNT = { 1: ['only'], 2: ['left', 'right'], 3: ['left', 'middle', 'right'] };
+const POSITIONS_BY_COUNT = { 1: ['only'], 2: ['leftOfPair', 'rightOfPair'], 3: ['left', 'middle', 'right'] };
 
 /** The touch areas share the whole bottom of the screen, out to the rim. */
 const useStyles = createStylesHook({
-  row: { flexDirection: 'row', height: 59 },
-  touchArea: { paddingTop: 2, paddingHorizontal: 2.5 },
-  only: { flex: 1, alignItems: 'center', paddingTop: 10 },
+  row: { flexDirection: 'row', height: 54 },
+  touchArea: { justifyContent: 'flex-start', alignItems: 'center' },
+  only: { flex: 1, paddingTop: 12 },
   left: { flex: 1, alignItems: 'flex-end' },
   middle: { paddingTop: 10 },
   right: { flex: 1, alignItems: 'flex-start' },
+  leftOfPair: { flex: 1, alignItems: 'flex-end', padding: 5 },
+  rightOfPair: { flex: 1, alignItems: 'flex-start', padding: 5 },
   button: { width: 32, height: 32, borderRadius: 16 },
 });
 

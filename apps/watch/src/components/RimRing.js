@@ -11,11 +11,13 @@ const DIMMED_STROKE_WIDTH = 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });
+
 function RimRing({ ring, isDimmed }) {
   const strokeWidth = isDimmed ? DIMMED_STROKE_WIDTH : STROKE_WIDTH;
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]} aria-hidden>
       <Svg width="100%" height="100%" viewBox={`0 0 ${BASE_DIAMETER} ${BASE_DIAMETER}`}>
         <G fill="none" strokeWidth={strokeWidth} strokeLinecap="round">
           <Circle cx={CENTER} cy={CENTER} r={RADIUS} stroke={COLOR_BY_TOKEN[ring.trackColor]} />

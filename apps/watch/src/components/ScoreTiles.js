@@ -6,15 +6,16 @@ import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
-  row: {
-    flexDirection: 'row', gap: 6, marginTop: 3, marginBottom: 1,
-  },
+  row: { flexDirection: 'row', gap: 6 },
+  touchArea: { justifyContent: 'flex-end', paddingVertical: 3 },
   tile: {
-    width: 77, height: 68, borderRadius: 18, marginTop: 2, paddingTop: 5,
+    width: 77, height: 68, borderRadius: 20, marginTop: 2, paddingTop: 4, alignItems: 'stretch',
   },
-  // Digits have no descenders, so the label can sit inside their line.
+  // Digits have no descenders, so the label can overlap their line box.
   points: { marginBottom: -4 },
-  pill: { width: 74, height: 38, borderRadius: 19 },
+  pill: {
+    width: 76, height: 32, borderRadius: 16, alignItems: 'stretch',
+  },
 });
 
 function ScoreTiles({ tiles }) {
@@ -26,9 +27,14 @@ function ScoreTiles({ tiles }) {
         const { label, value, textColor: color } = tile;
         const hasValue = value !== null;
         return (
-          <ControlSurface key={tile.id} control={tile} style={hasValue ? styles.tile : styles.pill}>
+          <ControlSurface
+            key={tile.id}
+            control={tile}
+            style={hasValue ? styles.tile : styles.pill}
+            touchAreaStyle={styles.touchArea}
+          >
             {hasValue && <WatchText content={{ text: value, color }} variant="points" style={styles.points} />}
-            <WatchText content={{ text: label, color }} variant={hasValue ? 'buttonSmall' : 'button'} />
+            <WatchText content={{ text: label, color }} variant={hasValue ? 'status' : 'button'} />
           </ControlSurface>
         );
       })}

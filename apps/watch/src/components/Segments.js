@@ -9,14 +9,14 @@ import WatchText from '../design-system/WatchText.js';
 const useStyles = createStylesHook({
   track: {
     flexDirection: 'row',
-    width: 144,
+    width: 156,
     marginBottom: 3,
     paddingHorizontal: 1.5,
-    borderRadius: 12,
+    borderRadius: 16,
     backgroundColor: COLOR_BY_TOKEN.surfaceRaised,
   },
   touchArea: { flex: 1, paddingVertical: 3, paddingHorizontal: 1.5 },
-  segment: { height: 29, borderRadius: 9 },
+  segment: { flexGrow: 1, borderRadius: 13 },
 });
 
 function Segments({ controls }) {

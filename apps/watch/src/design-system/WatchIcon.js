@@ -19,6 +19,13 @@ const GLYPH_BY_ICON = {
   warning: 'warning',
   timer: 'timer-outline',
   trash: 'trash-outline',
+  pause: 'pause',
+  play: 'play',
+  edit: 'create',
+  options: 'options',
+  plus: 'add',
+  minus: 'remove',
+  person: 'person',
 };
 
 function WatchIcon({ icon, color, size }) {

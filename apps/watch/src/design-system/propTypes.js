@@ -14,6 +14,7 @@ export const textPropType = PropTypes.shape({
 export const controlPropType = PropTypes.shape({
   id: PropTypes.string.isRequired,
   label: PropTypes.string,
+  caption: PropTypes.string,
   value: PropTypes.string,
   icon: iconPropType,
   accessibilityLabel: PropTypes.string.isRequired,
@@ -22,6 +23,7 @@ export const controlPropType = PropTypes.shape({
   fillColor: colorPropType.isRequired,
   borderColor: colorPropType.isRequired,
   textColor: colorPropType.isRequired,
+  captionColor: colorPropType.isRequired,
 });
 
 export const ringPropType = PropTypes.shape({

@@ -4,31 +4,45 @@ import {
   BackHandler, PanResponder, StyleSheet, View,
 } from 'react-native';
 
-/** A quarter of the smallest screen, which a hurried tap does not cover. */
+/** In dp. A quarter of the smallest screen, which a sliding tap does not cover. */
 const MIN_SWIPE_DISTANCE = 48;
+
+/** In dp. Android's scroll view takes a touch for good once it has moved 8 dp vertically. */
+const SCROLLABLE_CLAIM_DISTANCE = 6;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
-function isBackSwipe({ dx, dy }) {
-  return dx >= MIN_SWIPE_DISTANCE && dx > Math.abs(dy);
+function createSwipeResponder({ onBack, isScrollable }) {
+  // PanResponder resets dx when it is granted the touch.
+  let claimedDx = 0;
+  return PanResponder.create({
+    onMoveShouldSetPanResponderCapture(event, { dx, dy }) {
+      const claimDistance = isScrollable() ? SCROLLABLE_CLAIM_DISTANCE : MIN_SWIPE_DISTANCE;
+      const shouldClaim = dx >= claimDistance && dx > Math.abs(dy);
+      if (shouldClaim) claimedDx = dx;
+      return shouldClaim;
+    },
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderRelease(event, { dx }) {
+      if (claimedDx + dx >= MIN_SWIPE_DISTANCE && !onBack()) BackHandler.exitApp();
+    },
+  });
 }
 
 /**
  * Calls onBack for the back button and for a swipe to the right. The app closes only when onBack
- * returns false. Capturing the swipe cancels the press of the control under the finger.
+ * returns false. Claiming the swipe cancels the press of the control under the finger.
  */
-export default function BackGestureView({ onBack, children }) {
+export default function BackGestureView({ onBack, isScrollable, children }) {
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', onBack);
     return () => subscription.remove();
   }, [onBack]);
 
-  const { panHandlers } = useMemo(() => PanResponder.create({
-    onMoveShouldSetPanResponderCapture: (event, gesture) => isBackSwipe(gesture),
-    onPanResponderRelease() {
-      if (!onBack()) BackHandler.exitApp();
-    },
-  }), [onBack]);
+  const { panHandlers } = useMemo(
+    () => createSwipeResponder({ onBack, isScrollable }),
+    [onBack, isScrollable],
+  );
 
   // eslint-disable-next-line react/jsx-props-no-spreading -- PanResponder's handlers are opaque.
   return <View style={styles.fill} {...panHandlers}>{children}</View>;
@@ -36,5 +50,6 @@ export default function BackGestureView({ onBack, children }) {
 
 BackGestureView.propTypes = {
   onBack: PropTypes.func.isRequired,
+  isScrollable: PropTypes.func.isRequired,
   children: PropTypes.node.isRequired,
 };

@@ -3,7 +3,9 @@ import { appendFile, deleteFile, writeFile } from './files.js';
 import { requestPermission } from './permissions.js';
 import { sendFile } from './phoneLink.js';
 import { startTicks, stopTicks } from './ticks.js';
-import { discardWorkout, saveWorkout, startWorkout } from './workout.js';
+import {
+  discardWorkout, pauseWorkout, saveWorkout, startWorkout,
+} from './workout.js';
 
 const { TinlessDevice, TinlessMotion } = NativeModules;
 
@@ -13,6 +15,7 @@ export const HANDLER_BY_EFFECT_TYPE = {
   startSensors: (effect) => TinlessMotion.startSensors(effect.sampleRateHz, effect.batchIntervalMs),
   stopSensors: () => TinlessMotion.stopSensors(),
   startWorkout,
+  pauseWorkout,
   saveWorkout,
   discardWorkout,
   playHaptic: ({ patternMs }) => TinlessDevice.playVibration(patternMs),

@@ -1,11 +1,17 @@
 import { NativeModules } from 'react-native';
+import { logError } from './logError.js';
 
 const { TinlessFiles } = NativeModules;
 
 /** text is null for an outbox file, which is large and only ever sent, and after a failed read. */
 async function readLaunchFile(name) {
   if (name.startsWith('outbox-')) return { name, text: null };
-  return { name, text: await TinlessFiles.readText(name).catch(() => null) };
+  try {
+    return { name, text: await TinlessFiles.readText(name) };
+  } catch (error) {
+    logError('files.read', error);
+    return { name, text: null };
+  }
 }
 
 export async function readLaunchFiles() {

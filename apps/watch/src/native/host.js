@@ -1,13 +1,16 @@
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import { HANDLER_BY_EFFECT_TYPE } from './effectHandlers.js';
 import { readLaunchFiles } from './files.js';
+import { logError } from './logError.js';
 import { getPermissions } from './permissions.js';
 import { addPhoneLinkListeners, reportPhoneLink } from './phoneLink.js';
 import { reportRecoveredWorkout } from './workout.js';
 
 const { TinlessBattery, TinlessDevice } = NativeModules;
 
-const CAPABILITIES = { canOpenSettings: true, needsWorkoutInBackground: false };
+const CAPABILITIES = {
+  canOpenSettings: true, needsWorkoutInBackground: false, hasHealthStore: false,
+};
 
 async function getLaunchState() {
   const [files, permissions, batteryPercent] = await Promise.all([
@@ -30,10 +33,13 @@ function readClock() {
 function subscribeToEvents(listener) {
   const forwardAs = (type) => (body) => listener({ ...body, type });
 
-  async function handleAppStateChange(appState) {
+  function handleAppStateChange(appState) {
     if (appState !== 'active') return;
     reportPhoneLink(listener);
-    listener({ type: 'permissions', permissions: await getPermissions() });
+    getPermissions().then(
+      (permissions) => listener({ type: 'permissions', permissions }),
+      (error) => logError('permissions.read', error),
+    );
   }
 
   const subscriptions = [
@@ -59,4 +65,5 @@ export const host = {
   createUuid: () => TinlessDevice.createUuid(),
   subscribeToEvents,
   runEffect: async (effect) => HANDLER_BY_EFFECT_TYPE[effect.type](effect),
+  logError,
 };

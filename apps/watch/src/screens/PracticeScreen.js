@@ -7,24 +7,30 @@ import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
-  column: { alignItems: 'center', marginBottom: -5 },
-  headline: { maxWidth: 148 },
-  // The line keeps its height while empty, so the shot name stays still when a cue appears.
-  cue: {
-    maxWidth: 176, minHeight: 14, marginTop: 2, marginBottom: 4,
+  // The top of the End control's touch area is empty, and overlaps the column.
+  column: { alignItems: 'center', marginBottom: -10 },
+  caption: { maxWidth: 124 },
+  headlineRow: {
+    flexDirection: 'row', alignItems: 'baseline', gap: 4, marginTop: -3,
   },
+  // minHeight keeps the headline still when a cue appears.
+  cue: { maxWidth: 170, minHeight: 14, marginVertical: 1 },
 });
 
 function PracticeScreen({ viewModel }) {
   const styles = useStyles();
+  const { headlineSuffix, grade } = viewModel;
 
   return (
     <LiveFrame viewModel={viewModel}>
       <View style={styles.column}>
-        <WatchText content={viewModel.caption} variant="buttonSmall" />
-        <WatchText content={viewModel.headline} variant="shot" style={styles.headline} />
-        {viewModel.grade.text !== '' && <WatchText content={viewModel.grade} variant="subtitle" />}
-        <WatchText content={viewModel.cue} variant="body" style={styles.cue} />
+        <WatchText content={viewModel.caption} variant="status" style={styles.caption} />
+        <View style={styles.headlineRow} accessible>
+          <WatchText content={viewModel.headline} variant={viewModel.headlineStyle} />
+          {headlineSuffix && <WatchText content={headlineSuffix} variant="figure" />}
+        </View>
+        {grade.text !== '' && <WatchText content={grade} variant="subtitle" />}
+        <WatchText content={viewModel.cue} variant="body" maxLineCount={2} style={styles.cue} />
         <StatusLine items={viewModel.statusItems} />
       </View>
     </LiveFrame>
@@ -35,6 +41,8 @@ PracticeScreen.propTypes = {
   viewModel: PropTypes.shape({
     caption: textPropType.isRequired,
     headline: textPropType.isRequired,
+    headlineStyle: PropTypes.oneOf(['shot', 'points']).isRequired,
+    headlineSuffix: textPropType,
     grade: textPropType.isRequired,
     cue: textPropType.isRequired,
     statusItems: PropTypes.arrayOf(statusItemPropType).isRequired,

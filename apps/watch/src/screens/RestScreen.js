@@ -1,14 +1,22 @@
 import PropTypes from 'prop-types';
+import { View } from 'react-native';
 import LiveFrame from '../components/LiveFrame.js';
 import ScoreTiles from '../components/ScoreTiles.js';
-import { controlPropType, textPropType } from '../design-system/propTypes.js';
+import StatusLine from '../components/StatusLine.js';
+import { controlPropType, statusItemPropType, textPropType } from '../design-system/propTypes.js';
 import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
   // Digits have no descenders, so the countdown needs less than its line height.
-  countdown: { marginTop: -4, marginBottom: -2 },
-  cue: { maxWidth: 176 },
+  timerRow: {
+    flexDirection: 'row', alignItems: 'center', gap: 4, marginVertical: -2,
+  },
+  status: { width: 84 },
+  // The top of the tiles' touch areas is empty, and overlaps the cue.
+  cueArea: {
+    flex: 1, maxWidth: 172, justifyContent: 'center', marginBottom: -11,
+  },
 });
 
 function RestScreen({ viewModel }) {
@@ -16,9 +24,14 @@ function RestScreen({ viewModel }) {
 
   return (
     <LiveFrame viewModel={viewModel}>
-      <WatchText content={viewModel.headline} variant="buttonSmall" />
-      <WatchText content={viewModel.countdown} variant="points" style={styles.countdown} />
-      <WatchText content={viewModel.cue} variant="footnote" style={styles.cue} />
+      <WatchText content={viewModel.headline} variant="status" />
+      <View style={styles.timerRow}>
+        <WatchText content={viewModel.countdown} variant="shot" />
+        <View style={styles.status}><StatusLine items={viewModel.statusItems ?? []} /></View>
+      </View>
+      <View style={styles.cueArea}>
+        <WatchText content={viewModel.cue} variant="body" maxLineCount={2} />
+      </View>
       <ScoreTiles tiles={viewModel.tiles} />
     </LiveFrame>
   );
@@ -29,6 +42,7 @@ RestScreen.propTypes = {
     headline: textPropType.isRequired,
     countdown: textPropType.isRequired,
     cue: textPropType.isRequired,
+    statusItems: PropTypes.arrayOf(statusItemPropType),
     tiles: PropTypes.arrayOf(controlPropType).isRequired,
   }).isRequired,
 };

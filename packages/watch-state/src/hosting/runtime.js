@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createWatchState } from '../watchState.js';
 
 /**
@@ -8,7 +9,7 @@ export function createWatchRuntime(host) {
   const watchState = createWatchState();
   const listeners = new Set();
   const runningTasks = new Set();
-  const lastTaskByQueue = new Map();
+  const queueByName = { file: pLimit(1), workout: pLimit(1) };
   let unsubscribeFromHost = null;
   let isStopped = false;
 
@@ -16,21 +17,20 @@ export function createWatchRuntime(host) {
     if (isStopped) return { isSuccess: false };
     try {
       return { isSuccess: true, value: await host.runEffect(effect) };
-    } catch {
+    } catch (error) {
+      host.logError(`effect.${effect.type}`, error);
       return { isSuccess: false };
     }
   }
 
   function scheduleEffect(effect, onResult) {
-    const previousTask = lastTaskByQueue.get(effect.queue);
-    const startEffect = () => runEffect(effect);
-    const resultPromise = previousTask?.then(startEffect, startEffect) ?? startEffect();
+    const enqueueTask = queueByName[effect.queue];
+    const resultPromise = enqueueTask ? enqueueTask(runEffect, effect) : runEffect(effect);
     const task = resultPromise.then((result) => {
       runningTasks.delete(task);
       onResult({ type: 'effectResult', effectId: effect.id, ...result });
     });
     runningTasks.add(task);
-    if (effect.queue) lastTaskByQueue.set(effect.queue, task);
   }
 
   function sendEvent(event) {

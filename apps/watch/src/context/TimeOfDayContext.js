@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds the formatted time of day. */
+export const TimeOfDayContext = createContext('');
