@@ -55,7 +55,7 @@ function createSwingView(model, swing, t) {
   }, t);
 }
 
-/** Returns the `{ grade, cue }` of a drill. The focus's cue stays unless another fault cost Best. */
+/** Returns `{ grade, cue }`. cue is the focus's, unless swing is in its zone and below green. */
 function createDrillFeedback(model, swing, t) {
   const { drill, drillType } = model.sessionFlow.getLog().data.setup;
   const focus = { ...drill, shotType: drillType };
