@@ -1,9 +1,11 @@
 import * as v from 'valibot';
-import { createListSchema } from './fields.js';
+import { summarizeSwings } from '../analytics/session/swingSummary.js';
+import { styleContributionSchema } from '../motion/styleSchemas.js';
+import { createListSchema, epochMsSchema } from './fields.js';
 import { gameSchema, pointSchema } from './match.js';
-import { sessionSchema } from './session.js';
+import { sessionSchema, upgradeSessionToVersion2 } from './session.js';
 import { SESSION_LIMITS } from './sessionLimits.js';
-import { swingSchema } from './swing.js';
+import { swingSchema, upgradeSwingToVersion2 } from './swing.js';
 import { tipSchema } from './tip.js';
 
 function hasValidParentIds({
@@ -14,7 +16,10 @@ function hasValidParentIds({
     && points.every((point) => gameIds.includes(point.gameId));
 }
 
-/** Returns the schema of a session with its children, plus one file format's formatEntries. */
+/**
+ * Returns the schema of a session with its children, plus one file format's formatEntries. The
+ * phone computes styleContribution and learnedAt (see stylePartSchema) when they are null.
+ */
 export function createSessionRecordSchema(formatEntries = {}) {
   return v.pipe(
     v.object({
@@ -24,8 +29,20 @@ export function createSessionRecordSchema(formatEntries = {}) {
       games: createListSchema(gameSchema, 5),
       points: createListSchema(pointSchema, SESSION_LIMITS.pointCount),
       tips: createListSchema(tipSchema, SESSION_LIMITS.tipCount),
+      styleContribution: v.nullish(styleContributionSchema, null),
+      learnedAt: v.nullish(epochMsSchema, null),
     }),
     v.check(hasValidParentIds, 'sessionId and gameId must refer to rows of the same record'),
     v.check(({ session }) => session.endedAt >= session.startedAt, 'endedAt must not precede startedAt'),
   );
+}
+
+/** Version 1 stored avgSpeed and consistency rounded, so they are computed again. */
+export function upgradeSessionRecordToVersion2(record) {
+  const { avgSpeed, consistency } = summarizeSwings(record.swings);
+  return {
+    ...record,
+    session: { ...upgradeSessionToVersion2(record.session), avgSpeed, consistency },
+    swings: record.swings.map(upgradeSwingToVersion2),
+  };
 }

@@ -1,0 +1,2 @@
+export * from './selectProfileParts.js';
+export * from './styleParts.js';

@@ -1,0 +1,40 @@
+import { selectDisjointParts } from './styleParts.js';
+
+const listKeys = (parts) => parts.flatMap((part) => part.sessionKeys);
+const hasOneSession = (part) => part.sessionKeys.length === 1;
+
+/**
+ * One session cannot be subtracted from a merged part. So an inherited part is used only while
+ * none of its sessions was deleted or moved, and a merged one only while it adds a session.
+ */
+function addInheritedParts(sessionParts, inheritedParts, withdrawnKeys) {
+  const validParts = inheritedParts
+    .filter((part) => !part.sessionKeys.some((key) => withdrawnKeys.has(key)));
+  const singleParts = [...sessionParts, ...validParts.filter(hasOneSession)];
+  const singleKeys = new Set(listKeys(singleParts));
+  const mergedParts = validParts
+    .filter((part) => part.sessionKeys.some((key) => !singleKeys.has(key)));
+  const parts = selectDisjointParts([...mergedParts, ...singleParts]);
+  return parts.some((part) => part.includesVersion1Sessions)
+    ? parts.filter((part) => part.gradingVersion !== 1)
+    : parts;
+}
+
+/**
+ * Returns the parts of a profile's style on the phone, oldest first, with each session in at most
+ * one. sessionParts has a part for each stored session, and inheritedParts those that a watch
+ * uploaded; both cover all profiles. A part dated after nowMs has a wrong date, and comes first.
+ */
+export function selectProfileParts({ sessionParts, inheritedParts, deletedKeys }, profile, nowMs) {
+  const isCurrent = (part) => (
+    part.profileId === profile.id && part.learnedAt > profile.styleResetAt
+  );
+  let parts = sessionParts.filter(isCurrent);
+  if (inheritedParts.some(isCurrent)) {
+    const otherKeys = listKeys(sessionParts.filter((part) => part.profileId !== profile.id));
+    const withdrawnKeys = new Set([...deletedKeys, ...otherKeys]);
+    parts = addInheritedParts(parts, inheritedParts.filter(isCurrent), withdrawnKeys);
+  }
+  const getSortKey = ({ learnedAt }) => (learnedAt > nowMs ? 0 : learnedAt);
+  return parts.sort((first, second) => getSortKey(first) - getSortKey(second));
+}
