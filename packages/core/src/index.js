@@ -13,3 +13,4 @@ export * from './names.js';
 export * from './schemas/index.js';
 export * from './scoring/index.js';
 export * from './statistics.js';
+export * from './style/index.js';
