@@ -8,6 +8,8 @@ export { createSignature, PHASE_EDGES_MS } from './signature.js';
 export { createSwingAnalyzer } from './swingAnalyzer.js';
 export { decodeWristPath, encodeWristPath, WRIST_PATH_CONTACT_INDEX } from './wristPath.js';
 export { getReferenceSpeed, getTargetZone, TOUCH_SHOT_TYPES } from './grading.js';
-export { convertVersion1Style, createStyleContribution } from './styleContribution.js';
+export {
+  convertVersion1Baselines, convertVersion1Style, createStyleContribution,
+} from './styleContribution.js';
 export { learningDataSchema, playerStyleSchema, styleContributionSchema } from './styleSchemas.js';
 export * from './measurements.js';

@@ -78,3 +78,14 @@ export function convertVersion1Style(playerStyle) {
     drills: drills.filter((drill) => drill.swingCount > 0),
   };
 }
+
+/** Returns a contribution that holds all but the drill examples of a version 1 playerStyle. */
+export function convertVersion1Baselines({ baselines, forehand, backhand }) {
+  return {
+    ...createStyleContribution({ swings: [] }),
+    baselines: baselines
+      .filter((baseline) => baseline.n > 0)
+      .map((baseline) => ({ ...baseline, scoreCount: baseline.n, gradingVersion: 1 })),
+    usualStrokes: { forehand: forehand.driveMean, backhand: backhand.driveMean },
+  };
+}

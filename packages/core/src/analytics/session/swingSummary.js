@@ -5,12 +5,14 @@ import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
 
 const MIN_TOP_SHOT_SWING_COUNT = 5;
 
-/** Returns 100 minus the coefficient of variation of peakSpeed in percent; null below 2 swings. */
-function getConsistency(swings) {
+/** Returns 100 minus speedDeviation as a percentage of meanSpeed, or null when meanSpeed is 0. */
+export function getConsistency(meanSpeed, speedDeviation) {
+  return meanSpeed === 0 ? null : Math.max(0, 100 - (speedDeviation / meanSpeed) * 100);
+}
+
+function getSwingConsistency(swings) {
   const speeds = swings.map((swing) => swing.peakSpeed);
-  if (speeds.length < 2 || mean(speeds) === 0) return null;
-  const variationPercent = (standardDeviation(speeds) / mean(speeds)) * 100;
-  return Math.max(0, 100 - variationPercent);
+  return speeds.length < 2 ? null : getConsistency(mean(speeds), standardDeviation(speeds));
 }
 
 function countGrade(swings, grade) {
@@ -35,7 +37,7 @@ export function summarizeSwings(swings) {
     meanScore,
     qualityScore: meanScore === null ? null : Math.round(meanScore),
     avgSpeed: getFieldMean(swings, 'peakSpeed'),
-    consistency: getConsistency(swings),
+    consistency: getSwingConsistency(swings),
     smoothnessScore: getFieldMean(swings, 'smoothnessScore'),
     speedScore: getFieldMean(swings, 'speedScore'),
     followThroughScore: getFieldMean(swings, 'followThroughScore'),
@@ -74,16 +76,16 @@ function summarizeMeasurement(swings, measurement) {
 }
 
 /**
- * Returns `{ shotType, strokeSide, measurement, swingCount, mean, standardDeviation }` for each
- * coached measurement known in a confident swing. standardDeviation divides by swingCount - 1,
- * and is 0 for one swing.
+ * Returns `{ shotType, strokeSide, measurement, swingCount, mean, standardDeviation }` for score
+ * and each coached measurement known in a confident swing. standardDeviation divides by
+ * swingCount - 1, and is 0 for one swing.
  */
 export function summarizeMeasurements(swings) {
   const confidentSwings = swings.filter(isConfidentSwing);
   return SHOT_TYPES.flatMap((shotType) => STROKE_SIDES.flatMap((strokeSide) => {
     const shotSwings = confidentSwings
       .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide);
-    return COACHED_MEASUREMENTS
+    return ['score', ...COACHED_MEASUREMENTS]
       .flatMap((measurement) => summarizeMeasurement(shotSwings, measurement) ?? [])
       .map((summary) => ({ shotType, strokeSide, ...summary }));
   }));
