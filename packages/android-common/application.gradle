@@ -44,6 +44,14 @@ android {
         targetSdk = rootProject.ext.targetSdkVersion
     }
 
+    buildTypes {
+        release {
+            // shrinkResources stays off: only Play services reads android_wear_capabilities, by name.
+            minifyEnabled = true
+            proguardFiles(getDefaultProguardFile("proguard-android-optimize.txt"), new File(commonDirectory, "proguard-rules.pro"))
+        }
+    }
+
     sourceSets {
         main {
             java.srcDir(new File(commonDirectory, "src/main/java"))

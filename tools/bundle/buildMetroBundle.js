@@ -3,11 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { compileHermesBytecode } from './compileHermesBytecode.js';
 
 const REACT_NATIVE_MANIFEST_PATH = createRequire(import.meta.url).resolve('react-native/package.json');
 const CLI_PATH = path.join(path.dirname(REACT_NATIVE_MANIFEST_PATH), 'cli.js');
 
-/** Writes the release bundle of the app in appDirectory, and returns its source paths. */
+/** Writes and compiles the release bundle of the app in appDirectory. Returns its source paths. */
 export async function buildMetroBundle({ appDirectory, platform, outputPath }) {
   const sourceMapPath = `${outputPath}.map`;
   await promisify(execFile)(process.execPath, [
@@ -18,5 +19,6 @@ export async function buildMetroBundle({ appDirectory, platform, outputPath }) {
     '--bundle-output', outputPath,
     '--sourcemap-output', sourceMapPath,
   ], { cwd: appDirectory });
+  await compileHermesBytecode(outputPath);
   return JSON.parse(await readFile(sourceMapPath, 'utf8')).sources;
 }

@@ -7,4 +7,5 @@ export const VARIANTS = [
   { name: 'large-text', device: 'phone', parameters: { fontScale: '2' } },
   { name: 'watch-227', device: 'watch' },
   { name: 'watch-192', device: 'watch', parameters: { watchSize: '192' } },
+  { name: 'watch-large-text', device: 'watch', parameters: { watchSize: '192', watchFontScale: '1.24' } },
 ];

@@ -19,6 +19,7 @@ export const SETTING_DEFINITIONS = {
   healthPermission: { label: 'Health access', options: PERMISSION_OPTIONS },
   wrist: { label: 'Wrist', options: [['raised', 'Raised'], ['lowered', 'Lowered']] },
   watchSize: { label: 'Watch size', options: [['227', '227 dp'], ['192', '192 dp']] },
+  watchFontScale: { label: 'Watch text size', options: [['1', 'Normal'], ['1.06', 'Medium'], ['1.24', 'Largest']] },
   phoneSize: { label: 'Phone size', options: [['390x844', '390 pt'], ['320x640', '320 pt'], ['430x932', '430 pt']] },
   fontScale: { label: 'Text size', options: [['1', '100%'], ['2', '200%']] },
   database: { label: 'Storage', options: [['working', 'Working'], ['slow', 'Slow'], ['failing', 'Failing']] },

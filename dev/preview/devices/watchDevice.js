@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { createStore } from '../../../apps/phone/src/services/createStore.js';
 import { parseRecording } from '../../../tools/recordings/parseRecording.js';
 import { createFakeWatchHost } from '../../watchHost.fake.js';
@@ -35,6 +36,7 @@ export async function createWatchDevice({
   settings.observeValue('batteryPercent', (percent) => host.setBatteryPercent(Number(percent)));
   settings.observeValue('motionPermission', (value) => host.setPermission('motion', value));
   settings.observeValue('healthPermission', (value) => host.setPermission('health', value));
+  settings.observeValue('watchFontScale', (value) => { Dimensions.get('window').fontScale = Number(value); });
 
   async function restartApp() {
     status.updateState({ areSensorsRunning: false });

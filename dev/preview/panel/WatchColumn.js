@@ -10,7 +10,9 @@ const SKIP_DURATION_MS = 30000;
 export default function WatchColumn() {
   const { settings, watch } = useDevices();
   const { runtime, lastHaptic, replaySecondsLeft } = useStoreValues(watch.status);
-  const size = Number(useStoreValues(settings).watchSize);
+  const { watchSize, watchFontScale } = useStoreValues(settings);
+  const size = Number(watchSize);
+  const services = { runtime, timeOfDay: watch.timeOfDay, logError: console.error };
 
   async function replayChosenFile() {
     const file = await chooseFile();
@@ -22,7 +24,7 @@ export default function WatchColumn() {
       <div className="watch-case">
         <div className="watch-bezel">
           <section className="watch-screen" aria-label="Watch" style={{ width: size, height: size }}>
-            <WatchApp services={{ runtime, timeOfDay: watch.timeOfDay, logError: console.error }} />
+            <WatchApp key={watchFontScale} services={services} />
           </section>
         </div>
       </div>
@@ -43,7 +45,7 @@ export default function WatchColumn() {
       </ControlGroup>
       <ControlGroup
         title="Watch"
-        settingNames={['link', 'batteryPercent', 'motionPermission', 'healthPermission', 'wrist', 'watchSize']}
+        settingNames={['link', 'batteryPercent', 'motionPermission', 'healthPermission', 'wrist', 'watchSize', 'watchFontScale']}
         actions={{
           'Restart watch': watch.restartApp,
           'Skip 30 s': () => watch.host.advanceTime(SKIP_DURATION_MS),
