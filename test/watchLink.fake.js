@@ -1,8 +1,31 @@
-import { encodeAckMessage, encodeSettingsMessage } from '@tinless/core';
+import { encodeAckMessage, encodeSettingsMessage, encodeStyleMessage } from '@tinless/core';
 
 function addListener(listeners, listener) {
   listeners.add(listener);
   return () => { listeners.delete(listener); };
+}
+
+/** Returns a queue that holds its items until canDeliver() is true and it has a listener. */
+function createDeliveryQueue(canDeliver) {
+  const items = [];
+  const listeners = new Set();
+
+  function deliverItems() {
+    if (!canDeliver() || listeners.size === 0) return;
+    items.splice(0).forEach((item) => listeners.forEach((listener) => listener(item)));
+  }
+
+  return {
+    deliverItems,
+    addItem(item) {
+      items.push(item);
+      deliverItems();
+    },
+    subscribe(listener) {
+      queueMicrotask(deliverItems);
+      return addListener(listeners, listener);
+    },
+  };
 }
 
 /**
@@ -13,39 +36,31 @@ function addListener(listeners, listener) {
 export function createFakeWatchLink() {
   const queuedSessions = new Map();
   const deliveredSessions = new Map();
-  const queuedMessages = [];
   const changeListeners = new Set();
-  const messageListeners = new Set();
   const reachabilityListeners = new Set();
   let status = 'connected';
 
   const isReachable = () => status === 'connected';
   const notifyPhone = () => changeListeners.forEach((listener) => listener());
+  const messages = createDeliveryQueue(isReachable);
+  const transferResults = createDeliveryQueue(() => true);
 
   function deliverSessions() {
     if (!isReachable() || queuedSessions.size === 0) return;
-    queuedSessions.forEach((text, sessionId) => deliveredSessions.set(sessionId, text));
+    const sessions = [...queuedSessions];
     queuedSessions.clear();
-    notifyPhone();
-  }
-
-  function deliverMessages() {
-    if (!isReachable() || messageListeners.size === 0) return;
-    queuedMessages.splice(0).forEach((messageText) => {
-      messageListeners.forEach((listener) => listener(messageText));
+    sessions.forEach(([sessionId, text]) => {
+      deliveredSessions.set(sessionId, text);
+      transferResults.addItem({ sessionId, isDelivered: true });
     });
-  }
-
-  function sendMessage(messageText) {
-    queuedMessages.push(messageText);
-    deliverMessages();
+    notifyPhone();
   }
 
   /** nextStatus is 'connected', 'unreachable', 'notInstalled' or 'notPaired'. */
   function setStatus(nextStatus) {
     if (nextStatus === status) return;
     status = nextStatus;
-    deliverMessages();
+    messages.deliverItems();
     deliverSessions();
     reachabilityListeners.forEach((listener) => listener(isReachable()));
     notifyPhone();
@@ -57,9 +72,10 @@ export function createFakeWatchLink() {
         .map(([sessionId, text]) => ({ sessionId, readPayloadText: async () => text })),
       async ack(sessionIds) {
         sessionIds.forEach((sessionId) => deliveredSessions.delete(sessionId));
-        sendMessage(encodeAckMessage(sessionIds));
+        messages.addItem(encodeAckMessage(sessionIds));
       },
-      pushSettings: async (settings) => sendMessage(encodeSettingsMessage(settings)),
+      pushSettings: async (settings) => messages.addItem(encodeSettingsMessage(settings)),
+      pushStyle: async (style) => messages.addItem(encodeStyleMessage(style)),
       getStatus: async () => status,
       onChange: (listener) => addListener(changeListeners, listener),
     },
@@ -68,14 +84,14 @@ export function createFakeWatchLink() {
         queuedSessions.set(sessionId, payloadText);
         deliverSessions();
       },
-      onMessage(listener) {
-        queueMicrotask(deliverMessages);
-        return addListener(messageListeners, listener);
-      },
+      onMessage: messages.subscribe,
+      onTransferFinished: transferResults.subscribe,
       onReachabilityChange: (listener) => addListener(reachabilityListeners, listener),
       isReachable,
     },
     setStatus,
     setReachable: (shouldBeReachable) => setStatus(shouldBeReachable ? 'connected' : 'unreachable'),
+    /** Empties the phone's inbox, as uninstalling the phone app does. */
+    clearInbox: () => deliveredSessions.clear(),
   };
 }

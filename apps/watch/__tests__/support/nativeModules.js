@@ -37,6 +37,7 @@ beforeEach(() => {
   Object.assign(TinlessBattery, { getBatteryPercent: resolveTo(80) });
   Object.assign(TinlessDevice, {
     getMonotonicMs: jest.fn(() => 1000),
+    getTimeOfDayText: jest.fn(() => '19:42'),
     createUuid: () => 'session-1',
     playVibration: resolveTo(null),
     setDimmed: resolveTo(null),
@@ -56,13 +57,18 @@ beforeEach(() => {
     isSessionQueued: resolveTo(false),
     sendSession: resolveTo(null),
     readSettings: resolveTo([]),
-    readAcks: resolveTo([]),
+    readNewStyles: resolveTo([]),
+    listAcks: resolveTo([]),
     deleteAck: resolveTo(null),
   });
   Object.assign(TinlessSession, {
     startService: resolveTo(null), startTicks: resolveTo(null), stopTicks: resolveTo(null),
   });
   Object.assign(TinlessWorkout, {
-    getRunningWorkout: resolveTo(null), startWorkout: resolveTo(null), endWorkout: resolveTo(null),
+    getRunningWorkout: resolveTo(null),
+    startWorkout: resolveTo(null),
+    pauseWorkout: resolveTo(null),
+    resumeWorkout: resolveTo(null),
+    endWorkout: resolveTo(null),
   });
 });

@@ -7,8 +7,6 @@ import { profileSchema, upgradeProfileToVersion2 } from './profile.js';
 import { drillSchema } from './session.js';
 import { createSessionRecordSchema, upgradeSessionRecordToVersion2 } from './sessionRecord.js';
 
-export * from '../style/index.js';
-
 export const baselinesSchema = v.array(v.any());
 
 /** The transfer id of a watch report starts with this. That of a session is its session id. */

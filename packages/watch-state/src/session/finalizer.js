@@ -1,4 +1,4 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
+import { createStyleContribution, OWNER_PROFILE_ID } from '@tinless/core';
 import { createPayload } from './payload.js';
 import { createSessionReport } from './report.js';
 
@@ -16,18 +16,23 @@ export function createFinalizer({
   let isWriting = false;
   let failedAtMs = null;
 
-  function writePayload({ log: { data }, report }, onResult) {
+  function writePayload({ log: { data }, report }, styleContribution, onResult) {
     const profile = settings.getProfile(data.setup.profileId);
-    const { baselines } = styles.getPlayerStyle(profile.id);
     const tipFormat = { t, speedUnit: settings.getSettings().speedUnit };
     outbox.addSession(createPayload({
-      data, report, profile, baselines, tipFormat,
+      data, report, profile, styleContribution, tipFormat,
     }), onResult);
   }
 
   function writeSession(job, onResult) {
-    styles.learnSession(job.log.data, (result) => {
-      if (result.isSuccess) writePayload(job, onResult);
+    const { swings, setup: { drillType, gradingVersion = 1 } } = job.log.data;
+    if (swings.length === 0) {
+      writePayload(job, null, onResult);
+      return;
+    }
+    const styleContribution = createStyleContribution({ swings, drillType, gradingVersion });
+    styles.learnSession(job.log.data, styleContribution, (result) => {
+      if (result.isSuccess) writePayload(job, styleContribution, onResult);
       else onResult(result);
     });
   }
@@ -50,7 +55,8 @@ export function createFinalizer({
     if (data.writtenWorkout) {
       onClosed();
     } else if (data.shouldWriteWorkout) {
-      effects.requestEffect('saveWorkout', { sessionId, endedAt: data.endedAt }, ({ value }) => {
+      const fields = { sessionId, playIntervals: data.playIntervals };
+      effects.requestEffect('saveWorkout', fields, ({ value }) => {
         if (value?.isWritten) commitEntry('workout', { workoutId: value.workoutId ?? null }, onClosed);
         else onClosed();
       });

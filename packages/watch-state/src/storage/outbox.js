@@ -1,89 +1,96 @@
 import {
+  encodeDocument, getChecksum, REPORT_ID_PREFIX, watchReportFormat,
+} from '@tinless/core';
+import { createTransferQueue } from '../link/transferQueue.js';
+import {
   getJournalName, getOutboxName, listJournalFiles, listOutboxFiles,
 } from './fileNames.js';
 
-const RESEND_INTERVAL_MS = 5 * 60000;
-
-/** Holds saved sessions as files, and sends each until the phone acknowledges it. */
+/** Holds saved sessions and watch reports as files, until the phone acknowledges them. */
 export function createOutbox(files, { effects, clock }) {
-  const journalIds = listJournalFiles(files).map((file) => file.sessionId);
-  /** sentAtMs is on the monotonic clock, and null while a session is due to be sent. */
-  const itemBySessionId = new Map(listOutboxFiles(files).map(({ sessionId }) => [
-    sessionId, { sentAtMs: null, isQueued: false, hasJournal: journalIds.includes(sessionId) },
-  ]));
-  let isPhoneReachable = false;
+  const journalIds = new Set(listJournalFiles(files).map((file) => file.sessionId));
+  const outboxIds = new Set(listOutboxFiles(files).map((file) => file.sessionId));
+  const transferQueue = createTransferQueue(files, [...outboxIds], { effects, clock });
+  /** Each is `{ id, onDeleted }`. They run one at a time, so that a checkpoint waits for one. */
+  const deletions = [];
 
-  function deleteJournal(sessionId, onDeleted = null) {
-    const item = itemBySessionId.get(sessionId);
-    if (!item.hasJournal) {
-      onDeleted?.();
+  function deleteJournal(id, onResult = null) {
+    if (!journalIds.has(id)) {
+      onResult?.({ isSuccess: true });
       return;
     }
-    effects.requestEffect('deleteFile', { name: getJournalName(sessionId) }, ({ isSuccess }) => {
-      if (!isSuccess) return;
-      item.hasJournal = false;
-      onDeleted?.();
+    effects.requestEffect('deleteFile', { name: getJournalName(id) }, (result) => {
+      if (result.isSuccess) journalIds.delete(id);
+      onResult?.(result);
+    });
+  }
+
+  /** The journal goes first: without its outbox file, the next launch would save it again. */
+  function deleteFiles(id, onResult) {
+    deleteJournal(id, (result) => {
+      if (result.isSuccess) effects.requestEffect('deleteFile', { name: getOutboxName(id) }, onResult);
+      else onResult(result);
+    });
+  }
+
+  /** A file that cannot be deleted is pending again at the next launch. */
+  function runNextDeletion() {
+    const [{ id, onDeleted }] = deletions;
+    deleteFiles(id, ({ isSuccess }) => {
+      deletions.shift();
+      if (deletions.length > 0) runNextDeletion();
+      if (isSuccess) onDeleted();
+    });
+  }
+
+  /** Calls onDeleted() for each file that is deleted. Ignores unknown and repeated ids. */
+  function removeFiles(ids, onDeleted) {
+    ids.filter((id) => outboxIds.delete(id)).forEach((id) => {
+      transferQueue.removeFile(id);
+      deletions.push({ id, onDeleted });
+      if (deletions.length === 1) runNextDeletion();
+    });
+  }
+
+  function addFile(id, text, onResult = null) {
+    effects.requestEffect('writeFile', { name: getOutboxName(id), text }, (result) => {
+      if (result.isSuccess) {
+        outboxIds.add(id);
+        transferQueue.addFile(id);
+      }
+      onResult?.(result);
     });
   }
 
   /** Writes payload in place of the session's journal, then calls onResult({ isSuccess }). */
   function addSession(payload, onResult) {
     const sessionId = payload.session.id;
-    const fields = { name: getOutboxName(sessionId), text: JSON.stringify(payload) };
-    effects.requestEffect('writeFile', fields, (result) => {
-      if (result.isSuccess) {
-        itemBySessionId.set(sessionId, { sentAtMs: null, isQueued: false, hasJournal: true });
-        deleteJournal(sessionId);
-      }
+    journalIds.add(sessionId);
+    addFile(sessionId, JSON.stringify(payload), (result) => {
+      if (result.isSuccess) deleteJournal(sessionId);
       onResult(result);
     });
   }
 
-  function deleteOutboxFile(sessionId, onDeleted) {
-    effects.requestEffect('deleteFile', { name: getOutboxName(sessionId) }, ({ isSuccess }) => {
-      if (!isSuccess) return;
-      itemBySessionId.delete(sessionId);
-      onDeleted();
-    });
+  function addReport(report) {
+    const id = `${REPORT_ID_PREFIX}${clock.epochMs}_${getChecksum(report)}`;
+    addFile(id, encodeDocument(report, watchReportFormat));
   }
 
-  /** The journal goes first: without its outbox file, the next launch would save it again. */
-  function removeSessions(sessionIds, onSpaceFreed) {
-    sessionIds.filter((sessionId) => itemBySessionId.has(sessionId)).forEach((sessionId) => {
-      deleteJournal(sessionId, () => deleteOutboxFile(sessionId, onSpaceFreed));
-    });
-  }
-
-  function isDue({ sentAtMs }) {
-    if (sentAtMs === null) return true;
-    return isPhoneReachable && clock.monotonicMs - sentAtMs >= RESEND_INTERVAL_MS;
-  }
-
-  /** A first send does not wait for the phone, because both platforms queue transfers. */
-  function sendDueSessions() {
-    for (const [sessionId, item] of itemBySessionId) {
-      if (isDue(item)) {
-        item.sentAtMs = clock.monotonicMs;
-        effects.requestEffect('sendFile', { name: getOutboxName(sessionId), sessionId }, (result) => {
-          item.isQueued = result.isSuccess;
-        });
-      }
-    }
-  }
-
-  function setReachable(isReachable) {
-    isPhoneReachable = isReachable;
-    for (const item of itemBySessionId.values()) {
-      if (isReachable || !item.isQueued) item.sentAtMs = null;
-    }
-  }
+  const listSessionIds = () => [...outboxIds].filter((id) => !id.startsWith(REPORT_ID_PREFIX));
 
   return {
-    countSessions: () => itemBySessionId.size,
-    hasSession: (sessionId) => itemBySessionId.has(sessionId),
+    listSessionIds,
+    countSessions: () => listSessionIds().length,
+    hasSession: (sessionId) => outboxIds.has(sessionId),
     addSession,
-    removeSessions,
-    sendDueSessions,
-    setReachable,
+    addReport,
+    removeFiles,
+    removeSessions: removeFiles,
+    sendDueSessions: transferQueue.sendDueFiles,
+    sendDueFiles: transferQueue.sendDueFiles,
+    recordTransferResult: transferQueue.recordResult,
+    requestResend: transferQueue.requestResend,
+    setReachable: transferQueue.setReachable,
   };
 }

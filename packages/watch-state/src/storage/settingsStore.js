@@ -1,67 +1,41 @@
-import {
-  baselinesSchema, DEFAULT_MATCH_FORMAT, DEFAULT_SKILL_LEVEL, DEFAULT_SPEED_UNIT, defineFormat,
-  encodeDocument, epochMsSchema, idSchema, matchFormatSchema, nameSchema, OWNER_PROFILE_ID,
-  SKILL_LEVELS, SPEED_UNITS,
-} from '@tinless/core';
-import * as v from 'valibot';
+import { OWNER_PROFILE_ID } from '@tinless/core';
+import isDeepEqual from 'fast-deep-equal';
 import { openDocument } from './openDocument.js';
+import { createDefaultProfile, createDefaultSettings, settingsFormat } from './settingsFormat.js';
 
-const settingsFormat = defineFormat(v.object({
-  hasStartedSession: v.boolean(),
-  matchFormat: matchFormatSchema,
-  speedUnit: v.picklist(SPEED_UNITS),
-  selectedProfileId: idSchema,
-  profiles: v.pipe(v.array(v.object({
-    id: idSchema,
-    name: v.nullable(nameSchema),
-    skillLevel: v.picklist(SKILL_LEVELS),
-    skillLevelUpdatedAt: epochMsSchema,
-    styleResetAt: epochMsSchema,
-    baselines: baselinesSchema,
-  })), v.someItem((profile) => profile.id === OWNER_PROFILE_ID)),
-}));
-
-/** name is null until the phone sends one. */
-const NEW_PROFILE = {
-  name: null,
-  skillLevel: DEFAULT_SKILL_LEVEL,
-  skillLevelUpdatedAt: 0,
-  styleResetAt: 0,
-  baselines: [],
-};
-
-const DEFAULT_SETTINGS = {
-  hasStartedSession: false,
-  matchFormat: DEFAULT_MATCH_FORMAT,
-  speedUnit: DEFAULT_SPEED_UNIT,
-  selectedProfileId: OWNER_PROFILE_ID,
-  profiles: [{ id: OWNER_PROFILE_ID, ...NEW_PROFILE }],
-};
-
-/** The phone's copy wins, except that the later level edit and the later style reset are kept. */
-function mergeProfile(phoneProfile, watchProfile = phoneProfile) {
-  const isWatchLevelLater = watchProfile.skillLevelUpdatedAt > phoneProfile.skillLevelUpdatedAt;
-  const { skillLevel, skillLevelUpdatedAt } = isWatchLevelLater ? watchProfile : phoneProfile;
-  const styleResetAt = Math.max(phoneProfile.styleResetAt, watchProfile.styleResetAt);
-  return {
-    ...phoneProfile, skillLevel, skillLevelUpdatedAt, styleResetAt,
-  };
+/** Returns profiles, each with any later level edit or style reset from otherProfiles. */
+function mergeProfiles(profiles, otherProfiles) {
+  return profiles.map((profile) => {
+    const other = otherProfiles.find(({ id }) => id === profile.id) ?? profile;
+    const isOtherLevelLater = other.skillLevelUpdatedAt > profile.skillLevelUpdatedAt;
+    const { skillLevel, skillLevelUpdatedAt } = isOtherLevelLater ? other : profile;
+    const styleResetAt = Math.max(profile.styleResetAt, other.styleResetAt);
+    return {
+      ...profile, skillLevel, skillLevelUpdatedAt, styleResetAt,
+    };
+  });
 }
 
-/** Holds profiles, units and match options, and writes them on each change. */
+function mergeSettings(earlier, later) {
+  return { ...earlier, profiles: mergeProfiles(earlier.profiles, later.profiles) };
+}
+
+/** Holds profiles, units, and match and drill options, and writes them on each change. */
 export function createSettingsStore(files, { effects, clock }) {
-  const { name, value: storedSettings } = openDocument(files, 'settings', settingsFormat);
-  let settings = storedSettings ?? DEFAULT_SETTINGS;
-  let writtenText = encodeDocument(settings, settingsFormat);
+  const { storedValue, writeValue } = openDocument(files, 'settings', {
+    format: settingsFormat, mergeValues: mergeSettings, effects,
+  });
+  const editedProfileIds = [];
+  let settings = storedValue ?? createDefaultSettings();
+  let writtenSettings = settings;
 
   /** After a failed write the settings still apply, and the next update writes them again. */
   function updateSettings(changes) {
     settings = { ...settings, ...changes };
-    const text = encodeDocument(settings, settingsFormat);
-    if (text === writtenText) return;
-    writtenText = text;
-    effects.requestEffect('writeFile', { name, text }, ({ isSuccess }) => {
-      if (!isSuccess) writtenText = null;
+    if (isDeepEqual(settings, writtenSettings)) return;
+    writtenSettings = settings;
+    writeValue(settings, ({ isSuccess }) => {
+      if (!isSuccess) writtenSettings = null;
     });
   }
 
@@ -69,50 +43,70 @@ export function createSettingsStore(files, { effects, clock }) {
     return settings.profiles.find((profile) => profile.id === profileId);
   }
 
-  /** A profile deleted during its own session gets default values. */
+  /** Returns default values for an unlisted profileId, such as one deleted during its session. */
   function getProfile(profileId) {
-    return findProfile(profileId) ?? { id: profileId, ...NEW_PROFILE };
+    return findProfile(profileId) ?? createDefaultProfile(profileId);
   }
 
   function getSelectedProfile() {
     return findProfile(settings.selectedProfileId) ?? findProfile(OWNER_PROFILE_ID);
   }
 
+  function selectProfile(selectedProfileId) {
+    updateSettings({ selectedProfileId, profileSelectedAt: clock.epochMs });
+  }
+
   function setSkillLevel(skillLevel) {
     const selectedProfile = getSelectedProfile();
-    // This edit follows the previous one even if the watch's clock is behind the phone's.
+    // Greater than the previous edit's time even when the watch's clock is behind the phone's.
     const skillLevelUpdatedAt = Math.max(clock.epochMs, selectedProfile.skillLevelUpdatedAt + 1);
     const profiles = settings.profiles.map((profile) => (
       profile === selectedProfile ? { ...profile, skillLevel, skillLevelUpdatedAt } : profile
     ));
+    editedProfileIds.push(selectedProfile.id);
     updateSettings({ profiles });
   }
 
-  function mergePhoneSettings({ speedUnit, profiles: phoneProfiles }) {
-    const profiles = phoneProfiles.map((profile) => mergeProfile(profile, findProfile(profile.id)));
-    if (!profiles.some((profile) => profile.id === OWNER_PROFILE_ID)) {
-      profiles.unshift(findProfile(OWNER_PROFILE_ID));
-    }
+  /** A reinstalled phone lists no student, so the selected one stays unless it was deleted. */
+  function mergePhoneSettings({ speedUnit, profiles: phoneProfiles, deletedProfileIds }) {
+    const retainedProfiles = settings.profiles
+      .filter(({ id }) => id === OWNER_PROFILE_ID || id === settings.selectedProfileId)
+      .filter(({ id }) => !deletedProfileIds.includes(id))
+      .filter(({ id }) => !phoneProfiles.some((profile) => profile.id === id));
+    const profiles = [...mergeProfiles(phoneProfiles, settings.profiles), ...retainedProfiles]
+      .sort((first, second) => (second.id === OWNER_PROFILE_ID) - (first.id === OWNER_PROFILE_ID));
     updateSettings({ speedUnit, profiles });
   }
 
-  /** A selected profile that the phone stopped listing is forgotten once the owner plays. */
+  /** Also replaces a selectedProfileId that is no longer listed with the owner's. */
   function markSessionStarted() {
-    updateSettings({ hasStartedSession: true, selectedProfileId: getSelectedProfile().id });
+    updateSettings({
+      hasStartedSession: true,
+      selectedProfileId: getSelectedProfile().id,
+      profileSelectedAt: clock.epochMs,
+    });
   }
 
   function updateMatchFormat(changes) {
     updateSettings({ matchFormat: { ...settings.matchFormat, ...changes } });
   }
 
+  function updateDrillSettings(changes) {
+    updateSettings({ drillSettings: { ...settings.drillSettings, ...changes } });
+  }
+
   return {
     getSettings: () => settings,
     getProfile,
     getSelectedProfile,
-    selectProfile: (selectedProfileId) => updateSettings({ selectedProfileId }),
+    selectProfile,
     markSessionStarted,
     setSkillLevel,
+    /** Returns the ids of the profiles whose level was set since the previous call. */
+    takeEditedProfileIds: () => editedProfileIds.splice(0),
     mergePhoneSettings,
+    updateSettings,
     updateMatchFormat,
+    updateDrillSettings,
   };
 }

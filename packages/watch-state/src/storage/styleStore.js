@@ -1,22 +1,17 @@
 import {
-  createPlayerStyle, defineFormat, encodeDocument, epochMsSchema, idSchema, playerStyleSchema,
-  updatePlayerStyle,
+  createStylePart, derivePlayerStyle, getLearnedAt, getSessionKey,
 } from '@tinless/core';
-import * as v from 'valibot';
-import { openDocument } from './openDocument.js';
+import { listDocumentFiles, openDocument } from './openDocument.js';
+import {
+  addSessionPart, applyReset, applyStyleMessage, listParts, mergeStyleFiles,
+} from './styleFile.js';
+import { EMPTY_STYLE_FILE, hasOnlySnapshot, styleFileFormat } from './styleFormat.js';
 
-/** An id is needed only until its session reaches the outbox, and sessions do so in order. */
-const MAX_LEARNED_SESSION_ID_COUNT = 20;
-
-const styleFileFormat = defineFormat(v.object({
-  styleResetAt: epochMsSchema,
-  learnedSessionIds: v.array(idSchema),
-  playerStyle: playerStyleSchema,
-}));
+const getBaseName = (profileId) => `style-${profileId}`;
 
 /**
- * Holds each profile's learned style. A file is parsed when its profile first plays. It outlives
- * its profile, because a reinstalled phone app lists no student until a backup is restored.
+ * Holds each profile's learned style. A file is parsed on first use. It is kept when the phone no
+ * longer lists its profile, because a reinstalled phone lists no student until a restore.
  */
 export function createStyleStore(files, { effects, settings }) {
   const styleFiles = files.filter((file) => file.name.startsWith('style-'));
@@ -24,38 +19,71 @@ export function createStyleStore(files, { effects, settings }) {
 
   function getDocument(profileId) {
     if (!documentByProfileId.has(profileId)) {
-      documentByProfileId.set(profileId, openDocument(styleFiles, `style-${profileId}`, styleFileFormat));
+      const { storedValue, writeValue } = openDocument(styleFiles, getBaseName(profileId), {
+        format: styleFileFormat, mergeValues: mergeStyleFiles, effects,
+      });
+      documentByProfileId.set(profileId, { value: storedValue ?? EMPTY_STYLE_FILE, writeValue });
     }
     return documentByProfileId.get(profileId);
   }
 
-  /** The phone's baselines apply only to a profile with no style on this watch. */
+  function getStyleFile(profileId) {
+    return applyReset(getDocument(profileId).value, settings.getProfile(profileId).styleResetAt);
+  }
+
+  /** After a failed write the new content still applies until the app closes. */
+  function writeStyleFile(profileId, styleFile, onResult = null) {
+    const document = getDocument(profileId);
+    document.value = styleFile;
+    document.writeValue(styleFile, onResult);
+  }
+
   function getPlayerStyle(profileId) {
-    const profile = settings.getProfile(profileId);
-    const { value } = getDocument(profileId);
-    if (!value) return createPlayerStyle(profile.baselines);
-    return value.styleResetAt < profile.styleResetAt ? createPlayerStyle() : value.playerStyle;
+    return derivePlayerStyle(listParts(getStyleFile(profileId)).map((part) => part.contribution));
   }
 
-  /** Adds a session to its profile's style at most once, then calls onResult({ isSuccess }). */
-  function learnSession({ setup: { sessionId, profileId, drillType }, swings }, onResult) {
-    const { name, value: previousValue } = getDocument(profileId);
-    const learnedSessionIds = previousValue?.learnedSessionIds ?? [];
-    if (swings.length === 0 || learnedSessionIds.includes(sessionId)) {
-      onResult({ isSuccess: true });
-      return;
+  /** Adds a session's contribution at most once, then calls onResult({ isSuccess }). */
+  function learnSession({ setup: { sessionId, profileId }, startedAt }, contribution, onResult) {
+    const styleFile = getStyleFile(profileId);
+    const learnedAt = getLearnedAt(startedAt, styleFile.styleResetAt);
+    const part = createStylePart(sessionId, learnedAt, contribution);
+    writeStyleFile(profileId, addSessionPart(styleFile, part), onResult);
+  }
+
+  function applySnapshot(message) {
+    writeStyleFile(message.profileId, applyStyleMessage(getStyleFile(message.profileId), message));
+  }
+
+  /** Returns the parts with a session that is neither in the snapshot nor in pendingSessionIds. */
+  function listUnsyncedParts(profileId, pendingSessionIds) {
+    const pendingKeys = new Set(pendingSessionIds.map(getSessionKey));
+    return getStyleFile(profileId).parts
+      .filter((part) => part.sessionKeys.some((key) => !pendingKeys.has(key)));
+  }
+
+  /** Returns whether the style is the snapshot with this checksum plus pending sessions only. */
+  function isSynced(profileId, checksum, pendingSessionIds) {
+    if (!documentByProfileId.has(profileId)) {
+      const profileFiles = listDocumentFiles(styleFiles, getBaseName(profileId));
+      if (profileFiles.length === 1 && hasOnlySnapshot(profileFiles[0].text, checksum)) return true;
     }
-    const { styleResetAt } = settings.getProfile(profileId);
-    const value = {
-      styleResetAt: Math.max(styleResetAt, previousValue?.styleResetAt ?? 0),
-      learnedSessionIds: [...learnedSessionIds, sessionId].slice(-MAX_LEARNED_SESSION_ID_COUNT),
-      playerStyle: updatePlayerStyle(getPlayerStyle(profileId), { swings, drillType }),
-    };
-    effects.requestEffect('writeFile', { name, text: encodeDocument(value, styleFileFormat) }, (result) => {
-      if (result.isSuccess) documentByProfileId.set(profileId, { name, value });
-      onResult(result);
-    });
+    return getStyleFile(profileId).snapshot?.checksum === checksum
+      && listUnsyncedParts(profileId, pendingSessionIds).length === 0;
   }
 
-  return { getPlayerStyle, learnSession };
+  /** Returns the styleResetAt and styleParts of a profile in a watch report. */
+  function getReportFields(profileId, pendingSessionIds) {
+    const { styleResetAt, version1DrillParts } = getStyleFile(profileId);
+    const parts = listUnsyncedParts(profileId, pendingSessionIds);
+    const mergedKeys = parts
+      .filter((part) => part.sessionKeys.length > 1)
+      .flatMap((part) => part.sessionKeys);
+    const drillParts = version1DrillParts
+      .filter(({ sessionKeys: [key] }) => mergedKeys.includes(key));
+    return { styleResetAt, styleParts: [...parts, ...drillParts] };
+  }
+
+  return {
+    getPlayerStyle, learnSession, applySnapshot, isSynced, getReportFields,
+  };
 }

@@ -1,0 +1,55 @@
+// Pure updates of the content of a style file. See styleFormat.js.
+import { mergeStyleParts, selectDisjointParts } from '@tinless/core';
+
+/** Bounds the file of a watch that never receives a snapshot. A part takes 0.5 to 2.5 KB. */
+export const MAX_PART_COUNT = 30;
+
+export function listParts({ snapshot, parts }) {
+  return snapshot ? [snapshot, ...parts] : parts;
+}
+
+/** Removes what was learned before styleResetAt. */
+export function applyReset(styleFile, styleResetAt) {
+  if (styleResetAt <= styleFile.styleResetAt) return styleFile;
+  const parts = styleFile.parts.filter((part) => part.learnedAt > styleResetAt);
+  return {
+    styleResetAt, snapshot: null, parts, version1DrillParts: [],
+  };
+}
+
+/** Adds the part of one session, unless the style has that session already. */
+export function addSessionPart(styleFile, sessionPart) {
+  const [sessionKey] = sessionPart.sessionKeys;
+  if (listParts(styleFile).some((part) => part.sessionKeys.includes(sessionKey))) return styleFile;
+  const parts = [...styleFile.parts, sessionPart];
+  if (parts.length <= MAX_PART_COUNT) return { ...styleFile, parts };
+  return { ...styleFile, parts: [mergeStyleParts(parts.slice(0, 2)), ...parts.slice(2)] };
+}
+
+/**
+ * Replaces the parts whose sessions the phone knows with its snapshot. The snapshot is rejected,
+ * and the result's is null, when it predates a reset or knows only some sessions of a part.
+ */
+export function applyStyleMessage(storedFile, { styleResetAt, snapshot, excludedSessionKeys }) {
+  const styleFile = applyReset(storedFile, styleResetAt);
+  const knownKeys = new Set([...snapshot.sessionKeys, ...excludedSessionKeys]);
+  const isKnown = (key) => knownKeys.has(key);
+  const parts = listParts(styleFile).filter((part) => !part.sessionKeys.every(isKnown));
+  const isRejected = styleResetAt < styleFile.styleResetAt
+    || parts.some((part) => part.sessionKeys.some(isKnown));
+  return isRejected
+    ? { ...styleFile, snapshot: null, parts: listParts(styleFile) }
+    : { ...styleFile, snapshot, parts };
+}
+
+/** Merges a style file with the one that replaced it while it could not be read. */
+export function mergeStyleFiles(earlier, later) {
+  const styleResetAt = Math.max(earlier.styleResetAt, later.styleResetAt);
+  const styleFiles = [earlier, later].map((styleFile) => applyReset(styleFile, styleResetAt));
+  return {
+    styleResetAt,
+    snapshot: null,
+    parts: selectDisjointParts(styleFiles.flatMap(listParts)),
+    version1DrillParts: selectDisjointParts(styleFiles.flatMap((file) => file.version1DrillParts)),
+  };
+}
