@@ -86,6 +86,7 @@ module.exports = {
         'dev/preview/**',
         'test/acceptance/**',
         'tools/benchmark/phone/measureScreens.js',
+        'tools/benchmark/screens/stepTimer.js',
         'tools/checks/recordedMatch.js',
         'tools/screenshots/**',
       ],
