@@ -1,3 +1,5 @@
+import { getPlayerStyle } from './styles.js';
+
 const COLUMNS = 'profileId, shotType, strokeSide, measurement, startedAt, endedAt, sourceSessionId, baseline';
 const REPLACE_FOCUS = `INSERT OR REPLACE INTO focuses (${COLUMNS}) SELECT ?, ?, ?, ?, ?, ?, ?, ?`;
 
@@ -27,8 +29,19 @@ export async function listActiveFocuses(database) {
   return (await database.executeSql('SELECT * FROM focuses WHERE endedAt IS NULL')).map(decodeFocusRow);
 }
 
-export async function replaceFocus(database, profileId, focus) {
-  await database.executeSql(REPLACE_FOCUS, encodeFocus(profileId, focus));
+/** Replaces the profile's focus with subject: `{ shotType, strokeSide, measurement }`. */
+export async function startFocus(database, {
+  profileId, subject, sourceSessionId = null, nowMs,
+}) {
+  const { baselines } = await getPlayerStyle(database, profileId);
+  const baseline = baselines.find(({ shotType }) => shotType === subject.shotType);
+  await database.executeSql(REPLACE_FOCUS, encodeFocus(profileId, {
+    ...subject,
+    startedAt: nowMs,
+    endedAt: null,
+    sourceSessionId,
+    baseline: baseline ? { n: baseline.n, meanSpeed: baseline.meanSpeed } : null,
+  }));
 }
 
 export async function endFocus(database, { profileId, nowMs }) {

@@ -1,111 +1,115 @@
 import {
-  compareValues, getTrendRange, SHOT_TYPES, summarizeTrend, TREND_METRICS,
+  getConsistency, getTrendRange, SHOT_TYPES, summarizeRows, summarizeTrend,
 } from '@tinless/core';
-import { loadAchievements } from './achievements.js';
-import { listOpponentRecords } from './opponentRecords.js';
-import { loadStreak } from './weeks.js';
+import { decodeSessionRow } from './sessions.js';
 
-const RECENT_OPPONENT_COUNT = 4;
+/** Metrics that sessions stores over all swings, unclear ones included. */
+const SESSION_COLUMN_BY_METRIC = { score: 'meanScore', peakSpeed: 'avgSpeed', consistency: 'consistency' };
 
-const IS_IN_PERIOD = 'profileId = ? AND weekIndex BETWEEN ? AND ?';
-const CALENDAR_ORDER = 'ORDER BY weekIndex, startedAt';
-// CROSS JOIN fixes the join order, so that the period's index bounds the query.
-const SESSIONS_WITH_SHOTS = 'sessions CROSS JOIN shotSummaries ON sessionId = sessions.id';
+const CONDITION_BY_SESSION_FILTER = {
+  all: '1',
+  matches: "kind = 'match'",
+  practices: "kind = 'practice' AND drillType IS NULL",
+  drills: 'drillType IS NOT NULL',
+  play: 'drillType IS NULL',
+};
 
-function getPeriodParameters(profileId, period) {
-  return [profileId, period.firstWeekIndex, period.lastWeekIndex];
+export const SESSION_FILTERS = Object.keys(CONDITION_BY_SESSION_FILTER);
+
+const CHART_COLUMNS = 'startedAt, utcOffsetMinutes, skillLevel, gradingVersion';
+const POINT_COLUMNS = `id, kind, drillType, opponentName, ${CHART_COLUMNS}`;
+const CALENDAR_ORDER = 'weekIndex, startedAt';
+
+/** Returns the `[sql, parameters]` condition for the sessions of filter in period. */
+export function createSessionCondition({ profileId, sessionFilter }, period) {
+  return [
+    `profileId = ? AND weekIndex BETWEEN ? AND ? AND ${CONDITION_BY_SESSION_FILTER[sessionFilter]}`,
+    [profileId, period.firstWeekIndex, period.lastWeekIndex],
+  ];
 }
 
-/** Returns the mean of each of TREND_METRICS over the sessions of period, or null for none. */
-async function getSessionMeans(database, profileId, period) {
-  const columns = TREND_METRICS.map((metric) => `AVG(${metric}) AS ${metric}`);
-  const [means] = await database.executeSql(
-    `SELECT ${columns.join(', ')} FROM sessions WHERE ${IS_IN_PERIOD}`,
-    getPeriodParameters(profileId, period),
+function listSessions(database, filter, period, columns) {
+  const [condition, parameters] = createSessionCondition(filter, period);
+  return database.executeSql(
+    `SELECT ${columns} FROM sessions WHERE ${condition} ORDER BY ${CALENDAR_ORDER}`,
+    parameters,
   );
-  return means;
-}
-
-/** Returns the mean of metric for each shot type that was played in period. */
-async function getShotMeans(database, profileId, period, metric) {
-  const rows = await database.executeSql(
-    `SELECT shotType, AVG(shotSummaries.${metric}) AS mean FROM ${SESSIONS_WITH_SHOTS}
-      WHERE ${IS_IN_PERIOD} GROUP BY shotType HAVING mean IS NOT NULL`,
-    getPeriodParameters(profileId, period),
-  );
-  return Object.fromEntries(rows.map(({ shotType, mean }) => [shotType, mean]));
-}
-
-/** Returns whether the sessions of range and the period before were graded at several levels. */
-async function hasLevelChange(database, profileId, range) {
-  const [{ levelCount }] = await database.executeSql(
-    `SELECT COUNT(DISTINCT skillLevel) AS levelCount FROM sessions
-      WHERE ${IS_IN_PERIOD} AND qualityScore IS NOT NULL`,
-    [profileId, range.previousPeriod.firstWeekIndex, range.lastWeekIndex],
-  );
-  return levelCount > 1;
-}
-
-/** Returns the data of the Trends screen for the range that ends with weekIndex. */
-export async function loadTrends(database, {
-  profileId, rangeName, weekIndex, speedUnit,
-}) {
-  const range = getTrendRange(rangeName, weekIndex);
-  const sessions = await database.executeSql(
-    `SELECT startedAt, utcOffsetMinutes, ${TREND_METRICS.join(', ')} FROM sessions
-      WHERE ${IS_IN_PERIOD} ${CALENDAR_ORDER}`,
-    getPeriodParameters(profileId, range),
-  );
-  const previousMeans = await getSessionMeans(database, profileId, range.previousPeriod);
-  const { bucketUnit } = range;
-  const opponentRecords = await listOpponentRecords(database, profileId, RECENT_OPPONENT_COUNT + 1);
-  return {
-    profileId,
-    range,
-    hasLevelChange: await hasLevelChange(database, profileId, range),
-    trends: TREND_METRICS.map((metric) => summarizeTrend({
-      sessions, metric, speedUnit, previousMean: previousMeans[metric], bucketUnit,
-    })),
-    streak: await loadStreak(database, { profileId, weekIndex }),
-    achievements: await loadAchievements(database, profileId),
-    opponentRecords: opponentRecords.slice(0, RECENT_OPPONENT_COUNT),
-    hasMoreOpponents: opponentRecords.length > RECENT_OPPONENT_COUNT,
-  };
 }
 
 /**
- * Returns the data of one metric's history screen: its trend for shotType (null for all shots),
- * and for each shot type played in the range a comparison with the period before.
+ * Returns mean and swingCount of filter.metric over the swings of filter.shotType and
+ * filter.strokeSide (null for any): one row a session, or a session and shot with isByShot.
  */
-export async function loadTrendHistory(database, {
-  profileId, rangeName, weekIndex, speedUnit, metric, shotType,
-}) {
-  if (!TREND_METRICS.includes(metric)) {
-    throw new RangeError(`metric must be one of ${TREND_METRICS.join(', ')}, received ${metric}`);
-  }
-  const range = getTrendRange(rangeName, weekIndex);
-  const source = shotType
-    ? `shotSummaries.${metric} AS ${metric} FROM ${SESSIONS_WITH_SHOTS} AND shotType = ?`
-    : `${metric} FROM sessions`;
-  const sessions = await database.executeSql(
-    `SELECT id, kind, drillType, opponentName, startedAt, utcOffsetMinutes, ${source}
-      WHERE ${IS_IN_PERIOD} ${CALENDAR_ORDER}`,
-    [...(shotType ? [shotType] : []), ...getPeriodParameters(profileId, range)],
+async function listPooledRows(database, filter, period, { columns, isByShot = false }) {
+  const { metric, shotType, strokeSide } = filter;
+  const isConsistency = metric === 'consistency';
+  const [condition, parameters] = createSessionCondition(filter, period);
+  const rowFilters = Object
+    .entries({ measurement: isConsistency ? 'peakSpeed' : metric, shotType, strokeSide })
+    .filter(([, value]) => value);
+  // CROSS JOIN fixes the join order, so that the index on weekIndex bounds the query.
+  const rows = await database.executeSql(
+    `SELECT ${columns}, SUM(summary.swingCount) AS swingCount,
+        SUM(summary.swingCount * mean) / SUM(summary.swingCount) AS mean,
+        SUM((summary.swingCount - 1) * standardDeviation * standardDeviation
+          + summary.swingCount * mean * mean) / SUM(summary.swingCount) AS meanSquare
+      FROM sessions CROSS JOIN measurementSummaries AS summary ON sessionId = id
+      WHERE ${condition} ${rowFilters.map(([column]) => `AND ${column} = ?`).join(' ')}
+      GROUP BY ${CALENDAR_ORDER}, id ${isByShot ? ', shotType' : ''} ORDER BY ${CALENDAR_ORDER}`,
+    [...parameters, ...rowFilters.map(([, value]) => value)],
   );
-  const shotMeans = await getShotMeans(database, profileId, range, metric);
-  const previousShotMeans = await getShotMeans(database, profileId, range.previousPeriod, metric);
-  const previousMean = shotType
-    ? previousShotMeans[shotType] ?? null
-    : (await getSessionMeans(database, profileId, range.previousPeriod))[metric];
+  if (!isConsistency) return rows;
+  return rows.filter((row) => row.swingCount > 1).map((row) => {
+    const speedDeviation = Math.sqrt(Math.max(0, row.meanSquare - row.mean ** 2));
+    return { ...row, mean: getConsistency(row.mean, speedDeviation) };
+  });
+}
+
+const hasMean = (row) => row.mean !== null;
+
+async function listMetricRows(database, filter, period, columns) {
+  const sessionColumn = SESSION_COLUMN_BY_METRIC[filter.metric];
+  const rows = sessionColumn && !filter.shotType && !filter.strokeSide
+    ? await listSessions(database, filter, period, `${columns}, swingCount, ${sessionColumn} AS mean`)
+    : await listPooledRows(database, filter, period, { columns });
+  return rows.filter(hasMean);
+}
+
+/**
+ * Returns the result of summarizeTrend, with its metric, for quality, speed and consistency.
+ * filter is `{ profileId, rangeName, sessionFilter, dayIndex }`, where dayIndex is today.
+ */
+export async function loadTrends(database, filter) {
+  const columns = `${CHART_COLUMNS}, swingCount, ${Object.values(SESSION_COLUMN_BY_METRIC).join(', ')}`;
+  const sessions = await listSessions(database, filter, getTrendRange(filter), columns);
+  return Object.entries(SESSION_COLUMN_BY_METRIC).map(([metric, column]) => {
+    const rows = sessions.map((session) => ({ ...session, mean: session[column] })).filter(hasMean);
+    return { metric, ...summarizeTrend(rows, filter.dayIndex) };
+  });
+}
+
+/**
+ * Returns the trend of filter.metric, the mean of the period before, and the mean of each shot
+ * type. filter is that of loadTrends with metric, shotType and strokeSide.
+ */
+export async function loadTrendHistory(database, filter) {
+  const range = getTrendRange(filter);
+  const rows = await listMetricRows(database, filter, range, POINT_COLUMNS);
+  const previousRows = await listMetricRows(database, filter, range.previousPeriod, 'weekIndex');
+  const shotRows = await listPooledRows(database, { ...filter, shotType: null }, range, {
+    columns: 'shotType', isByShot: true,
+  });
   return {
-    range,
-    hasLevelChange: await hasLevelChange(database, profileId, range),
-    trend: summarizeTrend({
-      sessions, metric, speedUnit, previousMean, bucketUnit: range.bucketUnit,
-    }),
-    shotComparisons: SHOT_TYPES.filter((type) => type in shotMeans).map((type) => ({
-      shotType: type,
-      ...compareValues(metric, [previousShotMeans[type] ?? null, shotMeans[type]], speedUnit),
-    })),
+    trend: { metric: filter.metric, ...summarizeTrend(rows, filter.dayIndex) },
+    previous: summarizeRows(previousRows),
+    shotMeans: SHOT_TYPES.map((shotType) => ({
+      shotType, ...summarizeRows(shotRows.filter((row) => row.shotType === shotType)),
+    })).filter(hasMean),
   };
+}
+
+/** Returns the sessions of `{ profileId, sessionFilter, weekIndex }`, oldest first. */
+export async function listWeekSessions(database, filter) {
+  const week = { firstWeekIndex: filter.weekIndex, lastWeekIndex: filter.weekIndex };
+  return (await listSessions(database, filter, week, '*')).map(decodeSessionRow);
 }

@@ -1,5 +1,7 @@
 import CompareScreen from '../screens/compare/CompareScreen.js';
 import YourDataScreen from '../screens/data/YourDataScreen.js';
+import ChooseFocusScreen from '../screens/focus/ChooseFocusScreen.js';
+import FocusScreen from '../screens/focus/FocusScreen.js';
 import HistoryScreen from '../screens/history/HistoryScreen.js';
 import PaywallScreen from '../screens/pro/PaywallScreen.js';
 import PrivacyScreen from '../screens/pro/PrivacyScreen.js';
@@ -18,6 +20,7 @@ import HeadToHeadScreen from '../screens/trends/HeadToHeadScreen.js';
 import OpponentsScreen from '../screens/trends/OpponentsScreen.js';
 import TrendHistoryScreen from '../screens/trends/TrendHistoryScreen.js';
 import TrendsScreen from '../screens/trends/TrendsScreen.js';
+import WeekScreen from '../screens/trends/WeekScreen.js';
 
 /** From iOS 26 a back swipe starts anywhere by default, which would take a drag on a chart. */
 const CHART_OPTIONS = { fullScreenGestureEnabled: false };
@@ -55,6 +58,7 @@ export const ROUTES_BY_TAB = {
   TrendsTab: [
     createRoute('Trends', TrendsScreen, 'common:tab.trends'),
     createRoute('TrendHistory', TrendHistoryScreen, 'common:tab.trends', CHART_OPTIONS),
+    createRoute('Week', WeekScreen, 'common:tab.trends'),
     createRoute('Achievements', AchievementsScreen, 'trends:achievements.title'),
     createRoute('Opponents', OpponentsScreen, 'trends:opponents.title'),
     createRoute('HeadToHead', HeadToHeadScreen, 'trends:opponents.title'),
@@ -76,4 +80,6 @@ export const FULL_SCREEN_ROUTES = [
   createRoute('RallyList', RallyListScreen, 'session:rallies.title'),
   createRoute('ShareCard', ShareCardScreen, 'share:title'),
   createRoute('Compare', CompareScreen, 'compare:title'),
+  createRoute('Focus', FocusScreen, 'focus:title', CHART_OPTIONS),
+  createRoute('ChooseFocus', ChooseFocusScreen, 'focus:choose.title'),
 ];

@@ -12,11 +12,11 @@ import { useMeasuredWidth } from './useMeasuredWidth.js';
  * - The y axis has round ticks that enclose yValues, which must not be empty.
  * - xTicks are thinned until their labels fit.
  * - A touch shows the title and caption of the nearest of touchPoints, whose x values are distinct.
- *   Pass selectedX and onSelect(x) to control the selection.
+ *   Pass selectedX and onSelect(x) to control the selection. A tap also calls onTap(x).
  */
 export default function ChartFrame({
   height, summary, xDomain, xTicks, yValues, yUnit = null, touchPoints, selectedX = null,
-  onSelect = null, children,
+  onSelect = null, onTap = null, children,
 }) {
   const [width, measureWidth] = useMeasuredWidth();
   const { fontScale } = useWindowDimensions();
@@ -33,6 +33,7 @@ export default function ChartFrame({
           points={touchPoints}
           selectedX={selectedX}
           onSelect={onSelect}
+          onTap={onTap}
         />
       )}
     </View>
@@ -49,5 +50,6 @@ ChartFrame.propTypes = {
   touchPoints: PropTypes.arrayOf(chartPointPropType).isRequired,
   selectedX: PropTypes.number,
   onSelect: PropTypes.func,
+  onTap: PropTypes.func,
   children: PropTypes.node.isRequired,
 };

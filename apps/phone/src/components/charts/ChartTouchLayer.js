@@ -14,7 +14,7 @@ const HOLD_DELAY_MS = 250;
 
 /** Selects the point nearest to a tap, hold or sideways drag. A vertical drag still scrolls. */
 export default function ChartTouchLayer({
-  layout, points, selectedX = null, onSelect = null,
+  layout, points, selectedX = null, onSelect = null, onTap = null,
 }) {
   const { haptics } = useServices();
   const [touchedX, setTouchedX] = useState(null);
@@ -32,7 +32,7 @@ export default function ChartTouchLayer({
     setTouchedX(nearestX);
   }
 
-  // The parent hears only where a touch ends, so that a drag redraws nothing but the cursor.
+  // Calls onSelect on touch release only, so that a drag renders only the cursor.
   function finishTouch(touch) {
     moveCursor(touch);
     if (!onSelect) return;
@@ -53,7 +53,14 @@ export default function ChartTouchLayer({
     .onStart(moveCursor)
     .onUpdate(moveCursor)
     .onEnd(finishTouch);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_START_DISTANCE).onStart(finishTouch);
+  const tap = Gesture.Tap()
+    .withTestId('chartTap')
+    .runOnJS(true)
+    .maxDistance(SCROLL_START_DISTANCE)
+    .onStart((touch) => {
+      finishTouch(touch);
+      onTap?.(findNearestX(touch));
+    });
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, hold, tap)} touchAction="pan-y">
@@ -69,4 +76,5 @@ ChartTouchLayer.propTypes = {
   points: PropTypes.arrayOf(chartPointPropType).isRequired,
   selectedX: PropTypes.number,
   onSelect: PropTypes.func,
+  onTap: PropTypes.func,
 };

@@ -12,6 +12,8 @@ export const chartPointPropType = PropTypes.shape({
   caption: PropTypes.string,
 });
 
+export const chartScalePropType = PropTypes.shape({ x: PropTypes.func, y: PropTypes.func });
+
 export const chartLayoutPropType = PropTypes.shape({
   width: PropTypes.number.isRequired,
   height: PropTypes.number.isRequired,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-/** Returns [width, onLayout]. width is 0 until the first layout, and is kept while hidden. */
-export function useMeasuredWidth() {
-  const [width, setWidth] = useState(0);
+/** Returns [width, onLayout]. width keeps its last value while the view is hidden. */
+export function useMeasuredWidth(initialWidth = 0) {
+  const [width, setWidth] = useState(initialWidth);
   const measureWidth = ({ nativeEvent: { layout } }) => {
     if (layout.width > 0) setWidth(layout.width);
   };

@@ -5,7 +5,7 @@ import {
   AppText, Card, GUTTER, IconButton, SPACING,
 } from '../../design-system/index.js';
 import TrendPointRow from './TrendPointRow.js';
-import { rangePropType, trendPropType } from './trendPropTypes.js';
+import { trendPropType } from './trendPropTypes.js';
 import { formatBucketDate } from './trendSeries.js';
 
 const styles = StyleSheet.create({
@@ -16,9 +16,7 @@ const styles = StyleSheet.create({
 });
 
 /** The sessions of trend.buckets[bucketIndex]. The arrows call onSelect with a neighbour. */
-export default function BucketSessionsCard({
-  trend, range, bucketIndex, onSelect,
-}) {
+export default function BucketSessionsCard({ trend, bucketIndex, onSelect }) {
   const { t } = useTranslation();
   const { buckets, metric } = trend;
 
@@ -33,7 +31,7 @@ export default function BucketSessionsCard({
           onPress={() => onSelect(buckets[bucketIndex - 1])}
         />
         <View accessible role="heading" aria-live="polite" style={styles.title}>
-          <AppText variant="heading" align="center">{formatBucketDate(buckets[bucketIndex], range, t)}</AppText>
+          <AppText variant="heading" align="center">{formatBucketDate(buckets[bucketIndex], trend, t)}</AppText>
         </View>
         <IconButton
           icon="chevron-forward-circle"
@@ -44,7 +42,7 @@ export default function BucketSessionsCard({
         />
       </View>
       {buckets[bucketIndex].points.map((point) => (
-        <TrendPointRow key={point.session.id} point={point} metric={metric} />
+        <TrendPointRow key={point.id} point={point} metric={metric} />
       ))}
     </Card>
   );
@@ -52,7 +50,6 @@ export default function BucketSessionsCard({
 
 BucketSessionsCard.propTypes = {
   trend: trendPropType.isRequired,
-  range: rangePropType.isRequired,
   bucketIndex: PropTypes.number.isRequired,
   onSelect: PropTypes.func.isRequired,
 };

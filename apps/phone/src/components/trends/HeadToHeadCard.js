@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText, Card, Figure, ProgressBar, SPACING,
 } from '../../design-system/index.js';
+import { useSelectedPlayerName } from '../../hooks/useProfile.js';
 import { formatScore } from '../../utils/formatNumbers.js';
 import { formatOpponentRecord } from './formatOpponentRecord.js';
 import { opponentRecordPropType } from './trendPropTypes.js';
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({
 
 export default function HeadToHeadCard({ record }) {
   const { t } = useTranslation();
+  const playerName = useSelectedPlayerName();
   const { opponentName, winCount, lossCount } = record;
   const finishedCount = winCount + lossCount;
   const unfinishedCount = record.matchCount - finishedCount;
@@ -23,7 +25,7 @@ export default function HeadToHeadCard({ record }) {
     <Card>
       <View>
         <AppText variant="subtitle" role="heading">{opponentName}</AppText>
-        <AppText variant="caption" color="textMuted">{formatOpponentRecord(record, t)}</AppText>
+        <AppText variant="caption" color="textMuted">{formatOpponentRecord(record, playerName, t)}</AppText>
       </View>
       <View style={styles.figures}>
         <Figure size="large" label={t('trends:opponents.matches')} value={formatScore(winCount, lossCount)} />

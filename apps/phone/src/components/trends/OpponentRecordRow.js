@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelectedPlayerName } from '../../hooks/useProfile.js';
 import { formatScore } from '../../utils/formatNumbers.js';
 import FigureRow from './FigureRow.js';
 import { formatOpponentRecord } from './formatOpponentRecord.js';
@@ -7,18 +8,17 @@ import { opponentRecordPropType } from './trendPropTypes.js';
 
 export default function OpponentRecordRow({ record }) {
   const { t } = useTranslation();
+  const playerName = useSelectedPlayerName();
   const navigation = useNavigation();
-  const {
-    profileId, opponentName, winCount, lossCount,
-  } = record;
+  const { opponentName, winCount, lossCount } = record;
 
   return (
     <FigureRow
       title={opponentName}
-      subtitle={formatOpponentRecord(record, t)}
+      subtitle={formatOpponentRecord(record, playerName, t)}
       figure={formatScore(winCount, lossCount)}
       spokenLabel={t('trends:opponents.spokenRecord', { opponentName, winCount, lossCount })}
-      onPress={() => navigation.navigate('HeadToHead', { profileId, opponentName })}
+      onPress={() => navigation.navigate('HeadToHead', { opponentName })}
     />
   );
 }

@@ -1,28 +1,25 @@
-import { isNeutralMetric } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../design-system/index.js';
-import { formatNumber } from '../../utils/formatNumbers.js';
+import { useMeasurementFormat } from '../../hooks/useMeasurementFormat.js';
 import MeterRow from '../common/MeterRow.js';
+import { trendPointPropType } from './trendPropTypes.js';
 import { MAX_SCORE } from './trendSeries.js';
 
-/** Each shot type's average over the range, and its change on the period before. */
-export default function ShotAveragesCard({ comparisons }) {
+export default function ShotAveragesCard({ shotMeans, metric }) {
   const { t } = useTranslation();
-  const fullBarValue = Math.max(MAX_SCORE, ...comparisons.map(({ laterValue }) => laterValue));
+  const { formatValue } = useMeasurementFormat(metric);
+  const fullBarValue = Math.max(MAX_SCORE, ...shotMeans.map(({ mean }) => mean));
 
   return (
     <Card title={t('trends:history.byShot')}>
-      {comparisons.map(({
-        shotType, metric, laterValue, delta,
-      }) => (
+      {shotMeans.map(({ shotType, mean, swingCount }) => (
         <MeterRow
           key={shotType}
           label={t(`terms:shotType.${shotType}`)}
-          value={formatNumber(laterValue)}
-          delta={delta}
-          isNeutral={isNeutralMetric(metric, shotType)}
-          fraction={laterValue / fullBarValue}
+          labelNote={t('swingCount', { count: swingCount })}
+          value={formatValue(mean)}
+          fraction={Math.max(0, mean / fullBarValue)}
         />
       ))}
     </Card>
@@ -30,10 +27,6 @@ export default function ShotAveragesCard({ comparisons }) {
 }
 
 ShotAveragesCard.propTypes = {
-  comparisons: PropTypes.arrayOf(PropTypes.shape({
-    shotType: PropTypes.string.isRequired,
-    metric: PropTypes.string.isRequired,
-    laterValue: PropTypes.number.isRequired,
-    delta: PropTypes.number,
-  })).isRequired,
+  shotMeans: PropTypes.arrayOf(trendPointPropType).isRequired,
+  metric: PropTypes.string.isRequired,
 };

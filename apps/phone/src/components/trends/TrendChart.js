@@ -1,88 +1,117 @@
+import { dropSparseRows, listScoreBreaks } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G } from 'react-native-svg';
-import { VictoryArea } from 'victory-native';
+import { VictoryArea, VictoryLine } from 'victory-native';
 import { useTheme } from '../../context/ThemeContext.js';
+import { useMeasurementFormat } from '../../hooks/useMeasurementFormat.js';
 import ChartDots from '../charts/ChartDots.js';
 import ChartFrame from '../charts/ChartFrame.js';
 import ChartGradient from '../charts/ChartGradient.js';
-import { rangePropType, trendPropType } from './trendPropTypes.js';
+import ChartMarks from '../charts/ChartMarks.js';
+import { formatMetricName } from './formatMetricName.js';
+import { trendPropType } from './trendPropTypes.js';
 import {
-  createDateTicks, createLineData, formatBucketDate, getBucketX, getYExtent,
+  createDateTicks, formatBucketDate, getBucketX, getYExtent, insertGaps,
 } from './trendSeries.js';
-import { useMetricUnit } from './useMetricUnit.js';
 
 const LINE_STYLE = { strokeWidth: 2.25, strokeLinecap: 'round', strokeLinejoin: 'round' };
+/** The area's outline shows only where the line has a gap. */
+const GAP_STYLE = { strokeWidth: 1.5, strokeLinecap: 'round', strokeDasharray: '1 4' };
 
-function describeTrend({ metric, buckets }, range, unit, t) {
-  const values = buckets.map((bucket) => bucket.value);
+/** Added to each end of the x axis, as a fraction of its length, for the outer dots and labels. */
+const X_MARGIN_RATIO = 0.04;
+const MAX_LARGE_DOT_COUNT = 20;
+
+function formatSummary(metric, buckets, formatValue, t) {
+  const means = buckets.map((bucket) => bucket.mean);
   return t('trends:chart.summary', {
-    metric: t(`trends:metric.${metric}`),
-    range: t(`trends:range.${range.name}`),
-    unit,
-    first: values[0],
-    last: values.at(-1),
-    lowest: Math.min(...values),
-    highest: Math.max(...values),
+    metric: formatMetricName(metric, t),
+    first: formatValue(means[0]),
+    last: formatValue(means.at(-1)),
+    lowest: formatValue(Math.min(...means)),
+    highest: formatValue(Math.max(...means)),
   });
 }
 
 /**
- * The line through trend.buckets, of which there is at least one. isDetailed makes it taller and
- * adds a dot for each session. selectedX and onSelect are those of ChartFrame.
+ * The line through trend.buckets, of which there is at least one. A bucket of few swings is only a
+ * muted dot. isDetailed adds height and a dot for each session. selectedX, onSelect and onTap are
+ * those of ChartFrame.
  */
 export default function TrendChart({
-  trend, range, isDetailed = false, selectedX = null, onSelect = null,
+  trend, isDetailed = false, selectedX = null, onSelect = null, onTap = null,
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const gradientId = useId();
-  const unit = useMetricUnit(trend.metric);
-  const axisUnit = unit ?? t('trends:chart.scoreUnit');
-  const dotRadius = range.name === 'year' ? 1.75 : 2.75;
-  const bucketPoints = trend.buckets.map((bucket) => ({
-    x: getBucketX(bucket, range),
-    y: bucket.value,
-    title: unit ? `${bucket.value} ${unit}` : String(bucket.value),
-    caption: formatBucketDate(bucket, range, t),
+  const { metric, firstDayIndex, lastDayIndex } = trend;
+  const { axisUnit, convertValue, formatValue } = useMeasurementFormat(metric);
+
+  const bucketPoints = trend.buckets.map(({ points, ...bucket }) => ({
+    ...bucket,
+    x: getBucketX(bucket, trend),
+    y: convertValue(bucket.mean),
+    title: formatValue(bucket.mean),
+    caption: formatBucketDate(bucket, trend, t),
   }));
-  const sessionPoints = isDetailed
-    ? trend.points.map((point) => ({ x: point.dayIndex, y: point.value }))
-    : [];
+  const linePoints = dropSparseRows(bucketPoints);
+  const mutedPoints = isDetailed
+    ? trend.points.map((point) => ({ x: point.dayIndex, y: convertValue(point.mean) }))
+    : bucketPoints.filter((point) => !linePoints.includes(point));
+  const scoreBreaks = metric === 'score' ? listScoreBreaks(trend.points) : [];
+  const lastBreak = scoreBreaks.at(-1);
+  const xMargin = Math.max(0.25, X_MARGIN_RATIO * (lastDayIndex - firstDayIndex));
+  const dotRadius = bucketPoints.length > MAX_LARGE_DOT_COUNT ? 1.75 : 3;
 
   return (
     <ChartFrame
-      height={isDetailed ? 220 : 130}
-      summary={describeTrend(trend, range, axisUnit, t)}
-      xDomain={[range.firstDayIndex - 1, range.lastDayIndex]}
-      xTicks={createDateTicks(range)}
-      yValues={getYExtent([...bucketPoints, ...sessionPoints], trend.metric)}
-      yUnit={isDetailed ? axisUnit : unit}
+      height={isDetailed ? 220 : 140}
+      summary={formatSummary(metric, linePoints, formatValue, t)}
+      xDomain={[firstDayIndex - xMargin, lastDayIndex + xMargin]}
+      xTicks={createDateTicks(trend)}
+      yValues={getYExtent([...bucketPoints, ...mutedPoints], metric)}
+      yUnit={isDetailed ? axisUnit : null}
       touchPoints={bucketPoints}
       selectedX={selectedX}
       onSelect={onSelect}
+      onTap={onTap}
     >
       <ChartGradient gradientId={gradientId} color={colors.accent} />
-      <ChartDots data={sessionPoints} color={colors.textMuted} radius={dotRadius} opacity={0.5} />
-      {bucketPoints.length > 1 && (
+      {linePoints.length > 1 && (
         <VictoryArea
-          data={createLineData(trend.buckets, range)}
-          interpolation="monotoneX"
+          data={linePoints}
           groupComponent={<G />}
-          style={{ data: { ...LINE_STYLE, fill: `url(#${gradientId})`, stroke: colors.accent } }}
+          style={{ data: { ...GAP_STYLE, fill: `url(#${gradientId})`, stroke: colors.accent } }}
         />
       )}
-      <ChartDots data={bucketPoints} color={colors.accent} radius={dotRadius} />
-      <ChartDots data={bucketPoints.slice(-1)} color={colors.accent} radius={5} />
+      {lastBreak && (
+        <ChartMarks
+          xValues={scoreBreaks.map((scoreBreak) => scoreBreak.dayIndex)}
+          label={t(`trends:scoreBreak.${lastBreak.kind}.mark`, {
+            level: t(`terms:skillLevel.${lastBreak.skillLevel}`),
+          })}
+        />
+      )}
+      <ChartDots data={mutedPoints} color={colors.textMuted} radius={dotRadius} opacity={0.5} />
+      {linePoints.length > 1 && (
+        <VictoryLine
+          data={insertGaps(linePoints)}
+          groupComponent={<G />}
+          style={{ data: { ...LINE_STYLE, stroke: colors.accent } }}
+        />
+      )}
+      <ChartDots data={linePoints} color={colors.accent} radius={dotRadius} />
+      <ChartDots data={linePoints.slice(-1)} color={colors.accent} radius={5} />
     </ChartFrame>
   );
 }
 
 TrendChart.propTypes = {
   trend: trendPropType.isRequired,
-  range: rangePropType.isRequired,
   isDetailed: PropTypes.bool,
   selectedX: PropTypes.number,
   onSelect: PropTypes.func,
+  onTap: PropTypes.func,
 };

@@ -1,9 +1,9 @@
+import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AppText, createThemedStyles, RADII, SPACING,
 } from '../../design-system/index.js';
-import { rangePropType } from './trendPropTypes.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
   legend: {
@@ -18,14 +18,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
 }));
 
-export default function TrendLegend({ range }) {
+export default function TrendLegend({ bucketUnit }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.legend}>
       <View style={styles.entry}>
         <View style={styles.line} />
-        <AppText variant="footnote" color="textMuted">{t(`trends:chart.lineLegend.${range.bucketUnit}`)}</AppText>
+        <AppText variant="footnote" color="textMuted">{t(`trends:chart.lineLegend.${bucketUnit}`)}</AppText>
       </View>
       <View style={styles.entry}>
         <View style={styles.dot} />
@@ -35,4 +35,4 @@ export default function TrendLegend({ range }) {
   );
 }
 
-TrendLegend.propTypes = { range: rangePropType.isRequired };
+TrendLegend.propTypes = { bucketUnit: PropTypes.oneOf(['day', 'week']).isRequired };

@@ -2,41 +2,30 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText, Card, Delta, Figure, SPACING,
+  Card, Figure, Icon, SPACING,
 } from '../../design-system/index.js';
+import { useMeasurementFormat } from '../../hooks/useMeasurementFormat.js';
 import Sparkline from '../charts/Sparkline.js';
-import { rangePropType, trendPropType } from './trendPropTypes.js';
-import { createSparklineData } from './trendSeries.js';
-import { useMetricUnit } from './useMetricUnit.js';
+import { formatMetricName } from './formatMetricName.js';
+import { trendPropType } from './trendPropTypes.js';
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.xs },
-  corner: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+  corner: { position: 'absolute', top: SPACING.lg, right: SPACING.sm },
 });
 
-/** A compact trend that opens its history. */
-export default function TrendTile({ trend, range, onPress }) {
+/** A compact trend that opens its detailed chart. */
+export default function TrendTile({ trend, onPress }) {
   const { t } = useTranslation();
-  const { metric, delta, buckets } = trend;
-  const unit = useMetricUnit(metric);
+  const { value, unit } = useMeasurementFormat(trend.metric).getFigure(trend.mean);
 
   return (
     <Card onPress={onPress} accessibilityHint={t('trends:openHistoryHint')} style={styles.card}>
-      <Figure label={t(`trends:metric.${metric}`)} value={trend.laterValue} unit={unit} />
-      {delta !== null && (
-        <View style={styles.corner}>
-          {delta === 0
-            ? <AppText variant="label" color="textMuted" aria-label={t('delta.none')}>{t('trends:zeroDelta')}</AppText>
-            : <Delta value={delta} />}
-        </View>
-      )}
-      {buckets.length > 1 && <Sparkline data={createSparklineData(buckets, range)} />}
+      <Figure label={formatMetricName(trend.metric, t)} value={value} unit={unit} />
+      <View style={styles.corner}><Icon name="chevron-forward" size={16} color="textMuted" /></View>
+      <Sparkline rows={trend.points} measurement={trend.metric} />
     </Card>
   );
 }
 
-TrendTile.propTypes = {
-  trend: trendPropType.isRequired,
-  range: rangePropType.isRequired,
-  onPress: PropTypes.func.isRequired,
-};
+TrendTile.propTypes = { trend: trendPropType.isRequired, onPress: PropTypes.func.isRequired };

@@ -1,3 +1,4 @@
+import { getPlayerOptions } from '../../utils/formatChanges.js';
 import { joinWithDots } from '../../utils/formatSessions.js';
 
 function getStanding({ winCount, lossCount }) {
@@ -5,10 +6,10 @@ function getStanding({ winCount, lossCount }) {
   return winCount > lossCount ? 'ahead' : 'behind';
 }
 
-/** Returns "You lead · 5 matches". */
-export function formatOpponentRecord(record, t) {
+/** Returns "You lead · 5 matches", or "Amira leads · 5 matches" with a playerName. */
+export function formatOpponentRecord(record, playerName, t) {
   return joinWithDots([
-    t(`trends:opponents.standing.${getStanding(record)}`),
+    t(`trends:opponents.standing.${getStanding(record)}`, getPlayerOptions(playerName)),
     t('trends:opponents.matchCount', { count: record.matchCount }),
   ]);
 }

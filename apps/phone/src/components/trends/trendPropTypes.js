@@ -1,32 +1,36 @@
-import { TREND_METRICS, TREND_RANGE_NAMES } from '@tinless/core';
 import PropTypes from 'prop-types';
 
-export const rangePropType = PropTypes.shape({
-  name: PropTypes.oneOf(TREND_RANGE_NAMES).isRequired,
-  bucketUnit: PropTypes.oneOf(['day', 'week']).isRequired,
-  firstDayIndex: PropTypes.number.isRequired,
-  lastDayIndex: PropTypes.number.isRequired,
-});
-
 export const trendPointPropType = PropTypes.shape({
-  value: PropTypes.number.isRequired,
-  session: PropTypes.shape({ id: PropTypes.string }).isRequired,
+  id: PropTypes.string,
+  mean: PropTypes.number.isRequired,
+  swingCount: PropTypes.number.isRequired,
 });
 
 export const trendPropType = PropTypes.shape({
-  metric: PropTypes.oneOf(TREND_METRICS).isRequired,
-  laterValue: PropTypes.number,
-  delta: PropTypes.number,
+  metric: PropTypes.string.isRequired,
+  mean: PropTypes.number,
+  swingCount: PropTypes.number.isRequired,
+  bucketUnit: PropTypes.oneOf(['day', 'week']).isRequired,
+  firstDayIndex: PropTypes.number.isRequired,
+  lastDayIndex: PropTypes.number.isRequired,
   points: PropTypes.arrayOf(trendPointPropType).isRequired,
   buckets: PropTypes.arrayOf(PropTypes.shape({
     dayIndex: PropTypes.number.isRequired,
-    value: PropTypes.number.isRequired,
+    mean: PropTypes.number.isRequired,
     points: PropTypes.arrayOf(trendPointPropType).isRequired,
   })).isRequired,
 });
 
+export const changePropType = PropTypes.shape({
+  measurement: PropTypes.string.isRequired,
+  status: PropTypes.string.isRequired,
+  rating: PropTypes.string,
+  earlier: PropTypes.shape({ mean: PropTypes.number }).isRequired,
+  later: PropTypes.shape({ mean: PropTypes.number, swingCount: PropTypes.number }).isRequired,
+  rows: PropTypes.arrayOf(trendPointPropType).isRequired,
+});
+
 export const opponentRecordPropType = PropTypes.shape({
-  profileId: PropTypes.string.isRequired,
   opponentName: PropTypes.string.isRequired,
   matchCount: PropTypes.number.isRequired,
   winCount: PropTypes.number.isRequired,

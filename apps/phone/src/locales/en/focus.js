@@ -1,1 +1,131 @@
-export default {};
+export default {
+  title: 'Focus',
+  since: 'Since {{date}}',
+  workOnThis: 'Work on this',
+  open: 'See this focus',
+  change: 'Change focus',
+  moveOn: 'Choose the next focus',
+  card: {
+    current: 'Your focus',
+    current_student: 'Focus',
+    suggested: 'Suggested focus',
+    drillCount_zero: 'No drills yet',
+    drillCount_one: '{{count, number}}\u00A0drill',
+    drillCount_other: '{{count, number}}\u00A0drills',
+  },
+  source: 'From a tip on {{date}}',
+  none: {
+    title: 'No focus yet',
+    message: 'Pick one thing to work on. Its drill goes to the watch, and Tinless follows it into matches.',
+  },
+  choose: {
+    title: 'Choose a focus',
+    other: 'Something else',
+    suggestions: 'From recent tips',
+    custom: 'Shot and measurement',
+    shotType: 'Shot',
+    strokeSide: 'Side',
+    measurement: 'Work on',
+    submit: 'Start this focus',
+  },
+  replace: {
+    title: 'Replace the current focus?',
+    message: 'One thing at a time works best. This ends the focus on {{subject}}. Its sessions are kept.',
+    confirm: 'Replace',
+  },
+  end: {
+    action: 'End focus',
+    title: 'End this focus?',
+    message: 'Its drill leaves the watch. Its sessions are kept.',
+    success: 'Focus ended',
+  },
+  group: {
+    before: 'Before',
+    practice: 'In drills',
+    practice_mixed: 'In practice',
+    matches: 'In matches',
+  },
+  chart: {
+    target: 'Target',
+    start: 'Started {{date}}',
+    summary: '{{measurement}} by session. From {{first}} to {{last}}.',
+  },
+  target: {
+    between: 'The target is {{min}} to {{max}}.',
+    atLeast: 'The target is {{min}} or more.',
+    atMost: 'The target is {{max}} or less.',
+  },
+  method: '{{measurement}}, from up to {{count}} recent sessions each.',
+  sourceNote: 'The session that gave the tip doesn’t count toward the result.',
+  drill: {
+    heading: 'Next drill',
+    title: '{{shot}}, {{setCount}} sets of\u00A0{{setSize}}',
+    watch: {
+      ready: 'Ready on your watch',
+      ready_student: 'Ready on the watch, under {{name}}',
+      outdated: 'Update Tinless on the watch to get this drill',
+      waiting: 'Not on the watch yet. It arrives when the watch is near this phone.',
+    },
+  },
+  status: {
+    tooEarly: {
+      label: 'Too early to say',
+      title: 'Too early to say',
+      advice: 'Keep going. A result takes about three drills or three matches with this shot.',
+    },
+    noReference: {
+      label: 'Measuring',
+      title: 'Nothing earlier to compare with',
+      advice: 'Keep going until this shot stays well inside the target in matches.',
+    },
+    steady: {
+      label: 'Steady',
+      title: 'No clear change yet',
+      advice: 'Keep going: a new swing takes weeks. If a month of drills moves nothing, ask a coach or change focus.',
+    },
+    betterInPractice: {
+      label: 'Better in drills',
+      label_mixed: 'Better in practice',
+      title: 'It is working in drills',
+      title_mixed: 'It is working in practice',
+      advice: 'Keep going. It hasn’t clearly shown in matches yet.',
+    },
+    betterInMatches: {
+      label: 'Improving',
+      title: 'It is working in matches',
+      advice: 'Keep going until it stays well inside the target.',
+    },
+    worseInPractice: {
+      label: 'Slipping',
+      title: 'Going the wrong way in drills',
+      title_mixed: 'Going the wrong way in practice',
+      advice: 'Keep going, but slow the drill down and think only of its cue.',
+    },
+    worseInMatches: {
+      label: 'Slipping',
+      title: 'Going the wrong way in matches',
+      advice: 'Keep going with the drill, slowly. If it doesn’t turn round, ask a coach to watch.',
+    },
+    overshotInPractice: {
+      label: 'Past the target',
+      title: 'Past the target in drills',
+      title_mixed: 'Past the target in practice',
+      advice: 'Keep going, with a smaller correction.',
+    },
+    overshotInMatches: {
+      label: 'Past the target',
+      title: 'Past the target in matches',
+      advice: 'Keep going, with a smaller correction.',
+    },
+    reached: {
+      label: 'Reached',
+      title: 'Target reached in matches',
+      advice: 'The change holds under pressure. Move on to a new focus.',
+    },
+    onTarget: {
+      label: 'On target',
+      title: 'On target in matches',
+      advice: 'This shot sits well inside the target. Move on to a new focus.',
+    },
+  },
+};

@@ -1,40 +1,55 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import SessionSummary from '../../components/common/SessionSummary.js';
 import EmptyHeadToHead from '../../components/trends/EmptyHeadToHead.js';
 import HeadToHeadCard from '../../components/trends/HeadToHeadCard.js';
+import SelectedPlayerHeading from '../../components/trends/SelectedPlayerHeading.js';
+import SessionCard from '../../components/trends/SessionCard.js';
+import { useProfileFilter } from '../../context/ProfileFilterContext.js';
+import CardList from '../../design-system/components/CardList.js';
 import {
-  Card, QueryContent, Screen, SectionHeading,
+  ErrorState, QueryContent, Screen, SectionHeading,
 } from '../../design-system/index.js';
-import { useHeadToHead } from '../../hooks/useOpponentRecords.js';
+import { useOpponentRecord } from '../../hooks/useOpponentRecords.js';
+import { useSessionPages } from '../../hooks/useSessions.js';
 
 const SKELETON_HEIGHTS = [180, 88, 88, 88];
 
+function renderMatch({ item }) {
+  return <SessionCard session={item} dateStyle="dayMonth" />;
+}
+
 export default function HeadToHeadScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const query = useHeadToHead(useRoute().params);
+  const { profileId } = useProfileFilter();
+  const { opponentName } = useRoute().params;
+  const recordQuery = useOpponentRecord({ profileId, opponentName });
+  const matchesQuery = useSessionPages(profileId, opponentName);
 
-  const renderHeadToHead = (headToHead) => {
-    if (!headToHead) return <EmptyHeadToHead />;
-    return (
-      <>
-        <HeadToHeadCard record={headToHead.record} />
-        <SectionHeading>{t('trends:opponents.latestMatches')}</SectionHeading>
-        {headToHead.sessions.map((session) => (
-          <Card key={session.id} onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}>
-            <SessionSummary session={session} dateStyle="dayMonth" />
-          </Card>
-        ))}
-      </>
-    );
-  };
+  const renderRecord = (record) => (record ? (
+    <>
+      <HeadToHeadCard record={record} />
+      <SectionHeading>{t('trends:opponents.allMatches')}</SectionHeading>
+    </>
+  ) : <EmptyHeadToHead />);
 
   return (
-    <Screen>
-      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-        {renderHeadToHead}
-      </QueryContent>
+    <Screen isScrollable={false}>
+      <CardList
+        data={recordQuery.data && matchesQuery.data}
+        renderItem={renderMatch}
+        onEndReached={() => matchesQuery.fetchNextPage({ cancelRefetch: false })}
+        ListHeaderComponent={(
+          <>
+            <SelectedPlayerHeading />
+            <QueryContent query={recordQuery} skeletonHeights={SKELETON_HEIGHTS}>
+              {renderRecord}
+            </QueryContent>
+          </>
+        )}
+        ListFooterComponent={recordQuery.data && matchesQuery.isError && (
+          <ErrorState onRetry={() => matchesQuery.fetchNextPage()} />
+        )}
+      />
     </Screen>
   );
 }

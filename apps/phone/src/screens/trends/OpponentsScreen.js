@@ -1,35 +1,32 @@
-import { useRoute } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import EmptyHeadToHead from '../../components/trends/EmptyHeadToHead.js';
 import OpponentRecordRow from '../../components/trends/OpponentRecordRow.js';
+import SelectedPlayerHeading from '../../components/trends/SelectedPlayerHeading.js';
+import { useProfileFilter } from '../../context/ProfileFilterContext.js';
+import CardList from '../../design-system/components/CardList.js';
 import {
-  Card, GUTTER, QueryContent, Screen, SPACING,
+  Card, GUTTER, QueryContent, Screen,
 } from '../../design-system/index.js';
 import { useOpponentRecords } from '../../hooks/useOpponentRecords.js';
 
 const SKELETON_HEIGHTS = [68, 68, 68, 68, 68];
 
-const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1, gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm,
-  },
-  card: { paddingVertical: GUTTER },
-});
+const styles = StyleSheet.create({ card: { paddingVertical: GUTTER } });
 
 function renderRecord({ item }) {
   return <Card style={styles.card}><OpponentRecordRow record={item} /></Card>;
 }
 
 export default function OpponentsScreen() {
-  const query = useOpponentRecords(useRoute().params.profileId);
+  const query = useOpponentRecords(useProfileFilter().profileId);
 
   return (
     <Screen isScrollable={false}>
-      <FlatList
+      <CardList
         data={query.data}
         keyExtractor={(record) => record.opponentName}
         renderItem={renderRecord}
-        contentContainerStyle={styles.list}
+        ListHeaderComponent={<SelectedPlayerHeading />}
         ListEmptyComponent={(
           <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
             {() => <EmptyHeadToHead />}

@@ -18,7 +18,7 @@ const MIN_DEGREES_OF_FREEDOM = 3;
 const SESSION_DEVIATIONS = { peakSpeed: 4, hesitationPercent: 2 };
 const ANGLE_SESSION_DEVIATION = 8;
 
-function getSessionDeviation(measurement) {
+export function getSessionDeviation(measurement) {
   return SESSION_DEVIATIONS[measurement] ?? ANGLE_SESSION_DEVIATION;
 }
 
@@ -46,7 +46,8 @@ function fitSubject({ shotType, strokeSide, measurement }, rowsByPeriod) {
   const sessionVariance = getSessionDeviation(measurement) ** 2;
   const swingVariance = getSwingVariance(subjectRowsByPeriod.flat());
   const getWeight = (row) => 1 / (sessionVariance + swingVariance / row.swingCount);
-  return { subject, periods: subjectRowsByPeriod.map((rows) => fitPeriod(rows, getWeight)) };
+  const periods = subjectRowsByPeriod.map((rows) => fitPeriod(rows, getWeight));
+  return { subject, swingVariance, periods };
 }
 
 /** Returns the two-sided p-value of Student's t, by Wallace's (1959) normal approximation. */
@@ -74,9 +75,9 @@ function testDifference([earlier, later], pooledPeriods) {
  * period may be one session. The session is the unit, and the tests share one error rate.
  * familyCount is the number of calls whose results are shown together, and share that rate too.
  *
- * Returns each subject with earlier and later, { mean, swingCount, sessionCount }, and a status:
- * 'increased', 'decreased', 'steady', or 'insufficientData' when a period has fewer than
- * MIN_CHANGE_SWING_COUNT swings or minSessionCount sessions.
+ * Returns each subject with earlier and later, { mean, swingCount, sessionCount }, the pooled
+ * swingDeviation, and a status: 'increased', 'decreased', 'steady', or 'insufficientData' when a
+ * period has fewer than MIN_CHANGE_SWING_COUNT swings or minSessionCount sessions.
  */
 export function assessChanges({
   earlierRows,
@@ -106,6 +107,7 @@ export function assessChanges({
     ...fit.subject,
     earlier: fit.periods[0].summary,
     later: fit.periods[1].summary,
+    swingDeviation: Math.sqrt(fit.swingVariance),
     status: testableFits.includes(fit) ? getStatus(fit) : 'insufficientData',
   }));
 }

@@ -1,4 +1,6 @@
+import { DEFAULT_SKILL_LEVEL } from '../../constants.js';
 import { getTargetZone } from '../../motion/grading.js';
+import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
 import { assessChanges, getZoneDistance, hasChanged } from './change.js';
 import { MIN_CHANGE_SWING_COUNT } from './subjects.js';
 
@@ -14,6 +16,14 @@ const MIN_SETTLED_SESSION_COUNT = 3;
 const isMatch = (row) => row.kind === 'match';
 const isDrill = (row) => row.drillType !== null;
 const takeLatest = (rows) => rows.slice(-FOCUS_SESSION_COUNT);
+
+/** Returns the measurements that have a target zone for shotType. */
+export function listFocusMeasurements(shotType) {
+  return COACHED_MEASUREMENTS.filter((measurement) => {
+    const { min, max } = getTargetZone({ measurement, shotType, skillLevel: DEFAULT_SKILL_LEVEL });
+    return min !== null || max !== null;
+  });
+}
 
 /** Returns the rows most like match play: enough matches, else all but drills, else drills. */
 function selectReferenceRows(rows) {
@@ -33,16 +43,26 @@ function rateFocusChange(change, zone) {
   return isPastZone ? 'overshot' : 'better';
 }
 
+function isSettled({ later }) {
+  return later.sessionCount >= MIN_SETTLED_SESSION_COUNT
+    && later.swingCount >= MIN_CHANGE_SWING_COUNT;
+}
+
+/** A mean on a bound leaves half of the swings beyond it. The margin lowers that to about 30%. */
+function isWellInsideZone({ later, swingDeviation }, zone) {
+  const zoneWidth = (zone.max ?? Infinity) - (zone.min ?? -Infinity);
+  const margin = Math.min(swingDeviation / 2, zoneWidth / 4);
+  return [-margin, margin].every((offset) => getZoneDistance(later.mean + offset, zone) === 0);
+}
+
 function getFocusStatus({ practiceChange, matchChange, zone }) {
-  const isSettled = (change) => change.later.sessionCount >= MIN_SETTLED_SESSION_COUNT
-    && change.later.swingCount >= MIN_CHANGE_SWING_COUNT;
-  const isOnTarget = isSettled(matchChange) && getZoneDistance(matchChange.later.mean, zone) === 0;
   const matchRating = rateFocusChange(matchChange, zone);
   const practiceRating = rateFocusChange(practiceChange, zone);
 
-  if (matchRating === 'better' && isOnTarget) return 'reached';
+  if (isSettled(matchChange) && isWellInsideZone(matchChange, zone)) {
+    return matchRating === 'better' ? 'reached' : 'onTarget';
+  }
   if (matchRating) return `${matchRating}InMatches`;
-  if (isOnTarget) return 'onTarget';
   if (practiceRating) return `${practiceRating}InPractice`;
   const settledChanges = [practiceChange, matchChange].filter(isSettled);
   if (settledChanges.length === 0) return 'tooEarly';
@@ -58,7 +78,7 @@ function getFocusStatus({ practiceChange, matchChange, zone }) {
  * with the rows of each, and a status:
  * - tooEarly, steady, or noReference when nothing earlier can be compared.
  * - better, worse or overshot, with the suffix InPractice or InMatches.
- * - reached (better) or onTarget (no change found), once the mean in matches is inside zone.
+ * - reached (better) or onTarget (no change found), once matches are well inside zone.
  */
 export function assessFocus({ focus, rows, skillLevel }) {
   const isSource = (row) => row.sessionId === focus.sourceSessionId;

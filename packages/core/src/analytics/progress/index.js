@@ -4,6 +4,7 @@ export * from './change.js';
 export * from './duration.js';
 export * from './focus.js';
 export * from './opponents.js';
+export * from './progress.js';
 export * from './ranges.js';
 export * from './streaks.js';
 export * from './subjects.js';

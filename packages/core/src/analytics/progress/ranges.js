@@ -1,28 +1,21 @@
 import { DAYS_PER_WEEK } from './calendar.js';
 
-/** Ranges are whole weeks, so that no bucket straddles a range and the period before it. */
-const RANGE_SIZES = {
-  fourWeeks: { weekCount: 4, bucketUnit: 'day' },
-  threeMonths: { weekCount: 13, bucketUnit: 'week' },
-  year: { weekCount: 52, bucketUnit: 'week' },
-};
+/** Ranges are whole weeks, so that no week straddles a range and the period before it. */
+const WEEK_COUNT_BY_RANGE = { fourWeeks: 4, threeMonths: 13, year: 52 };
 
-export const TREND_RANGE_NAMES = ['fourWeeks', 'threeMonths', 'year'];
+export const TREND_RANGE_NAMES = Object.keys(WEEK_COUNT_BY_RANGE);
 
 /**
- * Returns the inclusive bounds of the range that ends with currentWeekIndex. previousPeriod has
- * the same length and ends the week before the range starts.
+ * Returns the inclusive bounds of the range that ends with the week of dayIndex. previousPeriod
+ * has the same length and ends the week before the range starts.
  */
-export function getTrendRange(rangeName, currentWeekIndex) {
-  const { weekCount, bucketUnit } = RANGE_SIZES[rangeName];
-  const firstWeekIndex = currentWeekIndex - weekCount + 1;
+export function getTrendRange({ rangeName, dayIndex }) {
+  const lastWeekIndex = Math.floor(dayIndex / DAYS_PER_WEEK);
+  const weekCount = WEEK_COUNT_BY_RANGE[rangeName];
+  const firstWeekIndex = lastWeekIndex - weekCount + 1;
   return {
-    name: rangeName,
-    bucketUnit,
     firstWeekIndex,
-    lastWeekIndex: currentWeekIndex,
-    firstDayIndex: firstWeekIndex * DAYS_PER_WEEK,
-    lastDayIndex: (currentWeekIndex + 1) * DAYS_PER_WEEK - 1,
+    lastWeekIndex,
     previousPeriod: {
       firstWeekIndex: firstWeekIndex - weekCount,
       lastWeekIndex: firstWeekIndex - 1,

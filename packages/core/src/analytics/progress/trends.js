@@ -1,52 +1,82 @@
-import { mean } from 'simple-statistics';
-import { compareValues, getDisplayValue } from '../comparison/values.js';
+import { chunk, sum } from 'simple-statistics';
 import { DAYS_PER_WEEK, getDayIndex } from './calendar.js';
+import { countSwings, MIN_CHANGE_SWING_COUNT } from './subjects.js';
 
-export const TREND_METRICS = ['qualityScore', 'avgSpeed', 'consistency'];
+/** Play that spans at most this many days is charted by day, and longer play by week. */
+const MAX_DAILY_SPAN_DAYS = 5 * DAYS_PER_WEEK;
 
-function getMean(points, metric) {
-  return points.length === 0 ? null : mean(points.map((point) => point.session[metric]));
+/** Returns the mean of rows[].mean weighted by swingCount, null for no rows, and swingCount. */
+export function summarizeRows(rows) {
+  const swingCount = countSwings(rows);
+  const total = sum(rows.map((row) => row.mean * row.swingCount));
+  return { mean: rows.length === 0 ? null : total / swingCount, swingCount };
 }
 
-/** Returns [first dayIndex of the bucket, its points] pairs in calendar order. */
-function groupByBucket(points, bucketUnit) {
-  const bucketDayCount = bucketUnit === 'week' ? DAYS_PER_WEEK : 1;
+/**
+ * Drops rows with under MIN_CHANGE_SWING_COUNT swings and under a quarter of the largest count.
+ * The relative limit keeps the rows of a shot that is rare in every session.
+ */
+export function dropSparseRows(rows) {
+  const largestCount = Math.max(...rows.map((row) => row.swingCount));
+  const minSwingCount = Math.min(MIN_CHANGE_SWING_COUNT, largestCount / 4);
+  return rows.filter((row) => row.swingCount >= minSwingCount);
+}
+
+/** Returns at most maxCount means, each of consecutive rows, for a sparkline. */
+export function condenseRows(rows, maxCount) {
+  const denseRows = dropSparseRows(rows);
+  // Chunking from the end leaves the incomplete chunk at the start, away from the latest value.
+  return chunk(denseRows.reverse(), Math.max(1, Math.ceil(denseRows.length / maxCount)))
+    .map((chunkRows) => summarizeRows(chunkRows).mean)
+    .reverse();
+}
+
+function groupByBucket(points, bucketDayCount) {
   const pointsByDayIndex = new Map();
   for (const point of points) {
     const dayIndex = point.dayIndex - (point.dayIndex % bucketDayCount);
     pointsByDayIndex.set(dayIndex, [...pointsByDayIndex.get(dayIndex) ?? [], point]);
   }
-  return [...pointsByDayIndex].sort(([first], [second]) => first - second);
+  return [...pointsByDayIndex]
+    .sort(([first], [second]) => first - second)
+    .map(([dayIndex, bucketPoints]) => (
+      { dayIndex, ...summarizeRows(bucketPoints), points: bucketPoints }
+    ));
 }
 
 /**
- * Returns the trend of metric over sessions, in display values. Every session weighs the same,
- * and one whose metric is null is skipped.
- * - points: { session, dayIndex, value } for each session.
- * - buckets: { dayIndex, value, points } for each bucketUnit ('day' or 'week') that has a point.
- * - earlierValue, laterValue, delta: previousMean against the mean of sessions.
+ * Returns the trend of rows: { mean, swingCount, startedAt, utcOffsetMinutes } for each session,
+ * oldest first. Means are weighted by swings and unrounded.
+ * - points: each row with its dayIndex.
+ * - buckets: { dayIndex, mean, swingCount, points } for each bucketUnit ('day' or 'week') played.
+ * - firstDayIndex, lastDayIndex: the days to chart, from the first bucket to the current one.
  */
-export function summarizeTrend({
-  sessions, previousMean, metric, bucketUnit, speedUnit,
-}) {
-  const points = sessions
-    .filter((session) => session[metric] !== null)
-    .map((session) => ({
-      session,
-      dayIndex: getDayIndex(session.startedAt, session.utcOffsetMinutes),
-      value: getDisplayValue(metric, session[metric], speedUnit),
-    }));
-  const buckets = groupByBucket(points, bucketUnit).map(([dayIndex, bucketPoints]) => ({
-    dayIndex,
-    value: getDisplayValue(metric, getMean(bucketPoints, metric), speedUnit),
-    points: bucketPoints,
-  }));
+export function summarizeTrend(rows, currentDayIndex) {
+  const points = rows.map((row) => (
+    { ...row, dayIndex: getDayIndex(row.startedAt, row.utcOffsetMinutes) }
+  ));
+  const dayIndexes = [currentDayIndex, ...points.map((point) => point.dayIndex)];
+  const firstDayIndex = Math.min(...dayIndexes);
+  const lastDayIndex = Math.max(...dayIndexes);
+  const isDaily = lastDayIndex - firstDayIndex < MAX_DAILY_SPAN_DAYS;
+  const bucketDayCount = isDaily ? 1 : DAYS_PER_WEEK;
   return {
-    ...compareValues(metric, [previousMean, getMean(points, metric)], speedUnit), points, buckets,
+    ...summarizeRows(rows),
+    points,
+    buckets: groupByBucket(points, bucketDayCount),
+    bucketUnit: isDaily ? 'day' : 'week',
+    firstDayIndex: firstDayIndex - (firstDayIndex % bucketDayCount),
+    lastDayIndex: lastDayIndex - (lastDayIndex % bucketDayCount) + bucketDayCount - 1,
   };
 }
 
-/** Splits buckets into the segments of a line, which breaks at each week without a bucket. */
+/** Returns the point with the highest mean, the latest on a tie, ignoring sparse points. */
+export function findHighestPoint(points) {
+  return dropSparseRows(points)
+    .reduce((highest, point) => (point.mean >= highest.mean ? point : highest));
+}
+
+/** Splits buckets into runs with no week between two neighbours. */
 export function splitAtEmptyWeeks(buckets) {
   const segments = [];
   let previousWeekIndex = -Infinity;
@@ -57,4 +87,18 @@ export function splitAtEmptyWeeks(buckets) {
     previousWeekIndex = weekIndex;
   }
   return segments;
+}
+
+/**
+ * Returns { kind, dayIndex, skillLevel } for each of points whose scores are not comparable with
+ * those of the point before. kind is 'grading' or 'level'.
+ */
+export function listScoreBreaks(points) {
+  return points.slice(1).flatMap(({ dayIndex, gradingVersion, skillLevel }, index) => {
+    const kinds = [
+      gradingVersion !== points[index].gradingVersion && 'grading',
+      skillLevel !== points[index].skillLevel && 'level',
+    ];
+    return kinds.filter(Boolean).map((kind) => ({ kind, dayIndex, skillLevel }));
+  });
 }

@@ -1,0 +1,41 @@
+import PropTypes from 'prop-types';
+import { G, Path, Text } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext.js';
+import { TYPOGRAPHY } from '../../design-system/index.js';
+import { chartScalePropType } from './chartPropTypes.js';
+
+const LABEL_OFFSET = 6;
+
+/** A dashed vertical line at each of xValues. label names the last, on its side with more room. */
+export default function ChartMarks({ xValues, label, scale = null }) {
+  const { colors } = useTheme();
+  const [left, right] = scale.x.range();
+  const [bottom, top] = scale.y.range();
+  const lastX = scale.x(xValues.at(-1));
+  const isLabelBefore = lastX > (left + right) / 2;
+  return (
+    <G>
+      <Path
+        d={xValues.map((x) => `M${scale.x(x)},${top}V${bottom}`).join('')}
+        stroke={colors.textMuted}
+        strokeDasharray="3 4"
+      />
+      <Text
+        x={lastX + (isLabelBefore ? -LABEL_OFFSET : LABEL_OFFSET)}
+        y={bottom - LABEL_OFFSET}
+        textAnchor={isLabelBefore ? 'end' : 'start'}
+        fontFamily={TYPOGRAPHY.footnote.fontFamily}
+        fontSize={TYPOGRAPHY.footnote.fontSize}
+        fill={colors.textMuted}
+      >
+        {label}
+      </Text>
+    </G>
+  );
+}
+
+ChartMarks.propTypes = {
+  xValues: PropTypes.arrayOf(PropTypes.number).isRequired,
+  label: PropTypes.string.isRequired,
+  scale: chartScalePropType,
+};

@@ -1,0 +1,21 @@
+import PropTypes from 'prop-types';
+import { profilePropType } from '../profiles/profilePropType.js';
+
+export const subjectPropType = PropTypes.shape({
+  shotType: PropTypes.string.isRequired,
+  strokeSide: PropTypes.string.isRequired,
+  measurement: PropTypes.string.isRequired,
+});
+
+export const assessmentPropType = PropTypes.shape({
+  focus: subjectPropType.isRequired,
+  status: PropTypes.string.isRequired,
+  zone: PropTypes.shape({ min: PropTypes.number, max: PropTypes.number }).isRequired,
+  rowsByGroup: PropTypes.objectOf(PropTypes.arrayOf(PropTypes.shape({}))).isRequired,
+});
+
+export const focusOverviewPropType = PropTypes.shape({
+  profile: profilePropType.isRequired,
+  assessment: assessmentPropType,
+  suggestion: subjectPropType,
+});
