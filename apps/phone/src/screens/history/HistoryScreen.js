@@ -24,9 +24,11 @@ import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
 import EmptyHistory from './EmptyHistory.js';
 import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
-/** A day takes at least three cells (heading, row, footer), and six days fill a screen. */
-const INITIAL_CELL_COUNT = 18;
-const RENDERED_SCREEN_COUNT = 7;
+/** A day takes at least three cells (heading, row, footer), and five days fill a screen. */
+const INITIAL_CELL_COUNT = 15;
+/** SectionList's windowSize, in screens, before and after the first drag. */
+const INITIAL_WINDOW_SIZE = 2;
+const SCROLLING_WINDOW_SIZE = 7;
 const ROW_HEIGHT = 76;
 const FIRST_PAGE_SKELETON_HEIGHTS = [WEEK_CARD_HEIGHT, ...Array(4).fill(ROW_HEIGHT)];
 
@@ -64,6 +66,7 @@ function SessionList({ profileId = null }) {
   const hasSessions = sections.length > 0;
   const hasPendingWorkout = hasSessions && query.data[0].healthState === 'pending';
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [windowSize, setWindowSize] = useState(INITIAL_WINDOW_SIZE);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -99,7 +102,8 @@ function SessionList({ profileId = null }) {
       renderSectionHeader={renderDayHeading}
       stickySectionHeadersEnabled={false}
       initialNumToRender={INITIAL_CELL_COUNT}
-      windowSize={RENDERED_SCREEN_COUNT}
+      windowSize={windowSize}
+      onScrollBeginDrag={() => setWindowSize(SCROLLING_WINDOW_SIZE)}
       onEndReached={loadNextPage}
       contentContainerStyle={styles.content}
       ListHeaderComponent={(
