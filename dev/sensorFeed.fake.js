@@ -1,9 +1,9 @@
 import { VALUES_PER_SAMPLE } from '@tinless/core';
 
-/** Separates one recording from the next. */
+/** The gap between two queued recordings. */
 const RECORDING_GAP_MS = 10;
 
-/** A recording's own timing jitter must not be mistaken for a higher rate. */
+/** Tolerance for timestamp jitter, so that downsampling drops no sample at the recording's rate. */
 const MIN_INTERVAL_FRACTION = 0.75;
 const FULL_SAMPLE_RATE_HZ = 100;
 

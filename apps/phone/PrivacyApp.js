@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import DisplayProviders from './src/providers/DisplayProviders.js';
 import PrivacyScreen from './src/screens/pro/PrivacyScreen.js';
 
-/** The privacy policy, as Health Connect opens it. It runs beside App, so it opens no data. */
+/** The root component that Health Connect launches. App can be running, so it opens no database. */
 export default function PrivacyApp({ services }) {
   return (
     <DisplayProviders services={services}>

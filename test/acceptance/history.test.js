@@ -45,7 +45,7 @@ describe('History', () => {
     await expectVisible(phone.getByRole('heading', { name: 'Shots', exact: true }));
   });
 
-  it('calls a session Yesterday once midnight passes with the app open', async () => {
+  it('changes the day heading to Yesterday when midnight passes', async () => {
     const { page, phone } = await openTestPreview({
       nowMs: NOW_MS, sessions: [{ startedAt: NOW_MS }],
     });

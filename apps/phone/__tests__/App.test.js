@@ -36,7 +36,7 @@ describe('the entitlement gate', () => {
     expect(await screen.findByText('Watch connected')).toBeVisible();
   });
 
-  it('opens History when Pro arrives on any screen', async () => {
+  it('opens History when the entitlement becomes active on another screen', async () => {
     const { user, services } = await renderApp({ isPro: false });
     await user.press(await screen.findByText('Watch and data'));
 

@@ -3,7 +3,7 @@ import { filterByPlayer, swipeRowLeft } from '../../../test/acceptance/support/h
 import { createSwings } from '../../../test/factories/session.js';
 import { LONG_NAME } from '../longName.js';
 
-/** Makes the link deliver pendingSessions, or never answer when pendingSessions is null. */
+/** Makes the link deliver pendingSessions, or never resolve when pendingSessions is null. */
 async function syncWith({ page, selectSetting }, pendingSessions) {
   await page.evaluate((sessions) => {
     const { watchLink } = window.devices.phone.services;

@@ -21,7 +21,7 @@ it('announces its message to screen readers', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
 });
 
-it('disappears by itself', async () => {
+it('is dismissed after its timeout', async () => {
   await renderToast();
 
   await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());

@@ -69,7 +69,7 @@ describe('SelectChip', () => {
     return user;
   }
 
-  it('reports the chosen option', async () => {
+  it('calls onChange with the selected option', async () => {
     const onChange = jest.fn();
     const user = await openSheet(onChange);
 

@@ -8,7 +8,7 @@ import { renderComponent } from '../support/renderApp.js';
 const { foregroundColors } = THEMES.light;
 
 describe('Figure', () => {
-  it('reads its label, value and unit as one phrase', async () => {
+  it('joins label, value and unit in its accessibility label', async () => {
     await renderComponent(<Figure label="Energy" value={1186.4} unit="kcal" />);
 
     expect(screen.getByLabelText('Energy: 1,186 kcal')).toBeVisible();
@@ -28,13 +28,13 @@ describe('Delta', () => {
     expect(screen.getByLabelText(label)).toBeVisible();
   });
 
-  it('shows a fall in red', async () => {
+  it('shows a negative value in red', async () => {
     await renderComponent(<Delta value={-2} />);
 
     expect(screen.getByLabelText('Down 2')).toHaveStyle({ color: foregroundColors.red });
   });
 
-  it('mutes a neutral change', async () => {
+  it('uses the muted colour when isNeutral is set', async () => {
     await renderComponent(<Delta value={-2} isNeutral />);
 
     expect(screen.getByLabelText('Down 2')).toHaveStyle({ color: foregroundColors.textMuted });
@@ -52,7 +52,7 @@ describe('QualityRing', () => {
 });
 
 describe('GradeBar', () => {
-  it('gives its colours in words', async () => {
+  it('lists the grade counts in its accessibility label', async () => {
     await renderComponent(<GradeBar counts={{ greenCount: 5, yellowCount: 3, redCount: 0 }} />);
 
     expect(screen.getByLabelText('5 best, 3 good, 0 needs work')).toBeVisible();

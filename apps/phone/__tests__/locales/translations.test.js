@@ -44,6 +44,6 @@ it('uses every key that the phone defines', () => {
   expect(unusedKeys).toEqual([]);
 });
 
-it('leaves markup characters in a name as they are', () => {
+it('does not escape HTML characters in an interpolated value', () => {
   expect(i18n.t('matchAgainst', { opponentName: "O'Neil & <Co>" })).toBe("Match v O'Neil & <Co>");
 });

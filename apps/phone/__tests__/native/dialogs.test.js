@@ -10,7 +10,7 @@ function openAlert() {
   return { answer, buttons, options };
 }
 
-it.each([['Delete', true], ['Cancel', false]])('answers the %s button with %s', async (text, expectedAnswer) => {
+it.each([['Delete', true], ['Cancel', false]])('resolves a press of %s to %s', async (text, expectedAnswer) => {
   const { answer, buttons } = openAlert();
 
   buttons.find((button) => button.text === text).onPress();

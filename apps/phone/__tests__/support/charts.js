@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 const CHART_WIDTH = 326;
 
-/** Gives chart, the element that carries a ChartFrame's summary, a width so that it draws. */
+/** Fires a layout event on chart, the element that has a ChartFrame's accessibility label. */
 export function layOutChart(chart) {
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } });
 }
@@ -13,7 +13,7 @@ export function countSvgNodes(element) {
   return element.findAll((node) => typeof node.type === 'string' && node.type.startsWith('RNSVG')).length;
 }
 
-/** Drags across the chart that was drawn last, and lifts the finger x points from its left edge. */
+/** Drags across the last rendered chart, and releases the touch x points from its left edge. */
 export function dragChartTo(x) {
   const states = [State.BEGAN, State.ACTIVE, State.END];
   return act(async () => {

@@ -12,7 +12,7 @@ it('groups by the local day, not the UTC day', () => {
   expect(groupIntoLists([evening, morning])).toEqual([[evening, morning]]);
 });
 
-it('keeps one section for a day that is lived twice across the date line', () => {
+it('groups sessions by local date when utcOffsetMinutes decreases', () => {
   const afterFlight = parseLocalTime('2027-01-06T22:00-10:00');
   const beforeFlight = parseLocalTime('2027-01-07T07:00+13:00');
   const dayBefore = parseLocalTime('2027-01-06T18:00+13:00');

@@ -10,7 +10,7 @@ import { useSettings } from './SettingsContext.js';
 const [ThemeContext, useTheme] = createRequiredContext('ThemeProvider');
 
 function useIsMotionReduced() {
-  // The system answers asynchronously, so a nested provider starts from its parent's answer.
+  // isReduceMotionEnabled is asynchronous, so a nested provider starts with its parent's value.
   const parentTheme = useContext(ThemeContext);
   const [isMotionReduced, setIsMotionReduced] = useState(parentTheme?.isMotionReduced ?? false);
 

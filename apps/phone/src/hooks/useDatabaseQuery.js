@@ -8,7 +8,7 @@ export const DATABASE_QUERY_KEY = ['database'];
 export const DATABASE_QUERY_OPTIONS = { staleTime: Infinity };
 
 export async function invalidateDatabaseQueries(queryClient) {
-  // Invalidation alone lets a first fetch that began before the write finish with old rows.
+  // invalidateQueries does not restart an initial fetch, which would return rows before the write.
   await queryClient.cancelQueries({ queryKey: DATABASE_QUERY_KEY });
   await queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
 }

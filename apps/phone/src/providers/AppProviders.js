@@ -10,7 +10,7 @@ import QueryProvider from './QueryProvider.js';
 import { SyncProvider } from '../context/SyncContext.js';
 import { ToastProvider } from '../context/ToastContext.js';
 
-/** The data providers sit inside the error boundary, so that a retry starts them afresh. */
+/** The data providers are inside the error boundary, so that a retry remounts them. */
 export default function AppProviders({ services, children }) {
   return (
     <DisplayProviders services={services}>

@@ -9,7 +9,7 @@ import { ThemeProvider } from '../context/ThemeContext.js';
 import { i18n } from '../locales/index.js';
 import { setLocale } from '../utils/locale.js';
 
-/** Everything that the design system needs to draw a screen. */
+/** Provides the services, locale, settings, theme and safe area that the design system reads. */
 export default function DisplayProviders({ services, children }) {
   // An effect would run after the children's first render.
   useMemo(() => setLocale(services.locale), [services.locale]);

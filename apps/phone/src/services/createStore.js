@@ -1,4 +1,4 @@
-/** Holds a value that React's useSyncExternalStore can follow. */
+/** Returns a store with the getState and subscribe that useSyncExternalStore takes. */
 export function createStore(initialState) {
   const listeners = new Set();
   let state = initialState;

@@ -47,8 +47,8 @@ export function formatDate(epochMs, style, utcOffsetMinutes) {
 }
 
 /**
- * Formats session.startedAt at the session's own UTC offset. Outside the current year, a style
- * that has a counterpart ending in `Year` gives way to it.
+ * Formats session.startedAt at the session's own UTC offset. Outside the current year, it uses
+ * the variant of style that ends in `Year`, if there is one.
  */
 export function formatSessionDate({ startedAt, utcOffsetMinutes }, style) {
   const isCurrentYear = getLocalMoment(startedAt, utcOffsetMinutes).year() === moment().year();

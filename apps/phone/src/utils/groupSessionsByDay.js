@@ -1,6 +1,6 @@
 import { getDayIndex } from '@tinless/core';
 
-/** Returns SectionList sections, latest day first. A session's day is that of its own offset. */
+/** Returns SectionList sections, latest day first. Each session uses its utcOffsetMinutes. */
 export function groupSessionsByDay(sessions) {
   const sessionsByDayIndex = new Map();
   for (const session of sessions) {

@@ -4,7 +4,7 @@ import memoizeOne from 'memoize-one';
 /** The recent swings that rank the faults of the last one. */
 const PRACTICE_CUE_SWING_COUNT = 10;
 
-/** About one game. */
+/** The approximate number of swings in one game. */
 const REST_CUE_SWING_COUNT = 60;
 
 /** Chooses the short cue for practice and for the rest between games. */

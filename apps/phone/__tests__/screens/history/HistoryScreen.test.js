@@ -16,7 +16,7 @@ function createSessionsAt(...localTimes) {
 fixClock();
 
 describe('the list', () => {
-  it('says what to do when there is no session', async () => {
+  it('shows the empty state when there is no session', async () => {
     await renderApp();
 
     expect(await screen.findByText('Play a session on your watch to see it here.')).toBeVisible();
@@ -131,7 +131,7 @@ it('does not offer Everyone with one profile', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
 
-it('leads to health access when a workout is waiting for it', async () => {
+it('links to the health permission when the latest healthState is pending', async () => {
   const health = createFakeHealth({ permissionStatus: 'undetermined' });
   const { user } = await renderApp({ sessions: [{ healthState: 'pending' }], services: { health } });
 

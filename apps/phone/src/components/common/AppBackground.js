@@ -11,7 +11,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.background },
 }));
 
-/** The root view and status bar. This is all that shows while the app opens its data. */
+/** The themed root view and status bar. */
 export default function AppBackground({ children }) {
   const styles = useStyles();
   const { setColorScheme } = useServices();

@@ -9,7 +9,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
 });
 
-/** The status of something that the app connects to. children hold its action. */
+/** The connection status of the watch or the health store. children hold its button. */
 export default function StatusCard({
   icon, color, title, subtitle = null, advice, children = null,
 }) {

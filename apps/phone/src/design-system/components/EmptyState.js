@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   text: { alignSelf: 'stretch', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });
 
-/** A centred message under icon, or under the court. children hold the next step. */
+/** A centred message under icon, or under the court. children hold an action. */
 export default function EmptyState({
   title, message, icon = null, children = null,
 }) {
