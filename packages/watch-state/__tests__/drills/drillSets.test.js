@@ -1,0 +1,83 @@
+import { getTargetZone } from '@tinless/core';
+import { describe, expect, it } from 'vitest';
+import { isSuccessfulSwing, SET_REST_MS, splitIntoSets } from '../../src/drills/drillSets.js';
+
+const DRILL = {
+  strokeSide: 'backhand', measurement: null, setCount: 2, setSize: 2,
+};
+
+function createSwings(timesMs, strokeSide = 'backhand') {
+  return timesMs.map((t) => ({ t, strokeSide }));
+}
+
+function splitSwings(swings, { nextSetTimesMs = [], ...drillOverrides } = {}) {
+  return splitIntoSets({ setup: { drill: { ...DRILL, ...drillOverrides } }, swings, nextSetTimesMs });
+}
+
+describe('splitIntoSets', () => {
+  it('finishes a set at setSize swings', () => {
+    const swings = createSwings([1000, 2000]);
+
+    expect(splitSwings(swings)).toEqual({
+      finishedSets: [swings], currentSwings: [], restEndsAt: 2000 + SET_REST_MS,
+    });
+  });
+
+  it('does not count a swing on the other side', () => {
+    expect(splitSwings(createSwings([1000], 'forehand')).currentSwings).toEqual([]);
+  });
+
+  it('counts either side when strokeSide is null', () => {
+    expect(splitSwings(createSwings([1000], 'forehand'), { strokeSide: null }).currentSwings).toHaveLength(1);
+  });
+
+  it('does not count a swing during the rest', () => {
+    expect(splitSwings(createSwings([1000, 2000, 1999 + SET_REST_MS])).currentSwings).toEqual([]);
+  });
+
+  it('counts a swing at the end of the rest', () => {
+    const swings = createSwings([1000, 2000, 2000 + SET_REST_MS]);
+
+    expect(splitSwings(swings).currentSwings).toHaveLength(1);
+  });
+
+  it('ends a rest at a nextSet entry', () => {
+    const swings = createSwings([1000, 2000]);
+
+    expect(splitSwings(swings, { nextSetTimesMs: [5000] }).restEndsAt).toBe(5000);
+  });
+
+  it('has no deadline after the last planned set, whatever nextSet entry came before', () => {
+    const swings = createSwings([1000, 2000, 6000, 7000]);
+
+    expect(splitSwings(swings, { nextSetTimesMs: [5000] }).restEndsAt).toBe(Infinity);
+  });
+
+  it('never finishes an open-ended set', () => {
+    const swings = createSwings([1000, 2000, 3000]);
+
+    expect(splitSwings(swings, { setCount: null, setSize: null }).currentSwings).toEqual(swings);
+  });
+});
+
+describe('isSuccessfulSwing', () => {
+  const setup = { drill: DRILL, drillType: 'drive', skillLevel: 'intermediate' };
+  const measurement = 'followThroughDegrees';
+  const { min, max } = getTargetZone({ measurement, shotType: 'drive', skillLevel: 'intermediate' });
+
+  it.each([['green', true], ['yellow', false]])('is, without a measurement, for a %s swing %s', (grade, expected) => {
+    expect(isSuccessfulSwing({ grade }, setup, [])).toBe(expected);
+  });
+
+  it.each([
+    [false, 'below', min - 1],
+    [true, 'at the minimum of', min],
+    [true, 'at the maximum of', max],
+    [false, 'above', max + 1],
+  ])('is %s for a measurement %s its zone', (expected, _, followThroughDegrees) => {
+    const swing = { grade: 'green', followThroughDegrees, contactElevationDegrees: -20 };
+    const drill = { ...DRILL, measurement };
+
+    expect(isSuccessfulSwing(swing, { ...setup, drill }, [])).toBe(expected);
+  });
+});
