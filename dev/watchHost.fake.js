@@ -138,7 +138,7 @@ export function createFakeWatchHost({
     return app?.ticks ? Math.max(1, app.ticks.nextAtMs - nowMs) : Infinity;
   }
 
-  /** Moves both clocks forward by durationMs, with every batch and tick on the way. */
+  /** Moves both clocks forward by durationMs, and emits each motion batch and tick. */
   async function advanceTime(durationMs) {
     let remainingMs = durationMs;
     while (remainingMs > 0) {
@@ -157,7 +157,7 @@ export function createFakeWatchHost({
     writtenWorkouts: workout.writtenWorkouts,
     launchApp,
     killApp,
-    /** The app dies in place of running the effect that follows the next effectCount. */
+    /** Runs effectCount more effects, then kills the app at the next one. */
     killAfterEffects(effectCount) { remainingEffectCount = effectCount; },
     getRuntime: () => app?.runtime ?? null,
     getWorkoutState: workout.getWorkoutState,

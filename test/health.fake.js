@@ -9,7 +9,8 @@ export function createFakeHealth({ permissionStatus = 'granted' } = {}) {
 
   return {
     async writeWorkout(session) {
-      if (status !== 'granted' || isFailing) return null;
+      if (status !== 'granted') throw new Error(`The health permission is ${status}`);
+      if (isFailing) throw new Error('The health store failed to insert the workout');
       writtenSessionIds.push(session.id);
       return `workout-${session.id}`;
     },

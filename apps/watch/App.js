@@ -17,7 +17,7 @@ const SCREEN_BY_LAYOUT = {
   practice: PracticeScreen,
 };
 
-/** Draws the runtime's view model. The session lives in the runtime, not in any component. */
+/** Draws the runtime's view model. The runtime holds all session state. */
 function App({ services: { runtime, timeOfDay, logError } }) {
   const viewModel = useSyncExternalStore(runtime.subscribe, runtime.getViewModel);
   const timeOfDayText = useSyncExternalStore(timeOfDay.subscribe, timeOfDay.getText);

@@ -1,4 +1,4 @@
-// One example of each value that crosses the bridge. test/contracts holds them to the Kotlin.
+// One example of each value that crosses the bridge. test/contracts compares them with Kotlin.
 
 const transaction = {
   transactionId: 'purchase-token',

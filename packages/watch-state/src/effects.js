@@ -40,7 +40,7 @@ const PATTERN_MS_BY_HAPTIC = {
 export const EFFECT_TYPES = Object.keys(QUEUE_BY_EFFECT_TYPE);
 export const HAPTIC_NAMES = Object.keys(PATTERN_MS_BY_HAPTIC);
 
-/** Collects the effects of one event, and routes each later result to the code that asked. */
+/** Collects the effects of one event, and routes each effectResult to its onResult callback. */
 export function createEffectCollector() {
   const resultHandlerById = new Map();
   let effects = [];

@@ -3,7 +3,7 @@ import { readSourceFiles } from '../../../tools/checks/sourceFiles.js';
 
 const MODULE_NAME_PATTERN = /^Tinless[A-Z]/;
 
-/** Adapters call a module by its own name and name events by literals, so that both show here. */
+/** Finds only calls on a module's own identifier, and event names that are string literals. */
 function addFileUsage(usage, { filePath, text }) {
   const syntaxTree = parseSync(text, { configFile: false, parserOpts: { plugins: ['jsx'] } });
   traverse(syntaxTree, {

@@ -36,7 +36,7 @@ function listMessageShapes(text) {
     .map((remainder) => listMatches(takeArgumentList(remainder), /"(\w+)" to /g).sort());
 }
 
-/** Returns what the Kotlin of the app 'phone' or 'watch' offers to JavaScript and expects of it. */
+/** Returns the bridge's methods, events and message keys in the Kotlin of appName. */
 export function readKotlinBridge(appName) {
   const texts = readAndroidSources(appName).kotlinFiles.map((file) => file.text);
   const allText = texts.join('\n');

@@ -24,7 +24,7 @@ function toSignature(selector) {
   return `${labels[0]}/${labels.length - PROMISE_PARAMETER_COUNT}`;
 }
 
-/** Returns what the iPhone app's native modules offer to JavaScript. */
+/** Returns the methods, selectors and events of the iPhone app's native modules. */
 export function readSwiftBridge() {
   const { text, readBody } = readSwiftTarget('Tinless');
   const exportText = readSourceFile(`${IOS_DIRECTORY}/Tinless/BridgeModules.m`);

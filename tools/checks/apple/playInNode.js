@@ -5,7 +5,7 @@ const CAPABILITIES = {
   canOpenSettings: false, needsWorkoutInBackground: true, hasHealthStore: true,
 };
 
-/** driver/StepPlayer.swift gives the same answers. */
+/** driver/StepPlayer.swift returns the same values. */
 const VALUE_BY_EFFECT_TYPE = {
   requestPermission: { status: 'granted' },
   saveWorkout: { isWritten: true, workoutId: 'workout-1' },

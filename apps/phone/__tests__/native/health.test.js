@@ -2,11 +2,11 @@ import { createNativeError, PHONE_ARGUMENTS, PHONE_MESSAGES } from '../../../../
 import { TinlessHealth } from '../support/nativeModules.js';
 import { health } from '../../src/native/health.js';
 
-const { startedAt, endedAt } = PHONE_ARGUMENTS.workout;
+const { playIntervals } = PHONE_ARGUMENTS.workout;
+const [[startedAt], [, endedAt]] = playIntervals;
 const SESSION = {
   id: 'session-1',
-  startedAt,
-  endedAt,
+  playIntervals,
   utcOffsetMinutes: 60,
   calories: 480,
   heartRateSamples: [[startedAt + 5000, 150.6]],
@@ -28,7 +28,7 @@ describe('writeWorkout', () => {
     expect(await health.writeWorkout(SESSION)).toBe('record-1');
   });
 
-  it('sends times, calories and whole heart rates, and no name', async () => {
+  it('sends play intervals, calories and whole heart rates, and no name', async () => {
     expect(await getWrittenWorkout()).toEqual(PHONE_ARGUMENTS.workout);
   });
 
@@ -41,13 +41,16 @@ describe('writeWorkout', () => {
   });
 
   it('gives a session of no duration one second', async () => {
-    expect((await getWrittenWorkout({ endedAt: startedAt })).endedAt).toBe(startedAt + 1000);
+    const workout = await getWrittenWorkout({ playIntervals: [[startedAt, startedAt]] });
+
+    expect(workout.playIntervals).toEqual([[startedAt, startedAt + 1000]]);
   });
 
-  it.each(['SecurityException', 'RemoteException'])('returns null after a %s', async (code) => {
-    TinlessHealth.writeWorkout.mockRejectedValue(createNativeError(code, 'The insert failed'));
+  it("rejects with the health store's error", async () => {
+    const error = createNativeError('SecurityException', 'The insert failed');
+    TinlessHealth.writeWorkout.mockRejectedValue(error);
 
-    expect(await health.writeWorkout(SESSION)).toBeNull();
+    await expect(health.writeWorkout(SESSION)).rejects.toBe(error);
   });
 });
 

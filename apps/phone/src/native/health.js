@@ -2,7 +2,7 @@ import { NativeModules } from 'react-native';
 
 const { TinlessHealth } = NativeModules;
 
-/** Both health stores refuse a workout that does not end after it starts. */
+/** Both health stores reject a workout with a duration of 0. */
 const MIN_WORKOUT_DURATION_MS = 1000;
 
 function toWorkout({
@@ -16,7 +16,7 @@ function toWorkout({
     playIntervals: [...playIntervals.slice(0, -1), [lastStartMs, endMs]],
     utcOffsetMinutes,
     kilocalories: calories || null,
-    // One sample outside the workout would make the store refuse all of it.
+    // Health Connect rejects a record that has a sample outside its time range.
     heartRateSamples: heartRateSamples
       .filter(([timeMs]) => timeMs >= startMs && timeMs < endMs)
       .map(([timeMs, bpm]) => ({ timeMs, bpm: Math.round(bpm) })),

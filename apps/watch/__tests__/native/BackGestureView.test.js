@@ -2,25 +2,54 @@ import { render, screen } from '@testing-library/react-native';
 import { BackHandler, View } from 'react-native';
 import BackGestureView from '../../src/native/BackGestureView.js';
 
-function renderView(onBack) {
-  render(<BackGestureView onBack={onBack}><View /></BackGestureView>);
+const MOVE_COUNT = 30;
+const TOUCH_SLOP = 8;
+
+function renderView(onBack, { isScrollable = false } = {}) {
+  render(
+    <BackGestureView onBack={onBack} isScrollable={() => isScrollable}><View /></BackGestureView>,
+  );
 }
 
-/** Moves one finger from the origin and lifts it, as React Native's responder system reports it. */
-function swipeBy(distanceX, distanceY) {
+/** Returns the responder event of one finger's move between two [x, y] points. */
+function createMoveEvent(timeStamp, [previousPageX, previousPageY], [currentPageX, currentPageY]) {
   const touch = {
     touchActive: true,
-    currentTimeStamp: 1,
-    previousPageX: 0,
-    previousPageY: 0,
-    currentPageX: distanceX,
-    currentPageY: distanceY,
+    currentTimeStamp: timeStamp,
+    previousPageX,
+    previousPageY,
+    currentPageX,
+    currentPageY,
   };
   const touchHistory = {
-    numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: 1, touchBank: [touch],
+    numberActiveTouches: 1,
+    indexOfSingleActiveTouch: 0,
+    mostRecentTimeStamp: timeStamp,
+    touchBank: [touch],
   };
-  const { onMoveShouldSetResponderCapture, onResponderRelease } = screen.root.props;
-  if (onMoveShouldSetResponderCapture({ touchHistory })) onResponderRelease({ touchHistory });
+  return { touchHistory };
+}
+
+/**
+ * Moves one finger from the origin in MOVE_COUNT steps and lifts it. Over a scroll view, an
+ * unclaimed touch is cancelled once it passes Android's vertical touch slop.
+ */
+function swipeBy(distanceX, distanceY, { isScrollable = false } = {}) {
+  const { props } = screen.root;
+  const getPoint = (step) => [distanceX, distanceY].map((value) => (value * step) / MOVE_COUNT);
+  let isClaimed = false;
+  for (let step = 1; step <= MOVE_COUNT; step += 1) {
+    const event = createMoveEvent(step, getPoint(step - 1), getPoint(step));
+    if (isClaimed) {
+      props.onResponderMove(event);
+    } else if (isScrollable && Math.abs(getPoint(step)[1]) > TOUCH_SLOP) {
+      return;
+    } else if (props.onMoveShouldSetResponderCapture(event)) {
+      isClaimed = true;
+      props.onResponderGrant(event);
+    }
+  }
+  if (isClaimed) props.onResponderRelease({});
 }
 
 beforeEach(() => {
@@ -57,6 +86,24 @@ it.each([
   swipeBy(distanceX, distanceY);
 
   expect(onBack).not.toHaveBeenCalled();
+});
+
+describe('over a scroll view', () => {
+  const options = { isScrollable: true };
+
+  it.each([
+    [1, 'a swipe that drifts 30 dp vertically', 90, 30],
+    [1, 'a swipe of 50 dp', 50, 0],
+    [0, 'a slide of 40 dp', 40, 0],
+    [0, 'a scroll', 50, -120],
+  ])('calls onBack %i times for %s', (expectedCallCount, _, distanceX, distanceY) => {
+    const onBack = jest.fn(() => true);
+    renderView(onBack, options);
+
+    swipeBy(distanceX, distanceY, options);
+
+    expect(onBack).toHaveBeenCalledTimes(expectedCallCount);
+  });
 });
 
 it('lets onBack handle the back button', () => {

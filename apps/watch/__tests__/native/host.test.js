@@ -8,6 +8,7 @@ import {
 } from '../support/nativeModules.js';
 import { HANDLER_BY_EFFECT_TYPE } from '../../src/native/effectHandlers.js';
 import { host } from '../../src/native/host.js';
+import { logError } from '../../src/native/logError.js';
 
 it('has a handler for exactly the effects of the wrist app', () => {
   expect(Object.keys(HANDLER_BY_EFFECT_TYPE).sort()).toEqual([...EFFECT_TYPES].sort());
@@ -33,6 +34,16 @@ describe('the launch state', () => {
     TinlessFiles.readText.mockRejectedValue(createNativeError('IOException', 'read failed: EIO'));
 
     expect((await host.getLaunchState()).files).toEqual([{ name: 'settings.json', text: null }]);
+  });
+
+  it('logs why a file is unreadable', async () => {
+    const error = createNativeError('IOException', 'read failed: EIO');
+    textByFileName.set('settings.json', '{}');
+    TinlessFiles.readText.mockRejectedValue(error);
+
+    await host.getLaunchState();
+
+    expect(logError).toHaveBeenCalledWith('files.read', error);
   });
 
   it('keeps an unknown battery level null', async () => {

@@ -1,8 +1,9 @@
 import { PermissionsAndroid } from 'react-native';
 import { createNativeError, WATCH_MESSAGES } from '../../../../test/factories/androidMessages.js';
 import { TinlessWorkout } from '../support/nativeModules.js';
+import { logError } from '../../src/native/logError.js';
 import {
-  discardWorkout, reportRecoveredWorkout, saveWorkout, startWorkout,
+  discardWorkout, pauseWorkout, reportRecoveredWorkout, saveWorkout, startWorkout,
 } from '../../src/native/workout.js';
 
 describe('with no workout running', () => {
@@ -34,13 +35,13 @@ describe('with no workout running', () => {
     expect(TinlessWorkout.endWorkout).not.toHaveBeenCalled();
   });
 
-  it('reports no recovery when Health Services fails', async () => {
-    const listener = jest.fn();
-    TinlessWorkout.getRunningWorkout.mockRejectedValue(createNativeError('HealthServicesException', 'Binder died'));
+  it('logs a failure of Health Services during recovery', async () => {
+    const error = createNativeError('HealthServicesException', 'Binder died');
+    TinlessWorkout.getRunningWorkout.mockRejectedValue(error);
 
-    await reportRecoveredWorkout(listener);
+    await reportRecoveredWorkout(jest.fn());
 
-    expect(listener).not.toHaveBeenCalled();
+    expect(logError).toHaveBeenCalledWith('workout.recover', error);
   });
 });
 
@@ -57,10 +58,22 @@ describe("with session-1's workout running", () => {
     expect(listener).toHaveBeenCalledWith({ type: 'workoutRecovered', sessionId: 'session-1' });
   });
 
-  it('keeps it when session-1 resumes', async () => {
+  it('pauses it', async () => {
+    await pauseWorkout({ sessionId: 'session-1' });
+
+    expect(TinlessWorkout.pauseWorkout).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not pause it for another session', async () => {
+    await pauseWorkout({ sessionId: 'session-2' });
+
+    expect(TinlessWorkout.pauseWorkout).not.toHaveBeenCalled();
+  });
+
+  it('resumes it instead of starting a second one', async () => {
     await startWorkout({ sessionId: 'session-1' });
 
-    expect(TinlessWorkout.endWorkout).not.toHaveBeenCalled();
+    expect(TinlessWorkout.resumeWorkout).toHaveBeenCalledTimes(1);
     expect(TinlessWorkout.startWorkout).not.toHaveBeenCalled();
   });
 

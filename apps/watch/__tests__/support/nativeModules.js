@@ -1,5 +1,8 @@
 import { NativeModules, PermissionsAndroid } from 'react-native';
 import { createNativeError } from '../../../../test/factories/androidMessages.js';
+import { logError } from '../../src/native/logError.js';
+
+jest.mock('../../src/native/logError.js');
 
 const resolveTo = (value) => jest.fn(async () => value);
 
@@ -32,6 +35,7 @@ async function readText(name) {
 
 beforeEach(() => {
   textByFileName.clear();
+  logError.mockClear();
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
   jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
   Object.assign(TinlessBattery, { getBatteryPercent: resolveTo(80) });

@@ -5,7 +5,7 @@ import { colorPropType } from '../design-system/propTypes.js';
 import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
-/** The badge overlaps the top of the tiles, and lets taps through to them. */
+/** The badge overlaps the top of the tiles, and does not intercept their touches. */
 const useStyles = createStylesHook({
   badge: {
     position: 'absolute',

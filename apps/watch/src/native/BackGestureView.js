@@ -7,7 +7,7 @@ import {
 /** In dp. A quarter of the smallest screen, which a sliding tap does not cover. */
 const MIN_SWIPE_DISTANCE = 48;
 
-/** In dp. Android's scroll view takes a touch for good once it has moved 8 dp vertically. */
+/** In dp. Android's scroll view intercepts a touch that has moved 8 dp vertically. */
 const SCROLLABLE_CLAIM_DISTANCE = 6;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -6,8 +6,8 @@ const WEAR_OS_4_API_LEVEL = 33;
 const WEAR_OS_6_API_LEVEL = 36;
 
 /**
- * Android does not say whether a permission was refused before. After a relaunch the app asks
- * again, and once the refusal is final the system answers without a prompt.
+ * Android does not report an earlier denial. After a relaunch the permission is requested again,
+ * and after a permanent denial the request resolves without a prompt.
  */
 let wasHealthRequested = false;
 

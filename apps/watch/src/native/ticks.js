@@ -9,7 +9,7 @@ export function waitUntilTicksStop() {
   return ticksStopped;
 }
 
-/** The ticks start first, so that they run on screen even if the system refuses the service. */
+/** Starts the ticks first, so that they run in the foreground even if startService rejects. */
 export async function startTicks({ intervalMs }) {
   ticksStopped = new Promise((resolve) => { resolveTicksStopped = resolve; });
   await TinlessSession.startTicks(intervalMs);

@@ -22,7 +22,7 @@ export async function startWorkout({ sessionId }) {
   }
   if (workout) await TinlessWorkout.endWorkout();
   const metricNames = await listPermittedMetricNames();
-  // Starting a workout ends any other app's, so one with nothing to measure is not started.
+  // Starting a workout ends any other app's, so none is started when metricNames is empty.
   if (metricNames.length > 0) await TinlessWorkout.startWorkout(sessionId, metricNames);
 }
 

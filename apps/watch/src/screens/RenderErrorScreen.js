@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { TapContext } from '../context/TapContext.js';
 import ListScreen from './ListScreen.js';
 
-/** Shown when a screen throws. The session goes on in the runtime, so a redraw loses nothing. */
+/** The error boundary's fallback. The runtime holds the session, so a reset loses no state. */
 function RenderErrorScreen({ resetErrorBoundary }) {
   const [viewModel] = useState(createRenderErrorView);
 

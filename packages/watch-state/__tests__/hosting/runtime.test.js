@@ -4,7 +4,7 @@ import {
 import { launchWatch } from '../../../../test/factories/watch.js';
 
 describe('the runtime', () => {
-  it('notifies nobody of motion and ticks that change nothing visible', async () => {
+  it('does not notify listeners of motion and ticks that leave the view model unchanged', async () => {
     const watch = await launchWatch();
     await watch.tapControls('startPractice');
     const listener = vi.fn();
@@ -14,6 +14,18 @@ describe('the runtime', () => {
     await watch.host.advanceTime(20000);
 
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it("logs a failed effect's type and error", async () => {
+    const watch = await launchWatch();
+    watch.host.setStorageFull(true);
+
+    await watch.tapControls('startPractice');
+
+    expect(watch.host.errorLog).toContainEqual({
+      operation: 'effect.appendFile',
+      error: expect.objectContaining({ message: expect.stringContaining('No space left') }),
+    });
   });
 });
 

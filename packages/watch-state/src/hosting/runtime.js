@@ -3,7 +3,7 @@ import { createWatchState } from '../watchState.js';
 
 /**
  * Connects the state machine to host: forwards its events, runs effects and reports their results.
- * It lives outside React, so a session goes on with no screen mounted.
+ * It is independent of React, so a session continues while no screen is mounted.
  */
 export function createWatchRuntime(host) {
   const watchState = createWatchState();

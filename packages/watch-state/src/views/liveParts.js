@@ -16,7 +16,7 @@ const getHeartRateItem = memoizeOne((bpm, t) => (
     : createStatusItem('heartRate', String(bpm), { icon: 'heart', iconColor: 'red', label: t('live.heartRate', { bpm }) })
 ));
 
-/** Returns the most urgent warning, or null. The status line has room for one. */
+/** Returns the status item of the highest-priority warning, or null. */
 export function createWarningItem({ device, sessionFlow }, t) {
   if (sessionFlow.getLog().journal.hasFailed()) {
     return createStatusItem('storage', t('live.storageFull'), { icon: 'warning', iconColor: 'yellow', label: t('live.storageFullLabel') });
