@@ -11,7 +11,8 @@ function createSwings(timesMs, strokeSide = 'backhand') {
 }
 
 function splitSwings(swings, { nextSetTimesMs = [], ...drillOverrides } = {}) {
-  return splitIntoSets({ setup: { drill: { ...DRILL, ...drillOverrides } }, swings, nextSetTimesMs });
+  const setup = { drill: { ...DRILL, ...drillOverrides } };
+  return splitIntoSets({ setup, swings, nextSetTimesMs });
 }
 
 describe('splitIntoSets', () => {
