@@ -6,6 +6,7 @@ import { Buffer } from 'buffer/index.js';
  */
 export function createFakeFiles({ chooseFile, readDatabaseBytes = async () => [] } = {}) {
   const chunksByUri = new Map();
+  const savedFiles = [];
   let pickedFile = null;
 
   function storeFile(fileName, chunks) {
@@ -31,11 +32,16 @@ export function createFakeFiles({ chooseFile, readDatabaseBytes = async () => []
         async appendText(text) { chunks.push(Buffer.from(text)); },
       };
     },
-    exportDatabaseFile: async (fileName) => (
-      storeFile(fileName, [Buffer.from(await readDatabaseBytes())])
+    async saveFile(file) {
+      savedFiles.push(file);
+      return true;
+    },
+    exportDatabaseFiles: async (fileName) => (
+      [storeFile(fileName, [Buffer.from(await readDatabaseBytes())])]
     ),
     deleteExportFiles: async () => chunksByUri.clear(),
 
+    savedFiles,
     listExportUris: () => [...chunksByUri.keys()],
     readExportBytes: (uri) => Buffer.concat(chunksByUri.get(uri)),
     setPickedFile(file) { pickedFile = file; },

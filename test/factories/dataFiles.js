@@ -18,13 +18,21 @@ export async function createSessionFileBytes(database, sessionId) {
   return files.readExportBytes(uri);
 }
 
-/** Opens bytes as a picked file. Restores a backup, and otherwise returns what the file holds. */
-export function openFileBytes(database, bytes, onProgress = () => {}) {
+/**
+ * Opens bytes as a picked file. Restores a backup with the profileId and onProgress of options, and
+ * otherwise returns the result of inspectFile.
+ */
+export function openFileBytes(database, bytes, options = {}) {
   const files = createFakeFiles({ chooseFile: () => ({ bytes }) });
   return processPickedFile(files, (file, contents) => {
     if (contents.kind !== 'backup') return contents;
     return restoreBackup({
-      database, file, contents, onProgress,
+      database, file, contents, onProgress() {}, ...options,
     });
   });
+}
+
+export function inspectFileBytes(bytes) {
+  const files = createFakeFiles({ chooseFile: () => ({ bytes }) });
+  return processPickedFile(files, (file, contents) => contents);
 }

@@ -42,10 +42,11 @@ export function createBrowserServices({ settings, phone }) {
   const files = createFakeFiles({
     chooseFile: chooseFileBytes, readDatabaseBytes: phone.readDatabaseBytes,
   });
+  const shareSheet = createShareSheet(files, settings);
   return {
     dialogs: { confirmAction: showSystemDialog },
-    files,
+    files: { ...files, saveFile: async (file) => await shareSheet.shareFile(file) === 'shared' },
     imageCapture: { captureView },
-    shareSheet: createShareSheet(files, settings),
+    shareSheet,
   };
 }

@@ -1,21 +1,34 @@
 import { useQuery } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { connectDatabase } from '../database/connection.js';
 import { createRequiredContext } from './createRequiredContext.js';
 import { useServices } from './ServicesContext.js';
 
 const [DatabaseContext, useDatabase] = createRequiredContext('DatabaseProvider');
 
-/** Renders children once the database is open and migrated, or FallbackComponent if it fails. */
-function DatabaseProvider({ FallbackComponent, children }) {
-  const { openDatabase } = useServices();
+/**
+ * Renders children once the database is open and migrated, UpgradeComponent while stored sessions
+ * are converted, or FallbackComponent after a failure.
+ */
+function DatabaseProvider({ UpgradeComponent = null, FallbackComponent, children }) {
+  const { logError, openDatabase } = useServices();
+  const [upgradePercent, setUpgradePercent] = useState(null);
   const { data: connection, isFetching, refetch } = useQuery({
     queryKey: ['connection'],
-    queryFn: () => connectDatabase(openDatabase),
+    async queryFn() {
+      const onProgress = (fraction) => setUpgradePercent(Math.floor(fraction * 100));
+      const result = await connectDatabase(openDatabase, onProgress);
+      if (result.kind === 'failed') logError('database.connect', result.error);
+      return result;
+    },
     staleTime: Infinity,
     structuralSharing: false,
   });
 
+  if (UpgradeComponent && isFetching && upgradePercent !== null) {
+    return <UpgradeComponent fraction={upgradePercent / 100} />;
+  }
   if (!connection) return null;
   return connection.kind === 'ready'
     ? <DatabaseContext value={connection.database}>{children}</DatabaseContext>
@@ -23,6 +36,7 @@ function DatabaseProvider({ FallbackComponent, children }) {
 }
 
 DatabaseProvider.propTypes = {
+  UpgradeComponent: PropTypes.elementType,
   FallbackComponent: PropTypes.elementType.isRequired,
   children: PropTypes.node.isRequired,
 };

@@ -60,8 +60,7 @@ export async function importSessionRecord(database, record, source) {
   if (!hasProfile) {
     statements.unshift(await createUnassignedProfileStatement(database, profileId, session));
   } else if (profileState) {
-    const state = { ...profileState, baselinesUpdatedAt: session.endedAt };
-    statements.push(...createProfileMergeStatements(profileId, state));
+    statements.push(...createProfileMergeStatements(profileId, profileState));
   }
   await database.sqlBatch(statements);
   return { kind: 'imported', profileId };

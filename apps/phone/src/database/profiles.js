@@ -2,14 +2,19 @@ import {
   cleanName, createDistinctName, DEFAULT_SKILL_LEVEL, nameSchema, OWNER_PROFILE_ID,
 } from '@tinless/core';
 import * as v from 'valibot';
+import { createStyleResetStatements } from './styles.js';
 
 /** The profile with this name holds late sessions of deleted profiles, until it is renamed. */
 export const UNASSIGNED_PROFILE_NAME = 'Unassigned';
 
-/** Returns every profile with its baselines and sessionCount: the owner, then others by name. */
+/** Returns every profile with its sessionCount: the owner, then the others by name. */
 export async function listProfiles(database) {
-  const rows = await database.executeSql('SELECT * FROM profiles ORDER BY id = ? DESC, id', [OWNER_PROFILE_ID]);
-  const [owner, ...others] = rows.map((row) => ({ ...row, baselines: JSON.parse(row.baselines) }));
+  // baselines and baselinesUpdatedAt are unused. SQLite before 3.35 cannot drop a column.
+  const [owner, ...others] = await database.executeSql(
+    `SELECT id, kind, name, nameUpdatedAt, skillLevel, skillLevelUpdatedAt, styleResetAt, createdAt,
+      sessionCount FROM profiles ORDER BY id = ? DESC, id`,
+    [OWNER_PROFILE_ID],
+  );
   // SQLite would sort "Émile" after "Zara".
   return [owner, ...others.sort((first, second) => first.name.localeCompare(second.name))];
 }
@@ -50,16 +55,11 @@ export async function updateSkillLevel(database, { profileId, skillLevel, nowMs 
   );
 }
 
-/** Drops the baseline copy. The later styleResetAt tells the watch to drop its learned style. */
 export async function resetProfileStyle(database, { profileId, nowMs }) {
-  await database.executeSql(
-    `UPDATE profiles SET styleResetAt = MAX(?, styleResetAt + 1), baselines = '[]',
-      baselinesUpdatedAt = 0 WHERE id = ?`,
-    [nowMs, profileId],
-  );
+  await database.sqlBatch(createStyleResetStatements(profileId, nowMs));
 }
 
-/** Deletes a profile with its sessions and achievements. */
+/** Deletes a profile with its sessions, focus and style. */
 export async function deleteProfile(database, profileId) {
   if (profileId === OWNER_PROFILE_ID) {
     throw new RangeError(`profileId "${profileId}" is the owner's and cannot be deleted`);
@@ -70,12 +70,9 @@ export async function deleteProfile(database, profileId) {
   ]);
 }
 
-/**
- * Returns the statements that merge a profile's state from the watch or a backup. The later edit
- * of the level wins. So do the later baselines, unless they were learned before a style reset.
- */
+/** Returns the statements that merge a watch's or a backup's state; the later times win. */
 export function createProfileMergeStatements(profileId, {
-  skillLevel, skillLevelUpdatedAt, styleResetAt, baselines, baselinesUpdatedAt,
+  skillLevel, skillLevelUpdatedAt, styleResetAt,
 }) {
   return [
     [
@@ -83,10 +80,6 @@ export function createProfileMergeStatements(profileId, {
         WHERE id = ?1 AND skillLevelUpdatedAt < ?3`,
       [profileId, skillLevel, skillLevelUpdatedAt],
     ],
-    [
-      `UPDATE profiles SET baselines = ?2, baselinesUpdatedAt = ?3, styleResetAt = ?4
-        WHERE id = ?1 AND (styleResetAt < ?4 OR (styleResetAt = ?4 AND baselinesUpdatedAt < ?3))`,
-      [profileId, JSON.stringify(baselines), baselinesUpdatedAt, styleResetAt],
-    ],
+    ['UPDATE profiles SET styleResetAt = MAX(styleResetAt, ?) WHERE id = ?', [styleResetAt, profileId]],
   ];
 }

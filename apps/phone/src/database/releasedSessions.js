@@ -1,14 +1,6 @@
-import { upgradeSessionToVersion2, upgradeSwingToVersion2 } from '@tinless/core';
+import { upgradeSessionRecordToVersion2 } from '@tinless/core';
 import { createRecordStatements, getSessionRecord } from './sessionRecords.js';
 import { listChildRows } from './statements.js';
-
-function upgradeSessionRecordToVersion2({ session, swings, ...record }) {
-  return {
-    ...record,
-    session: upgradeSessionToVersion2(session),
-    swings: swings.map(upgradeSwingToVersion2),
-  };
-}
 
 async function getVersion1Record(database, sessionId) {
   const listRows = (tableName) => listChildRows(database, { tableName, columns: ['*'] }, sessionId);

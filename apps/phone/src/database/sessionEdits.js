@@ -45,12 +45,10 @@ export function createEditStatements(timeColumn, record) {
   ];
 }
 
-/** Returns the statements that copy each part of record edited later than in storedSession. */
-export function createMergeStatements(storedSession, record) {
-  return EDIT_TIME_COLUMNS
-    .filter((timeColumn) => record.editTimes[timeColumn] > storedSession[timeColumn])
-    .flatMap((timeColumn) => [
-      ...CREATE_STATEMENTS_BY_TIME_COLUMN[timeColumn](record),
-      createUpdateStatement(storedSession.id, { [timeColumn]: record.editTimes[timeColumn] }),
-    ]);
+/** Returns the statements that copy one edit of record, with its time in record.editTimes. */
+export function createMergeStatements(timeColumn, record) {
+  return [
+    ...CREATE_STATEMENTS_BY_TIME_COLUMN[timeColumn](record),
+    createUpdateStatement(record.session.id, { [timeColumn]: record.editTimes[timeColumn] }),
+  ];
 }

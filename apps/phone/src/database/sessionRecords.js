@@ -8,6 +8,7 @@ import {
 import { createOpponentColumns, EDIT_TIME_COLUMNS } from './sessionEdits.js';
 import { getSession } from './sessions.js';
 import { createChildStatements, createInsertStatements, listChildRows } from './statements.js';
+import { createSessionStyleStatements } from './styles.js';
 import { createSwingStatements, listSwings } from './swings.js';
 
 const SUMMARY_COLUMNS = [
@@ -60,7 +61,7 @@ function createSessionRow(record, shotSummaries) {
   };
 }
 
-/** Returns the statements that insert a session, its children and the summaries of its swings. */
+/** Returns the statements that insert a session, its children, summaries and style. */
 export function createRecordStatements(record) {
   const { session, swings, tips } = record;
   const sessionId = session.id;
@@ -78,6 +79,7 @@ export function createRecordStatements(record) {
     ...createSwingStatements(sessionId, swings),
     ...createMatchStatements(record),
     ...createChildStatements(TIPS_TABLE, sessionId, tipRows),
+    ...createSessionStyleStatements(record),
   ];
 }
 

@@ -22,6 +22,7 @@ export function useConfirmedAction() {
       await runAction();
       showToast(successMessage);
     } catch {
+      // runAction is a mutation, whose error the query client has logged.
       showToast(failureMessage, 'error');
     }
   };

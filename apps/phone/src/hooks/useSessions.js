@@ -1,6 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDatabase } from '../context/DatabaseContext.js';
-import { useSync } from '../context/SyncContext.js';
 import { getSessionRecord } from '../database/sessionRecords.js';
 import {
   deleteSession, listSessionPage, moveSession, updateSessionMatch, updateSessionNotes,
@@ -52,13 +51,9 @@ export function useUpdateSessionMatch() {
   return useDatabaseMutation(updateSessionMatch);
 }
 
-/** Takes `{ sessionId, profileId }`. The sync that follows writes a pending workout. */
+/** Takes `{ sessionId, profileId }`. */
 export function useMoveSession() {
-  const { syncNow } = useSync();
-  return useDatabaseMutation(async (database, variables) => {
-    await moveSession(database, variables);
-    syncNow();
-  });
+  return useDatabaseMutation(moveSession);
 }
 
 /** Takes a sessionId. */

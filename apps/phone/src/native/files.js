@@ -2,16 +2,22 @@ import {
   appendFile, CachesDirectoryPath, copyFile, DocumentDirectoryPath, exists, LibraryDirectoryPath,
   mkdir, read, stat, unlink, writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes, keepLocalCopy, pick, saveDocuments,
+} from '@react-native-documents/picker';
 import { Buffer } from 'buffer/index.js';
 import { Platform } from 'react-native';
 import { DATABASE_FILE_NAME } from './database.js';
+import { shareSheet } from './shareSheet.js';
 
 // The share sheet's Android file provider serves only the cache directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 const DATABASE_DIRECTORY = Platform.OS === 'ios'
   ? LibraryDirectoryPath
   : `${DocumentDirectoryPath}/../databases`;
+
+/** SQLite's write-ahead log and rollback journal. Either can hold part of the database. */
+const JOURNAL_SUFFIXES = ['-wal', '-journal'];
 
 /** Resolves to `{ uri, sizeBytes }`, or to null after a cancel. sizeBytes is null if unknown. */
 async function pickFile() {
@@ -31,7 +37,7 @@ async function openPickedFile({ uri, sizeBytes }) {
   });
   // Android's picker fails to copy an empty file.
   if (copy.status !== 'success' && sizeBytes === 0) return { sizeBytes, close() {} };
-  if (copy.status !== 'success') throw new Error(`Could not copy ${uri}: ${copy.copyError}`);
+  if (copy.status !== 'success') throw new Error(`keepLocalCopy failed for "${uri}": ${copy.copyError}`);
   const path = decodeURI(copy.localUri);
   return {
     sizeBytes: (await stat(path)).size,
@@ -51,11 +57,39 @@ async function createExportFile(fileName) {
   return { uri: `file://${path}`, appendText: (text) => appendFile(path, text, 'utf8') };
 }
 
-/** Copies the database file as it is, and resolves to the URI of the copy. */
-async function exportDatabaseFile(fileName) {
+async function saveWithDocumentPicker({ uri, mimeType, fileName }) {
+  try {
+    const [{ error }] = await saveDocuments({ sourceUris: [encodeURI(uri)], mimeType, fileName });
+    if (error) throw new Error(`saveDocuments failed: ${error}`);
+    return true;
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) return false;
+    throw error;
+  }
+}
+
+/**
+ * Lets the user store an exported file outside the app, and resolves to whether they did.
+ * Android's share sheet reports a cancel for some completed shares, such as one to Gmail.
+ */
+async function saveFile(file) {
+  if (Platform.OS === 'android') return saveWithDocumentPicker(file);
+  return await shareSheet.shareFile(file) === 'shared';
+}
+
+/** Copies the database file and its non-empty journal files. Resolves to their URIs, in order. */
+async function exportDatabaseFiles(fileName) {
+  const sourcePath = `${DATABASE_DIRECTORY}/${DATABASE_FILE_NAME}`;
   const path = await prepareExportPath(fileName);
-  await copyFile(`${DATABASE_DIRECTORY}/${DATABASE_FILE_NAME}`, path);
-  return `file://${path}`;
+  await copyFile(sourcePath, path);
+  const uris = [`file://${path}`];
+  for (const suffix of JOURNAL_SUFFIXES) {
+    if (await exists(sourcePath + suffix) && (await stat(sourcePath + suffix)).size > 0) {
+      await copyFile(sourcePath + suffix, path + suffix);
+      uris.push(`file://${path}${suffix}`);
+    }
+  }
+  return uris;
 }
 
 async function deleteExportFiles() {
@@ -63,5 +97,5 @@ async function deleteExportFiles() {
 }
 
 export const files = {
-  pickFile, openPickedFile, createExportFile, exportDatabaseFile, deleteExportFiles,
+  pickFile, openPickedFile, createExportFile, saveFile, exportDatabaseFiles, deleteExportFiles,
 };

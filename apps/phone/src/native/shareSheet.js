@@ -4,10 +4,15 @@ import Share from 'react-native-share';
 const FILE_EXTENSION_PATTERN = /\.\w+$/;
 
 export const shareSheet = {
-  /** Resolves to 'shared' or 'cancelled'. fileName names a data URI; a file keeps its own name. */
-  async shareFile({ uri, mimeType, fileName }) {
+  /**
+   * Shares uri and any companionUris, and resolves to 'shared' or 'cancelled'. fileName names a
+   * data URI; a file keeps its own name.
+   */
+  async shareFile({
+    uri, mimeType, fileName, companionUris = [],
+  }) {
     const { success } = await Share.open({
-      url: uri,
+      ...(companionUris.length === 0 ? { url: uri } : { urls: [uri, ...companionUris] }),
       type: mimeType,
       // On Android, react-native-share appends the extension of mimeType.
       filename: Platform.OS === 'android' ? fileName.replace(FILE_EXTENSION_PATTERN, '') : fileName,

@@ -1,5 +1,7 @@
 import sessions from './001_sessions.js';
 import progress from './002_progress.js';
+import sync from './003_sync.js';
+import focus from './004_focus.js';
 import dropStoredTotals from './005_drop_stored_totals.js';
 import seenAchievements from './006_seen_achievements.js';
 import profileKind from './007_profile_kind.js';
@@ -12,6 +14,8 @@ import pointKinds from './011_point_kinds.js';
 export const MIGRATIONS = [
   sessions,
   progress,
+  sync,
+  focus,
   dropStoredTotals,
   seenAchievements,
   profileKind,

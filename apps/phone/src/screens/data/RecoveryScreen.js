@@ -3,6 +3,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
+import { checkpointDatabase } from '../../database/connection.js';
 import {
   AppText, Button, EmptyState, GUTTER, Screen, TipCard,
 } from '../../design-system/index.js';
@@ -11,15 +12,19 @@ const DATABASE_COPY = { fileName: 'tinless-database.db', mimeType: 'application/
 
 const styles = StyleSheet.create({ actions: { alignSelf: 'stretch', gap: GUTTER } });
 
-/** Takes the place of the app when the database will not open. It offers nothing that deletes. */
+/** Replaces the app when connectDatabase fails. No action on it deletes data. */
 export default function RecoveryScreen({ failure, isRetrying, onRetry }) {
   const { t } = useTranslation();
-  const { files, shareSheet } = useServices();
+  const {
+    files, logError, openDatabase, shareSheet,
+  } = useServices();
   const copyMutation = useMutation({
     async mutationFn() {
       await files.deleteExportFiles();
-      const uri = await files.exportDatabaseFile(DATABASE_COPY.fileName);
-      return shareSheet.shareFile({ ...DATABASE_COPY, uri });
+      // After a checkpoint the copy is one file. If it fails, the log is shared with the database.
+      await openDatabase().then(checkpointDatabase).catch((error) => logError('database.checkpoint', error));
+      const [uri, ...companionUris] = await files.exportDatabaseFiles(DATABASE_COPY.fileName);
+      return shareSheet.shareFile({ ...DATABASE_COPY, uri, companionUris });
     },
   });
 

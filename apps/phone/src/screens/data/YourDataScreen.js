@@ -1,14 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import DataActionList from '../../components/data/DataActionList.js';
-import NoticeSheet from '../../components/data/NoticeSheet.js';
-import SharedSessionSheet from '../../components/data/SharedSessionSheet.js';
-import TaskProgressCard from '../../components/data/TaskProgressCard.js';
+import { useDataTask } from '../../context/DataTaskContext.js';
 import { useToast } from '../../context/ToastContext.js';
-import { QueryContent, Screen } from '../../design-system/index.js';
-import { useDataActions } from './useDataActions.js';
+import {
+  AppText, ListGroup, ListRow, QueryContent, Screen, SectionHeading,
+} from '../../design-system/index.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
 import { countSessions } from '../../utils/countSessions.js';
+import BackupCard from './BackupCard.js';
+import TaskProgressCard from './TaskProgressCard.js';
+import { useDataExports } from './useDataExports.js';
+import { useDeleteAllData } from './useDeleteAllData.js';
+import { useOpenFile } from './useOpenFile.js';
 
 const SKELETON_HEIGHTS = [250, 190, 54];
 
@@ -16,32 +19,64 @@ export default function YourDataScreen() {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const profilesQuery = useProfiles();
-  const actions = useDataActions();
-  const { task, notice, sharedRecord } = actions;
-  const isBusy = task !== null;
+  const { isRunning, sheet, runTask } = useDataTask();
+  const { saveBackup, shareCsv } = useDataExports();
+  const openFile = useOpenFile();
+  const deleteAllData = useDeleteAllData();
+  const sessionCount = countSessions(profilesQuery.data ?? []);
 
-  usePreventRemove(isBusy, () => showToast(t('data:progress.stayOnScreen'), 'info'));
+  usePreventRemove(isRunning, () => showToast(t('data:progress.stayOnScreen'), 'info'));
 
   return (
-    <Screen footer={task && <TaskProgressCard task={task} onStop={actions.stopTask} />}>
+    <Screen footer={isRunning && !sheet && <TaskProgressCard />}>
       <QueryContent query={profilesQuery} skeletonHeights={SKELETON_HEIGHTS}>
-        {(profiles) => (
-          <DataActionList
-            sessionCount={countSessions(profiles)}
-            isBusy={isBusy}
-            actions={actions}
-          />
+        {() => (
+          <>
+            <BackupCard
+              sessionCount={sessionCount}
+              isDisabled={isRunning}
+              onBackUp={() => runTask('backup', saveBackup)}
+            />
+
+            <SectionHeading>{t('data:filesHeading')}</SectionHeading>
+            <ListGroup>
+              <ListRow
+                icon="download-outline"
+                title={t('data:restore.action')}
+                subtitle={t('data:restore.hint')}
+                isDisabled={isRunning}
+                onPress={() => runTask('openFile', openFile)}
+              />
+              <ListRow
+                icon="person-add-outline"
+                title={t('data:sharedSession.action')}
+                subtitle={t('data:sharedSession.hint')}
+                isDisabled={isRunning}
+                onPress={() => runTask('openFile', openFile)}
+              />
+              <ListRow
+                icon="grid-outline"
+                title={t('data:csv.action')}
+                subtitle={sessionCount > 0 ? t('data:csv.hint') : t('data:csv.emptyHint')}
+                isDisabled={isRunning || sessionCount === 0}
+                onPress={() => runTask('csv', shareCsv)}
+              />
+            </ListGroup>
+            <AppText variant="footnote" color="textMuted">{t('data:privacyNote')}</AppText>
+
+            <ListGroup>
+              <ListRow
+                icon="trash-outline"
+                color="red"
+                title={t('data:deleteAll.action')}
+                hasChevron={false}
+                isDisabled={isRunning}
+                onPress={() => runTask('deleteAll', () => deleteAllData(sessionCount))}
+              />
+            </ListGroup>
+          </>
         )}
       </QueryContent>
-      {notice && <NoticeSheet notice={notice} onClose={actions.closeNotice} />}
-      {sharedRecord && (
-        <SharedSessionSheet
-          record={sharedRecord}
-          profiles={profilesQuery.data}
-          onSelect={actions.addSharedSession}
-          onClose={actions.discardSharedRecord}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,14 +1,18 @@
+import { FileSizeError } from '../../services/backup/exportFiles.js';
 import { MAX_FILE_SIZE_BYTES } from '../../services/backup/fileFormat.js';
 
 function describeRestore({
-  importedCount, duplicateCount, damagedSessionCount, damagedProfileCount,
+  importedCount, updatedCount, duplicateCount, damagedSessionCount, damagedProfileCount,
+  isTruncated,
 }, t) {
-  const isProblem = damagedSessionCount + damagedProfileCount > 0;
+  const isProblem = isTruncated || damagedSessionCount + damagedProfileCount > 0;
   const sentences = [
     importedCount > 0 ? t('data:restore.imported', { count: importedCount }) : t('data:restore.nothingNew'),
+    updatedCount > 0 && t('data:restore.updated', { count: updatedCount }),
     duplicateCount > 0 && t('data:restore.duplicates', { count: duplicateCount }),
     damagedSessionCount > 0 && t('data:restore.damagedSessions', { count: damagedSessionCount }),
     damagedProfileCount > 0 && t('data:restore.damagedProfiles', { count: damagedProfileCount }),
+    isTruncated && t('data:restore.truncated'),
     isProblem && t('data:restore.tryAnotherCopy'),
   ];
   return {
@@ -18,38 +22,34 @@ function describeRestore({
   };
 }
 
-function describeFailure(taskName, t) {
-  // The sheet that started addSession is still closing, and iOS cannot open another meanwhile.
-  if (taskName === 'addSession') return { message: t('data:sharedSession.failed'), isProblem: true };
+function describeProblem(key, t) {
   return {
-    title: t(`data:failure.${taskName}.title`),
-    message: t(`data:failure.${taskName}.message`),
+    title: t(`data:${key}.title`),
+    message: t(`data:${key}.message`, { limitGb: MAX_FILE_SIZE_BYTES / 1e9 }),
     isProblem: true,
   };
 }
 
 /**
- * Returns what to tell the player about the result of a task: `{ title, message, isProblem }`
- * for a notice, the same without title for a toast, or null for nothing.
+ * Formats the result of a task as `{ title, message, isProblem }` for a sheet or `{ message }` for
+ * a toast. Returns null when there is nothing to report.
  */
 export function describeTaskResult(taskName, result, t) {
   switch (result.kind) {
     case 'restored':
       return describeRestore(result, t);
     case 'refused':
-      return {
-        title: t(`data:refusal.${result.cause}.title`),
-        message: t(`data:refusal.${result.cause}.message`, { limitGb: MAX_FILE_SIZE_BYTES / 1e9 }),
-        isProblem: true,
-      };
+      return describeProblem(`refusal.${result.cause}`, t);
     case 'failed':
-      return describeFailure(taskName, t);
+      return describeProblem(`failure.${result.error instanceof FileSizeError ? 'backupTooLarge' : taskName}`, t);
     case 'stopped':
       return taskName === 'openFile' ? { message: t('data:restore.stopped') } : null;
     case 'imported':
-      return { message: t('data:sharedSession.added', { profileName: result.profileName }) };
+    case 'updated':
     case 'duplicate':
-      return { message: t('data:sharedSession.duplicate') };
+      return { message: t(`data:sharedSession.${result.kind}`, { profileName: result.profileName }) };
+    case 'saved':
+      return { message: t('data:backup.saved') };
     case 'deleted':
       return { message: t('data:deleteAll.done') };
     default:

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useDatabase } from '../../context/DatabaseContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { deleteAllData } from '../../database/backup.js';
-import { useDatabaseMutation } from '../../hooks/useDatabaseQuery.js';
 
 /** Returns a function of sessionCount that resolves to `{ kind: 'deleted' | 'cancelled' }`. */
 export function useDeleteAllData() {
   const { dialogs, files } = useServices();
   const { t } = useTranslation();
-  const deleteMutation = useDatabaseMutation(deleteAllData);
+  const database = useDatabase();
 
   return async (sessionCount) => {
     const isConfirmed = await dialogs.confirmAction({
@@ -19,7 +19,7 @@ export function useDeleteAllData() {
     });
     if (!isConfirmed) return { kind: 'cancelled' };
     await files.deleteExportFiles();
-    await deleteMutation.mutateAsync();
+    await deleteAllData(database);
     return { kind: 'deleted' };
   };
 }

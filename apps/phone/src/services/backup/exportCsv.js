@@ -7,35 +7,46 @@ import { writeExportFile } from './exportFiles.js';
 
 const ROW_SEPARATOR = '\r\n';
 
-// Papa Parse's own pattern misses a formula in a cell that has several lines.
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+/**
+ * Matches where a formula could start a cell. A spreadsheet that splits on semicolons or tabs
+ * ignores this file's quotes, so a cell can also start after those or after a line break.
+ */
+const FORMULA_START_PATTERN = /(^|[;\t\r\n])(?=(?:[^\S\t\r\n]|")*[=+\-@])/g;
 
 const COLUMNS = [
   'date', 'time', 'profileName', 'kind', 'opponentName', 'result', 'gamesWon', 'gamesLost',
   'minutes', 'swingCount', 'qualityScore', 'greenCount', 'yellowCount', 'redCount', 'avgSpeed',
   'maxSpeed', 'consistency', 'smoothnessScore', 'speedScore', 'followThroughScore', 'topShot',
-  'avgHeartRate', 'calories', 'notes',
+  'avgHeartRate', 'calories', 'notes', 'gameScores',
 ];
 
-function encodeRow(cells) {
-  return Papa.unparse([cells], { escapeFormulae: FORMULA_PATTERN }) + ROW_SEPARATOR;
+function escapeFormulas(cell) {
+  return typeof cell === 'string' ? cell.replace(FORMULA_START_PATTERN, "$1'") : cell;
 }
 
-/**
- * Figures are whole numbers, and games won and lost have a column each, because spreadsheets read
- * "3-1" as a date and, where the decimal mark is a comma, "12.5" too.
- */
+function encodeRow(cells) {
+  return Papa.unparse([cells.map(escapeFormulas)]) + ROW_SEPARATOR;
+}
+
+/** Uses en dashes, because spreadsheets read "11-7" as a date. */
+function formatGameScores({ gameScores, retiredPlayer }, t) {
+  const scores = gameScores.map((points) => points.join('–')).join(', ');
+  return retiredPlayer ? t('data:csv.retired', { scores }).trim() : scores;
+}
+
+/** Figures are integers, because "12.5" is read as a date where the decimal mark is a comma. */
 function createCells(session, { speedUnit, t }) {
   const { matchResult, topShotType } = session;
   const values = {
     ...session,
     date: formatSessionDate(session, 'isoDate'),
-    time: formatSessionDate(session, 'time'),
+    time: formatSessionDate(session, 'isoTime'),
     kind: formatSessionKind(session, t),
     result: matchResult && t(`data:csv.result.${matchResult}`),
     gamesWon: matchResult && session.myGameCount,
     gamesLost: matchResult && session.oppGameCount,
-    minutes: getDurationMinutes(session.endedAt - session.startedAt),
+    gameScores: formatGameScores(session, t),
+    minutes: getDurationMinutes(session.playedMs),
     avgSpeed: convertSpeed(session.avgSpeed, speedUnit),
     maxSpeed: convertSpeed(session.maxSpeed, speedUnit),
     topShot: topShotType && t(`terms:shotType.${topShotType}`),

@@ -1,24 +1,28 @@
+import { Buffer } from 'buffer/index.js';
 import moment from 'moment';
-import { listProfilesWithAchievements } from '../../database/backup.js';
-import { getSessionRecord } from '../../database/sessionRecords.js';
+import { getExportRecord, listProfileRecords } from '../../database/backup.js';
 import { visitSessions } from '../../database/sessions.js';
 import {
-  encodeEndLine, encodeHeaderLine, encodeProfileLine, encodeSessionLine,
+  encodeEndLine, encodeHeaderLine, encodeProfileLine, encodeSessionLine, MAX_FILE_SIZE_BYTES,
 } from './fileFormat.js';
+import { isWithinLineLimits } from './lineReader.js';
 
-/** Receiving apps keep a file of this type, and its name, as they are. */
-const DATA_FILE_MIME_TYPE = 'application/octet-stream';
+/** Receiving apps do not convert or rename a file of this type. */
+const DATA_FILE_TYPE = { extension: 'jsonl', mimeType: 'application/octet-stream' };
+
+/** Thrown in place of writing a file that a restore would refuse. */
+export class FileSizeError extends RangeError {}
 
 let runningExportCount = 0;
 
-/** Skipped during another tab's export, whose next append would recreate its file headerless. */
+/** Does nothing while another export runs, whose next append would recreate a partial file. */
 async function cleanExportDirectory(files) {
   if (runningExportCount === 1) await files.deleteExportFiles();
 }
 
 /**
- * Creates a file, fills it with writeContent(appendText) and returns the argument of
- * shareSheet.shareFile. Only the latest export is kept, and a failed one is deleted.
+ * Creates a file, fills it with writeContent(appendText) and returns
+ * `{ uri, mimeType, fileName }`. Only the latest export is kept, and a failed one is deleted.
  */
 export async function writeExportFile(files, { baseName, extension, mimeType }, writeContent) {
   const fileName = `tinless-${baseName}-${moment().format('YYYY-MM-DD-HHmmss')}.${extension}`;
@@ -36,41 +40,53 @@ export async function writeExportFile(files, { baseName, extension, mimeType }, 
   }
 }
 
-/** Writes settings, profiles, achievements and sessions, holding one session in memory. */
+/** Like writeExportFile, but appendLine throws FileSizeError past the limits of the reader. */
+function writeDataFile(files, baseName, writeLines) {
+  let sizeBytes = 0;
+  return writeExportFile(files, { ...DATA_FILE_TYPE, baseName }, (appendText) => (
+    writeLines(async (line) => {
+      sizeBytes += Buffer.byteLength(line);
+      if (sizeBytes > MAX_FILE_SIZE_BYTES || !isWithinLineLimits(line)) {
+        throw new FileSizeError(`sizeBytes ${sizeBytes} or line length ${line.length} is over its limit`);
+      }
+      await appendText(line);
+    })
+  ));
+}
+
+/** Writes settings, profiles and sessions, holding one session in memory. */
 export function writeBackupFile({
   database, files, settings, onProgress,
 }) {
-  const fileType = { baseName: 'backup', extension: 'jsonl', mimeType: DATA_FILE_MIME_TYPE };
-  return writeExportFile(files, fileType, async (appendText) => {
-    await appendText(encodeHeaderLine({ kind: 'backup', createdAt: Date.now(), settings }));
+  return writeDataFile(files, 'backup', async (appendLine) => {
+    await appendLine(encodeHeaderLine({ kind: 'backup', createdAt: Date.now(), settings }));
 
-    const profiles = await listProfilesWithAchievements(database);
-    await appendText(profiles.map(encodeProfileLine).join(''));
+    const profileRecords = await listProfileRecords(database);
+    for (const profileRecord of profileRecords) await appendLine(encodeProfileLine(profileRecord));
 
     let sessionCount = 0;
     await visitSessions(database, async ({ id }, fraction) => {
-      const record = await getSessionRecord(database, id);
+      const record = await getExportRecord(database, id);
       if (record) {
-        await appendText(encodeSessionLine(record));
+        await appendLine(encodeSessionLine(record));
         sessionCount += 1;
       }
       onProgress(fraction);
     });
 
-    await appendText(encodeEndLine({ profileCount: profiles.length, sessionCount }));
+    await appendLine(encodeEndLine({ profileCount: profileRecords.length, sessionCount }));
   });
 }
 
-/** Writes one session for another phone, without its link to this phone's health store. */
+/** Writes one session for another phone, without its healthWorkoutId. */
 export async function writeSessionFile({ database, files, sessionId }) {
-  const record = await getSessionRecord(database, sessionId);
+  const record = await getExportRecord(database, sessionId);
   if (!record) throw new RangeError(`sessionId "${sessionId}" is not in the database`);
   const session = { ...record.session, healthState: 'skipped', healthWorkoutId: null };
 
-  const fileType = { baseName: 'session', extension: 'jsonl', mimeType: DATA_FILE_MIME_TYPE };
-  return writeExportFile(files, fileType, (appendText) => appendText([
-    encodeHeaderLine({ kind: 'sharedSession', createdAt: Date.now() }),
-    encodeSessionLine({ ...record, session }),
-    encodeEndLine({ profileCount: 0, sessionCount: 1 }),
-  ].join('')));
+  return writeDataFile(files, 'session', async (appendLine) => {
+    await appendLine(encodeHeaderLine({ kind: 'sharedSession', createdAt: Date.now() }));
+    await appendLine(encodeSessionLine({ ...record, session }));
+    await appendLine(encodeEndLine({ profileCount: 0, sessionCount: 1 }));
+  });
 }

@@ -1,111 +1,100 @@
-import {
-  baselinesSchema, createIntegerSchema, createListSchema, createSessionRecordSchema, defineFormat,
-  epochMsSchema, idSchema, nameSchema, parseDocument, sessionSchema, SKILL_LEVELS,
-} from '@tinless/core';
-import CRC32 from 'crc-32';
-import * as v from 'valibot';
-import { settingsSchema } from '../settings/settingsStore.js';
-
 // A backup or session file is UTF-8 JSON Lines: a header, profiles, sessions and an end line.
-export const FILE_SCHEMA_VERSION = 1;
+import {
+  createIntegerSchema, createListSchema, createSessionRecordSchema, defineFormat, epochMsSchema,
+  focusSchema, idSchema, profileSchema, SESSION_LIMITS, sessionSchema, stylePartSchema,
+} from '@tinless/core';
+import * as v from 'valibot';
+import { EDIT_TIME_COLUMNS } from '../../database/sessionEdits.js';
+import { settingsSchema } from '../settings/settingsStore.js';
+import { decodeLine, encodeLine } from './lineCodec.js';
+import { convertColumnsToSwings, convertSwingsToColumns } from './swingColumns.js';
+import { upgradeLineToVersion2 } from './upgradeSteps.js';
+
 const FORMAT_NAME = 'tinless';
-const CHECKSUM_PREFIX = ',"checksum":';
 const MAX_ACHIEVEMENT_COUNT = 200;
 
-/** About 11,000 sessions of 400 swings. Android's file reads take a 32-bit position. */
+/** Android's file reads take a signed 32-bit position. */
 export const MAX_FILE_SIZE_BYTES = 2e9;
-
-/** The largest session that SESSION_LIMITS allows takes about 16 MB. */
-export const MAX_LINE_SIZE_BYTES = 32e6;
 
 export const SIGNATURE_PATTERN = new RegExp(`"format"\\s*:\\s*"${FORMAT_NAME}"`);
 
 const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
-const headerEntries = {
-  format: v.literal(FORMAT_NAME),
-  schemaVersion: v.literal(FILE_SCHEMA_VERSION),
-  createdAt: epochMsSchema,
-};
-
-export const headerLineSchema = v.variant('kind', [
-  v.object({ ...headerEntries, kind: v.literal('backup'), settings: settingsSchema }),
-  v.object({ ...headerEntries, kind: v.literal('sharedSession') }),
-]);
-
-export const endLineSchema = v.object({
-  kind: v.literal('end'), profileCount: countSchema, sessionCount: countSchema,
-});
-
-export const sessionLineSchema = createSessionRecordSchema({ kind: v.literal('session') });
-
-const achievementSchema = v.object({
-  code: idSchema,
-  unlockedAt: epochMsSchema,
-  utcOffsetMinutes: sessionSchema.entries.utcOffsetMinutes,
-});
+const headerEntries = { format: v.literal(FORMAT_NAME), createdAt: epochMsSchema };
+const editTimesSchema = v.object(v.entriesFromList(EDIT_TIME_COLUMNS, epochMsSchema));
 
 const profileLineSchema = v.object({
   kind: v.literal('profile'),
-  id: idSchema,
-  name: nameSchema,
-  skillLevel: v.picklist(SKILL_LEVELS),
-  skillLevelUpdatedAt: epochMsSchema,
-  styleResetAt: epochMsSchema,
-  baselines: baselinesSchema,
-  baselinesUpdatedAt: epochMsSchema,
-  createdAt: epochMsSchema,
-  achievements: createListSchema(achievementSchema, MAX_ACHIEVEMENT_COUNT),
+  profile: v.object({
+    ...profileSchema.entries, nameUpdatedAt: epochMsSchema, createdAt: epochMsSchema,
+  }),
+  seenAchievementCodes: createListSchema(idSchema, MAX_ACHIEVEMENT_COUNT),
+  focus: v.nullable(focusSchema),
+  inheritedStyles: v.array(stylePartSchema),
 });
 
-export const bodyLineSchema = v.variant('kind', [profileLineSchema, sessionLineSchema]);
+const sessionLineSchema = v.pipe(
+  v.looseObject({
+    kind: v.literal('session'),
+    session: v.looseObject({ id: idSchema }),
+    swings: v.looseObject({ t: createListSchema(v.unknown(), SESSION_LIMITS.swingCount) }),
+  }),
+  v.transform((line) => ({
+    ...line, swings: convertColumnsToSwings(line.swings, line.session.id),
+  })),
+  createSessionRecordSchema({ kind: v.literal('session'), editTimes: editTimesSchema }),
+);
 
-/** Returns the last field and closing brace of the line that starts with fieldsText. */
-function encodeChecksum(fieldsText) {
-  return `${CHECKSUM_PREFIX}${CRC32.str(fieldsText)}}`;
+export const fileFormat = defineFormat(
+  v.variant('kind', [
+    v.object({ ...headerEntries, kind: v.literal('backup'), settings: settingsSchema }),
+    v.object({ ...headerEntries, kind: v.literal('sharedSession') }),
+    profileLineSchema,
+    sessionLineSchema,
+    v.object({ kind: v.literal('end'), profileCount: countSchema, sessionCount: countSchema }),
+  ]),
+  [upgradeLineToVersion2],
+);
+
+/** Fields that a session line has in every version, so that reading them needs no upgrade. */
+const sessionOutlineFormat = defineFormat(v.object({
+  kind: v.literal('session'),
+  session: v.pick(sessionSchema, ['id', 'profileId', 'startedAt', 'utcOffsetMinutes']),
+  editTimes: v.optional(editTimesSchema),
+}));
+
+/** Returns the result of decodeLine. schemaVersion is the header's, and is omitted for a header. */
+export function parseLine(text, schemaVersion) {
+  return decodeLine(text, fileFormat, schemaVersion);
 }
 
-function hasValidChecksum(text) {
-  const checksumIndex = text.lastIndexOf(CHECKSUM_PREFIX);
-  return text.slice(checksumIndex) === encodeChecksum(text.slice(0, checksumIndex));
-}
-
-/** Reverses an editor's changes to spacing and escapes, unless text is nested too deeply. */
-function normalizeJson(text) {
-  try {
-    return JSON.stringify(JSON.parse(text));
-  } catch {
-    return text;
-  }
-}
-
-/** Returns the result of parseDocument for one line, which is invalid if its checksum differs. */
-export function parseLine(text, lineSchema) {
-  const result = parseDocument(text, defineFormat(lineSchema), FILE_SCHEMA_VERSION);
-  if (result.kind !== 'valid' || hasValidChecksum(text)) return result;
-  if (hasValidChecksum(normalizeJson(text))) return result;
-  return { kind: 'invalid', reason: 'checksum does not match the text of the line' };
-}
-
-/** Leaves out the columns that the database derives, which an import computes again. */
-function selectSchemaFields(row, objectSchema) {
-  return Object.fromEntries(Object.keys(objectSchema.entries).map((key) => [key, row[key]]));
-}
-
-function encodeLine(content) {
-  const fieldsText = JSON.stringify(content).slice(0, -'}'.length);
-  return `${fieldsText}${encodeChecksum(fieldsText)}\n`;
+/** Returns the outline of a session line without validating its rows, or null for another line. */
+export function parseSessionOutline(text) {
+  const { value } = parseDocument(text, sessionOutlineFormat, sessionOutlineFormat.version);
+  if (!value) return null;
+  return { ...value.session, profileUpdatedAt: value.editTimes?.profileUpdatedAt ?? 0 };
 }
 
 export function encodeHeaderLine(fields) {
-  return encodeLine({ format: FORMAT_NAME, schemaVersion: FILE_SCHEMA_VERSION, ...fields });
+  return encodeLine({ format: FORMAT_NAME, schemaVersion: fileFormat.version, ...fields });
 }
 
-export function encodeProfileLine(profile) {
-  return encodeLine(selectSchemaFields({ ...profile, kind: 'profile' }, profileLineSchema));
+export function encodeProfileLine(profileRecord) {
+  return encodeLine(v.parse(profileLineSchema, { kind: 'profile', ...profileRecord }));
 }
 
+function pickSchemaFields(row, objectSchema) {
+  return Object.fromEntries(Object.keys(objectSchema.entries).map((key) => [key, row[key]]));
+}
+
+/** Omits the columns of record.session that the importer derives. */
 export function encodeSessionLine(record) {
-  return encodeLine({ kind: 'session', ...record, session: selectSchemaFields(record.session, sessionSchema) });
+  return encodeLine({
+    kind: 'session',
+    ...record,
+    session: pickSchemaFields(record.session, sessionSchema),
+    swings: convertSwingsToColumns(record.swings),
+    editTimes: pickSchemaFields(record.session, editTimesSchema),
+  });
 }
 
 export function encodeEndLine({ profileCount, sessionCount }) {

@@ -1,19 +1,19 @@
 import {
-  endLineSchema, headerLineSchema, MAX_FILE_SIZE_BYTES, parseLine, sessionLineSchema,
-  SIGNATURE_PATTERN,
+  MAX_FILE_SIZE_BYTES, parseLine, parseSessionOutline, SIGNATURE_PATTERN,
 } from './fileFormat.js';
 import { createLineReader } from './lineReader.js';
 
-/** The header and the end line each take under 300 bytes. */
-const EDGE_SIZE_BYTES = 4096;
+/** A header line takes under 300 bytes. */
+const HEAD_SIZE_BYTES = 4096;
+const SQLITE_SIGNATURE = 'SQLite format 3';
 
 function createRefusal(cause) {
   return { kind: 'refused', cause };
 }
 
-async function readLinesBetween(file, startPosition, endPosition) {
-  const section = { ...file, sizeBytes: Math.min(endPosition, file.sizeBytes) };
-  const reader = createLineReader(section, Math.max(0, startPosition));
+async function readHeadLines(file) {
+  const sizeBytes = Math.min(HEAD_SIZE_BYTES, file.sizeBytes);
+  const reader = createLineReader({ ...file, sizeBytes });
   const lines = [];
   for (let line = await reader.readLine(); line !== null; line = await reader.readLine()) {
     lines.push(line);
@@ -21,56 +21,70 @@ async function readLinesBetween(file, startPosition, endPosition) {
   return lines;
 }
 
-async function readSharedSession(file) {
-  const reader = createLineReader(file);
-  await reader.readLine();
-  const sessionLine = parseLine(await reader.readLine(), sessionLineSchema);
-  const endLine = parseLine(await reader.readLine(), endLineSchema);
-  const isIntact = sessionLine.kind === 'valid' && endLine.kind === 'valid' && await reader.readLine() === null;
-  return isIntact ? { kind: 'sharedSession', record: sessionLine.value } : createRefusal('damaged');
+/** The session line has its own checksum, so a missing or incomplete end line is accepted. */
+async function readSharedSession(reader, schemaVersion) {
+  const { value: record } = parseLine(await reader.readLine(), schemaVersion);
+  const hasEndLine = await reader.readLine() !== null;
+  const hasExtraLine = await reader.readLine() !== null;
+  if (record?.kind === 'session' && !hasExtraLine) return { kind: 'sharedSession', record };
+  return createRefusal(hasEndLine || record ? 'damaged' : 'truncated');
+}
+
+async function scanBackup(reader, { value: header, schemaVersion }, onProgress) {
+  const contents = {
+    ...header, schemaVersion, profiles: [], sessions: [], endLine: null,
+  };
+  for (let text = await reader.readLine(); text !== null; text = await reader.readLine()) {
+    const outline = parseSessionOutline(text);
+    const line = outline ? null : parseLine(text, schemaVersion).value;
+    if (outline) contents.sessions.push(outline);
+    else if (line?.kind === 'profile') contents.profiles.push(line.profile);
+    else if (line?.kind === 'end') contents.endLine = line;
+    onProgress(reader.getReadFraction());
+  }
+  const hasNoReadableSession = contents.sessions.length === 0;
+  if (hasNoReadableSession && !contents.endLine) return createRefusal('truncated');
+  if (hasNoReadableSession && contents.endLine.sessionCount > 0) return createRefusal('damaged');
+  return contents;
 }
 
 /**
- * Identifies a file from its first and last bytes, and writes nothing. Returns
- * `{ kind: 'backup', createdAt, settings, profileCount, sessionCount }`,
- * `{ kind: 'sharedSession', record }` or `{ kind: 'refused', cause }`.
+ * Identifies file and writes nothing. Returns `{ kind: 'refused', cause }`,
+ * `{ kind: 'sharedSession', record }` or
+ * `{ kind: 'backup', createdAt, settings, schemaVersion, profiles, sessions, endLine }`, where
+ * sessions are results of parseSessionOutline and endLine is null in a truncated file.
  */
-export async function inspectFile(file) {
-  const { sizeBytes } = file;
-  if (sizeBytes === 0) return createRefusal('empty');
-  if (sizeBytes > MAX_FILE_SIZE_BYTES) return createRefusal('tooLarge');
+async function inspectFile(file, onProgress) {
+  if (file.sizeBytes === 0) return createRefusal('empty');
+  if (file.sizeBytes > MAX_FILE_SIZE_BYTES) return createRefusal('tooLarge');
 
-  const firstLines = await readLinesBetween(file, 0, EDGE_SIZE_BYTES);
-  if (!firstLines.some((line) => SIGNATURE_PATTERN.test(line))) return createRefusal('foreign');
-  const header = parseLine(firstLines[0], headerLineSchema);
+  const headLines = await readHeadLines(file);
+  if (headLines[0]?.startsWith(SQLITE_SIGNATURE)) return createRefusal('databaseCopy');
+  if (!headLines.some((line) => SIGNATURE_PATTERN.test(line))) return createRefusal('foreign');
+  const header = parseLine(headLines[0]);
   if (header.kind === 'newerVersion') return createRefusal('newerVersion');
-  if (header.kind === 'invalid') return createRefusal('damaged');
 
-  const lastLines = await readLinesBetween(file, sizeBytes - EDGE_SIZE_BYTES, sizeBytes);
-  const end = parseLine(lastLines.pop(), endLineSchema);
-  if (end.kind !== 'valid') return createRefusal('truncated');
-
-  if (header.value.kind === 'sharedSession') return readSharedSession(file);
-  const { createdAt, settings } = header.value;
-  const { profileCount, sessionCount } = end.value;
-  return {
-    kind: 'backup', createdAt, settings, profileCount, sessionCount,
-  };
+  const reader = createLineReader(file);
+  await reader.readLine();
+  if (header.value?.kind === 'backup') return scanBackup(reader, header, onProgress);
+  if (header.value?.kind === 'sharedSession') return readSharedSession(reader, header.schemaVersion);
+  return createRefusal('damaged');
 }
 
 /**
  * Shows the system picker and returns processFile(file, contents), where contents is the result
  * of inspectFile. Returns the refusal of a file that cannot be used, or `{ kind: 'cancelled' }`.
+ * onProgress receives the inspected fraction of a backup.
  */
-export async function processPickedFile(files, processFile) {
+export async function processPickedFile(files, processFile, onProgress = () => {}) {
   const pickedFile = await files.pickFile();
   if (!pickedFile) return { kind: 'cancelled' };
-  // Opening copies the file, so an oversized one is refused first when its size is known.
+  // openPickedFile copies the file, so a known sizeBytes is checked first.
   if (pickedFile.sizeBytes > MAX_FILE_SIZE_BYTES) return createRefusal('tooLarge');
 
   const file = await files.openPickedFile(pickedFile);
   try {
-    const contents = await inspectFile(file);
+    const contents = await inspectFile(file, onProgress);
     return contents.kind === 'refused' ? contents : await processFile(file, contents);
   } finally {
     await file.close();

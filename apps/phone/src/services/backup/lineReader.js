@@ -1,56 +1,72 @@
-// The path selects the npm package in Node too, so tools and tests run what the phone runs.
+// These paths select the npm packages in Node too, so tools and tests run what the phone runs.
 import { Buffer } from 'buffer/index.js';
-import { MAX_LINE_SIZE_BYTES } from './fileFormat.js';
+import { StringDecoder } from 'string_decoder/lib/string_decoder.js';
 
 const CHUNK_SIZE_BYTES = 512 * 1024;
-const LINE_FEED = 0x0A;
 
 /**
- * Reads file line by line from startPosition, holding one chunk and one line in memory. Lines are
- * split as bytes and decoded whole, so a character that spans two chunks stays intact.
+ * Bounds on the memory that JSON.parse needs for one line. The largest version 1 session has about
+ * 16 million characters, 36,000 objects and arrays, and 430,000 commas.
  */
-export function createLineReader(file, startPosition = 0) {
-  let nextChunkPosition = startPosition;
-  let unreadBytes = new Uint8Array(0);
+export const LINE_LIMITS = { length: 18e6, containerCount: 50000, commaCount: 700000 };
 
-  const getPosition = () => nextChunkPosition - unreadBytes.length;
-  const hasMoreBytes = () => getPosition() < file.sizeBytes;
+function countCharacter(text, character) {
+  let count = 0;
+  for (let index = text.indexOf(character); index >= 0; count += 1) {
+    index = text.indexOf(character, index + 1);
+  }
+  return count;
+}
+
+/** Counts characters inside strings too, because a valid line has under 30,000 of free text. */
+export function isWithinLineLimits(text) {
+  return text.length <= LINE_LIMITS.length
+    && countCharacter(text, '{') + countCharacter(text, '[') <= LINE_LIMITS.containerCount
+    && countCharacter(text, ',') <= LINE_LIMITS.commaCount;
+}
+
+/** Reads file as UTF-8 lines, holding one chunk and one line in memory. */
+export function createLineReader(file) {
+  const decoder = new StringDecoder('utf8');
+  let position = 0;
+  let unreadText = '';
+
+  const hasMoreText = () => unreadText !== '' || position < file.sizeBytes;
 
   async function readChunk() {
-    const length = Math.min(CHUNK_SIZE_BYTES, file.sizeBytes - nextChunkPosition);
-    unreadBytes = await file.readBytes(nextChunkPosition, length);
-    if (unreadBytes.length === 0) {
-      throw new Error(`readBytes returned nothing at position ${nextChunkPosition} of ${file.sizeBytes}`);
+    const length = Math.min(CHUNK_SIZE_BYTES, file.sizeBytes - position);
+    const bytes = await file.readBytes(position, length);
+    if (bytes.length === 0) {
+      throw new Error(`readBytes returned nothing at position ${position} of ${file.sizeBytes}`);
     }
-    nextChunkPosition += unreadBytes.length;
+    position += bytes.length;
+    return decoder.write(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
   }
 
-  /** Returns the text up to the next line feed, or '' for a line over MAX_LINE_SIZE_BYTES. */
+  /** Consumes the text up to the next line feed. Stops collecting it past LINE_LIMITS.length. */
   async function readRawLine() {
-    const parts = [];
-    let lineSizeBytes = 0;
+    let line = '';
     let hasLineFeed = false;
-    while (!hasLineFeed && hasMoreBytes()) {
-      if (unreadBytes.length === 0) await readChunk();
-      const lineFeedIndex = unreadBytes.indexOf(LINE_FEED);
+    while (!hasLineFeed && hasMoreText()) {
+      if (unreadText === '') unreadText = await readChunk();
+      if (line === '') unreadText = unreadText.trimStart();
+      const lineFeedIndex = unreadText.indexOf('\n');
       hasLineFeed = lineFeedIndex >= 0;
-      const partSizeBytes = hasLineFeed ? lineFeedIndex + 1 : unreadBytes.length;
-      lineSizeBytes += partSizeBytes;
-      if (lineSizeBytes <= MAX_LINE_SIZE_BYTES) parts.push(unreadBytes.subarray(0, partSizeBytes));
-      unreadBytes = unreadBytes.subarray(partSizeBytes);
+      const partLength = hasLineFeed ? lineFeedIndex + 1 : unreadText.length;
+      if (line.length <= LINE_LIMITS.length) line += unreadText.slice(0, partLength);
+      unreadText = unreadText.slice(partLength);
     }
-    return lineSizeBytes <= MAX_LINE_SIZE_BYTES ? Buffer.concat(parts).toString('utf8') : '';
+    return line;
   }
 
-  /** Returns the next line that has content, or null at the end of the file. */
+  /** Returns the next line that is not blank or over LINE_LIMITS, or null at the end of file. */
   async function readLine() {
-    while (hasMoreBytes()) {
-      // trim() also removes a byte order mark and a carriage return.
-      const line = (await readRawLine()).trim();
-      if (line !== '') return line;
+    while (hasMoreText()) {
+      const line = await readRawLine();
+      if (line !== '' && isWithinLineLimits(line)) return line.trimEnd();
     }
     return null;
   }
 
-  return { readLine, getPosition };
+  return { readLine, getReadFraction: () => position / file.sizeBytes };
 }

@@ -1,6 +1,6 @@
-import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useDataTask } from '../../context/DataTaskContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
 import {
   AppText, Button, Card, createThemedStyles, GUTTER, ProgressBar,
@@ -12,13 +12,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   text: { flex: 1 },
 }));
 
-/** Shows a spinner until task reports progress, then a bar and a button that stops it. */
-export default function TaskProgressCard({ task, onStop }) {
+/** Shows the running task's progress with a Stop button, or a spinner between its steps. */
+export default function TaskProgressCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { progress, stopTask } = useDataTask();
 
-  if (task.fraction === null) {
+  if (progress === null) {
     return (
       <Card style={[styles.card, styles.row]}>
         <ActivityIndicator color={colors.accent} aria-hidden />
@@ -27,27 +28,19 @@ export default function TaskProgressCard({ task, onStop }) {
     );
   }
 
-  const label = t(`data:progress.task.${task.name}`);
+  const label = t(`data:progress.step.${progress.stepName}`);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="heading">{label}</AppText>
           <AppText variant="caption" color="textMuted">
-            {t('data:progress.detail', { percent: Math.round(task.fraction * 100) })}
+            {t('data:progress.detail', { percent: progress.percent })}
           </AppText>
         </View>
-        <Button variant="link" label={t('data:progress.stop')} onPress={onStop} />
+        <Button variant="link" label={t('data:progress.stop')} onPress={stopTask} />
       </View>
-      <ProgressBar label={label} fraction={task.fraction} />
+      <ProgressBar label={label} fraction={progress.percent / 100} />
     </Card>
   );
 }
-
-TaskProgressCard.propTypes = {
-  task: PropTypes.shape({
-    name: PropTypes.string.isRequired,
-    fraction: PropTypes.number,
-  }).isRequired,
-  onStop: PropTypes.func.isRequired,
-};

@@ -1,0 +1,18 @@
+import { addSwingIds, SWING_COLUMNS } from '../../database/swings.js';
+
+/** Returns one array for each swing field. Its JSON is under a third of the size of swings'. */
+export function convertSwingsToColumns(swings) {
+  return Object.fromEntries(
+    SWING_COLUMNS.map((column) => [column, swings.map((swing) => swing[column])]),
+  );
+}
+
+/** The inverse of convertSwingsToColumns. A missing array leaves its field undefined. */
+export function convertColumnsToSwings(valuesByColumn, sessionId) {
+  const swings = valuesByColumn.t.map((_, index) => {
+    const swing = {};
+    for (const column of SWING_COLUMNS) swing[column] = valuesByColumn[column]?.[index];
+    return swing;
+  });
+  return addSwingIds(swings, sessionId);
+}
