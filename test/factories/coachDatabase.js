@@ -21,9 +21,6 @@ export const COACH_MATCH_OPTIONS = {
   profileState: {
     skillLevel: 'advanced',
     skillLevelUpdatedAt: Date.parse('2027-01-06T18:00:00Z'),
-    baselines: [{
-      shotType: 'drive', meanSpeed: 80, meanScore: 75, n: 3,
-    }],
   },
 };
 

@@ -106,7 +106,7 @@ export function createSessionPayload({ profileState, ...options } = {}) {
   return {
     schemaVersion: TRANSFER_SCHEMA_VERSION,
     profileState: {
-      skillLevel: 'intermediate', skillLevelUpdatedAt: 0, styleResetAt: 0, baselines: [], ...profileState,
+      skillLevel: 'intermediate', skillLevelUpdatedAt: 0, styleResetAt: 0, ...profileState,
     },
     ...createSessionRecord(options),
   };

@@ -47,6 +47,22 @@ describe('importWatchPayload', () => {
     });
   });
 
+  it('stores an unrounded meanScore', async () => {
+    const swings = [...createSwings(3, { score: 68 }), ...createSwings(1, { score: 69 })];
+
+    await importTestSession(database, { swings });
+
+    expect(await getSession(database, 'session-1')).toMatchObject({ meanScore: 68.25, qualityScore: 68 });
+  });
+
+  it('stores the mean of the known reference speeds of each shot type', async () => {
+    const swings = [70, 75, null].flatMap((referenceSpeed) => createSwings(1, { referenceSpeed }));
+
+    await importTestSession(database, { swings });
+
+    expect(await database.executeSql('SELECT referenceSpeed FROM shotSummaries')).toEqual([{ referenceSpeed: 72.5 }]);
+  });
+
   it('leaves unclear swings out of the shot summaries', async () => {
     await importTestSession(database, {
       swings: [...createSwings(2), ...createSwings(3, { confidence: 0.4 })],
@@ -78,6 +94,15 @@ describe('importWatchPayload', () => {
     await importTestSession(database, { profileId: 'deleted-student' });
 
     expect(await getSession(database, 'session-1')).toMatchObject({ profileName: 'Unassigned' });
+  });
+
+  it('does not give such a session to a student called Unassigned', async () => {
+    await createProfile(database, { id: 'student', name: 'Unassigned', nowMs: 1 });
+
+    await importTestSession(database, { profileId: 'deleted-student' });
+
+    expect(await getSession(database, 'session-1'))
+      .toMatchObject({ profileKind: 'unassigned', profileName: 'Unassigned 2' });
   });
 
   it('starts a new Unassigned profile once the old one has been renamed', async () => {

@@ -17,12 +17,6 @@ async function getOwner() {
   return (await listProfiles(database))[0];
 }
 
-function createBaselines(n) {
-  return [{
-    shotType: 'drive', meanSpeed: 80, meanScore: 70, n,
-  }];
-}
-
 describe('profiles', () => {
   it('lists the owner first, then others by name', async () => {
     await createProfile(database, { id: 'a', name: 'Zara', nowMs: 1 });
@@ -51,6 +45,18 @@ describe('profiles', () => {
     expect((await listProfiles(database)).map((profile) => profile.sessionCount)).toEqual([0, 1]);
   });
 
+  it('stores a name without invisible marks', async () => {
+    await createProfile(database, { id: 'student', name: '\u202AAsha  K\u202C', nowMs: 1 });
+
+    expect((await listProfiles(database))[1]).toMatchObject({ name: 'Asha K' });
+  });
+
+  it('keeps the kind of the owner after a rename', async () => {
+    await renameProfile(database, { profileId, name: 'Unassigned' });
+
+    expect(await getOwner()).toMatchObject({ kind: 'owner' });
+  });
+
   it('refuses to delete the owner', async () => {
     await expect(deleteProfile(database, profileId)).rejects.toThrow('cannot be deleted');
   });
@@ -77,37 +83,12 @@ describe('skill level', () => {
   });
 });
 
-describe('baseline copy', () => {
-  it('comes from the latest session, whatever the order of arrival', async () => {
-    await importTestSession(database, { id: 'later', startedAt: 2000, profileState: { baselines: createBaselines(40) } });
-
-    await importTestSession(database, { id: 'earlier', startedAt: 1000, profileState: { baselines: createBaselines(20) } });
-
-    expect(await getOwner()).toMatchObject({ baselines: createBaselines(40) });
-  });
-
-  it('is dropped by a style reset', async () => {
-    await importTestSession(database, { profileState: { baselines: createBaselines(40) } });
-
+describe('styleResetAt', () => {
+  it('is not lowered by a session that the watch saved before the reset', async () => {
     await resetProfileStyle(database, { profileId, nowMs: 5000 });
 
-    expect(await getOwner()).toMatchObject({ baselines: [], styleResetAt: 5000 });
-  });
+    await importTestSession(database, { profileState: { styleResetAt: 0 } });
 
-  it('ignores what the watch learned before it heard of a style reset', async () => {
-    await resetProfileStyle(database, { profileId, nowMs: 5000 });
-
-    await importTestSession(database, { profileState: { baselines: createBaselines(40) } });
-
-    expect(await getOwner()).toMatchObject({ baselines: [] });
-  });
-
-  it('accepts what the watch learned after a style reset', async () => {
-    const baselines = createBaselines(3);
-    await resetProfileStyle(database, { profileId, nowMs: 5000 });
-
-    await importTestSession(database, { profileState: { styleResetAt: 5000, baselines } });
-
-    expect(await getOwner()).toMatchObject({ baselines });
+    expect(await getOwner()).toMatchObject({ styleResetAt: 5000 });
   });
 });

@@ -4,8 +4,8 @@ import {
 } from 'vitest';
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import {
-  deleteSession, getSession, listSessionPage, updateSessionNotes, updateSessionOpponent,
-  visitSessions,
+  deleteSession, getSession, listSessionPage, moveSession, updateSessionNotes,
+  updateSessionOpponent, visitSessions,
 } from '../../../apps/phone/src/database/sessions.js';
 import { createTestDatabase, importTestSession } from '../../factories/database.js';
 
@@ -32,6 +32,15 @@ describe('session pages', () => {
     const { sessions } = await listSessionPage(database, { profileId: 'student' });
 
     expect(sessions.map((session) => session.id)).toEqual(['hers']);
+  });
+
+  it('filter by any spelling of an opponent', async () => {
+    await importTestSession(database, { id: 'sam', opponentName: 'Sam' });
+    await importTestSession(database, { id: 'priya', opponentName: 'Priya' });
+
+    const { sessions } = await listSessionPage(database, { profileId: 'owner', opponentName: 'SAM' });
+
+    expect(sessions.map((session) => session.id)).toEqual(['sam']);
   });
 
   it('give each session once when start times are equal across a page border', async () => {
@@ -69,8 +78,23 @@ describe('session edits', () => {
   });
 });
 
+describe('moveSession', () => {
+  it.each([
+    ['skipped', 'owner', 'pending'],
+    ['written', 'owner', 'written'],
+    ['skipped', 'student', 'skipped'],
+  ])('with healthState %s, to %s, gives healthState %s', async (healthState, profileId, expectedState) => {
+    await createProfile(database, { id: 'student', name: 'Asha', nowMs: 1 });
+    await importTestSession(database, { profileId: 'deleted', healthState });
+
+    await moveSession(database, { sessionId, profileId });
+
+    expect(await getSession(database, sessionId)).toMatchObject({ healthState: expectedState });
+  });
+});
+
 describe('deleteSession', () => {
-  it.each(['swings', 'games', 'points', 'tips', 'shotSummaries', 'heartRates'])('removes its %s', async (tableName) => {
+  it.each(['swings', 'games', 'points', 'tips', 'shotSummaries', 'measurementSummaries', 'heartRates'])('removes its %s', async (tableName) => {
     const tip = {
       shotType: 'drop', level: 'beginner', text: '', code: 'followThrough', parameters: {},
     };

@@ -46,6 +46,14 @@ describe('loadStreak', () => {
 });
 
 describe('loadWeekSummary', () => {
+  it.each([[OWNER_PROFILE_ID, 1], [null, 2]])('with profileId %s counts %i of two players’ sessions', async (profileId, sessionCount) => {
+    const [localTime] = THREE_WEEKS;
+    const database = await createHistory([localTime, { localTime, profileId: 'student' }]);
+
+    expect(await loadWeekSummary(database, { ...selectWeek(localTime), profileId }))
+      .toMatchObject({ sessionCount });
+  });
+
   it('counts only the sessions of the given week', async () => {
     const database = await createHistory(['2027-01-03T23:00Z', '2027-01-04T07:00Z', '2027-01-06T19:00Z']);
 

@@ -39,7 +39,7 @@ export async function getDatabaseSizeBytes(database) {
   return pageCount * pageSizeBytes;
 }
 
-/** Returns the database to its state at first launch, but keeps tombstones and the owner's level. */
+/** Returns the database to its state at first launch, except tombstones and the owner's level. */
 export async function deleteAllData(database) {
   await database.sqlBatch([
     ['DELETE FROM sessions', []],

@@ -1,7 +1,8 @@
 // A backup or session file is UTF-8 JSON Lines: a header, profiles, sessions and an end line.
 import {
   createIntegerSchema, createListSchema, createSessionRecordSchema, defineFormat, epochMsSchema,
-  focusSchema, idSchema, profileSchema, SESSION_LIMITS, sessionSchema, stylePartSchema,
+  focusSchema, idSchema, parseDocument, profileSchema, SESSION_LIMITS, sessionSchema,
+  stylePartSchema,
 } from '@tinless/core';
 import * as v from 'valibot';
 import { EDIT_TIME_COLUMNS } from '../../database/sessionEdits.js';
