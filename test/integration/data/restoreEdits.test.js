@@ -141,7 +141,7 @@ describe('restoring a version 1 backup to a version 2 database', () => {
   it.each([
     ['fills empty notes', "UPDATE sessions SET notes = ''", { notes: COACH_MATCH_OPTIONS.notes }],
     ['keeps other notes', "UPDATE sessions SET notes = 'Mine'", { notes: 'Mine' }],
-    ['fills an empty opponent', 'UPDATE sessions SET opponentName = NULL', { opponentName: 'Søren' }],
+    ['fills an empty opponent', 'UPDATE sessions SET opponentName = NULL, opponentKey = NULL', { opponentName: 'Søren' }],
     ['keeps another opponent', "UPDATE sessions SET opponentName = 'Sam'", { opponentName: 'Sam' }],
     ['moves a session that was never moved', "UPDATE sessions SET profileId = 'student'", { profileId: 'owner' }],
     ['keeps a moved session', "UPDATE sessions SET profileId = 'student', originalProfileId = NULL", { profileId: 'student' }],

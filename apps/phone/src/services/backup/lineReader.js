@@ -1,6 +1,5 @@
-// These paths select the npm packages in Node too, so tools and tests run what the phone runs.
-import { Buffer } from 'buffer/index.js';
-import { StringDecoder } from 'string_decoder/lib/string_decoder.js';
+import { Buffer } from 'buffer';
+import { StringDecoder } from 'string_decoder';
 
 const CHUNK_SIZE_BYTES = 512 * 1024;
 
