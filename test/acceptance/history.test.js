@@ -7,7 +7,7 @@ const NOW_MS = Date.parse('2027-01-08T20:00:00Z');
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 describe('History', () => {
-  it('check 11: a deleted session leaves the list, and the trends are recomputed', async () => {
+  it('removes a deleted session from the list and from Trends', async () => {
     const { phone } = await openTestPreview({
       nowMs: NOW_MS,
       sessions: [

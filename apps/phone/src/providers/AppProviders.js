@@ -1,14 +1,16 @@
 import PropTypes from 'prop-types';
 import { ErrorBoundary } from 'react-error-boundary';
-import CrashScreen from '../screens/CrashScreen.js';
-import RecoveryScreen from '../screens/data/RecoveryScreen.js';
 import { DatabaseProvider } from '../context/DatabaseContext.js';
-import DisplayProviders from './DisplayProviders.js';
 import { EntitlementProvider } from '../context/EntitlementContext.js';
 import { ProfileFilterProvider } from '../context/ProfileFilterContext.js';
-import QueryProvider from './QueryProvider.js';
 import { SyncProvider } from '../context/SyncContext.js';
 import { ToastProvider } from '../context/ToastContext.js';
+import CrashScreen from '../screens/CrashScreen.js';
+import DatabaseUpgradeScreen from '../screens/data/DatabaseUpgradeScreen.js';
+import RecoveryScreen from '../screens/data/RecoveryScreen.js';
+import DataTaskProvider from './DataTaskProvider.js';
+import DisplayProviders from './DisplayProviders.js';
+import QueryProvider from './QueryProvider.js';
 
 /** The data providers are inside the error boundary, so that a retry remounts them. */
 export default function AppProviders({ services, children }) {
@@ -18,9 +20,14 @@ export default function AppProviders({ services, children }) {
         <ToastProvider>
           <QueryProvider>
             <EntitlementProvider>
-              <DatabaseProvider FallbackComponent={RecoveryScreen}>
+              <DatabaseProvider
+                UpgradeComponent={DatabaseUpgradeScreen}
+                FallbackComponent={RecoveryScreen}
+              >
                 <SyncProvider>
-                  <ProfileFilterProvider>{children}</ProfileFilterProvider>
+                  <ProfileFilterProvider>
+                    <DataTaskProvider>{children}</DataTaskProvider>
+                  </ProfileFilterProvider>
                 </SyncProvider>
               </DatabaseProvider>
             </EntitlementProvider>

@@ -15,6 +15,11 @@ export default {
     body: 'Add your sessions to your health app, with heart rate and calories.',
     action: 'Set it up',
   },
+  backup: {
+    title: 'Back up your history',
+    body: 'It has grown past the 25 MB that Android backs up by itself, so a new phone wouldn’t get all of it.',
+    action: 'Make a backup',
+  },
   empty: {
     title: 'The court is yours',
     message: 'Play a session on your watch to see it here.',

@@ -21,6 +21,7 @@ import { useCurrentDayIndex } from '../../hooks/useCalendar.js';
 import { useSessionPages } from '../../hooks/useSessions.js';
 import { formatSessionDay } from '../../utils/formatDates.js';
 import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
+import BackupNotice from './BackupNotice.js';
 import EmptyHistory from './EmptyHistory.js';
 import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
@@ -111,6 +112,7 @@ function SessionList({ profileId = null }) {
           {hasSessions && <WeekCard profileId={profileId} />}
           <SyncFailureNotice />
           <UnreadableSessionNotices />
+          <BackupNotice />
           {hasPendingWorkout && <HealthAccessNotice />}
         </View>
       )}
