@@ -9,7 +9,7 @@ import {
   COLOR_BY_TOKEN, ICON_NAMES, LAYOUTS, listControls,
 } from '../src/index.js';
 
-const STEP_COUNT = 1500;
+const STEP_COUNT = 2500;
 const PERMISSION_STATUSES = ['granted', 'granted', 'granted', 'denied', 'undetermined', 'unavailable'];
 const RECORDING_SCREENS = ['live', 'idle', 'workoutEnded'];
 
@@ -25,7 +25,7 @@ function listWeightedSteps(watch, chance) {
   }
 
   return [
-    [60, () => watch.tapControls(chance.pickone(listActions().filter(Boolean)))],
+    [90, () => watch.tapControls(chance.pickone(listActions().filter(Boolean)))],
     [15, winGame],
     [3, () => watch.playSwings(3, { quality: chance.random() })],
     [3, () => host.advanceTime(chance.pickone([1000, 2 * MINUTE_MS, 16 * MINUTE_MS]))],
@@ -33,11 +33,13 @@ function listWeightedSteps(watch, chance) {
     [2, () => host.setPermission(chance.pickone(['motion', 'health']), chance.pickone(PERMISSION_STATUSES))],
     [2, () => host.setBatteryPercent(chance.pickone([80, 80, 9, 4, null]))],
     [2, () => host.setStorageFull(chance.bool({ likelihood: 20 }))],
-    [1, () => host.setAmbient(chance.bool())],
+    [5, () => host.setAmbient(chance.bool({ likelihood: 10 }))],
     [1, () => host.setHeartRate(chance.floating({ min: 0, max: 400 }))],
     [1, () => host.shiftWallClock(chance.floating({ min: -1e8, max: 1e8 }))],
     [1, () => host.preemptWorkout()],
-    [1, () => watch.pushSettings({ profiles: [createPhoneProfile({ id: chance.word() })] })],
+    [1, () => watch.pushSettings({
+      profiles: [createPhoneProfile({ id: chance.word(), recentOpponentNames: [chance.name()] })],
+    })],
   ];
 }
 

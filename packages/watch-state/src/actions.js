@@ -1,45 +1,94 @@
-function setFormatOption({ settings }, [optionName, valueText]) {
-  settings.updateMatchFormat({ [optionName]: Number(valueText) });
-}
+import { DRILL_ACTION_HANDLERS } from './drills/index.js';
 
-function setFirstServeOption({ homeFlow }, [optionName, value]) {
-  homeFlow.updateFirstServe({ [optionName]: value });
-}
+// Each handler takes the model, the action's arguments and the tap event.
 
-function selectProfile({ settings, homeFlow }, [profileId]) {
-  settings.selectProfile(profileId);
-  homeFlow.openScreen('home');
-}
+const parseFormatOption = ([optionName, valueText]) => ({ [optionName]: Number(valueText) });
 
-function selectSkillLevel({ settings, homeFlow }, [skillLevel]) {
-  settings.setSkillLevel(skillLevel);
-  homeFlow.openScreen('home');
-}
-
-function startPractice({ homeFlow }, [drillType = null], tap) {
-  homeFlow.requestStart({ kind: 'practice', drillType }, tap);
-}
-
-/** Each handler takes the model, the action's arguments and the tap event. */
-const ACTION_HANDLERS = {
+const HOME_ACTION_HANDLERS = {
   openScreen: ({ homeFlow }, [screen]) => homeFlow.openScreen(screen),
-  setFormatOption,
-  setFirstServeOption,
-  selectProfile,
-  selectSkillLevel,
-  startPractice,
-  startMatch: ({ homeFlow }, _, tap) => homeFlow.requestStart({ kind: 'match', drillType: null }, tap),
+  selectProfile({ settings, homeFlow }, [profileId]) {
+    settings.selectProfile(profileId);
+    homeFlow.openScreen('home');
+  },
+  selectSkillLevel({ settings, homeFlow }, [skillLevel]) {
+    settings.setSkillLevel(skillLevel);
+    homeFlow.openScreen('home');
+  },
+  startPractice: ({ homeFlow }, _, tap) => homeFlow.requestStart({ kind: 'practice' }, tap),
+  startNextPlayer: ({ homeFlow }, [profileId], tap) => homeFlow.startNextPlayer(profileId, tap),
   openSettings: ({ effects }) => effects.requestEffect('openSettings'),
-  skipPermission: ({ homeFlow }) => homeFlow.skipPermission(),
+  skipPermission: ({ permissionFlow }) => permissionFlow.skipPermission(),
+};
+
+const MATCH_SETUP_ACTION_HANDLERS = {
+  setFormatOption: ({ settings }, option) => settings.updateMatchFormat(parseFormatOption(option)),
+  setFirstServeOption({ homeFlow }, [optionName, value]) {
+    homeFlow.updateMatchOptions({ [optionName]: value });
+  },
+  /** A name may contain colons. No argument clears the name. */
+  selectOpponent({ homeFlow }, nameParts) {
+    homeFlow.updateMatchOptions({ opponentName: nameParts.join(':') || null });
+    homeFlow.openScreen('matchSetup');
+  },
+  startKnockUp: ({ knockUp }, _, tap) => knockUp.startTimer(tap),
+  endKnockUp: ({ knockUp }) => knockUp.stopTimer(),
+  startMatch: ({ homeFlow }, _, tap) => homeFlow.requestStart({ kind: 'match' }, tap),
+};
+
+const SCORE_ACTION_HANDLERS = {
   awardPoint: ({ sessionFlow }, [winner]) => sessionFlow.getRecording().scorer.awardPoint(winner),
   undoPoint: ({ sessionFlow }) => sessionFlow.getRecording().scorer.undoPoint(),
   switchBox: ({ sessionFlow }) => sessionFlow.getRecording().scorer.switchBox(),
-  endSession: ({ sessionFlow }) => sessionFlow.endSession(),
-  resumeSession: ({ sessionFlow }) => sessionFlow.resumeSession(),
-  saveSession: ({ sessionFlow }) => sessionFlow.saveSession(),
-  requestDiscard: ({ sessionFlow }) => sessionFlow.requestDiscard(),
-  discardSession: ({ sessionFlow }) => sessionFlow.discardSession(),
-  dismissPrompt: ({ sessionFlow }) => sessionFlow.dismissPrompt(),
+  openSetScore: ({ matchEditor }) => matchEditor.openScore(),
+  selectGame: ({ matchEditor }, [gameIndex]) => matchEditor.selectGame(Number(gameIndex)),
+  stepPoints: ({ matchEditor }, [player, step]) => matchEditor.stepPoints(player, Number(step)),
+  applyScore: ({ matchEditor }, [server = null]) => matchEditor.applyScore(server),
+  openFormat: ({ matchEditor }) => matchEditor.openFormat(),
+  editFormatOption({ matchEditor }, option) {
+    matchEditor.updateFormatDraft(parseFormatOption(option));
+  },
+  applyFormat: ({ matchEditor }) => matchEditor.applyFormat(),
+};
+
+function saveAndPlayAgain({ sessionFlow, homeFlow }, _, tap) {
+  const { setup } = sessionFlow.getLog().data;
+  sessionFlow.getSession().saveSession({ onSaved: () => homeFlow.repeatSession(setup, tap) });
+}
+
+const SESSION_ACTION_HANDLERS = {
+  pauseSession({ sessionFlow, effects }) {
+    sessionFlow.getSession().pausePlay();
+    effects.playHaptic('stop');
+  },
+  endSession({ sessionFlow, effects }) {
+    sessionFlow.getSession().endPlay();
+    effects.playHaptic('stop');
+  },
+  /** An expired session is still on screen when the app was suspended until this tap. */
+  resumeSession(model, _, tap) {
+    const session = model.sessionFlow.getSession();
+    if (session.isExpired()) saveAndPlayAgain(model, _, tap);
+    else session.resumePlay();
+  },
+  restartWorkout: ({ sessionFlow }) => sessionFlow.getSession().restartWorkout(),
+  saveSession: ({ sessionFlow }) => sessionFlow.getSession().saveSession(),
+  saveAndPlayAgain,
+  saveAndNextPlayer({ sessionFlow, homeFlow }) {
+    const { setup } = sessionFlow.getLog().data;
+    sessionFlow.getSession().saveSession({ onSaved: () => homeFlow.openNextPlayer(setup) });
+  },
+  requestDiscard: ({ sessionFlow }) => sessionFlow.getSession().showPrompt('confirmDiscard'),
+  discardSession: ({ sessionFlow }) => sessionFlow.getSession().discardSession(),
+  showPrompt: ({ sessionFlow }, [prompt]) => sessionFlow.getSession().showPrompt(prompt),
+  dismissPrompt: ({ sessionFlow }) => sessionFlow.getSession().showPrompt(null),
+};
+
+const ACTION_HANDLERS = {
+  ...HOME_ACTION_HANDLERS,
+  ...MATCH_SETUP_ACTION_HANDLERS,
+  ...SCORE_ACTION_HANDLERS,
+  ...SESSION_ACTION_HANDLERS,
+  ...DRILL_ACTION_HANDLERS,
 };
 
 /** An action is a handler's name and its arguments, joined by colons. */

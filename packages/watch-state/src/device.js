@@ -29,11 +29,10 @@ export function createDevice({ permissions, batteryPercent, capabilities }, effe
     });
   }
 
-  /** Derives ticks, sensors and brightness from the session, so no exit path can leave them on. */
-  function syncHardware({ isSessionOpen, isRecording }) {
-    const isTicking = isSessionOpen;
-    const sampleRateHz = isRecording ? getSampleRateHz() : null;
-    const isDimmed = isSessionOpen && isBatteryBelow(LOW_BATTERY_PERCENT);
+  /** Requests the effects that bring ticks, sensors and brightness to the given state. */
+  function syncHardware({ isTicking, isSensing }) {
+    const sampleRateHz = isSensing ? getSampleRateHz() : null;
+    const isDimmed = isTicking && isBatteryBelow(LOW_BATTERY_PERCENT);
     if (isTicking && !hardware.isTicking) {
       effects.requestEffect('startTicks', { intervalMs: TICK_INTERVAL_MS });
     }

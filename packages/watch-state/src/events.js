@@ -1,23 +1,22 @@
-import { parseDocument, phoneMessageFormat } from '@tinless/core';
 import { performAction } from './actions.js';
-
-/** An invalid or newer-version message is ignored: pending sessions stay, and are sent again. */
-function handlePhoneMessage({ settings, outbox, finalizer }, { messageText }) {
-  const message = parseDocument(messageText, phoneMessageFormat).value;
-  if (message?.kind === 'settings') settings.mergePhoneSettings(message);
-  if (message?.kind === 'ack') {
-    outbox.removeSessions(message.sessionIds, finalizer.retryFailedSessions);
-  }
-}
+import { expireProfileSelection } from './flows/profileExpiry.js';
 
 function handleBattery({ device, sessionFlow }, { batteryPercent }) {
   device.updateStatus({ batteryPercent });
-  sessionFlow.syncAutosave();
+  if (device.isBatteryCritical()) sessionFlow.getRecording()?.flushJournal();
 }
 
-function handlePermissions({ device, homeFlow }, { permissions }) {
-  device.updateStatus({ permissions });
-  homeFlow.recheckPermissions();
+/** A host sends permissions on each return to the foreground. */
+function handlePermissions(model, { permissions }) {
+  model.device.updateStatus({ permissions });
+  model.permissionFlow.recheckPermissions();
+  if (!model.sessionFlow.getSession()) model.storageCheck.checkFreeSpace();
+}
+
+/** The selection expires before the action, in case the app was suspended until this tap. */
+function handleTap(model, tap) {
+  expireProfileSelection(model);
+  performAction(model, tap);
 }
 
 function handleLink({ outbox, finalizer }, { isReachable }) {
@@ -28,8 +27,10 @@ function handleLink({ outbox, finalizer }, { isReachable }) {
 /** These arrive many times a minute, so each returns whether it changed anything visible. */
 const STREAM_HANDLERS = {
   motion: ({ sessionFlow }, { samples }) => sessionFlow.handleMotion(samples),
-  tick: ({ sessionFlow }) => sessionFlow.handleTick(),
-  heartRate: ({ sessionFlow }, event) => sessionFlow.handleHeartRate(event),
+  tick: ({ knockUp, sessionFlow }) => knockUp.checkDeadlines() || sessionFlow.handleTick(),
+  heartRate: ({ sessionFlow }, event) => (
+    sessionFlow.getRecording()?.vitals.recordHeartRate(event) ?? false
+  ),
   calories: ({ sessionFlow }, { kilocalories }) => {
     sessionFlow.getRecording()?.vitals.recordCalories(kilocalories);
     return false;
@@ -37,12 +38,13 @@ const STREAM_HANDLERS = {
 };
 
 const HANDLERS = {
-  tap: performAction,
+  tap: handleTap,
   battery: handleBattery,
   permissions: handlePermissions,
   ambient: ({ device }, { isAmbient }) => device.updateStatus({ isAmbient }),
   link: handleLink,
-  phoneMessage: handlePhoneMessage,
+  phoneMessage: ({ phoneSync }, { messageText }) => phoneSync.handleMessage(messageText),
+  transferFinished: ({ outbox }, event) => outbox.recordTransferResult(event),
   workoutEnded: ({ sessionFlow }, { sessionId }) => sessionFlow.handleWorkoutEnded(sessionId),
   workoutRecovered: ({ sessionFlow }, event) => sessionFlow.handleWorkoutRecovered(event.sessionId),
   effectResult: ({ effects }, event) => effects.handleResult(event),

@@ -1,30 +1,29 @@
 import { parseAction } from './actions.js';
 import { listControls } from './views/viewModel.js';
 
-/** A wet finger can touch the screen a second time within this interval. */
-export const TAP_DEBOUNCE_MS = 500;
+/** Touches less than this far apart are one burst: a wet finger or sleeve, or a double tap. */
+export const TAP_DEBOUNCE_MS = 300;
 
-/** On these screens a stray tap would change the score, or end, save or discard the session. */
-const DEBOUNCED_SCREENS = ['live', 'summary', 'confirmDiscard', 'resume'];
+/** Repeated taps on a stepper are deliberate at any rate. */
+const REPEATABLE_ACTION_NAME = 'stepPoints';
+
+/** The only action that is accepted in ambient mode. It plays a haptic, and can be undone. */
+const AMBIENT_ACTION_NAME = 'awardPoint';
 
 /** Returns a function that decides whether to perform a tapped action. */
 export function createTapFilter(clock) {
-  let lastTap = { name: null, screen: null, timeMs: -Infinity };
+  let lastTouchMs = -Infinity;
+  let lastAcceptedName = null;
 
-  /** A bounce repeats the last action, or lands on the screen that the last action opened. */
-  function isBounce({ name, screen, timeMs }) {
-    return DEBOUNCED_SCREENS.includes(screen)
-      && timeMs - lastTap.timeMs < TAP_DEBOUNCE_MS
-      && (name === lastTap.name || screen !== lastTap.screen);
-  }
-
-  return function acceptTap(action, viewModel) {
+  return function acceptTap(action, { viewModel, isAmbient }) {
+    const isInBurst = clock.monotonicMs - lastTouchMs < TAP_DEBOUNCE_MS;
+    lastTouchMs = clock.monotonicMs;
     const isOnScreen = listControls(viewModel).some((control) => control.action === action);
     if (!action || !isOnScreen) return false;
     const { name } = parseAction(action);
-    const tap = { name, screen: viewModel.screen, timeMs: clock.monotonicMs };
-    if (isBounce(tap)) return false;
-    lastTap = tap;
+    const isRepeat = name === REPEATABLE_ACTION_NAME && lastAcceptedName === name;
+    if ((isInBurst && !isRepeat) || (isAmbient && name !== AMBIENT_ACTION_NAME)) return false;
+    lastAcceptedName = name;
     return true;
   };
 }

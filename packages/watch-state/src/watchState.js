@@ -16,7 +16,7 @@ function assertClockFields({ epochMs, monotonicMs }) {
 export function createWatchState() {
   const t = createTranslator();
   const effects = createEffectCollector();
-  const clock = { epochMs: 0, monotonicMs: 0 };
+  const clock = { epochMs: 0, monotonicMs: 0, utcOffsetMinutes: 0 };
   const acceptTap = createTapFilter(clock);
   const eventsBeforeLaunch = [];
   let model = null;
@@ -27,9 +27,13 @@ export function createWatchState() {
     if (!isDeepEqual(nextViewModel, viewModel)) viewModel = nextViewModel;
   }
 
+  function isTapAccepted({ action }) {
+    return acceptTap(action, { viewModel, isAmbient: model?.device.getStatus().isAmbient });
+  }
+
   /** Returns whether event may have changed anything visible. */
   function routeEvent(event) {
-    if (event.type === 'tap' && !acceptTap(event.action, viewModel)) return false;
+    if (event.type === 'tap' && !isTapAccepted(event)) return false;
     if (model) return handleEvent(model, event);
     if (event.type !== 'launch') {
       eventsBeforeLaunch.push(event);
@@ -45,6 +49,7 @@ export function createWatchState() {
     clock.epochMs = Math.max(0, Math.round(event.epochMs));
     // Events that a host stamps on different threads can arrive slightly out of order.
     clock.monotonicMs = Math.max(clock.monotonicMs, Math.round(event.monotonicMs));
+    clock.utcOffsetMinutes = event.utcOffsetMinutes ?? clock.utcOffsetMinutes;
     if (routeEvent(event)) {
       model.runBackgroundWork();
       refreshViewModel();

@@ -3,7 +3,7 @@ import { listRallyWinners } from '../../factories/match.js';
 
 const TILE_NAME_BY_WINNER = { me: /^Point to me/, opp: /^Point to opponent/ };
 
-/** Longer than the 500 ms in which a second tap is ignored. */
+/** Longer than TAP_DEBOUNCE_MS. */
 const TAP_INTERVAL_MS = 1000;
 
 /** Returns functions that play on the preview's watch, whose screen is the locator watch. */
@@ -12,8 +12,12 @@ export function createWatchDriver(page, watch) {
     return page.evaluate((ms) => window.devices.watch.host.advanceTime(ms), durationMs);
   }
 
+  const getButton = (name) => watch.getByRole('button', { name, exact: true });
+
+  /** Taps the button `name`, through Pause for End in a match in progress. */
   async function tapWatch(name) {
-    const button = watch.getByRole('button', { name, exact: true });
+    if (name === 'End' && await getButton('Pause').isVisible()) await tapWatch('Pause');
+    const button = getButton(name);
     await button.waitFor();
     await advanceWatchTime(TAP_INTERVAL_MS);
     await button.click();

@@ -38,13 +38,56 @@ describe('home', () => {
   it('starts a drill of the picked shot', async () => {
     const watch = await launchWatch();
 
-    await watch.tapControls('openScreen:drill', 'startPractice:boast');
+    await watch.tapControls('openScreen:drill', 'selectDrillShot:boast', 'startDrill:forehand');
 
     expect((await watch.saveSession()).session).toMatchObject({ kind: 'practice', drillType: 'boast' });
   });
 });
 
+describe('full storage', () => {
+  async function launchWithFullStorage() {
+    const watch = await launchWatch();
+    watch.host.setStorageFull(true);
+    await watch.host.launchApp();
+    return watch;
+  }
+
+  it('is reported on home before play', async () => {
+    const watch = await launchWithFullStorage();
+
+    expect(watch.findBlock('notice').text).toBe('Watch storage is full');
+  });
+
+  it('is checked again on return to the foreground', async () => {
+    const watch = await launchWithFullStorage();
+    watch.host.setStorageFull(false);
+
+    watch.host.setPermission('motion', 'granted');
+    await watch.waitUntilIdle();
+
+    expect(watch.findBlock('storageFullAdvice')).toBeUndefined();
+  });
+
+  it('is reported on home after it filled during play', async () => {
+    const watch = await launchWatch();
+    watch.host.setStorageFull(true);
+
+    await watch.tapControls('startPractice', 'endSession', 'requestDiscard', 'discardSession');
+
+    expect(watch.findBlock('notice').text).toBe('Watch storage is full');
+  });
+});
+
 describe('match setup', () => {
+  it('keeps the first server while the format is changed', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('openScreen:matchSetup', 'setFirstServeOption:firstServer:opp');
+
+    await watch.tapControls('openScreen:format', 'openScreen:matchSetup', 'startMatch');
+
+    expect(watch.findControl('awardPoint:opp').isSelected).toBe(true);
+  });
+
   it('sets the first server and box', async () => {
     const watch = await launchWatch();
 
@@ -62,6 +105,7 @@ describe('match setup', () => {
     const watch = await launchWatch();
     await watch.tapControls(
       'openScreen:matchSetup',
+      'openScreen:format',
       'setFormatOption:bestOf:3',
       'setFormatOption:pointsToWin:15',
       'setFormatOption:restSeconds:120',
@@ -114,6 +158,25 @@ describe('permissions', () => {
 
     expect(watch.getPoints()).toEqual([1, 0]);
     expect(watch.listEffects('startSensors')).toEqual([]);
+  });
+
+  it('does not offer to keep score in a drill with motion denied', async () => {
+    const watch = await launchWatch();
+    watch.host.setPermission('motion', 'denied');
+
+    await watch.tapControls('openScreen:drill', 'selectDrillShot:boast', 'startDrill:forehand');
+
+    expect(watch.findControl('skipPermission').label).toBe('Just time it');
+  });
+
+  it('does not start after Back, when access is granted later', async () => {
+    const watch = await launchWatch();
+    watch.host.setPermission('motion', 'denied');
+    await watch.tapControls('startPractice', 'openScreen:home');
+
+    watch.host.setPermission('motion', 'granted');
+
+    expect(watch.getViewModel().screen).toBe('home');
   });
 
   it('starts when access is granted in settings', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { LAUNCH_EPOCH_MS, launchWatch, MINUTE_MS } from '../../../../test/factories/watch.js';
+import { launchWatch, MINUTE_MS } from '../../../../test/factories/watch.js';
 
 describe('ending a session', () => {
   it('stops the sensors', async () => {
@@ -48,9 +48,10 @@ describe('ending a session', () => {
     expect([...watch.host.files.keys()]).toEqual(['settings.json']);
   });
 
-  it('saves a summary that is left alone for an hour', async () => {
+  it.each(['pauseSession', 'endSession'])('saves a match an hour after %s', async (action) => {
     const watch = await launchWatch();
-    await watch.tapControls('startPractice', 'endSession');
+    await watch.startMatch([3, 2]);
+    await watch.tapControls(action);
 
     await watch.host.advanceTime(61 * MINUTE_MS);
 
@@ -83,10 +84,25 @@ describe('a failed save', () => {
     expect(payload.points).toHaveLength(5);
   });
 
-  it('is retried when left alone for an hour', async () => {
+  it('stops the workout and the ticks', async () => {
+    const { host } = await failToSaveMatch();
+
+    expect([host.getWorkoutState(), host.areTicksRunning()]).toEqual([null, false]);
+  });
+
+  it('leaves the workout to the phone after a retry', async () => {
     const watch = await failToSaveMatch();
 
-    await watch.host.advanceTime(61 * MINUTE_MS);
+    await watch.tapControls('saveSession');
+
+    expect(await watch.pullPayloads()).toMatchObject([{ session: { healthState: 'pending' } }]);
+  });
+
+  it('is retried on the first event after an hour', async () => {
+    const watch = await failToSaveMatch();
+    watch.host.skipTime(61 * MINUTE_MS);
+
+    watch.host.setAmbient(false);
 
     expect(await watch.pullPayloads()).toHaveLength(1);
   });
@@ -109,7 +125,7 @@ describe('15 idle minutes', () => {
     return watch;
   }
 
-  it('bring up a question', async () => {
+  it('open the idle prompt', async () => {
     const watch = await leaveMatchIdle();
 
     expect(watch.findBlock('title').text).toBe('Still playing?');
@@ -123,19 +139,20 @@ describe('15 idle minutes', () => {
     expect(session.endedAt).toBe(points.at(-1).scoredAt);
   });
 
-  it('are kept when the player goes on', async () => {
-    const watch = await leaveMatchIdle();
-    await watch.tapControls('resumeSession');
-
-    const { session } = await watch.saveSession();
-
-    expect(session.endedAt).toBeGreaterThan(LAUNCH_EPOCH_MS + 15 * MINUTE_MS);
-  });
-
-  it('end with the next swing', async () => {
+  it('are not ended by a single arm movement', async () => {
     const watch = await leaveMatchIdle();
 
     await watch.playSwings(1);
+    await watch.host.advanceTime(MINUTE_MS);
+    await watch.playSwings(1);
+
+    expect(watch.getViewModel().screen).toBe('idle');
+  });
+
+  it('end with two consecutive swings', async () => {
+    const watch = await leaveMatchIdle();
+
+    await watch.playSwings(2);
 
     expect(watch.getViewModel().screen).toBe('live');
   });
@@ -151,13 +168,81 @@ describe('a workout that another app ends', () => {
     expect(watch.listHaptics()).toEqual(['attention']);
   });
 
-  it('is reported, and play goes on', async () => {
+  it('restarts on Play On', async () => {
     const watch = await launchWatch({ platform: 'watchOs' });
     await watch.startMatch([3, 2]);
-
     watch.host.preemptWorkout();
-    await watch.tapControls('dismissPrompt');
 
-    expect(watch.getPoints()).toEqual([3, 2]);
+    await watch.tapControls('restartWorkout');
+
+    expect(watch.host.getWorkoutState()).toBe('running');
+  });
+
+  it('does not block scoring when the restart fails', async () => {
+    const watch = await launchWatch({
+      onEffect({ type }) {
+        if (type === 'startWorkout') throw new Error('Another app has a running workout');
+      },
+    });
+    await watch.startMatch();
+
+    await watch.tapControls('restartWorkout', 'awardPoint:me');
+
+    expect(watch.getPoints()).toEqual([1, 0]);
+  });
+});
+
+describe('the workout', () => {
+  it.each([
+    ['paused', ['pauseSession']],
+    ['paused', ['endSession']],
+    ['running', ['pauseSession', 'resumeSession']],
+    ['running', ['endSession', 'resumeSession']],
+  ])('is %s after %j', async (expectedState, actions) => {
+    const watch = await launchWatch();
+    await watch.startMatch();
+
+    await watch.tapControls(...actions);
+
+    expect(watch.host.getWorkoutState()).toBe(expectedState);
+  });
+});
+
+describe('a practice that is started by accident', () => {
+  async function leavePractice(minuteCount) {
+    const watch = await launchWatch({ platform: 'watchOs' });
+    await watch.tapControls('startPractice');
+    await watch.host.advanceTime(minuteCount * MINUTE_MS);
+    return watch;
+  }
+
+  it('leaves no session file when it is never answered', async () => {
+    const watch = await leavePractice(80);
+
+    expect([...watch.host.files.keys()]).toEqual(['settings.json']);
+  });
+
+  it('leaves no workout when it is never answered', async () => {
+    const { host } = await leavePractice(80);
+
+    expect([host.getWorkoutState(), host.writtenWorkouts]).toEqual([null, []]);
+  });
+
+  it('is stored by a tap on Save', async () => {
+    const watch = await leavePractice(20);
+
+    expect((await watch.saveSession()).session.kind).toBe('practice');
+  });
+
+  it('is stored by the automatic retry of a failed Save', async () => {
+    const watch = await leavePractice(20);
+    watch.host.setStorageFull(true);
+    await watch.saveSession();
+    watch.host.setStorageFull(false);
+    watch.host.skipTime(61 * MINUTE_MS);
+
+    watch.host.setAmbient(false);
+
+    expect(await watch.pullPayloads()).toHaveLength(1);
   });
 });

@@ -66,14 +66,14 @@ describe('haptics', () => {
     expect(watch.listHaptics()).toHaveLength(22);
   });
 
-  it('plays none when undo returns to a game point', async () => {
+  it('plays only the undo haptic when undo returns to a game point', async () => {
     const watch = await launchWatch();
     await watch.startMatch([10, 10]);
     watch.clearEffects();
 
     await watch.tapControls('undoPoint');
 
-    expect(watch.listHaptics()).toEqual([]);
+    expect(watch.listHaptics()).toEqual(['undo']);
   });
 });
 

@@ -1,91 +1,86 @@
+import { GRADING_VERSION } from '@tinless/core';
 import { parseSessionSetup } from '../storage/journalFormat.js';
 
-const PERMISSION_NAMES = ['motion', 'health'];
-const DEFAULT_FIRST_SERVE = { firstServer: 'me', firstBox: 'right' };
+const DEFAULT_MATCH_OPTIONS = { firstServer: 'me', firstBox: 'right', opponentName: null };
 
-/** Runs the screens before a session: home, its pickers, match setup and the permission checks. */
-export function createHomeFlow({
-  effects, device, settings, sessionFlow,
-}) {
+function getActivity({ matchSetup, drillType, drill }) {
+  return { kind: matchSetup ? 'match' : 'practice', drillType, drill };
+}
+
+/** Runs the screens before a session: home, its pickers and match setup. */
+export function createHomeFlow({ settings, permissionFlow, sessionFlow }) {
   let screen = 'home';
-  let firstServe = DEFAULT_FIRST_SERVE;
-  /** The session that waits for permissions, or null. */
-  let pendingStart = null;
+  let matchOptions = DEFAULT_MATCH_OPTIONS;
+  /** What the nextPlayer screen starts: `{ kind, drillType, drill }`. */
+  let nextActivity = null;
 
   function openScreen(nextScreen) {
     screen = nextScreen;
-    firstServe = DEFAULT_FIRST_SERVE;
-    pendingStart = null;
+    if (screen === 'home') matchOptions = DEFAULT_MATCH_OPTIONS;
+    permissionFlow.cancelRequest();
   }
 
-  /** Returns `{ name, status }` of the first permission that holds up the start, if any. */
-  function findMissingPermission() {
-    return PERMISSION_NAMES
-      .filter((name) => !pendingStart.skippedNames.includes(name))
-      .map((name) => ({ name, status: device.getStatus().permissions[name] }))
-      // A watch with no health service has nothing to allow, and loses no swing.
-      .filter(({ name, status }) => !(name === 'health' && status === 'unavailable'))
-      .find(({ status }) => status !== 'granted');
+  function updateMatchOptions(changes) {
+    matchOptions = { ...matchOptions, ...changes };
   }
 
-  function requestPermission(name, onAnswered) {
-    const start = pendingStart;
-    start.requestedNames.push(name);
-    start.isPrompting = true;
-    effects.requestEffect('requestPermission', { permission: name }, ({ value }) => {
-      const { permissions } = device.getStatus();
-      device.updateStatus({ permissions: { ...permissions, [name]: value?.status ?? 'undetermined' } });
-      start.isPrompting = false;
-      onAnswered();
-    });
-  }
-
-  /** Starts the pending session once each permission is granted or skipped. */
-  function recheckPermissions() {
-    if (!pendingStart || pendingStart.isPrompting) return;
-    const permission = findMissingPermission();
-    if (!permission) {
-      settings.markSessionStarted();
-      sessionFlow.startSession(pendingStart.setup);
-      openScreen('home');
-    } else if (permission.status === 'undetermined' && !pendingStart.requestedNames.includes(permission.name)) {
-      requestPermission(permission.name, recheckPermissions);
-    } else {
-      pendingStart.shownPermission = permission;
-    }
-  }
-
-  function requestStart({ kind, drillType }, { uuid, utcOffsetMinutes }) {
-    if (pendingStart) return;
+  function startSession({ kind, drillType = null, drill = null }, { uuid, utcOffsetMinutes }) {
     const profile = settings.getSelectedProfile();
+    const { opponentName, ...firstServe } = matchOptions;
     const format = settings.getSettings().matchFormat;
     const setup = parseSessionSetup({
       sessionId: uuid,
       profileId: profile.id,
       skillLevel: profile.skillLevel,
+      gradingVersion: GRADING_VERSION,
       drillType,
+      drill,
+      opponentName,
       utcOffsetMinutes,
       matchSetup: kind === 'match' ? { ...firstServe, format } : null,
     });
-    pendingStart = {
-      setup, requestedNames: [], skippedNames: [], isPrompting: false, shownPermission: null,
-    };
-    recheckPermissions();
+    settings.markSessionStarted();
+    sessionFlow.startSession(setup);
+    openScreen('home');
   }
 
-  function skipPermission() {
-    pendingStart.skippedNames.push(pendingStart.shownPermission.name);
-    recheckPermissions();
+  /** Starts activity, `{ kind, drillType, drill }`, once permissions are granted or skipped. */
+  function requestStart(activity, tap) {
+    const request = { names: ['motion', 'health'], kind: activity.kind };
+    permissionFlow.requirePermissions(request, () => startSession(activity, tap));
+  }
+
+  /**
+   * Repeats the session that had setup. A practice starts at once. A match returns to its setup,
+   * through the opponent picker if it had a named opponent.
+   */
+  function repeatSession(setup, tap) {
+    if (setup.matchSetup) {
+      updateMatchOptions({ opponentName: setup.opponentName });
+      openScreen(setup.opponentName ? 'opponent' : 'matchSetup');
+    } else {
+      startSession(getActivity(setup), tap);
+    }
+  }
+
+  function openNextPlayer(setup) {
+    nextActivity = getActivity(setup);
+    openScreen('nextPlayer');
+  }
+
+  function startNextPlayer(profileId, tap) {
+    settings.selectProfile(profileId);
+    startSession(nextActivity, tap);
   }
 
   return {
-    getScreen: () => (pendingStart?.shownPermission ? 'permission' : screen),
-    getShownPermission: () => pendingStart.shownPermission,
-    getFirstServe: () => firstServe,
-    updateFirstServe: (changes) => { firstServe = { ...firstServe, ...changes }; },
+    getScreen: () => screen,
+    getMatchOptions: () => matchOptions,
+    updateMatchOptions,
     openScreen,
     requestStart,
-    recheckPermissions,
-    skipPermission,
+    repeatSession,
+    openNextPlayer,
+    startNextPlayer,
   };
 }

@@ -1,180 +1,81 @@
-import { createRecording } from '../session/recording.js';
+import { storeTipDrill } from '../drills/index.js';
 import { recoverStoredSessions } from '../session/recovery.js';
-import { createSessionReport } from '../session/report.js';
-import { IDLE_TIMEOUT_MS, startSessionLog } from '../session/sessionLog.js';
+import { startSessionLog } from '../session/sessionLog.js';
+import { createOpenSession } from './openSession.js';
 
-/** A session left on one of these screens is saved, so that its workout stops using battery. */
-const UNATTENDED_SCREENS = ['idle', 'summary', 'confirmDiscard', 'saveFailed', 'resume'];
-const UNATTENDED_TIMEOUT_MS = 60 * 60000;
-
-/** Runs a session from its start or recovery, through play and the summary, to Save or Discard. */
+/** Holds the sessions that are neither saved nor discarded. The first of them is on screen. */
 export function createSessionFlow(files, services) {
   const {
-    effects, clock, device, styles, finalizer,
+    device, finalizer, settings, storageCheck, workout,
   } = services;
-  const { interruptedLogs, unreadableCount } = recoverStoredSessions(files, services);
-  let log = interruptedLogs.shift() ?? null;
-  /** Set during play. */
-  let recording = null;
-  /** Set from End until Resume. */
-  let report = null;
-  /** A screen shown over the session's own: idle, workoutEnded, confirmDiscard or saveFailed. */
-  let prompt = null;
-  /** False for a recovered session until it is resumed. */
-  let isOpen = false;
-  let isSaving = false;
-  let unattendedSinceMs = clock.monotonicMs;
-  /** The interrupted session whose workout outlived the crash, or null. */
-  let recoveredWorkoutSessionId = null;
+  const { savedLogs, interruptedLogs, unreadableCount } = recoverStoredSessions(files, services);
+  const sessions = [];
+  /** What home says about the last closed session: 'scoreUncertain', 'autosaved' or null. */
+  let notice = savedLogs.some((log) => log.data.isScoreUncertain) ? 'scoreUncertain' : null;
 
-  function setPrompt(nextPrompt) {
-    prompt = nextPrompt;
-    unattendedSinceMs = clock.monotonicMs;
+  const getSession = () => sessions[0] ?? null;
+  const findSession = (sessionId) => sessions.find(({ log }) => log.sessionId === sessionId);
+
+  function closeSession(log, { report, isAutomatic }) {
+    sessions.splice(sessions.indexOf(findSession(log.sessionId)), 1);
+    if (log.journal.hasFailed()) storageCheck.checkFreeSpace();
+    if (!report) return;
+    finalizer.addSession(log, report);
+    storeTipDrill(settings, log.data.setup.profileId, report.tips);
+    if (log.data.isScoreUncertain) notice = 'scoreUncertain';
+    else if (isAutomatic) notice ??= 'autosaved';
   }
 
-  function getScreen() {
-    if (!log) return null;
-    if (isSaving) return 'saving';
-    if (prompt) return prompt;
-    if (recording) return 'live';
-    return report ? 'summary' : 'resume';
-  }
-
-  /** Marks the session while the battery is critical, so that the next launch saves it. */
-  function syncAutosave() {
-    const isAutosaved = device.isBatteryCritical();
-    if (isOpen && !isSaving && isAutosaved !== log.data.isAutosaved) {
-      log.commitEntry('autosave', { isAutosaved });
-    }
-  }
-
-  function handleWorkoutEnded(sessionId) {
-    if (sessionId === recoveredWorkoutSessionId) recoveredWorkoutSessionId = null;
-    if (!recording || prompt || sessionId !== log.sessionId) return;
-    setPrompt('workoutEnded');
-    effects.playHaptic('attention');
-  }
-
-  /** A student's session also runs a workout, which keeps the sensors on with the wrist down. */
-  function startWorkout({ sessionId }) {
-    effects.requestEffect('startWorkout', { sessionId }, ({ isSuccess }) => {
-      const isFailureExpected = device.getStatus().permissions.health !== 'granted';
-      if (!isSuccess && !isFailureExpected) handleWorkoutEnded(sessionId);
-    });
-  }
-
-  function startRecording() {
-    if (!isOpen) startWorkout(log);
-    recording ??= createRecording(log, styles.getPlayerStyle(log.data.setup.profileId), effects);
-    report = null;
-    prompt = null;
-    isOpen = true;
-    syncAutosave();
+  function addSession(log) {
+    sessions.push(createOpenSession(log, services, (result) => closeSession(log, result)));
   }
 
   function startSession(setup) {
-    log = startSessionLog(setup, services);
-    startRecording();
+    notice = null;
+    addSession(startSessionLog(setup, services));
+    getSession().startPlay();
   }
 
-  function resumeSession() {
-    if (!isOpen) log.startClock();
-    log.commitEntry('resume');
-    startRecording();
-  }
-
-  function endSession() {
-    recording.swingRecorder.flushSamples();
-    log.commitEntry('end', { endedAt: log.getEndTimeMs() });
-    report = createSessionReport(log.data, styles.getPlayerStyle(log.data.setup.profileId));
-    recording = null;
-    setPrompt(null);
-  }
-
-  function closeSession() {
-    log = interruptedLogs.shift() ?? null;
-    report = null;
-    isOpen = false;
-    setPrompt(null);
-  }
-
-  function saveSession() {
-    isSaving = true;
-    finalizer.commitSaveEntry(log, ({ isSuccess }) => {
-      isSaving = false;
-      effects.playHaptic(isSuccess ? 'saved' : 'attention');
-      if (isSuccess) {
-        finalizer.addSession(log, report);
-        closeSession();
-      } else {
-        setPrompt('saveFailed');
-      }
-    });
-  }
-
-  function discardSession() {
-    log.journal.deleteJournal();
-    effects.requestEffect('discardWorkout', { sessionId: log.sessionId });
-    closeSession();
-  }
-
-  function hasSession(sessionId) {
-    return [log, ...interruptedLogs].some((candidate) => candidate?.sessionId === sessionId);
-  }
-
-  function handleWorkoutRecovered(sessionId = null) {
-    if (hasSession(sessionId)) recoveredWorkoutSessionId = sessionId;
-    else if (!finalizer.hasSession(sessionId)) effects.requestEffect('discardWorkout', { sessionId });
-  }
-
-  /** Asks whether play has ended. Returns whether it did. */
-  function promptIfIdle() {
-    if (!recording || prompt === 'idle' || log.getIdleMs() < IDLE_TIMEOUT_MS) return false;
-    setPrompt('idle');
-    effects.playHaptic('attention');
-    return true;
-  }
-
-  /** Saves a session whose screen has gone unanswered. Returns whether it did. */
-  function saveIfUnattended() {
-    const isTimedOut = clock.monotonicMs - unattendedSinceMs >= UNATTENDED_TIMEOUT_MS;
-    if (!isTimedOut || !UNATTENDED_SCREENS.includes(getScreen())) return false;
-    if (recording) endSession();
-    saveSession();
-    return true;
+  /** Returns whether a timeout changed any session. */
+  function checkTimeouts() {
+    return [...sessions].map((session) => session.checkTimeouts()).includes(true);
   }
 
   function handleTick() {
-    const hasRecordingChanged = recording?.checkDeadlines() ?? false;
-    return promptIfIdle() || saveIfUnattended() || hasRecordingChanged;
+    const hasRecordingChanged = getSession()?.checkDeadlines() ?? false;
+    return checkTimeouts() || hasRecordingChanged;
   }
 
-  function handleMotion(samples) {
-    const hasNewSwing = recording?.swingRecorder.pushSamples(samples) ?? false;
-    if (hasNewSwing && prompt === 'idle') prompt = null;
-    return hasNewSwing;
+  /** Journals a change in whether motion is sensed, which decides what counts as idle time. */
+  function logMotionStatus() {
+    if (!getSession()?.isPlaying()) return;
+    const { log } = getSession();
+    const isMotionOn = device.canSenseMotion();
+    if (isMotionOn !== log.data.isMotionOn) log.commitEntry('motion', { isMotionOn });
   }
+
+  function handleWorkoutRecovered(sessionId = null) {
+    const session = findSession(sessionId);
+    if (session) session.handleWorkoutRecovered();
+    else if (!finalizer.hasSession(sessionId)) workout.discardWorkout(sessionId);
+  }
+
+  interruptedLogs.forEach(addSession);
 
   return {
-    getScreen,
-    getLog: () => log,
-    getRecording: () => recording,
-    getReport: () => report,
+    getSession,
+    getRecording: () => getSession()?.getRecording() ?? null,
+    getLog: () => getSession()?.log ?? null,
+    getNotice: () => notice,
     countUnreadableSessions: () => unreadableCount,
-    isSessionOpen: () => isOpen || hasSession(recoveredWorkoutSessionId),
-    isRecording: () => recording !== null,
+    hasActiveSession: () => sessions.some((session) => session.isActive()),
+    isPlaying: () => getSession()?.isPlaying() ?? false,
     startSession,
-    resumeSession,
-    endSession,
-    saveSession,
-    discardSession,
-    requestDiscard: () => setPrompt('confirmDiscard'),
-    dismissPrompt: () => setPrompt(null),
-    syncAutosave,
+    checkTimeouts,
+    logMotionStatus,
     handleTick,
-    handleMotion,
-    handleHeartRate: (reading) => recording?.vitals.recordHeartRate(reading) ?? false,
-    handleWorkoutEnded,
+    handleMotion: (samples) => getSession()?.handleMotion(samples) ?? false,
+    handleWorkoutEnded: (sessionId) => findSession(sessionId)?.handleWorkoutEnded(),
     handleWorkoutRecovered,
   };
 }

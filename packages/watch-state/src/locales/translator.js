@@ -1,5 +1,7 @@
 import { CORE_TRANSLATIONS } from '@tinless/core';
 import { createInstance } from 'i18next';
+import drill from './en/drill.js';
+import privacy from './en/privacy.js';
 import watch from './en/watch.js';
 
 const MAX_CACHED_TEXT_COUNT = 2000;
@@ -11,7 +13,11 @@ export function createTranslator() {
     lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'watch',
-    resources: { en: { ...CORE_TRANSLATIONS.en, watch } },
+    resources: {
+      en: {
+        ...CORE_TRANSLATIONS.en, drill, privacy, watch,
+      },
+    },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -1,4 +1,4 @@
-import { createStyleContribution, OWNER_PROFILE_ID } from '@tinless/core';
+import { createStyleContribution } from '@tinless/core';
 import { createPayload } from './payload.js';
 import { createSessionReport } from './report.js';
 
@@ -9,7 +9,7 @@ const RETRY_INTERVAL_MS = 60000;
  * style, then the payload. Every step can be repeated after a failure or a crash.
  */
 export function createFinalizer({
-  effects, clock, t, device, settings, styles, outbox,
+  effects, clock, t, settings, styles, outbox,
 }) {
   /** Each job is `{ log, report, isWorkoutClosed }`. */
   const jobs = [];
@@ -25,7 +25,7 @@ export function createFinalizer({
   }
 
   function writeSession(job, onResult) {
-    const { swings, setup: { drillType, gradingVersion = 1 } } = job.log.data;
+    const { swings, setup: { drillType, gradingVersion } } = job.log.data;
     if (swings.length === 0) {
       writePayload(job, null, onResult);
       return;
@@ -66,13 +66,6 @@ export function createFinalizer({
     }
   }
 
-  /** Marks a session as saved in its journal, then calls onResult({ isSuccess }). */
-  function commitSaveEntry(log, onResult = null) {
-    const isOwner = log.data.setup.profileId === OWNER_PROFILE_ID;
-    const shouldWriteWorkout = isOwner && device.getStatus().permissions.health !== 'denied';
-    log.commitEntry('save', { endedAt: log.getEndTimeMs(), shouldWriteWorkout }, onResult);
-  }
-
   /** Takes over a session whose log has a save entry. shownReport is its summary's, if any. */
   function addSession(log, shownReport = null) {
     const playerStyle = styles.getPlayerStyle(log.data.setup.profileId);
@@ -90,7 +83,6 @@ export function createFinalizer({
   }
 
   return {
-    commitSaveEntry,
     addSession,
     retryDueSessions,
     retryFailedSessions: runNextJob,

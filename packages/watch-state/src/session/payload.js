@@ -1,30 +1,38 @@
 import {
   createMatchRows, formatTip, getRoundedMean, SESSION_LIMITS, TRANSFER_SCHEMA_VERSION,
 } from '@tinless/core';
+import { MAX_KILOCALORIES } from '../storage/journalFormat.js';
 
 const BPM_INDEX = 1;
-const NO_MATCH_ROWS = { matchResult: null, games: [], points: [] };
 
-/** Averages runs of consecutive [timeMs, bpm] samples, to fit the session limit. */
+/** A host delivers a workout's last calorie total within this time after it is paused. */
+const CALORIE_DELAY_MS = 5000;
+
+const NO_MATCH_ROWS = {
+  matchFormat: null, matchResult: null, retiredPlayer: null, games: [], points: [],
+};
+
+/** Keeps every nth sample to fit the session limit. Averaging would blend values across a gap. */
 function downsampleHeartRate(samples) {
-  const runLength = Math.ceil(samples.length / SESSION_LIMITS.heartRateSampleCount);
-  if (runLength <= 1) return samples;
-  return Array.from({ length: Math.ceil(samples.length / runLength) }, (_, runIndex) => {
-    const run = samples.slice(runIndex * runLength, (runIndex + 1) * runLength);
-    const [[firstTimeMs]] = run;
-    return [firstTimeMs, getRoundedMean(run, BPM_INDEX)];
-  });
+  const step = Math.ceil(samples.length / SESSION_LIMITS.heartRateSampleCount);
+  return samples.filter((_, index) => index % step === 0);
 }
 
-/** Leaves out what was measured after endedAt, which precedes any idle time. */
+/** Returns the `[timeMs, value]` samples within playIntervals, each extended by delayMs. */
+function listPlayedSamples(samples, playIntervals, delayMs = 0) {
+  return samples.filter(([timeMs]) => (
+    playIntervals.some(([startMs, endMs]) => timeMs >= startMs && timeMs <= endMs + delayMs)
+  ));
+}
+
 function summarizeVitals(data) {
-  const isDuringPlay = ([timeMs]) => timeMs <= data.endedAt;
-  const heartRateSamples = data.heartRateSamples.filter(isDuringPlay);
-  const [, calories = null] = data.calorieSamples.filter(isDuringPlay).pop() ?? [];
+  const heartRateSamples = listPlayedSamples(data.heartRateSamples, data.playIntervals);
+  const calories = listPlayedSamples(data.calorieSamples, data.playIntervals, CALORIE_DELAY_MS)
+    .reduce((total, [, kilocalories]) => total + kilocalories, 0);
   return {
     avgHeartRate: getRoundedMean(heartRateSamples, BPM_INDEX),
     heartRateSamples: downsampleHeartRate(heartRateSamples),
-    calories,
+    calories: calories > 0 ? Math.min(calories, MAX_KILOCALORIES) : null,
   };
 }
 
@@ -33,7 +41,7 @@ function getHealthState({ writtenWorkout, shouldWriteWorkout }) {
   return shouldWriteWorkout ? 'pending' : 'skipped';
 }
 
-function createSessionRow(data, summary, matchResult) {
+function createSessionRow(data, summary, t) {
   const { setup } = data;
   return {
     id: setup.sessionId,
@@ -41,47 +49,46 @@ function createSessionRow(data, summary, matchResult) {
     kind: data.match ? 'match' : 'practice',
     startedAt: data.startedAt,
     endedAt: data.endedAt,
-    playIntervals: [[data.startedAt, data.endedAt]],
+    playIntervals: data.playIntervals,
     utcOffsetMinutes: setup.utcOffsetMinutes,
     skillLevel: setup.skillLevel,
-    gradingVersion: 1,
+    gradingVersion: setup.gradingVersion,
     qualityScore: summary.qualityScore,
     avgSpeed: summary.avgSpeed,
     consistency: summary.consistency,
     ...summarizeVitals(data),
     healthWorkoutId: data.writtenWorkout?.workoutId ?? null,
     healthState: getHealthState(data),
-    matchFormat: data.match?.format ?? null,
-    matchResult,
-    retiredPlayer: null,
     drillType: setup.drillType,
-    drill: null,
-    opponentName: null,
-    notes: '',
+    drill: setup.drill,
+    opponentName: setup.opponentName,
+    notes: data.isScoreUncertain ? t('scoreUncertainNote') : '',
     syncState: 'pending',
   };
 }
 
 /** Returns what the phone receives for a saved session, in the shape of sessionPayloadSchema. */
 export function createPayload({
-  data, report, profile, baselines, tipFormat,
+  data, report, profile, styleContribution, tipFormat,
 }) {
   const { sessionId } = data.setup;
-  const matchRows = data.match ? createMatchRows(data.match, sessionId) : NO_MATCH_ROWS;
+  const { games, points, ...matchFields } = data.match
+    ? createMatchRows(data.match, sessionId)
+    : NO_MATCH_ROWS;
   return {
     schemaVersion: TRANSFER_SCHEMA_VERSION,
     profileState: {
       skillLevel: profile.skillLevel,
       skillLevelUpdatedAt: profile.skillLevelUpdatedAt,
       styleResetAt: profile.styleResetAt,
-      baselines,
     },
-    session: createSessionRow(data, report.summary, matchRows.matchResult),
+    styleContribution,
+    session: { ...createSessionRow(data, report.summary, tipFormat.t), ...matchFields },
     swings: data.swings.map(({ learningData, ...swing }, index) => ({
       id: `${sessionId}-s${index + 1}`, sessionId, ...swing,
     })),
-    games: matchRows.games,
-    points: matchRows.points,
+    games,
+    points,
     tips: report.tips.map((tip, index) => ({
       id: `${sessionId}-t${index + 1}`, sessionId, text: formatTip(tip, tipFormat).body, ...tip,
     })),

@@ -1,34 +1,42 @@
 import { listJournalFiles } from '../storage/fileNames.js';
-import { decodeEntries, isEmptyJournal } from '../storage/journalFormat.js';
+import { decodeJournal, isEmptyJournal } from '../storage/journalFormat.js';
 import { openSessionLog } from './sessionLog.js';
 
 /**
- * Returns the logs of the sessions that never reached the outbox, oldest first, and the number of
- * journals that cannot be read. Those are left as they are, for a later version.
+ * Returns the logs of the sessions that are not in the outbox, oldest first, and the number of
+ * journals that cannot be read. Those files are kept, for a later launch or version.
  */
-function readUnfinishedSessions(files, services) {
-  const journals = listJournalFiles(files)
+function readJournals(files, services) {
+  const journalFiles = listJournalFiles(files)
     .filter(({ sessionId }) => !services.outbox.hasSession(sessionId))
-    .map(({ sessionId, text = null }) => ({ sessionId, text, entries: decodeEntries(text ?? '') }));
-  const logs = journals
-    .filter(({ entries }) => entries)
-    .map(({ sessionId, entries }) => openSessionLog(sessionId, entries, services))
+    .map(({ sessionId, text = null }) => ({ sessionId, text, content: decodeJournal(text ?? '') }));
+  const logs = journalFiles
+    .filter(({ content }) => content)
+    .map(({ sessionId, content }) => openSessionLog(sessionId, content, services))
     .sort((first, second) => first.data.startedAt - second.data.startedAt);
-  const unreadableJournals = journals
-    .filter(({ entries, text }) => !entries && (text === null || !isEmptyJournal(text)));
-  return { logs, unreadableCount: unreadableJournals.length };
+  const unreadableFiles = journalFiles
+    .filter(({ content, text }) => !content && (text === null || !isEmptyJournal(text)));
+  return { logs, unreadableCount: unreadableFiles.length };
 }
 
 /**
- * Completes each session that was saved or autosaved. Returns the logs of the others, which the
- * player must resume, save or discard, and the number of unreadable journals.
+ * Completes each interrupted save and discard. Returns the logs of the saved sessions, the logs of
+ * the sessions that were interrupted before either, and the number of unreadable journals.
  */
 export function recoverStoredSessions(files, services) {
-  const { finalizer } = services;
-  const { logs, unreadableCount } = readUnfinishedSessions(files, services);
-  logs.forEach((log) => {
-    if (log.data.isAutosaved && !log.data.isSaved) finalizer.commitSaveEntry(log);
-    if (log.data.isSaved) finalizer.addSession(log);
-  });
-  return { interruptedLogs: logs.filter((log) => !log.data.isSaved), unreadableCount };
+  const { logs, unreadableCount } = readJournals(files, services);
+  const savedLogs = [];
+  const interruptedLogs = [];
+  for (const log of logs) {
+    if (log.data.isDiscarded) {
+      log.journal.deleteJournal();
+    } else if (log.data.isSaved) {
+      services.finalizer.addSession(log);
+      savedLogs.push(log);
+    } else {
+      log.addEntry('end', { endedAt: log.getEndTimeMs() });
+      interruptedLogs.push(log);
+    }
+  }
+  return { savedLogs, interruptedLogs, unreadableCount };
 }

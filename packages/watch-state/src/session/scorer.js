@@ -3,22 +3,31 @@ import { canUndoPoint, getOppositeBox, SESSION_LIMITS } from '@tinless/core';
 const REST_WARNING_MS = 15000;
 const POINT_HAPTIC_BY_WINNER = { me: 'pointMe', opp: 'pointOpp' };
 
-/** Returns one haptic for a point, because a second would interrupt the first. */
-function selectPointHaptic(matchState) {
-  if (matchState.winner) return 'matchOver';
-  if (matchState.restEndsAt !== null) return 'gameOver';
-  return matchState.alert?.kind ?? POINT_HAPTIC_BY_WINNER[matchState.lastPoint.winner];
+/** Returns one haptic for lastPoint, because a second haptic would interrupt the first. */
+function selectPointHaptic({
+  winner, alert, lastPoint, gameEndingPoint,
+}) {
+  if (winner) return 'matchOver';
+  if (lastPoint === gameEndingPoint) return 'gameOver';
+  return alert?.kind ?? POINT_HAPTIC_BY_WINNER[lastPoint.winner] ?? null;
 }
 
-/** Turns score taps into checkpointed entries, with their haptics and those of the rest timer. */
+/** Commits score changes to log, and plays their haptics and those of the rest timer. */
 export function createScorer(log, effects) {
   const { data } = log;
   let lastRestCheckMs = log.getTimeMs();
 
-  function awardPoint(winner) {
+  /** Commits a journal entry that appends to the point log. */
+  function commitPoint(type, fields) {
     if (data.match.points.length >= SESSION_LIMITS.pointCount) return;
-    log.commitEntry('point', { winner });
-    effects.playHaptic(selectPointHaptic(data.matchState));
+    log.commitEntry(type, fields);
+    const haptic = selectPointHaptic(data.matchState);
+    if (haptic) effects.playHaptic(haptic);
+  }
+
+  function undoPoint() {
+    log.commitEntry('undo');
+    effects.playHaptic('undo');
   }
 
   function canUndo() {
@@ -45,9 +54,11 @@ export function createScorer(log, effects) {
   }
 
   return {
-    awardPoint,
+    awardPoint: (winner) => commitPoint('point', { winner }),
+    setScore: (score) => commitPoint('setScore', score),
+    setFormat: (format) => commitPoint('format', { format }),
     canUndo,
-    undoPoint: () => log.commitEntry('undo'),
+    undoPoint,
     switchBox: () => log.commitEntry('box', { box: getOppositeBox(data.matchState.box) }),
     getRestRemainingMs,
     checkRestDeadlines,

@@ -1,68 +1,108 @@
 import {
-  awardPoint, createMatch, getMatchState, setServiceBox, undoPoint,
+  awardPoint, createMatch, getMatchState, setFormat, setScore, setServiceBox, undoPoint,
 } from '@tinless/core';
-import { MAX_KILOCALORIES } from '../storage/journalFormat.js';
+import isDeepEqual from 'fast-deep-equal';
+import { getActivityChanges, getEndChanges } from './playTime.js';
+import { createScoreCheckpoint, restoreScore } from './scoreCheckpoint.js';
 
-const ACTIVITY_ENTRY_TYPES = ['start', 'resume', 'swing', 'point', 'undo', 'box'];
-
-/** Returns a session's data, with the one function that changes it, live and on replay alike. */
-export function createSessionData() {
-  const data = {
+function createInitialData() {
+  return {
     setup: null,
     startedAt: 0,
+    /** null during play. */
+    endedAt: 0,
+    playIntervals: [],
     lastEntryAt: 0,
     lastActivityAt: 0,
-    endedAt: null,
+    isMotionOn: true,
+    hasMotionBeenOff: false,
     match: null,
     matchState: null,
+    isScoreUncertain: false,
     swings: [],
+    nextSetTimesMs: [],
+    /** `[timeMs, bpm]`. */
     heartRateSamples: [],
+    /** `[timeMs, kilocalories since the previous sample]`. */
     calorieSamples: [],
-    calories: 0,
     workoutCalories: 0,
-    isAutosaved: false,
     isSaved: false,
+    isDiscarded: false,
     shouldWriteWorkout: false,
     writtenWorkout: null,
   };
+}
 
-  function setMatch(match) {
-    Object.assign(data, { match, matchState: getMatchState(match) });
+/** Returns a session's data and applyEntry, which changes it for live and stored entries alike. */
+export function createSessionData() {
+  const data = createInitialData();
+  const updateData = (changes) => Object.assign(data, changes);
+  const recordActivity = (timeMs) => updateData(getActivityChanges(data, timeMs));
+
+  function setMatch(match, timeMs) {
+    updateData({ match, matchState: getMatchState(match) });
+    recordActivity(timeMs);
   }
 
-  /** A total below the previous one comes from a new workout, started after a restart. */
-  function addCalories({ kilocalories, timeMs }) {
-    const isSameWorkout = kilocalories >= data.workoutCalories;
-    const increase = isSameWorkout ? kilocalories - data.workoutCalories : kilocalories;
-    data.calories = Math.min(data.calories + increase, MAX_KILOCALORIES);
-    data.workoutCalories = kilocalories;
-    data.calorieSamples.push([timeMs, data.calories]);
+  function setMotion(isMotionOn) {
+    updateData({ isMotionOn, hasMotionBeenOff: data.hasMotionBeenOff || !isMotionOn });
   }
 
   const entryHandlers = {
-    start: ({ setup, timeMs }) => {
-      Object.assign(data, { setup, startedAt: timeMs });
-      if (setup.matchSetup) setMatch(createMatch(setup.matchSetup));
+    start({ setup, isMotionOn, timeMs }) {
+      updateData({ setup, startedAt: timeMs });
+      setMotion(isMotionOn);
+      recordActivity(timeMs);
+      if (setup.matchSetup) setMatch(createMatch(setup.matchSetup), timeMs);
     },
-    point: ({ winner, timeMs }) => setMatch(awardPoint(data.match, winner, timeMs)),
-    undo: ({ timeMs }) => setMatch(undoPoint(data.match, timeMs)),
-    box: ({ box }) => setMatch(setServiceBox(data.match, box)),
-    swing: ({ swing }) => data.swings.push(swing),
+    point: ({ winner, timeMs }) => setMatch(awardPoint(data.match, winner, timeMs), timeMs),
+    undo: ({ timeMs }) => setMatch(undoPoint(data.match, timeMs), timeMs),
+    box: ({ box, timeMs }) => setMatch(setServiceBox(data.match, box), timeMs),
+    setScore({ timeMs, ...score }) {
+      setMatch(setScore(data.match, score, timeMs), timeMs);
+      data.isScoreUncertain = false;
+    },
+    format: ({ format, timeMs }) => setMatch(setFormat(data.match, format, timeMs), timeMs),
+    checkpoint({ score, timeMs }) {
+      if (!score || isDeepEqual(score, createScoreCheckpoint(data.matchState))) return;
+      setMatch(restoreScore(data.match, score, timeMs), timeMs);
+    },
+    swing({ swing }) {
+      data.swings.push(swing);
+      recordActivity(swing.t);
+      setMotion(true);
+    },
+    nextSet({ timeMs }) {
+      data.nextSetTimesMs.push(timeMs);
+      recordActivity(timeMs);
+    },
+    motion({ isMotionOn, timeMs }) {
+      // The time up to this entry is judged by the previous value of isMotionOn.
+      if (!data.match) recordActivity(timeMs);
+      setMotion(isMotionOn);
+    },
     heartRate: ({ sampledAt, bpm }) => data.heartRateSamples.push([sampledAt, bpm]),
-    calories: addCalories,
-    resume: () => Object.assign(data, { endedAt: null, isSaved: false }),
-    end: ({ endedAt }) => Object.assign(data, { endedAt }),
-    autosave: ({ isAutosaved }) => Object.assign(data, { isAutosaved }),
-    save: ({ endedAt, shouldWriteWorkout }) => {
-      Object.assign(data, { endedAt, shouldWriteWorkout, isSaved: true });
+    calories({ kilocalories, timeMs }) {
+      // A total below the previous one comes from a restarted workout.
+      const previousKilocalories = kilocalories >= data.workoutCalories ? data.workoutCalories : 0;
+      data.calorieSamples.push([timeMs, kilocalories - previousKilocalories]);
+      data.workoutCalories = kilocalories;
     },
-    workout: ({ workoutId }) => Object.assign(data, { writtenWorkout: { workoutId } }),
+    resume({ timeMs }) {
+      data.isSaved = false;
+      recordActivity(timeMs);
+    },
+    end: ({ endedAt }) => updateData(getEndChanges(data, endedAt)),
+    save({ endedAt, shouldWriteWorkout }) {
+      updateData({ ...getEndChanges(data, endedAt), shouldWriteWorkout, isSaved: true });
+    },
+    discard: () => updateData({ isDiscarded: true }),
+    workout: ({ workoutId }) => updateData({ writtenWorkout: { workoutId } }),
   };
 
   function applyEntry(entry) {
     entryHandlers[entry.type](entry);
     data.lastEntryAt = entry.timeMs;
-    if (ACTIVITY_ENTRY_TYPES.includes(entry.type)) data.lastActivityAt = entry.timeMs;
   }
 
   return { data, applyEntry };

@@ -1,41 +1,27 @@
 import { createJournal } from '../storage/journal.js';
-import { journalFormat } from '../storage/journalFormat.js';
+import { getPlayEndMs } from './playTime.js';
+import { createScoreCheckpoint } from './scoreCheckpoint.js';
 import { createSessionData } from './sessionData.js';
 
-export const IDLE_TIMEOUT_MS = 15 * 60000;
-
-/** Bounds the time that a restart adds to a session, in case the wall clock changed meanwhile. */
-const MAX_RESTART_GAP_MS = 60 * 60000;
-
 /**
- * Returns a session rebuilt from storedEntries: its data, its journal and its clock. The clock is
- * epoch time that advances with the monotonic clock, so a wall-clock change does not affect it.
+ * Returns the data, journal and clock of a session, rebuilt from the result of decodeJournal. The
+ * clock is epoch time that advances with the monotonic clock, so it ignores wall-clock changes.
  */
-export function openSessionLog(sessionId, storedEntries, { effects, clock }) {
+export function openSessionLog(sessionId, { entries, hasVersion1Gap }, { effects, clock }) {
   const { data, applyEntry } = createSessionData();
-  const lastStoredEntry = storedEntries[storedEntries.length - 1];
-  const journal = createJournal(sessionId, lastStoredEntry?.seq ?? 0, effects);
+  const journal = createJournal(sessionId, entries.at(-1)?.seq ?? 0, effects);
   let clockOffsetMs = null;
-  storedEntries.forEach(applyEntry);
+  data.isScoreUncertain = hasVersion1Gap && entries[0].setup.matchSetup !== null;
+  entries.forEach(applyEntry);
 
+  /** The clock starts no earlier than the last entry, in case the wall clock was set back. */
   function startClock() {
-    const earliestMs = lastStoredEntry?.timeMs ?? clock.epochMs;
-    const timeMs = Math.min(Math.max(clock.epochMs, earliestMs), earliestMs + MAX_RESTART_GAP_MS);
-    clockOffsetMs = timeMs - clock.monotonicMs;
+    clockOffsetMs = Math.max(clock.epochMs, data.lastEntryAt) - clock.monotonicMs;
   }
 
-  /** Until startClock is called, time stands at the last stored entry. */
+  /** Returns data.lastEntryAt until startClock is called. */
   function getTimeMs() {
     return clockOffsetMs === null ? data.lastEntryAt : clock.monotonicMs + clockOffsetMs;
-  }
-
-  function getIdleMs() {
-    return getTimeMs() - data.lastActivityAt;
-  }
-
-  /** Returns when play ended: now, or the last activity if that was 15 minutes ago or more. */
-  function getEndTimeMs() {
-    return data.endedAt ?? (getIdleMs() >= IDLE_TIMEOUT_MS ? data.lastActivityAt : getTimeMs());
   }
 
   function addEntry(type, fields = {}) {
@@ -44,20 +30,38 @@ export function openSessionLog(sessionId, storedEntries, { effects, clock }) {
     journal.addEntry(entry);
   }
 
-  /** Adds an entry and writes the journal at once, then calls onResult({ isSuccess }). */
+  /** Records the time, and the score of a match. */
+  function addCheckpoint() {
+    addEntry('checkpoint', { score: data.match && createScoreCheckpoint(data.matchState) });
+  }
+
+  /**
+   * Adds an entry and flushes the journal, then calls onResult({ isSuccess }). In a match, a
+   * checkpoint follows on its own line, so the score survives damage to either line.
+   */
   function commitEntry(type, fields = {}, onResult = null) {
     addEntry(type, fields);
+    if (data.match) addCheckpoint();
     journal.flushEntries(onResult);
   }
 
   return {
-    sessionId, data, journal, startClock, getTimeMs, getIdleMs, getEndTimeMs, addEntry, commitEntry,
+    sessionId,
+    data,
+    journal,
+    startClock,
+    getTimeMs,
+    getIdleMs: () => getTimeMs() - data.lastActivityAt,
+    getEndTimeMs: () => getPlayEndMs(data, getTimeMs()),
+    addEntry,
+    addCheckpoint,
+    commitEntry,
   };
 }
 
 export function startSessionLog(setup, services) {
-  const log = openSessionLog(setup.sessionId, [], services);
+  const log = openSessionLog(setup.sessionId, { entries: [], hasVersion1Gap: false }, services);
   log.startClock();
-  log.commitEntry('start', { schemaVersion: journalFormat.version, setup });
+  log.commitEntry('start', { setup, isMotionOn: services.device.canSenseMotion() });
   return log;
 }

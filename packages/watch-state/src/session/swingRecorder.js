@@ -1,11 +1,15 @@
 import { createSwingAnalyzer, SESSION_LIMITS, VALUES_PER_SAMPLE } from '@tinless/core';
 import * as v from 'valibot';
 import { recordedSwingSchema } from '../storage/journalFormat.js';
+import { isIdleAt } from './playTime.js';
 
-/** Delivery jitter stays below this. More means that the sensor clock paused or restarted. */
+/** Above delivery jitter. A larger drift means that the sensor clock paused or restarted. */
 const MAX_CLOCK_DRIFT_MS = 3000;
 
-/** The fields that bad motion could put out of range. The rest are enums, or parts of score. */
+/** After idle time, two swings within this interval restart play. One is an arm movement. */
+const MAX_RESTART_INTERVAL_MS = 10000;
+
+/** The swing fields that invalid samples can put out of range. */
 const measurementsSchema = v.pick(recordedSwingSchema, ['confidence', 'peakSpeed', 'score', 'learningData']);
 
 /** Feeds motion to the swing analyzer, and logs its swings on the session's clock. */
@@ -15,6 +19,8 @@ export function createSwingRecorder(log, playerStyle) {
   const analyzer = createSwingAnalyzer({ skillLevel, playerStyle, drillType });
   let sensorOffsetMs = null;
   let reportedPoints = null;
+  /** The last swing that was detected during idle time, and is not logged. */
+  let idleSwing = null;
 
   function anchorSensorClock(samples) {
     const lastSampleTimeMs = samples[samples.length - VALUES_PER_SAMPLE];
@@ -25,7 +31,7 @@ export function createSwingRecorder(log, playerStyle) {
     }
   }
 
-  /** Tells the analyzer who serves next, at the start and after each point or undo. */
+  /** Passes the next server to the analyzer, at the start and after each change of score. */
   function reportRallyContext() {
     const {
       server, winner, lastPoint, restEndsAt,
@@ -39,24 +45,37 @@ export function createSwingRecorder(log, playerStyle) {
     });
   }
 
-  /** A swing that the phone would reject is dropped, so that it cannot cost the whole session. */
+  /** Returns the swings to log, given that swing has just been detected. */
+  function selectPlayedSwings(swing) {
+    const { winner, lastPoint } = data.matchState ?? {};
+    if (winner && swing.t > lastPoint.scoredAt) return [];
+    if (!isIdleAt(data, swing.t)) return [swing];
+    const previousSwing = idleSwing;
+    idleSwing = swing;
+    const isRestart = previousSwing && swing.t - previousSwing.t <= MAX_RESTART_INTERVAL_MS;
+    return isRestart ? [previousSwing, swing] : [];
+  }
+
+  /** Drops a swing that is invalid or over the limit, since the phone would reject the session. */
   function recordSwing({ timeMs, ...measurements }) {
     const t = Math.round(timeMs + sensorOffsetMs);
     const swing = { t: Math.min(Math.max(t, data.startedAt), log.getTimeMs()), ...measurements };
-    if (data.swings.length < SESSION_LIMITS.swingCount && v.is(measurementsSchema, swing)) {
-      log.addEntry('swing', { swing });
-    }
+    if (!v.is(measurementsSchema, swing)) return;
+    selectPlayedSwings(swing)
+      .slice(0, SESSION_LIMITS.swingCount - data.swings.length)
+      .forEach((playedSwing) => log.addEntry('swing', { swing: playedSwing }));
   }
 
-  /** Returns whether samples completed a swing. */
+  /** Returns whether a swing was logged. */
   function pushSamples(samples) {
     anchorSensorClock(samples);
     if (sensorOffsetMs === null) return false;
     if (data.match && data.match.points !== reportedPoints) reportRallyContext();
     const swings = analyzer.pushSamples(samples);
     if (swings.length === 0) return false;
+    const previousSwingCount = data.swings.length;
     swings.forEach(recordSwing);
-    return true;
+    return data.swings.length > previousSwingCount;
   }
 
   return { pushSamples, flushSamples: () => analyzer.flushSamples().forEach(recordSwing) };

@@ -1,10 +1,8 @@
-import { convertSpeed, formatTip, getDurationMinutes } from '@tinless/core';
+import { convertSpeed, getDurationMinutes, getPlayedMs } from '@tinless/core';
 
-/** Leaves room for the level beside the name on the smallest screen. */
-const MAX_SHORT_NAME_LENGTH = 7;
-
-export function joinPhrases(firstPhrase, secondPhrase) {
-  return `${firstPhrase} · ${secondPhrase}`;
+/** Joins the phrases that are not null with a middle dot. */
+export function joinPhrases(...phrases) {
+  return phrases.filter(Boolean).join(' · ');
 }
 
 export function roundSpeed(speedKmh, speedUnit) {
@@ -23,25 +21,15 @@ export function formatGameScore({ myPoints, oppPoints }) {
   return `${myPoints}–${oppPoints}`;
 }
 
-export function formatGameCount({ myGames, oppGames }, t) {
+/** A single game has no game count, and shows its length in points. */
+export function formatGameCount({ format: { bestOf, pointsToWin }, myGames, oppGames }, t) {
+  if (bestOf === 1) return t('live.singleGame', { pointsToWin });
   return t('live.games', { myGames, oppGames });
 }
 
-export function formatProfileName(profile, t) {
-  return profile.name ?? t('terms:ownerProfileName');
-}
-
-export function shortenName(name) {
-  const characters = [...name.split(' ')[0]];
-  if (characters.length <= MAX_SHORT_NAME_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('')}…`;
-}
-
-/** Returns tip's cue, after the name of its shot unless that is shownShotType. */
-export function formatCue(tip, { t, speedUnit, shownShotType = null }) {
-  const { cue } = formatTip(tip, { t, speedUnit });
-  if (tip.shotType === shownShotType) return cue;
-  return t('live.shotCue', { shot: t(`terms:shotType.${tip.shotType}`), cue });
+/** Appends the chevron that marks a control which opens or switches a screen. */
+export function formatLinkLabel(text) {
+  return `${text} ›`;
 }
 
 export function formatPracticeKind({ drillType }, t) {
@@ -50,7 +38,7 @@ export function formatPracticeKind({ drillType }, t) {
 }
 
 /** Returns, for example, "412 swings · 48 min". */
-export function formatSessionSize(log, t) {
-  const minutes = getDurationMinutes(log.getEndTimeMs() - log.data.startedAt);
-  return joinPhrases(t('swingCount', { count: log.data.swings.length }), t('minuteCount', { minutes }));
+export function formatSessionSize(data, t) {
+  const minutes = getDurationMinutes(getPlayedMs(data));
+  return joinPhrases(t('swingCount', { count: data.swings.length }), t('minuteCount', { minutes }));
 }

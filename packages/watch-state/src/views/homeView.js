@@ -1,56 +1,66 @@
-import { formatProfileName, joinPhrases, shortenName } from './format.js';
+import { createSuggestedDrillBlock } from '../drills/index.js';
+import { formatLinkLabel, joinPhrases } from './format.js';
+import { formatFullName, formatShortName } from './names.js';
 import { createButtonBlock, createListView, createTextBlock } from './parts.js';
+import { createPrivacyLinkBlock } from './privacyView.js';
 
-function createBrandBlock(t) {
-  return createTextBlock('brand', 'brand', t('appName'));
+/** Returns the keys under `home.warning` that apply, most urgent first. */
+function listWarnings({
+  finalizer, phoneSync, sessionFlow, storageCheck,
+}) {
+  const outdatedDevice = phoneSync.getOutdatedDevice();
+  return [
+    finalizer.hasFailed() && 'unsentSession',
+    storageCheck.isFull() && 'storageFull',
+    sessionFlow.getNotice() === 'scoreUncertain' && 'scoreUncertain',
+    outdatedDevice && `${outdatedDevice}Outdated`,
+    sessionFlow.countUnreadableSessions() > 0 && 'unreadable',
+  ].filter(Boolean);
 }
 
-/** Returns the most urgent one-line notice, or null. */
-function createNoticeBlock({
+/** Returns the one-line notice for when there is no warning, or null. */
+function formatStatus({
   settings, outbox, finalizer, sessionFlow,
 }, t) {
-  const createNotice = (text, color = 'textMuted') => createTextBlock('notice', 'footnote', text, color);
   const pendingCount = outbox.countSessions() + finalizer.countSessions();
-  const unreadableCount = sessionFlow.countUnreadableSessions();
-  if (finalizer.hasFailed()) return createNotice(t('home.storageFull'), 'yellow');
-  if (pendingCount > 0) return createNotice(t('home.pendingCount', { count: pendingCount }));
-  if (unreadableCount > 0) return createNotice(t('home.unreadableCount', { count: unreadableCount }));
-  return settings.getSettings().hasStartedSession ? null : createNotice(t('home.wristHint'));
+  if (sessionFlow.getNotice() === 'autosaved') return t('home.autosaved');
+  if (pendingCount > 0) return t('home.pendingCount', { count: pendingCount });
+  return settings.getSettings().hasStartedSession ? null : t('home.wristHint');
 }
 
-function createAdviceBlock(id, t) {
-  return createTextBlock(id, 'body', t(`home.${id}`), 'textMuted');
-}
-
-function createPlayerBlock({ settings }, t) {
-  const profile = settings.getSelectedProfile();
-  const name = formatProfileName(profile, t);
+function createPlayerBlock(model, t) {
+  const profile = model.settings.getSelectedProfile();
   const level = t(`terms:skillLevel.${profile.skillLevel}`);
   return createButtonBlock('openScreen:player', {
-    label: `${joinPhrases(shortenName(name), level)} ›`,
-    accessibilityLabel: t('home.playerLabel', { name, level }),
+    label: formatLinkLabel(joinPhrases(formatShortName(model, profile), level)),
+    accessibilityLabel: t('home.playerLabel', { name: formatFullName(model, profile), level }),
     variant: 'muted',
     size: 'small',
   });
 }
 
 export function createLoadingView(_, t) {
-  return createListView([createBrandBlock(t)]);
+  return createListView([createTextBlock('brand', 'brand', t('appName'))]);
 }
 
 export function createHomeView(model, t) {
+  const warnings = listWarnings(model);
+  const count = model.sessionFlow.countUnreadableSessions();
+  const notice = warnings.length > 0 ? t(`home.warning.${warnings[0]}`, { count }) : formatStatus(model, t);
   return createListView([
-    createBrandBlock(t),
-    createNoticeBlock(model, t),
+    createPlayerBlock(model, t),
+    notice && createTextBlock('notice', 'body', notice, warnings.length > 0 ? 'yellow' : 'textMuted'),
     createButtonBlock('openScreen:matchSetup', {
       label: t('home.startMatch'), icon: 'match', variant: 'primary', size: 'large',
     }),
     createButtonBlock('startPractice', { label: t('home.startPractice'), icon: 'practice', size: 'large' }),
-    createPlayerBlock(model, t),
+    createSuggestedDrillBlock(model, t),
     createButtonBlock('openScreen:drill', {
       label: t('home.drill'), accessibilityLabel: t('home.drillLabel'), icon: 'drill', size: 'large',
     }),
-    model.finalizer.hasFailed() && createAdviceBlock('storageFullAdvice', t),
-    model.sessionFlow.countUnreadableSessions() > 0 && createAdviceBlock('unreadableAdvice', t),
+    ...warnings.map((warning) => (
+      createTextBlock(`${warning}Advice`, 'body', t(`home.advice.${warning}`), 'textMuted')
+    )),
+    createPrivacyLinkBlock(t),
   ]);
 }

@@ -1,48 +1,65 @@
-import { MATCH_FORMAT_OPTIONS, PLAYERS, SERVICE_BOXES } from '@tinless/core';
+import { getOppositeBox, getOtherPlayer } from '@tinless/core';
+import { formatLinkLabel, joinPhrases } from './format.js';
+import { createFormatBlocks } from './formatBlocks.js';
+import { formatPlayerName } from './names.js';
 import {
-  createBackControl, createControl, createLabelBlock, createListView, createPrimaryButtonBlock,
+  createBackControl, createButtonBlock, createControl, createListView, createPrimaryButtonBlock,
+  createTogglesBlock,
 } from './parts.js';
 
-const FIRST_SERVE_OPTIONS = [
-  { name: 'firstServer', values: PLAYERS, termKey: 'player' },
-  { name: 'firstBox', values: SERVICE_BOXES, termKey: 'box' },
-];
-
-function createSegmentBlocks(name, segments, t) {
-  const controls = segments.map(({ action, ...options }) => (
-    createControl(action, { ...options, variant: options.isSelected ? 'primary' : 'unselected' })
-  ));
-  return [createLabelBlock(name, t(`setup.${name}`)), { id: name, type: 'segments', controls }];
-}
-
-function createFirstServeBlocks(firstServe, t) {
-  return FIRST_SERVE_OPTIONS.flatMap(({ name, values, termKey }) => {
-    const segments = values.map((value) => ({
-      action: `setFirstServeOption:${name}:${value}`,
-      label: t(`terms:${termKey}.${value}`),
-      accessibilityLabel: t(`setup.${name}Label.${value}`),
-      isSelected: firstServe[name] === value,
-    }));
-    return createSegmentBlocks(name, segments, t);
+function createFormatLinkBlock({ bestOf, pointsToWin }, t) {
+  const format = joinPhrases(t('format.summary', { count: bestOf }), t('format.points', { pointsToWin }));
+  return createButtonBlock('openScreen:format', {
+    label: formatLinkLabel(format),
+    accessibilityLabel: t('setup.formatLabel', { format }),
+    variant: 'link',
+    size: 'small',
   });
 }
 
-function createFormatBlocks(matchFormat, t) {
-  return Object.entries(MATCH_FORMAT_OPTIONS).flatMap(([name, values]) => {
-    const segments = values.map((value) => ({
-      action: `setFormatOption:${name}:${value}`,
-      label: t(`setup.option.${name}`, { value }),
-      accessibilityLabel: t(`setup.optionLabel.${name}`, { value }),
-      isSelected: matchFormat[name] === value,
-    }));
-    return createSegmentBlocks(name, segments, t);
+/** Each toggle's action sets the value that is not shown. */
+function createFirstServeBlock(model, t) {
+  const { firstServer, firstBox } = model.homeFlow.getMatchOptions();
+  return createTogglesBlock('firstServe', [
+    createControl(`setFirstServeOption:firstServer:${getOtherPlayer(firstServer)}`, {
+      caption: t('setup.firstServer'),
+      label: formatPlayerName(model, firstServer),
+      accessibilityLabel: t(`setup.firstServerLabel.${firstServer}`),
+    }),
+    createControl(`setFirstServeOption:firstBox:${getOppositeBox(firstBox)}`, {
+      caption: t('setup.firstBox'),
+      label: t(`terms:box.${firstBox}`),
+      accessibilityLabel: t(`setup.firstBoxLabel.${firstBox}`),
+    }),
+  ]);
+}
+
+function createOpponentBlock(model, t) {
+  const { opponentName } = model.homeFlow.getMatchOptions();
+  if (!opponentName) {
+    return model.settings.getSelectedProfile().recentOpponentNames.length > 0
+      && createButtonBlock('openScreen:opponent', { label: t('setup.opponent'), icon: 'person' });
+  }
+  return createButtonBlock('openScreen:opponent', {
+    label: formatPlayerName(model, 'opp'),
+    caption: t('setup.opponent'),
+    accessibilityLabel: t('setup.opponentLabel', { name: opponentName }),
+    icon: 'person',
   });
 }
 
-export function createMatchSetupView({ homeFlow, settings }, t) {
+export function createMatchSetupView(model, t) {
   return createListView([
-    ...createFirstServeBlocks(homeFlow.getFirstServe(), t),
+    createFormatLinkBlock(model.settings.getSettings().matchFormat, t),
+    createFirstServeBlock(model, t),
     createPrimaryButtonBlock('startMatch', t('setup.play')),
-    ...createFormatBlocks(settings.getSettings().matchFormat, t),
+    createButtonBlock('startKnockUp', { label: t('setup.knockUp') }),
+    createOpponentBlock(model, t),
   ], createBackControl('openScreen:home', t));
+}
+
+export function createFormatView({ settings }, t) {
+  const format = settings.getSettings().matchFormat;
+  const blocks = createFormatBlocks({ format, actionName: 'setFormatOption' }, t);
+  return createListView(blocks, createBackControl('openScreen:matchSetup', t));
 }

@@ -1,24 +1,20 @@
-import { PLAYERS, roundTo } from '@tinless/core';
+import { formatTipCue, PLAYERS } from '@tinless/core';
 import memoizeOne from 'memoize-one';
+import { formatCountdown, formatGameCount, joinPhrases } from './format.js';
 import {
-  formatCountdown, formatCue, formatGameCount, joinPhrases,
-} from './format.js';
-import {
-  createEndControl, createFullRing, createStatusItems, formatSwingName, getLastSwing,
+  createFullRing, createProgressRing, createStatusItems, formatSwingName, getLastSwing,
 } from './liveParts.js';
+import { formatPlayerName } from './names.js';
 import { createControl, createText } from './parts.js';
 
-/** What fits between the ring's sides above the score. */
-const MAX_HEADLINE_LENGTH = 18;
-
 /** The highlighted tile marks the server, or the winner once the match is over. */
-function createTiles({ games, server, winner }, t) {
-  const game = games[games.length - 1];
+function createTiles({ games, server, winner }, nameByPlayer, t) {
+  const game = games.at(-1);
   return PLAYERS.map((player) => {
     const points = player === 'me' ? game.myPoints : game.oppPoints;
     const isSelected = player === (winner ?? server);
     const control = createControl(`awardPoint:${player}`, {
-      label: t(`terms:player.${player}`),
+      label: nameByPlayer[player],
       accessibilityLabel: t(`live.tile.${player}`, { points }),
       variant: isSelected ? 'primary' : 'secondary',
       isEnabled: !winner,
@@ -45,7 +41,8 @@ function createControls(matchState, canUndo, t) {
   if (matchState.winner) {
     return [undoControl, createControl('endSession', { icon: 'check', accessibilityLabel: t('live.end'), variant: 'primary' })];
   }
-  return [undoControl, createBoxControl(matchState, t), createEndControl(t)];
+  const pauseControl = createControl('pauseSession', { icon: 'pause', accessibilityLabel: t('live.pause') });
+  return [undoControl, createBoxControl(matchState, t), pauseControl];
 }
 
 function createAlertBadge({ alert }, t) {
@@ -57,60 +54,64 @@ function createAlertBadge({ alert }, t) {
   };
 }
 
-/** Returns the parts that follow the score, which changes far less often than the last swing. */
-const getScoreParts = memoizeOne((matchState, canUndo, t) => ({
+/** Memoized, because the score changes less often than the last swing and the heart rate. */
+const createScoreParts = memoizeOne((matchState, canUndo, myName, oppName, t) => ({
   gameCountText: formatGameCount(matchState, t),
   alert: createAlertBadge(matchState, t),
-  tiles: createTiles(matchState, t),
+  tiles: createTiles(matchState, { me: myName, opp: oppName }, t),
   controls: createControls(matchState, canUndo, t),
 }));
 
-function createSwingHeadline(swing, t) {
-  const name = formatSwingName(swing, t);
-  const fullText = joinPhrases(name, t(`terms:grade.${swing.grade}`));
-  if (fullText.length <= MAX_HEADLINE_LENGTH) return createText(fullText, swing.grade);
-  return createText(joinPhrases(name, t(`shortGrade.${swing.grade}`)), swing.grade, fullText);
+function getScoreParts(model, t) {
+  const { matchState } = model.sessionFlow.getLog().data;
+  const canUndo = model.sessionFlow.getRecording().scorer.canUndo();
+  return createScoreParts(matchState, canUndo, formatPlayerName(model, 'me'), formatPlayerName(model, 'opp'), t);
 }
 
-function createHeadline({ device }, data, t) {
+/** Returns the ring and headline: the result, else the motion status or the last swing. */
+function createHeadlineParts({ device }, data, t) {
   const { winner } = data.matchState;
-  const swing = getLastSwing(data);
-  if (winner) return createText(t(`live.matchOver.${winner}`));
-  if (!swing) return createText(t(device.canSenseMotion() ? 'live.ready' : 'live.scoreOnly'), 'textMuted');
-  return createSwingHeadline(swing, t);
+  const swing = device.canSenseMotion() && getLastSwing(data);
+  if (winner) return { ring: createFullRing('accent'), headline: createText(t(`live.matchOver.${winner}`)) };
+  if (!swing) {
+    const text = t(device.canSenseMotion() ? 'live.ready' : 'live.motionOff');
+    return { ring: createFullRing(), headline: createText(text, 'textMuted') };
+  }
+  const text = joinPhrases(formatSwingName(swing, t), String(swing.score));
+  const label = joinPhrases(text, t(`terms:grade.${swing.grade}`));
+  return { ring: createFullRing(swing.grade), headline: createText(text, swing.grade, label) };
 }
 
 function createScoreView(model, t) {
-  const { data } = model.sessionFlow.getLog();
-  const { matchState } = data;
-  const parts = getScoreParts(matchState, model.sessionFlow.getRecording().scorer.canUndo(), t);
+  const { gameCountText, ...scoreParts } = getScoreParts(model, t);
   return {
     layout: 'score',
-    ring: createFullRing(matchState.winner ? 'accent' : getLastSwing(data)?.grade),
-    headline: createHeadline(model, data, t),
-    statusItems: createStatusItems(model, parts.gameCountText, t),
-    alert: parts.alert,
-    tiles: parts.tiles,
-    controls: parts.controls,
+    ...createHeadlineParts(model, model.sessionFlow.getLog().data, t),
+    statusItems: createStatusItems(model, gameCountText, t),
+    ...scoreParts,
   };
 }
 
-function createRestView({ sessionFlow, settings }, t) {
-  const { match, matchState } = sessionFlow.getLog().data;
-  const { scorer, coach } = sessionFlow.getRecording();
-  const { winner, myPoints, oppPoints } = matchState.games[matchState.games.length - 2];
+function formatRestCue(tip, t) {
+  return t('rest.cue', { shot: t(`terms:shotType.${tip.shotType}`), cue: formatTipCue(tip, t) });
+}
+
+function createRestView(model, t) {
+  const { games, format } = model.sessionFlow.getLog().data.matchState;
+  const { scorer, coach } = model.sessionFlow.getRecording();
+  const { winner, myPoints, oppPoints } = games.at(-2);
   const secondCount = Math.ceil(scorer.getRestRemainingMs() / 1000);
-  const parts = getScoreParts(matchState, scorer.canUndo(), t);
+  const { gameCountText, tiles, controls } = getScoreParts(model, t);
   const tip = coach.getRestTip();
-  const { speedUnit } = settings.getSettings();
   return {
     layout: 'rest',
-    ring: { ...createFullRing('accent'), progress: roundTo(secondCount / match.format.restSeconds, 3) },
+    ring: createProgressRing('accent', secondCount / format.restSeconds),
     headline: createText(t(`rest.gameResult.${winner}`, { myPoints, oppPoints })),
     countdown: createText(formatCountdown(secondCount), 'text', t('rest.remaining', { count: secondCount })),
-    cue: createText(tip ? formatCue(tip, { t, speedUnit }) : parts.gameCountText, 'textMuted'),
-    tiles: parts.tiles.map((tile) => ({ ...tile, value: null })),
-    controls: parts.controls,
+    cue: createText(tip ? formatRestCue(tip, t) : '', 'textMuted'),
+    statusItems: createStatusItems(model, gameCountText, t),
+    tiles: tiles.map((tile) => ({ ...tile, value: null })),
+    controls,
   };
 }
 

@@ -1,6 +1,8 @@
+import { canDetectPlay } from '../session/playTime.js';
 import {
   formatGameCount, formatGameScore, formatSessionSize, joinPhrases,
 } from './format.js';
+import { formatStudentName } from './names.js';
 import {
   createBackControl, createButtonBlock, createIconBlock, createLinkBlock, createListView,
   createMessageBlocks, createPrimaryButtonBlock, createTextBlock,
@@ -11,16 +13,18 @@ function createScreenOnBlock(device, t) {
     && createTextBlock('screenOnOnly', 'body', t('permission.screenOnOnly'), 'textMuted');
 }
 
-function createPermissionBlocks({ name, status }, device, t) {
+function createPermissionBlocks({ name, status, kind }, device, t) {
   const iconBlock = createIconBlock(name === 'motion' ? 'motion' : 'heart');
-  const skipLabel = t(`permission.${name}.skip`);
+  const skipLabel = t(`permission.${name}.skip`, { context: kind });
   if (status === 'unavailable') {
     return [
       ...createMessageBlocks('permission.noSensor', iconBlock, t),
       createPrimaryButtonBlock('skipPermission', skipLabel),
     ];
   }
-  const actionBlocks = device.getStatus().capabilities.canOpenSettings
+  const { canOpenSettings, hasHealthStore } = device.getStatus().capabilities;
+  const isHeartRateOnly = name === 'health' && !hasHealthStore;
+  const actionBlocks = canOpenSettings
     ? [
       createPrimaryButtonBlock('openSettings', t('permission.openSettings')),
       createLinkBlock('skipPermission', skipLabel),
@@ -30,35 +34,39 @@ function createPermissionBlocks({ name, status }, device, t) {
       createPrimaryButtonBlock('skipPermission', skipLabel),
     ];
   return [
-    ...createMessageBlocks(`permission.${name}`, iconBlock, t),
+    ...createMessageBlocks(`permission.${isHeartRateOnly ? 'heartRate' : name}`, iconBlock, t),
     name === 'health' && createScreenOnBlock(device, t),
     ...actionBlocks,
   ];
 }
 
-export function createPermissionView({ homeFlow, device }, t) {
-  const blocks = createPermissionBlocks(homeFlow.getShownPermission(), device, t);
+export function createPermissionView({ permissionFlow, device }, t) {
+  const blocks = createPermissionBlocks(permissionFlow.getShownPermission(), device, t);
   return createListView(blocks, createBackControl('openScreen:home', t));
 }
 
-export function createResumeView({ sessionFlow }, t) {
-  const log = sessionFlow.getLog();
-  const { matchState } = log.data;
+export function createResumeView(model, t) {
+  const { data } = model.sessionFlow.getLog();
+  const { matchState } = data;
   const progress = matchState
-    ? joinPhrases(formatGameCount(matchState, t), formatGameScore(matchState.games.slice(-1)[0]))
-    : formatSessionSize(log, t);
+    ? joinPhrases(formatGameCount(matchState, t), formatGameScore(matchState.games.at(-1)))
+    : formatSessionSize(data, t);
   return createListView([
     createTextBlock('title', 'title', t(matchState ? 'resume.match' : 'resume.practice')),
-    createTextBlock('body', 'body', progress, 'textMuted'),
+    data.isScoreUncertain
+      ? createTextBlock('body', 'body', t('resume.scoreUncertain'), 'yellow')
+      : createTextBlock('body', 'body', joinPhrases(formatStudentName(model), progress), 'textMuted'),
     createPrimaryButtonBlock('resumeSession', t('summary.resume')),
     createButtonBlock('saveSession', { label: t('summary.save') }),
     createLinkBlock('requestDiscard', t('summary.discard'), 'destructiveLink'),
   ]);
 }
 
-export function createIdleView(_, t) {
+export function createIdleView({ sessionFlow }, t) {
+  const bodyKey = canDetectPlay(sessionFlow.getLog().data) ? 'idle.body' : 'idle.motionOff';
   return createListView([
-    ...createMessageBlocks('idle', createIconBlock('timer'), t),
+    createTextBlock('title', 'title', t('idle.title')),
+    createTextBlock('body', 'body', t(bodyKey), 'textMuted'),
     createPrimaryButtonBlock('resumeSession', t('idle.continue')),
     createLinkBlock('endSession', t('idle.end')),
   ]);
@@ -68,7 +76,7 @@ export function createWorkoutEndedView({ device }, t) {
   return createListView([
     ...createMessageBlocks('workoutEnded', createIconBlock('heart'), t),
     createScreenOnBlock(device, t),
-    createPrimaryButtonBlock('dismissPrompt', t('workoutEnded.continue')),
+    createPrimaryButtonBlock('restartWorkout', t('workoutEnded.continue')),
   ]);
 }
 

@@ -1,10 +1,10 @@
 import {
-  formatTip, getMatchResult, GRADES, OWNER_PROFILE_ID,
+  formatTip, getMatchResult, GRADES, hasPoints, OWNER_PROFILE_ID,
 } from '@tinless/core';
 import {
   formatGameScore, formatPracticeKind, formatSessionSize, formatSpeed, joinPhrases, roundSpeed,
-  shortenName,
 } from './format.js';
+import { formatStudentName } from './names.js';
 import {
   createButtonBlock, createLabelBlock, createLinkBlock, createListView, createPrimaryButtonBlock,
   createTextBlock,
@@ -13,21 +13,16 @@ import {
 /** Longer results use the smaller title style, to fit the top of a round screen. */
 const MAX_HEADLINE_LENGTH = 9;
 
-function createResultBlock({ setup, matchState }, t) {
-  const result = matchState
-    ? t(`terms:matchResult.${getMatchResult(matchState)}`, {
-      myGames: matchState.myGames, oppGames: matchState.oppGames,
-    })
-    : formatPracticeKind(setup, t);
-  return createTextBlock('result', result.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline', result);
+/** A match that did not go past game 1 is headlined by its points, and any other by its games. */
+function formatMatchResult(matchState, t) {
+  const { games, myGames, oppGames } = matchState;
+  const score = games.length === 1 ? formatGameScore(games[0]) : `${myGames}–${oppGames}`;
+  return t(`summary.result.${getMatchResult(matchState)}`, { score });
 }
 
-/** Names a student, so that a coach sees whose session is about to be saved. */
-function createSizeBlock(log, settings, t) {
-  const { id, name } = settings.getProfile(log.data.setup.profileId);
-  const size = formatSessionSize(log, t);
-  const text = name && id !== OWNER_PROFILE_ID ? joinPhrases(shortenName(name), size) : size;
-  return createTextBlock('size', 'body', text, 'textMuted');
+function createResultBlock({ setup, matchState }, t) {
+  const result = matchState ? formatMatchResult(matchState, t) : formatPracticeKind(setup, t);
+  return createTextBlock('result', result.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline', result);
 }
 
 function createGradeBlock(summary, t) {
@@ -36,7 +31,7 @@ function createGradeBlock(summary, t) {
     return {
       id: grade,
       value,
-      label: t(`shortGrade.${grade}`),
+      label: t(`terms:grade.${grade}`),
       color: grade,
       accessibilityLabel: t('summary.figureLabel', { label: t(`terms:grade.${grade}`), value }),
     };
@@ -66,32 +61,37 @@ function createAverageBlock({ qualityScore, avgSpeed }, speedUnit, t) {
   return { id: 'averages', type: 'figures', figures };
 }
 
-function createGameBlocks({ matchState }, t) {
-  const games = matchState?.games.filter((game) => game.myPoints + game.oppPoints > 0) ?? [];
-  if (games.length === 0) return [];
-  return [
-    createLabelBlock('games', t('summary.games')),
-    createTextBlock('games', 'body', games.map(formatGameScore).join(', ')),
-  ];
+function createGamesBlock({ matchState }) {
+  return matchState?.games.length > 1
+    && createTextBlock('games', 'body', matchState.games.filter(hasPoints).map(formatGameScore).join(', '));
 }
 
-export function createSummaryView({ sessionFlow, settings }, t) {
-  const log = sessionFlow.getLog();
-  const { summary, tips: [topTip] } = sessionFlow.getReport();
-  const { speedUnit } = settings.getSettings();
+function createSaveAndBlock(action, t) {
+  return createButtonBlock(action, { label: t(`summary.${action}`), size: 'large' });
+}
+
+export function createSummaryView(model, t) {
+  const session = model.sessionFlow.getSession();
+  const { data } = session.log;
+  const { summary, tips: [topTip] } = session.getReport();
+  const { speedUnit } = model.settings.getSettings();
   const tipText = topTip && formatTip(topTip, { t, speedUnit });
+  const size = joinPhrases(formatStudentName(model), formatSessionSize(data, t));
   const hasSwings = summary.swingCount > 0;
-  const gameBlocks = createGameBlocks(log.data, t);
-  return createListView([
-    createResultBlock(log.data, t),
-    createSizeBlock(log, settings, t),
-    ...(hasSwings ? [createGradeBlock(summary, t)] : gameBlocks),
-    tipText && createTextBlock('tipTitle', 'body', tipText.title),
+  const view = createListView([
+    createResultBlock(data, t),
+    createTextBlock('size', 'body', size, 'textMuted'),
+    hasSwings ? createGradeBlock(summary, t) : createGamesBlock(data),
     createPrimaryButtonBlock('saveSession', t('summary.save')),
-    createButtonBlock('resumeSession', { label: t('summary.resume') }),
+    data.setup.profileId !== OWNER_PROFILE_ID && createSaveAndBlock('saveAndNextPlayer', t),
+    createSaveAndBlock('saveAndPlayAgain', t),
     tipText && createLabelBlock('tip', t('summary.topTip')),
+    tipText && createTextBlock('tipTitle', 'status', tipText.title),
     tipText && createTextBlock('tip', 'body', tipText.body),
-    ...(hasSwings ? [...gameBlocks, createAverageBlock(summary, speedUnit, t)] : []),
+    hasSwings && createAverageBlock(summary, speedUnit, t),
+    hasSwings && createGamesBlock(data),
+    createButtonBlock('resumeSession', { label: t('summary.resume') }),
     createLinkBlock('requestDiscard', t('summary.discard'), 'destructiveLink'),
   ]);
+  return { ...view, visibleBlockId: 'saveSession' };
 }

@@ -1,9 +1,15 @@
+import { DRILL_VIEW_FACTORY_BY_SCREEN } from '../drills/index.js';
 import { dimView } from './dimming.js';
 import { createHomeView, createLoadingView } from './homeView.js';
-import { createMatchSetupView } from './matchSetupView.js';
+import { createKnockUpView } from './knockUpView.js';
+import { createFormatView, createMatchSetupView } from './matchSetupView.js';
 import { createMatchView } from './matchView.js';
-import { createDrillView, createPlayerView } from './pickerViews.js';
+import {
+  createEditFormatView, createPausedView, createSetScoreView, createSetServerView,
+} from './pauseViews.js';
+import { createNextPlayerView, createOpponentView, createPlayerView } from './pickerViews.js';
 import { createPracticeView } from './practiceView.js';
+import { createPrivacyView } from './privacyView.js';
 import {
   createConfirmDiscardView, createIdleView, createPermissionView, createResumeView,
   createSaveFailedView, createSavingView, createWorkoutEndedView,
@@ -22,10 +28,19 @@ const VIEW_FACTORY_BY_SCREEN = {
   loading: createLoadingView,
   home: createHomeView,
   player: createPlayerView,
-  drill: createDrillView,
+  privacy: createPrivacyView,
+  ...DRILL_VIEW_FACTORY_BY_SCREEN,
   matchSetup: createMatchSetupView,
+  format: createFormatView,
+  opponent: createOpponentView,
+  knockUp: createKnockUpView,
+  nextPlayer: createNextPlayerView,
   permission: createPermissionView,
   live: createLiveView,
+  paused: createPausedView,
+  setScore: createSetScoreView,
+  setServer: createSetServerView,
+  editFormat: createEditFormatView,
   idle: createIdleView,
   workoutEnded: createWorkoutEndedView,
   summary: createSummaryView,
@@ -35,9 +50,17 @@ const VIEW_FACTORY_BY_SCREEN = {
   resume: createResumeView,
 };
 
+function getScreen({
+  sessionFlow, permissionFlow, knockUp, homeFlow,
+}) {
+  if (sessionFlow.getSession()) return sessionFlow.getSession().getScreen();
+  if (permissionFlow.getShownPermission()) return 'permission';
+  return knockUp.isRunning() ? 'knockUp' : homeFlow.getScreen();
+}
+
 /** Returns everything that a host draws. model is null before launch. */
 export function createViewModel(model, t) {
-  const screen = model ? model.sessionFlow.getScreen() ?? model.homeFlow.getScreen() : 'loading';
+  const screen = model ? getScreen(model) : 'loading';
   const isDimmed = model?.device.isDimmed() ?? false;
   const view = VIEW_FACTORY_BY_SCREEN[screen](model, t);
   return {

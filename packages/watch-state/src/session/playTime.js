@@ -1,0 +1,63 @@
+import { MAX_PLAY_INTERVAL_COUNT } from '@tinless/core';
+
+/** A gap this long between two activities (swings, score changes, Start, Resume) is not play. */
+export const IDLE_TIMEOUT_MS = 15 * 60000;
+
+/** A session that waits this long for an answer is closed automatically. */
+export const UNATTENDED_TIMEOUT_MS = 60 * 60000;
+
+/** Returns false when play produces no entry: motion is off, and no point has been scored. */
+export function canDetectPlay({ isMotionOn, matchState }) {
+  return isMotionOn || Boolean(matchState?.lastPoint);
+}
+
+/**
+ * Returns whether play has stopped between data.lastActivityAt and timeMs. When play cannot be
+ * detected, it is assumed to continue until the idle prompt has timed out.
+ */
+export function isIdleAt(data, timeMs) {
+  const timeoutMs = IDLE_TIMEOUT_MS + (canDetectPlay(data) ? 0 : UNATTENDED_TIMEOUT_MS);
+  return timeMs - data.lastActivityAt >= timeoutMs;
+}
+
+/** Returns the time at which play ended, for a session that is paused or ended at timeMs. */
+export function getPlayEndMs(data, timeMs) {
+  if (data.endedAt !== null) return data.endedAt;
+  if (data.matchState?.winner) return data.lastActivityAt;
+  if (!isIdleAt(data, timeMs)) return timeMs;
+  return data.lastActivityAt + (canDetectPlay(data) ? 0 : IDLE_TIMEOUT_MS);
+}
+
+function removeEmptyIntervals(intervals) {
+  return intervals.filter(([startMs, endMs]) => endMs > startMs);
+}
+
+function extendLastInterval(intervals, timeMs) {
+  const [startMs, endMs] = intervals.at(-1);
+  return [...intervals.slice(0, -1), [startMs, Math.max(endMs, timeMs)]];
+}
+
+function startInterval(intervals, timeMs) {
+  if (intervals.length >= MAX_PLAY_INTERVAL_COUNT) return extendLastInterval(intervals, timeMs);
+  const startMs = Math.max(timeMs, intervals.at(-1)?.[1] ?? 0);
+  return [...removeEmptyIntervals(intervals), [startMs, startMs]];
+}
+
+/** Returns the changes to data for an activity at timeMs. */
+export function getActivityChanges(data, timeMs) {
+  const isNewInterval = data.endedAt !== null || isIdleAt(data, timeMs);
+  const addTime = isNewInterval ? startInterval : extendLastInterval;
+  return {
+    playIntervals: addTime(data.playIntervals, timeMs),
+    lastActivityAt: Math.max(data.lastActivityAt, timeMs),
+    endedAt: null,
+  };
+}
+
+/** Returns the changes to data for play that ends at endedAt. playIntervals is never empty. */
+export function getEndChanges(data, endedAt) {
+  if (data.endedAt !== null) return {};
+  const intervals = extendLastInterval(data.playIntervals, endedAt);
+  const playIntervals = intervals.length > 1 ? removeEmptyIntervals(intervals) : intervals;
+  return { playIntervals, startedAt: playIntervals[0][0], endedAt: playIntervals.at(-1)[1] };
+}
