@@ -101,6 +101,7 @@ export function createFakeWatchHost({
     const unsubscribers = [
       watchEndpoint.onMessage((messageText) => listener({ type: 'phoneMessage', messageText })),
       watchEndpoint.onReachabilityChange((isReachable) => listener({ type: 'link', isReachable })),
+      watchEndpoint.onTransferFinished((result) => listener({ type: 'transferFinished', ...result })),
     ];
     app.listener = listener;
     listener({ type: 'link', isReachable: watchEndpoint.isReachable() });

@@ -1,4 +1,9 @@
-const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondely';
+import { createPhoneProfile } from '../../../test/factories/watch.js';
+import { LONG_NAME } from '../longName.js';
+
+const FOCUS_DRILL = {
+  shotType: 'crossCourt', strokeSide: 'backhand', measurement: 'followThroughDegrees', setCount: 3, setSize: 20,
+};
 
 function repeatShot(shotCount, shot) {
   return Array(shotCount).fill(shot);
@@ -15,10 +20,9 @@ function restartApp(page) {
   return page.evaluate(() => window.devices.watch.restartApp());
 }
 
-function pushStudentProfiles(page, names) {
-  const profiles = names.map((name, index) => ({
-    id: `student-${index}`, name, skillLevel: 'intermediate', skillLevelUpdatedAt: 0, styleResetAt: 0, baselines: [],
-  }));
+function pushStudentProfiles(page, names, profileOverrides) {
+  const profiles = names
+    .map((name, index) => createPhoneProfile({ id: `student-${index}`, name, ...profileOverrides }));
   return page.evaluate(
     (settings) => window.devices.phone.services.watchLink.pushSettings(settings),
     { speedUnit: 'kmh', profiles },
@@ -29,11 +33,8 @@ async function playHomeScene({
   page, tapWatch, playShots, selectSetting, captureScreen, capturePages,
 }) {
   await capturePages('home-first-launch');
-  await tapWatch('Drill a Shot');
-  await capturePages('home-drills');
-  await tapWatch('Back');
-  await tapWatch('Start Match');
-  await capturePages('setup');
+  await tapWatch('Privacy');
+  await capturePages('privacy');
   await tapWatch('Back');
   await tapWatch(/Change$/);
   await captureScreen('home-levels');
@@ -105,6 +106,51 @@ async function playPracticeScene({
   await captureScreen('home');
 }
 
+async function playDrillScene({
+  tapWatch, playShots, selectSetting, saveSession, captureScreen, capturePages,
+}) {
+  await tapWatch('Drill a Shot');
+  await captureScreen('drill-shots');
+  await tapWatch('Drive');
+  await capturePages('drill-setup');
+  await tapWatch(/^Buzz on/);
+  await captureScreen('drill-setup-needs-work');
+  await tapWatch('Backhand');
+  await captureScreen('drill-before-first-swing');
+  await playShots(repeatShot(14, { type: 'drive', strokeSide: 'backhand', quality: 0.2 }));
+  await captureScreen('drill-set');
+  await selectSetting('batteryPercent', '9');
+  await playShots([{ type: 'drive', strokeSide: 'forehand' }]);
+  await captureScreen('drill-other-side');
+  await saveSession();
+  await capturePages('home-tip-drill');
+}
+
+async function playFocusDrillScene({
+  page, tapWatch, playShots, advanceWatchTime, captureScreen, capturePages,
+}) {
+  const playSwings = (swingCount, quality) => (
+    playShots(repeatShot(swingCount, { type: 'crossCourt', strokeSide: 'backhand', quality }))
+  );
+  await pushStudentProfiles(page, ['Amira'], { focusDrill: FOCUS_DRILL });
+  await tapWatch(/Change$/);
+  await tapWatch('Amira');
+  await capturePages('home-focus');
+  await tapWatch(/Your focus/);
+  await playSwings(20, 0.2);
+  await advanceWatchTime(30000);
+  await playSwings(14, 1);
+  await captureScreen('drill-focus-set');
+  await playSwings(6, 0.2);
+  await advanceWatchTime(4000);
+  await captureScreen('drill-rest');
+  await tapWatch('Next set');
+  await playSwings(20, 0.2);
+  await captureScreen('drill-done');
+  await tapWatch('End');
+  await captureScreen('summary-drill');
+}
+
 async function playFaultScene({
   page, tapWatch, startMatch, scoreGame, captureScreen,
 }) {
@@ -169,6 +215,8 @@ export default [
   { name: 'watch-home', playScene: playHomeScene },
   { name: 'watch-match', playScene: playMatchScene },
   { name: 'watch-practice', playScene: playPracticeScene },
+  { name: 'watch-drill', playScene: playDrillScene },
+  { name: 'watch-drill-focus', playScene: playFocusDrillScene },
   { name: 'watch-faults', playScene: playFaultScene },
   { name: 'watch-storage', playScene: playStorageScene },
   { name: 'watch-render-error', playScene: playRenderErrorScene },

@@ -14,7 +14,8 @@ import Toggles from './Toggles.js';
 const useStyles = createStylesHook({
   text: { maxWidth: 152, marginBottom: 2 },
   label: { marginTop: 3 },
-  body: { marginBottom: 3 },
+  // Digits have no descenders, so a large number needs less than its line height.
+  shot: { marginTop: -5, marginBottom: -1 },
 });
 
 function ListBlock({ block }) {
@@ -39,7 +40,7 @@ function ListBlock({ block }) {
       return (
         <WatchText
           content={block}
-          variant={block.style === 'footnote' ? 'body' : block.style}
+          variant={block.style}
           maxLineCount={0}
           style={[styles.text, styles[block.style]]}
         />

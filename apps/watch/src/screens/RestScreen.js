@@ -27,7 +27,7 @@ function RestScreen({ viewModel }) {
       <WatchText content={viewModel.headline} variant="status" />
       <View style={styles.timerRow}>
         <WatchText content={viewModel.countdown} variant="shot" />
-        <View style={styles.status}><StatusLine items={viewModel.statusItems ?? []} /></View>
+        <View style={styles.status}><StatusLine items={viewModel.statusItems} /></View>
       </View>
       <View style={styles.cueArea}>
         <WatchText content={viewModel.cue} variant="body" maxLineCount={2} />
@@ -42,7 +42,7 @@ RestScreen.propTypes = {
     headline: textPropType.isRequired,
     countdown: textPropType.isRequired,
     cue: textPropType.isRequired,
-    statusItems: PropTypes.arrayOf(statusItemPropType),
+    statusItems: PropTypes.arrayOf(statusItemPropType).isRequired,
     tiles: PropTypes.arrayOf(controlPropType).isRequired,
   }).isRequired,
 };

@@ -1,7 +1,7 @@
 import { formatCountdown } from '../views/format.js';
 import { createProgressRing } from '../views/liveParts.js';
 import {
-  createControl, createGridBlock, createListView, createPrimaryButtonBlock, createTextBlock,
+  createControl, createGridBlock, createListView, createTextBlock,
 } from '../views/parts.js';
 import { SET_REST_MS } from './drillSets.js';
 
@@ -21,7 +21,7 @@ function createResultBlocks(runner, { measurement, setSize }, t) {
   const [successCount, previousCount] = finishedSets.slice(-2).reverse()
     .map((swings) => swings.filter(runner.isSuccess).length);
   return [
-    createTextBlock('result', 'points', t('drill:result', { successCount, setSize })),
+    createTextBlock('result', 'shot', t('drill:result', { successCount, setSize })),
     createTextBlock('criterion', 'body', t(`drill:criterion.${measurement ?? 'grade'}`)),
     finishedSets.length > 1
       && createComparisonBlock(successCount - previousCount, finishedSets.length - 1, t),
@@ -32,29 +32,21 @@ function createResultBlocks(runner, { measurement, setSize }, t) {
 export function createDrillRestView({ sessionFlow }, t) {
   const runner = sessionFlow.getRecording().drill;
   const { finishedSets, restRemainingMs } = runner.getProgress();
-  const resultBlocks = createResultBlocks(runner, sessionFlow.getLog().data.setup.drill, t);
   const setNumber = finishedSets.length;
-  const createCaptionBlock = (text) => createTextBlock('caption', 'status', text, 'textMuted');
-  if (restRemainingMs === Infinity) {
-    return {
-      ...createListView([
-        createCaptionBlock(t('drill:done', { setNumber })),
-        ...resultBlocks,
-        createGridBlock('actions', [
-          createControl('skipDrillRest', { icon: 'plus', label: t('drill:extraSet') }),
-          createControl('endSession', { icon: 'check', label: t('live.end'), variant: 'primary' }),
-        ]),
-      ]),
-      ring: createProgressRing('accent', 1),
-    };
-  }
-  const secondCount = Math.ceil(restRemainingMs / 1000);
-  return {
-    ...createListView([
-      createCaptionBlock(t('drill:rest', { setNumber, countdown: formatCountdown(secondCount) })),
-      ...resultBlocks,
-      createPrimaryButtonBlock('skipDrillRest', t('drill:nextSet')),
+  const isDone = restRemainingMs === Infinity;
+  const secondCount = Math.ceil(Math.min(restRemainingMs, SET_REST_MS) / 1000);
+  const caption = isDone
+    ? t('drill:done', { setNumber })
+    : t('drill:rest', { setNumber, countdown: formatCountdown(secondCount) });
+  const view = createListView([
+    createTextBlock('caption', 'status', caption, 'textMuted'),
+    ...createResultBlocks(runner, sessionFlow.getLog().data.setup.drill, t),
+    createGridBlock('actions', [
+      createControl('skipDrillRest', {
+        icon: 'play', label: t(isDone ? 'drill:extraSet' : 'drill:nextSet'), variant: isDone ? 'secondary' : 'primary',
+      }),
+      createControl('endSession', { icon: 'end', label: t('live.end'), variant: isDone ? 'primary' : 'secondary' }),
     ]),
-    ring: createProgressRing('accent', (secondCount * 1000) / SET_REST_MS),
-  };
+  ]);
+  return { ...view, ring: createProgressRing('accent', (secondCount * 1000) / SET_REST_MS) };
 }

@@ -7,15 +7,20 @@ import {
   createEndControl, createFullRing, createProgressRing, createStatusItems, createWarningItem,
   formatSwingName, getLastSwing,
 } from './liveParts.js';
+import { formatStudentName } from './names.js';
 import { createText } from './parts.js';
 
-/** caption and cue are strings. overrides are fields of the layout. */
-function createPracticeLayout(model, { caption, cue, ...overrides }, t) {
+/** What fits between the ring's sides. A student's name is the first phrase. */
+const MAX_CAPTION_PHRASE_COUNT = 2;
+
+/** captionPhrases and cue hold strings. overrides are fields of the layout. */
+function createPracticeLayout(model, { captionPhrases, cue, ...overrides }, t) {
+  const phrases = [formatStudentName(model), ...captionPhrases].filter(Boolean);
   const swingCount = model.sessionFlow.getLog().data.swings.length;
   return {
     layout: 'practice',
     ring: createFullRing(),
-    caption: createText(caption, 'textMuted'),
+    caption: createText(joinPhrases(...phrases.slice(0, MAX_CAPTION_PHRASE_COUNT)), 'textMuted'),
     headlineStyle: 'shot',
     headlineSuffix: null,
     grade: createText(''),
@@ -37,7 +42,7 @@ function formatLastSwingCue({ sessionFlow }, t) {
 
 function createNoticeView(model, { headlineKey, cueKey }, t) {
   return createPracticeLayout(model, {
-    caption: formatPracticeKind(model.sessionFlow.getLog().data.setup, t),
+    captionPhrases: [formatPracticeKind(model.sessionFlow.getLog().data.setup, t)],
     headline: createText(t(headlineKey)),
     cue: t(cueKey),
   }, t);
@@ -48,7 +53,7 @@ function createSwingView(model, swing, t) {
   const speed = formatSpeed(swing.peakSpeed, model.settings.getSettings().speedUnit, t);
   return createPracticeLayout(model, {
     ring: createFullRing(swing.grade),
-    caption: isConfidentSwing(swing) ? joinPhrases(side, speed) : speed,
+    captionPhrases: isConfidentSwing(swing) ? [side, speed] : [speed],
     headline: createText(formatSwingName(swing, t)),
     grade: createGradeText(swing, t),
     cue: formatLastSwingCue(model, t),
@@ -85,10 +90,10 @@ function createDrillSetView(model, { finishedSets, currentSwings, restEndsAt }, 
   const ringColor = currentSwings[currentSwings.length - 1]?.grade;
   const setNumber = finishedSets.length + 1;
   const setFields = setSize === null
-    ? { ring: createFullRing(ringColor), caption: formatPracticeKind(data.setup, t) }
+    ? { ring: createFullRing(ringColor), captionPhrases: [t(`terms:shotType.${data.setup.drillType}`)] }
     : {
       ring: createProgressRing(ringColor, currentSwings.length / setSize),
-      caption: t('drill:set', { setNumber, setCount: Math.max(setCount, setNumber) }),
+      captionPhrases: [t('drill:set', { setNumber, setCount: Math.max(setCount, setNumber) })],
       headlineSuffix: createText(t('drill:setSize', { setSize }), 'textMuted', t('drill:setSizeLabel', { setSize })),
     };
   return createPracticeLayout(model, {
