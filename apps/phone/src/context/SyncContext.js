@@ -18,20 +18,22 @@ const [SyncContext, useSyncService] = createRequiredContext('SyncProvider');
 export function SyncProvider({ children }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { watchLink, health } = useServices();
+  const { watchLink, health, logError } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { speedUnit } = useSettings();
-  const { data: profiles } = useProfiles();
+  // Every database write refetches this query, so its dataUpdatedAt changes after each one.
+  const { dataUpdatedAt } = useProfiles();
 
   const syncService = useMemo(() => createSyncService({
     database,
     watchLink,
     health,
+    logError,
     onDatabaseChange: () => invalidateDatabaseQueries(queryClient),
     // History shows one profile, so a student's session would otherwise arrive unseen.
     onStudentSessions: (names) => showToast(t('sync.arrivedFor', { names: names.join(', ') }), 'info'),
-  }), [database, watchLink, health, queryClient, showToast, t]);
+  }), [database, watchLink, health, logError, queryClient, showToast, t]);
 
   useEffect(() => {
     syncService.syncNow();
@@ -44,8 +46,8 @@ export function SyncProvider({ children }) {
   }, [syncService, watchLink]);
 
   useEffect(() => {
-    syncService.pushSettings(speedUnit);
-  }, [syncService, speedUnit, profiles]);
+    syncService.pushChanges(speedUnit);
+  }, [syncService, speedUnit, dataUpdatedAt]);
 
   return <SyncContext value={syncService}>{children}</SyncContext>;
 }
@@ -54,8 +56,10 @@ SyncProvider.propTypes = {
   children: PropTypes.node.isRequired,
 };
 
-/** Returns the state of createSyncService with syncNow(), which also retries health workouts. */
+/** Returns the state of createSyncService, with its syncNow and dismissRefusedSessions. */
 export function useSync() {
-  const { subscribe, getState, syncNow } = useSyncService();
-  return { ...useSyncExternalStore(subscribe, getState), syncNow };
+  const {
+    subscribe, getState, syncNow, dismissRefusedSessions,
+  } = useSyncService();
+  return { ...useSyncExternalStore(subscribe, getState), syncNow, dismissRefusedSessions };
 }

@@ -1,9 +1,9 @@
-import { encodeAckMessage, encodeSettingsMessage } from '@tinless/core';
+import { encodeAckMessage, encodeSettingsMessage, encodeStyleMessage } from '@tinless/core';
 import { NativeEventEmitter, NativeModules } from 'react-native';
 
 const { TinlessWatchLink } = NativeModules;
 
-/** A payload is read on demand, so that months of waiting sessions are never in memory together. */
+/** Lists the inbox. Each payload is read on demand, so that only one is in memory at a time. */
 async function pullPending() {
   return (await TinlessWatchLink.listInbox()).map((sessionId) => ({
     sessionId, readPayloadText: () => TinlessWatchLink.readInboxSession(sessionId),
@@ -27,6 +27,7 @@ export const watchLink = {
   pullPending,
   ack: (sessionIds) => TinlessWatchLink.sendAck(sessionIds, encodeAckMessage(sessionIds)),
   pushSettings: (settings) => TinlessWatchLink.sendSettings(encodeSettingsMessage(settings)),
+  pushStyle: (style) => TinlessWatchLink.sendStyle(style.profileId, encodeStyleMessage(style)),
   getStatus,
   onChange,
 };

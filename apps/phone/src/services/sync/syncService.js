@@ -1,112 +1,154 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
-import { listProfiles, UNASSIGNED_PROFILE_NAME } from '../../database/profiles.js';
+import { TRANSFER_SCHEMA_VERSION } from '@tinless/core';
+import pLimit from 'p-limit';
+import { listProfiles } from '../../database/profiles.js';
+import {
+  getWatchVersion, listRefusedSessions, markRefusedSessionsDismissed,
+} from '../../database/syncState.js';
 import { createStore } from '../createStore.js';
-import { pullSessions } from './pullSessions.js';
+import { importInbox } from './importInbox.js';
+import { createWatchUpdater } from './watchUpdater.js';
 import { writePendingWorkouts } from './writePendingWorkouts.js';
 
 const INITIAL_STATE = {
+  /** 'syncing', 'synced' or 'failed'. */
   status: 'syncing',
+  /** The result of watchLink.getStatus(). */
   watchStatus: null,
   lastSyncedAt: null,
+  /** The watch had an older transfer version when it last sent anything. */
+  isWatchOutdated: false,
+  /** The current settings were handed to a connected watch that can read them. */
+  areSettingsSent: false,
+  /** The counts of refused sessions whose notice has not been dismissed. */
   unreadableCount: 0,
   newerVersionCount: 0,
 };
 
-function selectWatchFields({
-  id, name, skillLevel, skillLevelUpdatedAt, styleResetAt, baselines,
-}) {
-  return {
-    id, name, skillLevel, skillLevelUpdatedAt, styleResetAt, baselines,
-  };
-}
-
 /**
- * Keeps the database, the watch and the health store in step. getState() returns status
- * ('syncing', 'synced' or 'failed'), watchStatus, lastSyncedAt and the counts of sessions that
- * stay on the watch. onDatabaseChange is called after a sync has written to the database, and
- * onStudentSessions(profileNames) after it has stored sessions that are not the owner's.
+ * Synchronizes the database with the watch and the health store. onDatabaseChange is called after
+ * a sync has written to the database, and onStudentSessions(profileNames) after it has stored
+ * sessions that are not the owner's. services is `{ database, watchLink, health, logError }`.
  */
-export function createSyncService({
-  database, watchLink, health, onDatabaseChange, onStudentSessions,
-}) {
+export function createSyncService({ onDatabaseChange, onStudentSessions, ...services }) {
+  const { database, watchLink, logError } = services;
   const { getState, updateState, subscribe } = createStore(INITIAL_STATE);
+  const watchUpdater = createWatchUpdater(services);
+  /** Tasks run one at a time, so that no workout is written twice and messages stay in order. */
+  const enqueueTask = pLimit(1);
+  const waitingRunByTask = new Map();
   let speedUnit = null;
-  let pushedSettingsText = null;
-  let lastTask = Promise.resolve();
+  let isFirstImport = true;
+
+  const hasWatchApp = () => ['connected', 'unreachable'].includes(getState().watchStatus);
 
   async function reportStudentSessions(results) {
     const profileIds = results.map((result) => result.profileId);
     const profileNames = (await listProfiles(database))
-      .filter(({ id }) => id !== OWNER_PROFILE_ID && profileIds.includes(id))
+      .filter(({ id, kind }) => kind !== 'owner' && profileIds.includes(id))
       .map(({ name }) => name);
     if (profileNames.length > 0) onStudentSessions(profileNames);
   }
 
   async function importSessions() {
-    const results = await pullSessions({ database, watchLink }).catch((error) => {
+    const shouldRetryInvalid = isFirstImport;
+    const results = await importInbox(services, { shouldRetryInvalid }).catch((error) => {
       // The acknowledgement can fail after sessions were committed.
       onDatabaseChange();
       throw error;
     });
-    const countKind = (kind) => results.filter((result) => result.kind === kind).length;
-    if (countKind('imported') > 0) {
+    if (results.some(({ kind }) => ['imported', 'report'].includes(kind))) {
       onDatabaseChange();
       await reportStudentSessions(results);
     }
-    updateState({ unreadableCount: countKind('invalid'), newerVersionCount: countKind('newerVersion') });
+    // While files are arriving, a new request would make the watch repeat those in transit.
+    if (isFirstImport || results.length === 0) await watchUpdater.renewSyncRequest();
+    isFirstImport = false;
     const failure = results.find((result) => result.kind === 'failed');
-    if (failure) throw new Error(`Could not store session ${failure.sessionId}: ${failure.reason}`);
+    if (failure) throw failure.error;
   }
 
-  async function refreshWatchStatus() {
-    // Another watch, or a reinstalled app, can have the same status and none of the settings.
-    pushedSettingsText = null;
+  async function readWatchStatus() {
     updateState({ watchStatus: await watchLink.getStatus() });
   }
 
-  async function pushChangedSettings() {
-    const hasWatchApp = ['connected', 'unreachable'].includes(getState().watchStatus);
-    if (speedUnit === null || !hasWatchApp) return;
-    const profiles = (await listProfiles(database))
-      .filter(({ id, name }) => id === OWNER_PROFILE_ID || name !== UNASSIGNED_PROFILE_NAME)
-      .map(selectWatchFields);
-    const settings = { speedUnit, profiles };
-    const settingsText = JSON.stringify(settings);
-    if (settingsText === pushedSettingsText) return;
-    await watchLink.pushSettings(settings);
-    pushedSettingsText = settingsText;
+  async function readNotices() {
+    const refusals = (await listRefusedSessions(database)).filter((row) => !row.isDismissed);
+    const watchVersion = await getWatchVersion(database);
+    updateState({
+      unreadableCount: refusals.filter((row) => row.schemaVersion === null).length,
+      newerVersionCount: refusals.filter((row) => row.schemaVersion !== null).length,
+      isWatchOutdated: hasWatchApp() && (watchVersion ?? Infinity) < TRANSFER_SCHEMA_VERSION,
+    });
+  }
+
+  const pushStyles = () => watchUpdater.pushChangedStyles(hasWatchApp());
+
+  async function pushSettings() {
+    let areSettingsSent = false;
+    try {
+      if (speedUnit === null || !hasWatchApp()) return;
+      await watchUpdater.pushChangedSettings(speedUnit);
+      areSettingsSent = getState().watchStatus === 'connected'
+        && await getWatchVersion(database) === TRANSFER_SCHEMA_VERSION;
+    } finally {
+      if (areSettingsSent !== getState().areSettingsSent) updateState({ areSettingsSent });
+    }
   }
 
   async function writeWorkouts() {
-    if (await writePendingWorkouts({ database, health }) > 0) onDatabaseChange();
+    if (await writePendingWorkouts(services) > 0) onDatabaseChange();
   }
 
-  /** Runs every step even when an earlier one fails. The next sync retries whatever is left. */
+  /** Runs every step even when an earlier one fails. Returns whether all succeeded. */
+  async function runSteps(stepByName) {
+    let isSuccess = true;
+    for (const [name, runStep] of Object.entries(stepByName)) {
+      try {
+        await runStep();
+      } catch (error) {
+        logError(`sync.${name}`, error);
+        isSuccess = false;
+      }
+    }
+    if (!isSuccess) updateState({ status: 'failed' });
+    return isSuccess;
+  }
+
+  const runPush = () => runSteps({ pushStyles, pushSettings, writeWorkouts });
+
   async function runSync() {
     updateState({ status: 'syncing' });
-    const errors = [];
-    const steps = [importSessions, refreshWatchStatus, pushChangedSettings, writeWorkouts];
-    for (const runStep of steps) {
-      await runStep().catch((error) => errors.push(error));
-    }
-    updateState(errors.length > 0 ? { status: 'failed' } : { status: 'synced', lastSyncedAt: Date.now() });
+    const isSuccess = await runSteps({
+      importSessions, readWatchStatus, readNotices, pushStyles, pushSettings, writeWorkouts,
+    });
+    if (isSuccess) updateState({ status: 'synced', lastSyncedAt: Date.now() });
   }
 
-  /** Tasks run one at a time, so that no workout is written twice and settings stay in order. */
-  function enqueueTask(runTask) {
-    lastTask = lastTask.then(runTask).catch(() => updateState({ status: 'failed' }));
-    return lastTask;
+  /** Calls made before runTask has started share one run. */
+  function scheduleTask(runTask) {
+    if (!waitingRunByTask.has(runTask)) {
+      waitingRunByTask.set(runTask, enqueueTask(() => {
+        waitingRunByTask.delete(runTask);
+        return runTask();
+      }));
+    }
+    return waitingRunByTask.get(runTask);
   }
 
   return {
     getState,
     subscribe,
     /** Resolves when a sync that started after this call has ended. Never rejects. */
-    syncNow: () => enqueueTask(runSync),
-    /** Sends the profiles and currentSpeedUnit to the watch, if they have changed. */
-    pushSettings(currentSpeedUnit) {
+    syncNow: () => scheduleTask(runSync),
+    /** Sends changed styles and settings, and writes pending workouts. Never rejects. */
+    pushChanges(currentSpeedUnit) {
       speedUnit = currentSpeedUnit;
-      return enqueueTask(pushChangedSettings);
+      return scheduleTask(runPush);
+    },
+    /** Hides the notice for the sessions refused so far. kind is 'invalid' or 'newerVersion'. */
+    async dismissRefusedSessions(kind) {
+      await markRefusedSessionsDismissed(database, kind);
+      await readNotices();
     },
   };
 }

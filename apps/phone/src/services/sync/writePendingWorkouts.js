@@ -6,14 +6,17 @@ import { listPendingWorkoutSessionIds, markWorkoutWritten } from '../../database
  * stays pending. health.writeWorkout is idempotent by session id, which covers a crash between
  * the write and markWorkoutWritten.
  */
-export async function writePendingWorkouts({ database, health }) {
+export async function writePendingWorkouts({ database, health, logError }) {
   const sessionIds = await listPendingWorkoutSessionIds(database);
   if (sessionIds.length === 0 || await health.getPermissionStatus() !== 'granted') return 0;
 
   let writtenCount = 0;
   for (const sessionId of sessionIds) {
     const session = await getSessionWithHeartRate(database, sessionId);
-    const healthWorkoutId = session && await health.writeWorkout(session);
+    const healthWorkoutId = session && await health.writeWorkout(session).catch((error) => {
+      logError('health.writeWorkout', error);
+      return null;
+    });
     if (healthWorkoutId) {
       await markWorkoutWritten(database, { sessionId, healthWorkoutId });
       writtenCount += 1;
