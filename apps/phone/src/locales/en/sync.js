@@ -13,7 +13,7 @@ export default {
   advice: {
     syncing: 'Looking for new sessions on your watch, and sending it your players and units.',
     failed: 'Nothing is lost: sessions stay on your watch until they are safely here. Check that this phone has free space.',
-    connected: 'Sessions arrive by themselves when you save them. Players, levels and units go the other way.',
+    connected: 'Sessions arrive by themselves when you save them. Players, levels, units and learned styles go the other way.',
     unreachable: 'Play on. Sessions wait on your watch and arrive when it is near this phone again.',
     notInstalled: 'Get Tinless from the app store on your watch. It’s free.',
     notPaired: 'Pair your watch with this phone, then get Tinless from the app store on the watch.',
@@ -29,4 +29,9 @@ export default {
     title_other: 'Update Tinless to see {{count, number}} sessions',
     body: 'Your watch has a newer version than this phone. It keeps everything until you update.',
   },
+  outdatedWatch: {
+    title: 'Update Tinless on your watch',
+    body: 'It had an older version when it last synced. Its sessions still arrive, but it won’t get your players, settings or drills until you update it and open it once.',
+  },
+  dismiss: 'Dismiss',
 };

@@ -21,7 +21,7 @@ import kotlinx.coroutines.withTimeout
 import java.util.UUID
 
 /**
- * Exchanges texts with the other device as data items, which wait while it is out of reach.
+ * Exchanges texts with the other device as data items, which wait while it is unreachable.
  * The suspending functions throw ApiException on a phone without Wear OS support.
  */
 class DataLayer(context: Context) {
@@ -49,6 +49,10 @@ class DataLayer(context: Context) {
     }
 
     suspend fun hasItem(path: String): Boolean = listItems(path).any { it.uri.path == path }
+
+    /** Returns a value that differs for each [putText] call, without reading the asset. */
+    fun getNonce(item: DataItem): String? =
+        DataMapItem.fromDataItem(item).dataMap.getString(NONCE_KEY)
 
     suspend fun readText(item: DataItem): String = withContext(Dispatchers.IO) {
         val asset = DataMapItem.fromDataItem(item).dataMap.getAsset(TEXT_KEY)
