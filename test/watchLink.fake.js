@@ -95,3 +95,17 @@ export function createFakeWatchLink() {
     clearInbox: () => deliveredSessions.clear(),
   };
 }
+
+/** Returns the phone's end of getLinks(), one for each watch. Every watch gets every message. */
+export function combineWatchLinks(getLinks) {
+  const callEach = (name) => (argument) => Promise.all(
+    getLinks().map(({ watchLink }) => watchLink[name](argument)),
+  );
+  return {
+    pullPending: async () => (await callEach('pullPending')()).flat(),
+    ack: callEach('ack'),
+    pushSettings: callEach('pushSettings'),
+    pushStyle: callEach('pushStyle'),
+    getStatus: async () => 'connected',
+  };
+}

@@ -1,0 +1,14 @@
+import { OWNER_PROFILE_ID } from '@tinless/core';
+import { createSettingsStore } from '@tinless/watch-state/src/storage/settingsStore.js';
+import { createStyleStore } from '@tinless/watch-state/src/storage/styleStore.js';
+
+/** Returns the style that the next launch would read from textByFileName. */
+export function readWatchStyle(textByFileName, profileId = OWNER_PROFILE_ID) {
+  const files = [...textByFileName].map(([name, text]) => ({ name, text }));
+  const settings = createSettingsStore(files, {});
+  return createStyleStore(files, { settings }).getPlayerStyle(profileId);
+}
+
+export function countBaselineSwings({ baselines }) {
+  return baselines.reduce((swingCount, baseline) => swingCount + baseline.n, 0);
+}
