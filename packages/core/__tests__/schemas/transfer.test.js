@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createSessionPayload, createSwing } from '../../../../test/factories/session.js';
+import { createSessionPayload, createSessionRecord, createSwing } from '../../../../test/factories/session.js';
 import {
   encodeAckMessage, parseDocument, phoneMessageFormat, sessionPayloadFormat,
 } from '../../src/index.js';
@@ -10,13 +10,15 @@ function parsePayload(payload) {
 
 describe('a session payload', () => {
   it('parses to the value that was sent', () => {
-    const payload = createSessionPayload({ gameScores: [[11, 7], [3, 2]] });
+    const options = { gameScores: [[11, 7], [3, 2]] };
 
-    expect(parsePayload(payload).value).toEqual(payload);
+    const { value } = parsePayload(createSessionPayload(options));
+
+    expect(value).toMatchObject(createSessionRecord(options));
   });
 
   it('reports a newer schemaVersion', () => {
-    expect(parsePayload({ schemaVersion: 2 })).toEqual({ kind: 'newerVersion', schemaVersion: 2 });
+    expect(parsePayload({ schemaVersion: 99 })).toEqual({ kind: 'newerVersion', schemaVersion: 99 });
   });
 
   it('is invalid when truncated', () => {
@@ -47,6 +49,10 @@ describe('a session payload', () => {
 });
 
 describe('an acknowledgement', () => {
+  it('has the text that a version 1 watch reads', () => {
+    expect(encodeAckMessage(['a'])).toBe('{"schemaVersion":1,"kind":"ack","sessionIds":["a"]}');
+  });
+
   it('carries its session ids', () => {
     const text = encodeAckMessage(['a', 'b']);
 

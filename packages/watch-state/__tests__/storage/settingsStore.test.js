@@ -25,9 +25,19 @@ describe('settings from the phone', () => {
     await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amy', name: 'Amy' })] });
     await watch.tapControls('openScreen:player', 'selectProfile:amy');
 
-    await watch.pushSettings({ profiles: [] });
+    await watch.pushSettings({ deletedProfileIds: ['amy'] });
 
     expect(getPlayerLabel(watch)).toBe('Me, Intermediate. Change');
+  });
+
+  it('keep the selected student when a reinstalled phone does not list them', async () => {
+    const watch = await launchWatch();
+    await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amy', name: 'Amy' })] });
+    await watch.tapControls('openScreen:player', 'selectProfile:amy');
+
+    await watch.pushSettings({ profiles: [createPhoneProfile()] });
+
+    expect(getPlayerLabel(watch)).toBe('Amy, Intermediate. Change');
   });
 
   it('leave the owner selected when a profile returns after the owner has played', async () => {
@@ -35,7 +45,7 @@ describe('settings from the phone', () => {
     const profiles = [createPhoneProfile({ id: 'amy', name: 'Amy' })];
     await watch.pushSettings({ profiles });
     await watch.tapControls('openScreen:player', 'selectProfile:amy');
-    await watch.pushSettings({ profiles: [] });
+    await watch.pushSettings({ deletedProfileIds: ['amy'] });
     await watch.tapControls('startPractice', 'endSession', 'saveSession');
 
     await watch.pushSettings({ profiles });
@@ -55,17 +65,18 @@ describe('settings from the phone', () => {
 
   it('are not written again when unchanged', async () => {
     const watch = await launchWatch();
+    await watch.pushSettings({ speedUnit: 'mph' });
+    watch.clearEffects();
 
     await watch.pushSettings({ speedUnit: 'mph' });
-    await watch.pushSettings({ speedUnit: 'mph' });
 
-    expect(watch.listEffects('writeFile')).toHaveLength(1);
+    expect(watch.listEffects('writeFile')).toEqual([]);
   });
 });
 
 describe.each([
   ['an unreadable', '{"schemaVersion":1,"hasSta'],
-  ['a newer-version', '{"schemaVersion":2}'],
+  ['a newer-version', '{"schemaVersion":99}'],
 ])('%s settings file', (_, text) => {
   async function changeLevel() {
     const watch = await launchWatch({ files: new Map([['settings.json', text]]) });
@@ -81,6 +92,20 @@ describe.each([
 
   it('does not stop new settings from being remembered', async () => {
     const watch = await changeLevel();
+
+    await watch.host.launchApp();
+
+    expect(getPlayerLabel(watch)).toContain('Advanced');
+  });
+});
+
+describe('a level set while one read of the settings failed', () => {
+  it('is kept at the next launch', async () => {
+    const watch = await launchWatch();
+    await watch.pushSettings({ speedUnit: 'mph' });
+    watch.host.failNextRead('settings.json');
+    await watch.host.launchApp();
+    await watch.tapControls('openScreen:player', 'selectSkillLevel:advanced');
 
     await watch.host.launchApp();
 

@@ -1,19 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { sessionPayloadSchema } from '@tinless/core';
-import * as v from 'valibot';
+import { parseDocument, sessionPayloadFormat } from '@tinless/core';
 import { describe, expect, it } from 'vitest';
+import { readVersion1WatchFiles } from '../../../../test/factories/version1WatchFiles.js';
 import { launchWatch } from '../../../../test/factories/watch.js';
+import { countBaselineSwings, readWatchStyle } from '../../../../test/factories/watchStyle.js';
 
-/** Files as a release wrote them. Add a directory for a new schemaVersion; never edit one. */
-const FIXTURE_DIRECTORY = new URL('../fixtures/version-1/', import.meta.url);
-
-/** session-1 is a drill in the outbox, and session-2 a match whose save a crash interrupted. */
-function launchWithFixtures() {
-  const files = new Map(readdirSync(FIXTURE_DIRECTORY).map((name) => (
-    [name, readFileSync(new URL(name, FIXTURE_DIRECTORY), 'utf8')]
-  )));
-  return launchWatch({ files });
-}
+const launchWithFixtures = () => launchWatch({ files: readVersion1WatchFiles() });
 
 async function pullPayload(watch, sessionId) {
   return (await watch.pullPayloads()).find(({ session }) => session.id === sessionId);
@@ -32,7 +23,9 @@ describe('watch files of version 1', () => {
   it('an outbox file is sent as a valid payload', async () => {
     const payload = await pullPayload(await launchWithFixtures(), 'session-1');
 
-    expect(v.parse(sessionPayloadSchema, payload).swings).toHaveLength(3);
+    const { value } = parseDocument(JSON.stringify(payload), sessionPayloadFormat);
+
+    expect(value.swings).toHaveLength(3);
   });
 
   it('a journal gives its score, swings, heart rate and workout', async () => {
@@ -46,8 +39,14 @@ describe('watch files of version 1', () => {
   });
 
   it('a style keeps its 3 swings when the journal adds 2', async () => {
-    const { profileState } = await pullPayload(await launchWithFixtures(), 'session-2');
+    const watch = await launchWithFixtures();
 
-    expect(profileState.baselines.reduce((total, { n }) => total + n, 0)).toBe(5);
+    expect(countBaselineSwings(readWatchStyle(watch.host.files))).toBe(5);
+  });
+
+  it('a style keeps its drill examples', async () => {
+    const watch = await launchWithFixtures();
+
+    expect(readWatchStyle(watch.host.files).drills).toMatchObject([{ signatures: { length: 3 } }]);
   });
 });

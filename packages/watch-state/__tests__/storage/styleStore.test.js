@@ -1,86 +1,94 @@
 import { describe, expect, it } from 'vitest';
-import { createPhoneProfile, LAUNCH_EPOCH_MS, launchWatch } from '../../../../test/factories/watch.js';
+import { createPhoneProfile, launchWatch } from '../../../../test/factories/watch.js';
+import { countBaselineSwings, readWatchStyle } from '../../../../test/factories/watchStyle.js';
+import { MAX_PART_COUNT } from '../../src/storage/styleFile.js';
 
-const PHONE_BASELINES = [{
-  shotType: 'drive', meanSpeed: 90, meanScore: 70, n: 10,
-}];
+const countSwings = (watch, profileId) => (
+  countBaselineSwings(readWatchStyle(watch.host.files, profileId))
+);
 
-/** Saves a practice of 2 drives, and returns the number of drives in the resulting baseline. */
-async function saveTwoDrives(watch) {
+async function savePractice(watch, swingCount) {
   await watch.tapControls('startPractice');
-  await watch.playSwings(2);
-  const { profileState } = await watch.saveSession();
-  return profileState.baselines.find((baseline) => baseline.shotType === 'drive').n;
+  await watch.playSwings(swingCount);
+  await watch.saveSession();
 }
 
-describe('a learned style', () => {
+function createResetSettings(watch) {
+  return { profiles: [createPhoneProfile({ styleResetAt: watch.host.readClock().epochMs })] };
+}
+
+describe('a learned style with no snapshot', () => {
   it('grows with each saved session, across launches', async () => {
     const watch = await launchWatch();
-    await saveTwoDrives(watch);
-
+    await savePractice(watch, 2);
     await watch.host.launchApp();
 
-    expect(await saveTwoDrives(watch)).toBe(4);
+    await savePractice(watch, 3);
+
+    expect(countSwings(watch)).toBe(5);
   });
 
-  it('learns nothing from a discarded drill', async () => {
+  it('learns nothing from a discarded session', async () => {
     const watch = await launchWatch();
-    await watch.tapControls('openScreen:drill', 'startPractice:drive');
-    await watch.playSwings(5);
+    await watch.tapControls('startPractice');
+    await watch.playSwings(2);
 
     await watch.tapControls('endSession', 'requestDiscard', 'discardSession');
 
-    expect(await saveTwoDrives(watch)).toBe(2);
+    expect(countSwings(watch)).toBe(0);
   });
 
-  it('starts from the phone’s baselines on a watch that has none', async () => {
+  it('keeps every session in at most MAX_PART_COUNT parts', async () => {
     const watch = await launchWatch();
 
-    await watch.pushSettings({ profiles: [createPhoneProfile({ baselines: PHONE_BASELINES })] });
+    for (let index = 0; index < MAX_PART_COUNT + 2; index += 1) await savePractice(watch, 1);
 
-    expect(await saveTwoDrives(watch)).toBe(12);
+    expect(countSwings(watch)).toBe(MAX_PART_COUNT + 2);
+    expect(JSON.parse(watch.host.files.get('style-owner.json')).parts).toHaveLength(MAX_PART_COUNT);
   });
 
-  it('ignores the phone’s baselines on a watch that has its own', async () => {
+  it('is empty after a reset from the phone', async () => {
     const watch = await launchWatch();
-    await saveTwoDrives(watch);
+    await savePractice(watch, 2);
 
-    await watch.pushSettings({ profiles: [createPhoneProfile({ baselines: PHONE_BASELINES })] });
+    await watch.pushSettings(createResetSettings(watch));
 
-    expect(await saveTwoDrives(watch)).toBe(4);
-  });
-
-  it('starts again after a reset from the phone', async () => {
-    const watch = await launchWatch();
-    await saveTwoDrives(watch);
-
-    await watch.pushSettings({ profiles: [createPhoneProfile({ styleResetAt: LAUNCH_EPOCH_MS })] });
-
-    expect(await saveTwoDrives(watch)).toBe(2);
+    expect(countSwings(watch)).toBe(0);
   });
 
   it('is reset only once by a repeated message', async () => {
     const watch = await launchWatch();
-    const profiles = [createPhoneProfile({ styleResetAt: LAUNCH_EPOCH_MS })];
-    await watch.pushSettings({ profiles });
-    await saveTwoDrives(watch);
+    const settings = createResetSettings(watch);
+    await watch.pushSettings(settings);
+    await savePractice(watch, 2);
 
-    await watch.pushSettings({ profiles });
+    await watch.pushSettings(settings);
 
-    expect(await saveTwoDrives(watch)).toBe(4);
+    expect(countSwings(watch)).toBe(2);
+  });
+});
+
+describe('a launch at which the style file cannot be read', () => {
+  async function playThroughFailedRead() {
+    const watch = await launchWatch();
+    await savePractice(watch, 2);
+    watch.host.failNextRead('style-owner.json');
+    await watch.host.launchApp();
+    await savePractice(watch, 3);
+    await watch.host.launchApp();
+    return watch;
+  }
+
+  it('loses neither its own session nor the earlier ones', async () => {
+    expect(countSwings(await playThroughFailedRead())).toBe(5);
   });
 
-  it('returns with a student whom the phone lacked until a restore', async () => {
-    const profiles = [createPhoneProfile(), createPhoneProfile({ id: 'amy', name: 'Amy' })];
-    const watch = await launchWatch();
-    await watch.pushSettings({ profiles });
-    await watch.tapControls('openScreen:player', 'selectProfile:amy');
-    await saveTwoDrives(watch);
+  it('leaves one style file with every session after the next save', async () => {
+    const watch = await playThroughFailedRead();
 
-    await watch.pushSettings({ profiles: [createPhoneProfile()] });
-    await watch.pushSettings({ profiles });
-    await watch.tapControls('openScreen:player', 'selectProfile:amy');
+    await savePractice(watch, 1);
 
-    expect(await saveTwoDrives(watch)).toBe(4);
+    expect(watch.host.files.has('style-owner.1.json')).toBe(false);
+    expect(countSwings(watch)).toBe(6);
   });
 });
