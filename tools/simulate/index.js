@@ -33,7 +33,7 @@ for (let seed = firstSeed; seed < firstSeed + runCount; seed += 1) {
 const sumField = (field) => results.reduce((sum, result) => sum + result[field], 0);
 const failedRunCount = results.filter((result) => result.violations.length > 0).length;
 console.log(`${runCount} runs from seed ${firstSeed}: ${sumField('savedCount')} sessions saved, `
-  + `${sumField('deletedCount')} deleted, ${sumField('pointCount')} points scored.`);
+  + `${sumField('movedCount')} moved, ${sumField('deletedCount')} deleted, ${sumField('entryCount')} score entries.`);
 if (failedRunCount === 0) {
   console.log('Every guarantee held.');
 } else {

@@ -1,8 +1,5 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
-import { deleteAllData } from '../../apps/phone/src/database/backup.js';
-import { createProfile, deleteProfile, listProfiles } from '../../apps/phone/src/database/profiles.js';
-import { deleteSession } from '../../apps/phone/src/database/sessions.js';
-import { createSyncService } from '../../apps/phone/src/services/sync/syncService.js';
+import { createTestDatabase } from '../../test/factories/database.js';
+import { createTestSyncService } from '../../test/factories/syncService.js';
 import { createFakeHealth } from '../../test/health.fake.js';
 
 const FAILING_STATEMENT = ['INSERT INTO tombstones (sessionId) VALUES (NULL)', []];
@@ -15,12 +12,12 @@ function interceptCalls(service, methodNames, beforeCall) {
   }]));
 }
 
-/** Returns the real sync service and importer on database, with a player who deletes things. */
-export function createSimulatedPhone({ chance, database, watchLink }) {
+/** Returns the real sync service and importer, on a phone that can crash and be reinstalled. */
+export async function createSimulatedPhone({ chance, watchLink }) {
   const health = createFakeHealth();
-  const deletedSessionIds = new Set();
-  /** The last workout write before each crash, which the database may not have recorded. */
-  const interruptedWorkoutSessionIds = [];
+  /** Workout writes of which the database has no record, and which it may therefore repeat. */
+  const unrecordedWorkoutIds = [];
+  let database = await createTestDatabase();
   let isStorageFull = false;
 
   /** Full storage fails a batch part-way, after some of its statements have run. */
@@ -37,63 +34,40 @@ export function createSimulatedPhone({ chance, database, watchLink }) {
       callCount += 1;
       return beforeCall(callCount - 1);
     }
-    const syncService = createSyncService({
+    const syncService = createTestSyncService({
       database: interceptCalls({ ...database, sqlBatch: runBatch }, ['executeSql', 'sqlBatch'], countCall),
-      watchLink: interceptCalls(watchLink, ['pullPending', 'ack', 'pushSettings', 'getStatus'], countCall),
+      watchLink: interceptCalls(watchLink, Object.keys(watchLink), countCall),
       health: interceptCalls(health, ['getPermissionStatus', 'writeWorkout'], countCall),
-      onDatabaseChange() {},
-      onStudentSessions() {},
     });
     await syncService.syncNow();
-    await syncService.pushSettings('kmh');
+    await syncService.pushChanges('kmh');
   }
 
-  /** A dead process does nothing more, so every call from crashCallIndex on fails. */
+  /** Every call from crashCallIndex on fails, as none would run after a crash. */
   function launchAndCrash(crashCallIndex) {
     let writeCount = health.writtenSessionIds.length;
     return launchApp((callIndex) => {
       const lastWrittenIds = health.writtenSessionIds.slice(writeCount);
       writeCount = health.writtenSessionIds.length;
       if (callIndex < crashCallIndex) return;
-      interruptedWorkoutSessionIds.push(...lastWrittenIds);
-      throw new Error(`The phone app died at call ${crashCallIndex}`);
+      unrecordedWorkoutIds.push(...lastWrittenIds);
+      throw new Error(`The phone app crashed at call ${crashCallIndex}`);
     });
   }
 
-  const listSessions = () => database.executeSql('SELECT id, profileId FROM sessions ORDER BY id');
-  const markDeleted = (sessions) => sessions.forEach(({ id }) => deletedSessionIds.add(id));
-
-  async function deleteRandomSession() {
-    const sessions = await listSessions();
-    if (sessions.length === 0) return;
-    const session = chance.pickone(sessions);
-    markDeleted([session]);
-    await deleteSession(database, session.id);
-  }
-
-  async function deleteRandomProfile() {
-    const profiles = (await listProfiles(database)).filter(({ id }) => id !== OWNER_PROFILE_ID);
-    if (profiles.length === 0) return;
-    const { id } = chance.pickone(profiles);
-    markDeleted((await listSessions()).filter((session) => session.profileId === id));
-    await deleteProfile(database, id);
+  async function reinstallApp() {
+    database.close();
+    database = await createTestDatabase();
   }
 
   return {
-    database,
+    getDatabase: () => database,
     health,
-    deletedSessionIds,
-    interruptedWorkoutSessionIds,
+    unrecordedWorkoutIds,
     launchApp,
     launchAndCrash,
-    listSessions,
-    deleteRandomSession,
-    deleteRandomProfile,
-    async deleteEverything() {
-      markDeleted(await listSessions());
-      await deleteAllData(database);
-    },
-    addStudent: () => createProfile(database, { id: chance.guid(), name: 'Student', nowMs: 1 }),
+    reinstallApp,
+    listSessions: () => database.executeSql('SELECT id, profileId FROM sessions ORDER BY id'),
     setStorageFull(isFull) { isStorageFull = isFull; },
   };
 }
