@@ -40,9 +40,13 @@ export function createPhoneEdits({
   }
 
   return {
-    addStudent: () => createProfile(getDatabase(), { id: chance.guid(), name: chance.first(), nowMs: 1 }),
+    addStudent: () => createProfile(getDatabase(), {
+      id: chance.guid(), name: chance.first(), nowMs: 1,
+    }),
     resetStyle: () => editRandomProfile(resetProfileStyle),
-    setLevel: () => editRandomProfile(updateSkillLevel, { skillLevel: chance.pickone(SKILL_LEVELS) }),
+    setLevel: () => editRandomProfile(updateSkillLevel, {
+      skillLevel: chance.pickone(SKILL_LEVELS),
+    }),
     moveSession: () => editRandomSession({ isMoved: true }, async (sessionId) => {
       const profileId = await pickProfileId('owner', 'student');
       await moveSession(getDatabase(), { sessionId, profileId });

@@ -2,7 +2,7 @@ import { listControls } from '@tinless/watch-state';
 import { generateRecording } from '../../dev/syntheticRecordings/index.js';
 import { createFakeWatchHost, createFixedClock } from '../../dev/watchHost.fake.js';
 
-const START_EPOCH_MS = Date.parse('2027-01-06T18:30:00Z');
+export const START_EPOCH_MS = Date.parse('2027-01-06T18:30:00Z');
 const JOURNAL_NAME_PATTERN = /^journal-(.+)\.jsonl$/;
 const WRITE_EFFECT_TYPES = ['writeFile', 'appendFile'];
 const SWING_SAMPLES = generateRecording({ seed: 1, shots: [{ type: 'drive', strokeSide: 'forehand' }] }).samples;

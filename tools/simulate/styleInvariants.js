@@ -8,7 +8,7 @@ import { readWatchProfile, readWatchStyle } from '../../test/factories/watchStyl
 
 const MAX_SPEED_SUM_ERROR = 0.001;
 
-/** Compares the baselines with the swings that the watches sent, so the keys cannot hide an error. */
+/** Compares the swing count and speed sum of the baselines with those of the records' payloads. */
 function hasBaselinesOf({ baselines }, records) {
   const swings = records.flatMap((record) => record.payload.swings).filter(isConfidentSwing);
   const speedSum = sum(baselines.map(({ n, meanSpeed }) => n * meanSpeed));
@@ -16,7 +16,7 @@ function hasBaselinesOf({ baselines }, records) {
     && Math.abs(speedSum - sum(swings.map((swing) => swing.peakSpeed))) < MAX_SPEED_SUM_ERROR;
 }
 
-/** Returns whether the style of profile must count record, must not, or null when it may do either. */
+/** Returns whether the style of profile must count record, or null when either is correct. */
 function shouldCount({ disabledGroups }, profile, record, storedProfileId) {
   const { session, profileState } = record.payload;
   if (record.isDeleted) return false;

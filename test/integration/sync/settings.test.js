@@ -2,7 +2,7 @@ import { FOCUS_DRILL_SETS } from '@tinless/core';
 import {
   beforeEach, describe, expect, it, vi,
 } from 'vitest';
-import { replaceFocus } from '../../../apps/phone/src/database/focus.js';
+import { createFocusMergeStatements } from '../../../apps/phone/src/database/focus.js';
 import {
   createProfile, deleteProfile, listProfiles, updateSkillLevel,
 } from '../../../apps/phone/src/database/profiles.js';
@@ -61,9 +61,9 @@ describe('settings for the watch', () => {
 
   it('hold the drill of a focus', async () => {
     const focus = { shotType: 'drive', strokeSide: 'backhand', measurement: 'peakSpeed' };
-    await replaceFocus(phone.database, 'owner', {
+    await phone.database.sqlBatch(createFocusMergeStatements('owner', {
       ...focus, startedAt: 1, endedAt: null, sourceSessionId: null, baseline: null,
-    });
+    }));
 
     const { profiles: [owner] } = await pushSettings();
 

@@ -1,4 +1,6 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  beforeEach, describe, expect, it,
+} from 'vitest';
 import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { resetProfileStyle } from '../../../apps/phone/src/database/profiles.js';
 import { deleteSession } from '../../../apps/phone/src/database/sessions.js';
@@ -10,7 +12,9 @@ import { readVersion1WatchFiles } from '../../factories/version1WatchFiles.js';
 
 const VERSION_1_PAYLOAD_TEXT = readVersion1WatchFiles().get('outbox-session-1.json');
 
-const countExamples = (watch) => watch.getStyle().drills.flatMap((drill) => drill.signatures).length;
+function countExamples(watch) {
+  return watch.getStyle().drills.flatMap((drill) => drill.signatures).length;
+}
 
 describe('a version 1 watch', () => {
   let phone;

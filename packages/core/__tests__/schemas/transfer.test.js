@@ -44,7 +44,9 @@ describe('a session payload', () => {
   });
 
   it('is invalid when it ends before it starts', () => {
-    expect(parsePayload(createSessionPayload({ endedAt: 1 })).reason).toContain('endedAt');
+    const payload = createSessionPayload({ endedAt: 1, playIntervals: [[0, 1]] });
+
+    expect(parsePayload(payload).reason).toContain('endedAt');
   });
 });
 

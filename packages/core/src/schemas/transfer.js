@@ -7,8 +7,6 @@ import { profileSchema, upgradeProfileToVersion2 } from './profile.js';
 import { drillSchema } from './session.js';
 import { createSessionRecordSchema, upgradeSessionRecordToVersion2 } from './sessionRecord.js';
 
-export const baselinesSchema = v.array(v.any());
-
 /** The transfer id of a watch report starts with this. That of a session is its session id. */
 export const REPORT_ID_PREFIX = 'report-';
 
@@ -18,11 +16,7 @@ const ACK_SCHEMA_VERSION = 1;
 const profileStateSchema = v.pick(profileSchema, ['skillLevel', 'skillLevelUpdatedAt', 'styleResetAt']);
 
 /** One finished session, sent from the watch to the phone. */
-export const sessionPayloadSchema = createSessionRecordSchema({
-  profileState: v.object({
-    ...profileStateSchema.entries, baselines: v.optional(baselinesSchema, []),
-  }),
-});
+export const sessionPayloadSchema = createSessionRecordSchema({ profileState: profileStateSchema });
 
 export const sessionPayloadFormat = defineFormat(
   sessionPayloadSchema,
