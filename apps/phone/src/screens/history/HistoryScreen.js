@@ -9,8 +9,8 @@ import ProfileFilter from '../../components/common/ProfileFilter.js';
 import HealthAccessNotice from '../../components/history/HealthAccessNotice.js';
 import SessionRow from '../../components/history/SessionRow.js';
 import SyncFailureNotice from '../../components/sync/SyncFailureNotice.js';
+import SyncNotices from '../../components/sync/SyncNotices.js';
 import SyncStatusLabel from '../../components/sync/SyncStatusLabel.js';
-import UnreadableSessionNotices from '../../components/sync/UnreadableSessionNotices.js';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
 import { useSync } from '../../context/SyncContext.js';
 import { useTheme } from '../../context/ThemeContext.js';
@@ -111,7 +111,7 @@ function SessionList({ profileId = null }) {
         <View style={[styles.header, hasSessions && styles.headerAboveRows]}>
           {hasSessions && <WeekCard profileId={profileId} />}
           <SyncFailureNotice />
-          <UnreadableSessionNotices />
+          <SyncNotices />
           <BackupNotice />
           {hasPendingWorkout && <HealthAccessNotice />}
         </View>

@@ -3,7 +3,7 @@ import HealthCard from '../../components/settings/HealthCard.js';
 import SpeedUnitRow from '../../components/settings/SpeedUnitRow.js';
 import WatchCard from '../../components/settings/WatchCard.js';
 import YourDataRow from '../../components/settings/YourDataRow.js';
-import UnreadableSessionNotices from '../../components/sync/UnreadableSessionNotices.js';
+import SyncNotices from '../../components/sync/SyncNotices.js';
 import { ListGroup, QueryContent, Screen } from '../../design-system/index.js';
 import { useHealthPermission } from '../../hooks/useHealthPermission.js';
 
@@ -12,7 +12,7 @@ export default function WatchAndDataScreen() {
   return (
     <Screen>
       <WatchCard />
-      <UnreadableSessionNotices />
+      <SyncNotices />
       <QueryContent query={permissionQuery} skeletonHeights={[128]}>
         {(status) => <HealthCard status={status} />}
       </QueryContent>
