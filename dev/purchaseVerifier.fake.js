@@ -13,15 +13,15 @@ const receiptSchema = v.pipe(
   v.check(({ plan, expiresAt }) => plan === 'lifetime' || expiresAt !== null),
 );
 
-/** Believes the unsigned receipts of billing.fake.js. */
+/** Accepts the unsigned receipts of billing.fake.js. */
 export const fakePurchaseVerifier = {
   async verifyReceipt(receipt) {
     const result = v.safeParse(receiptSchema, receipt);
-    if (!result.success) return null;
+    if (!result.success) return { rejectionReason: 'not a fake receipt' };
     const transaction = result.output;
     return {
       storePurchaseId: transaction.purchaseId,
-      environment: 'sandbox',
+      environment: 'production',
       plan: transaction.plan,
       isGranted: true,
       expiresAt: transaction.expiresAt,

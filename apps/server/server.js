@@ -4,6 +4,7 @@ import { createPool, migrateDatabase } from './lib/database.js';
 import { startHttpServer } from './lib/httpServer.js';
 import { logInfo } from './lib/logger.js';
 import { createPurchaseVerifiers } from './lib/verifiers/index.js';
+import { scheduleUserPruning } from './services/users.prune.service.js';
 
 /** The listeners stay registered, because npm repeats a signal that the terminal also sends. */
 function waitForStopSignal() {
@@ -29,6 +30,7 @@ async function runServer() {
   const { port, closeServer } = await startHttpServer(app, configuration);
   const stopSignal = waitForStopSignal();
   logInfo(`Listening on port ${port}`);
+  scheduleUserPruning(pool);
 
   logInfo(`Stopping on ${await stopSignal}`);
   await closeServer();

@@ -9,6 +9,12 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 /** Shorter than the phone's 8 s timeout. */
 const DATABASE_TIMEOUT_MS = 5000;
 
+/**
+ * PostgreSQL must cancel a blocked statement before query_timeout closes its socket. Otherwise the
+ * backend process keeps waiting, while the pool opens another connection in its place.
+ */
+const STATEMENT_TIMEOUT_MS = 4000;
+
 /** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 
@@ -17,6 +23,7 @@ export function createPool(databaseUrl) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
   });
   // Without a listener, a database restart would end the process. The pool reconnects on demand.
   pool.on('error', (error) => logError('An idle database connection was lost', error));

@@ -3,8 +3,8 @@ export function isPurchaseActive({ isGranted, expiresAt }, nowMs) {
 }
 
 /**
- * Returns the response body for a user's purchases: the active one that lasts longest, or else
- * the one that ends last, so that the phone can say which plan lapsed.
+ * Returns the response body for a user's purchases: the active purchase with the latest expiresAt,
+ * lifetime first. With none active, it describes the inactive purchase with the latest expiresAt.
  */
 export function summarizeEntitlement(purchases, nowMs) {
   const activePurchases = purchases.filter((purchase) => isPurchaseActive(purchase, nowMs));

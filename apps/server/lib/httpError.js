@@ -1,4 +1,4 @@
-/** A refusal that the client may read: the error handler sends its status, code and message. */
+/** An error whose status, code and message the error handler sends to the client. */
 export class HttpError extends Error {
   constructor(status, code, message) {
     super(message);

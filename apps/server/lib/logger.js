@@ -8,6 +8,10 @@ export function logInfo(message) {
   process.stdout.write(formatEntry('info', message));
 }
 
+export function logWarning(message, details) {
+  process.stderr.write(formatEntry('warning', message, details));
+}
+
 /**
  * Logs the type, codes and call stack of `error`. Its message and other fields are left out,
  * because the store libraries and pg put request URLs and query values there.

@@ -1,7 +1,7 @@
 import { HttpError } from '../lib/httpError.js';
 import { findUserByToken } from '../services/users.service.js';
 
-/** Sets `response.locals.user` and `token` from the Authorization header, or answers 401. */
+/** Sets `response.locals.user` and `token` from the Authorization header, or throws a 401 error. */
 export async function requireUser(request, response, next) {
   const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   const user = token && await findUserByToken(request.app.locals.pool, token);

@@ -19,12 +19,12 @@ function toHttpError(parserError) {
 
 /** Parses the body as JSON whatever its Content-Type, so that MAX_BODY_BYTES always applies. */
 export function parseJsonBody(request, response, next) {
-  // The parser would wait for the whole upload before refusing it.
+  // The parser would wait for the whole upload before rejecting it.
   if (Number(request.get('Content-Length')) > MAX_BODY_BYTES) throw createTooLargeError();
   parseJson(request, response, (error) => next(error && toHttpError(error)));
 }
 
-/** Creates middleware that replaces the body with the output of `schema`, or answers 400. */
+/** Creates middleware that replaces the body with the output of `schema`, or throws a 400 error. */
 export function createBodyValidator(schema) {
   return (request, response, next) => {
     const result = v.safeParse(schema, request.body, { abortEarly: true });

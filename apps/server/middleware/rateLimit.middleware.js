@@ -11,7 +11,7 @@ export const DEFAULT_RATE_LIMITS = {
   getHealth: 600,
 };
 
-/** Creates middleware that answers 429 past `limit` requests a minute. Counts stay in memory. */
+/** Creates middleware that sends 429 past `limit` requests a minute. Counts stay in memory. */
 export function createRateLimiter(limit) {
   return rateLimit({
     windowMs: WINDOW_MS,

@@ -2,20 +2,21 @@ import { isPurchaseActive } from '../lib/entitlement.js';
 import { claimRefresh, savePurchase } from './purchases.service.js';
 import { queryStore } from './stores.service.js';
 
-const MAX_STATEMENT_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_STATE_AGE_MS = 24 * 60 * 60 * 1000;
 
 /** Protects the stores' API quotas from a lapsed purchase and during an outage. */
 const MIN_REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 
 function isRefreshDue(purchase, nowMs) {
-  const isStale = nowMs - purchase.statedAt >= MAX_STATEMENT_AGE_MS;
+  if (purchase.isFinal) return false;
+  const isStale = nowMs - purchase.statedAt >= MAX_STATE_AGE_MS;
   return (isStale || !isPurchaseActive(purchase, nowMs))
     && nowMs - purchase.requestedAt >= MIN_REFRESH_INTERVAL_MS;
 }
 
 async function refreshPurchase({ pool, purchaseVerifiers }, purchase) {
   if (!await claimRefresh(pool, purchase.id, MIN_REFRESH_INTERVAL_MS)) return;
-  // Without an answer from the store, the last known state stands.
+  // queryStore logs a failure, and the stored state then stays in effect.
   const refreshedPurchase = await queryStore(
     purchaseVerifiers,
     purchase.store,
@@ -25,7 +26,7 @@ async function refreshPurchase({ pool, purchaseVerifiers }, purchase) {
 }
 
 /**
- * Asks the stores about each purchase that is inactive or a day old, and saves their answers.
+ * Queries the store for each purchase that is inactive or MAX_STATE_AGE_MS old, and saves it.
  * Returns the number of purchases that were due.
  */
 export async function refreshDuePurchases(dependencies, purchases) {

@@ -1,16 +1,18 @@
 import { runQuery } from '../lib/database.js';
 
-/** Inserts or updates the purchase, unless the stored row holds a newer statement. */
+/** Inserts or updates the purchase, unless the stored row has a later statedAt. */
 export async function savePurchase(pool, store, purchase) {
   await runQuery(pool, {
     text: `
       INSERT INTO purchases (
-        store, environment, store_purchase_id, plan, is_granted, expires_at, stated_at, requested_at
+        store, environment, store_purchase_id, plan, is_granted, expires_at, stated_at, requested_at,
+        is_final
       )
-      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
       ON CONFLICT (store, environment, store_purchase_id) DO UPDATE
       SET plan = excluded.plan, is_granted = excluded.is_granted, expires_at = excluded.expires_at,
-        stated_at = excluded.stated_at, requested_at = excluded.requested_at
+        stated_at = excluded.stated_at, requested_at = excluded.requested_at,
+        is_final = excluded.is_final
       WHERE excluded.stated_at > purchases.stated_at`,
     values: [
       store,
@@ -21,6 +23,7 @@ export async function savePurchase(pool, store, purchase) {
       purchase.expiresAt === null ? null : new Date(purchase.expiresAt),
       new Date(purchase.statedAt),
       new Date(),
+      purchase.isFinal ?? false,
     ],
   });
 }
@@ -37,8 +40,8 @@ export async function linkPurchase(pool, userId, store, purchase) {
 }
 
 /**
- * Records that the store is being asked about the purchase. Returns false when any instance
- * has already done so within minIntervalMs.
+ * Sets requested_at of the purchase to now. Returns false, and changes nothing, when any instance
+ * has set it within minIntervalMs.
  */
 export async function claimRefresh(pool, purchaseId, minIntervalMs) {
   const rows = await runQuery(pool, {

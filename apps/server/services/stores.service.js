@@ -1,7 +1,8 @@
+import pTimeout from 'p-timeout';
 import { HttpError } from '../lib/httpError.js';
 import { logError } from '../lib/logger.js';
 
-/** Leaves time to answer within the phone's 8 s timeout. */
+/** Leaves time to respond within the phone's 8 s timeout. */
 const STORE_TIMEOUT_MS = 5000;
 
 /**
@@ -13,17 +14,10 @@ export async function queryStore(purchaseVerifiers, store, operation) {
   if (!verifier) {
     throw new HttpError(503, 'storeNotConfigured', `The server has no credentials for store "${store}"`);
   }
-  let timer;
-  const timeout = new Promise((resolve, reject) => {
-    const error = Object.assign(new Error('The store timed out'), { code: 'ETIMEDOUT' });
-    timer = setTimeout(reject, STORE_TIMEOUT_MS, error);
-  });
   try {
-    return await Promise.race([operation(verifier), timeout]);
+    return await pTimeout(operation(verifier), { milliseconds: STORE_TIMEOUT_MS });
   } catch (error) {
-    logError(`Store "${store}" gave no answer`, error);
-    throw new HttpError(503, 'storeUnavailable', `Store "${store}" gave no answer; retry later`);
-  } finally {
-    clearTimeout(timer);
+    logError(`The request to store "${store}" failed`, error);
+    throw new HttpError(503, 'storeUnavailable', `The request to store "${store}" failed; retry later`);
   }
 }

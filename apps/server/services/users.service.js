@@ -5,13 +5,20 @@ import { runQuery } from '../lib/database.js';
 const TOKEN_BYTE_COUNT = 32;
 
 /**
- * A sandbox purchase is free, and the tester's token outlives the test build. That build resends
- * the receipt after this long. The released app has no such receipt, so it loses Pro.
+ * A sandbox purchase is free and the tester's token outlives the test build, so it is granted for
+ * this long after its receipt was last submitted. Only a test build can submit it again.
  */
 const SANDBOX_GRANT_DURATION_MS = 24 * 60 * 60 * 1000;
 
 function hashToken(token) {
   return hash('sha256', token, 'buffer');
+}
+
+/** Caps expiresAt of a sandbox purchase, so that the phone's cached entitlement expires too. */
+function applySandboxLimit(purchase) {
+  if (purchase.environment !== 'sandbox') return purchase;
+  const grantEndsAt = purchase.submittedAt + SANDBOX_GRANT_DURATION_MS;
+  return { ...purchase, expiresAt: Math.min(purchase.expiresAt ?? Infinity, grantEndsAt) };
 }
 
 export async function createAnonymousUser(pool) {
@@ -32,6 +39,8 @@ export async function findUserByToken(pool, token) {
       SELECT anonymous_users.id AS "userId", purchases.id, store, environment, plan,
         store_purchase_id AS "storePurchaseId",
         is_granted AS "isGranted",
+        is_final AS "isFinal",
+        round(date_part('epoch', submitted_at) * 1000) AS "submittedAt",
         round(date_part('epoch', expires_at) * 1000) AS "expiresAt",
         round(date_part('epoch', stated_at) * 1000) AS "statedAt",
         round(date_part('epoch', requested_at) * 1000) AS "requestedAt"
@@ -43,5 +52,6 @@ export async function findUserByToken(pool, token) {
     values: [hashToken(token), new Date(Date.now() - SANDBOX_GRANT_DURATION_MS)],
   });
   if (rows.length === 0) return null;
-  return { id: rows[0].userId, purchases: rows.filter(({ id }) => id !== null) };
+  const purchases = rows.filter(({ id }) => id !== null).map(applySandboxLimit);
+  return { id: rows[0].userId, purchases };
 }

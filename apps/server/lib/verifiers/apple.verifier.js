@@ -2,6 +2,7 @@ import {
   Environment, SignedDataVerifier, Status, VerificationException, VerificationStatus,
 } from '@apple/app-store-server-library';
 import { APPLICATION_ID, findPlan } from './catalog.js';
+import { extendPastExpiry } from './expiry.js';
 
 /**
  * App Review and TestFlight buy in the sandbox. The library's other environments skip signature
@@ -10,8 +11,8 @@ import { APPLICATION_ID, findPlan } from './catalog.js';
 const APPLE_ENVIRONMENTS = { production: Environment.PRODUCTION, sandbox: Environment.SANDBOX };
 
 /**
- * Online checks take up to 30 s and refuse an old receipt whose certificate has since expired.
- * A receipt only names the purchase here: its state always comes from Apple's API.
+ * Online checks take up to 30 s and reject an old receipt whose certificate has since expired.
+ * A receipt only identifies the purchase: its state always comes from Apple's API.
  */
 const SHOULD_CHECK_CERTIFICATES_ONLINE = false;
 
@@ -38,10 +39,12 @@ async function fetchSubscriptionState({ apiClient, decoder }, originalTransactio
   const renewal = isInGracePeriod
     ? await decoder.verifyAndDecodeRenewalInfo(subscription.signedRenewalInfo)
     : null;
+  const isGranted = subscription.status === Status.ACTIVE || isInGracePeriod;
+  const expiresAt = renewal?.gracePeriodExpiresDate ?? transaction.expiresDate;
   return {
     plan: findPlan(transaction.productId),
-    isGranted: subscription.status === Status.ACTIVE || isInGracePeriod,
-    expiresAt: renewal?.gracePeriodExpiresDate ?? transaction.expiresDate,
+    isGranted,
+    expiresAt: isGranted ? extendPastExpiry(expiresAt, transaction.signedDate) : expiresAt,
     statedAt: transaction.signedDate,
   };
 }
@@ -66,10 +69,12 @@ export function createAppleVerifier({ rootCertificates, appAppleId, createApiCli
         return { environment, transaction: await decoder.verifyAndDecodeTransaction(receipt) };
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
-        if (error.status !== VerificationStatus.INVALID_ENVIRONMENT) return null;
+        if (error.status !== VerificationStatus.INVALID_ENVIRONMENT) {
+          return { rejectionReason: VerificationStatus[error.status] };
+        }
       }
     }
-    return null;
+    return { rejectionReason: 'INVALID_ENVIRONMENT' };
   }
 
   async function refreshPurchase({ storePurchaseId, environment, plan }) {
@@ -79,10 +84,11 @@ export function createAppleVerifier({ rootCertificates, appAppleId, createApiCli
   }
 
   async function verifyReceipt(receipt) {
-    const { environment, transaction } = await decodeReceipt(receipt) ?? {};
-    const plan = findPlan(transaction?.productId);
-    if (!plan) return null;
-    // Renewals share originalTransactionId. A lifetime bought again after a refund is its own row.
+    const { environment, transaction, rejectionReason } = await decodeReceipt(receipt);
+    if (rejectionReason) return { rejectionReason };
+    const plan = findPlan(transaction.productId);
+    if (!plan) return { rejectionReason: 'unknown productId' };
+    // Renewals share originalTransactionId. A lifetime plan bought again needs a separate row.
     const storePurchaseId = plan === 'lifetime'
       ? transaction.transactionId
       : transaction.originalTransactionId;

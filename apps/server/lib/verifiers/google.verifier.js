@@ -1,105 +1,116 @@
 import { PRODUCT_ID_BY_PLAN } from '@tinless/core';
 import { logError } from '../logger.js';
 import { APPLICATION_ID, findPlan } from './catalog.js';
+import { extendPastExpiry } from './expiry.js';
 
 /** Tokens are opaque ASCII. The lower bound keeps "." and ".." out of the request path. */
 const PURCHASE_TOKEN_PATTERN = /^[!-~]{10,2000}$/;
 
-/** Google's codes for a token that is malformed or of another product, unknown, or too old. */
-const UNKNOWN_TOKEN_CODES = [400, 404, 410];
+/** Google's code for a token 60 days past its expiry, or of a deleted account. It is permanent. */
+const HTTP_GONE = 410;
 
-/** A cancelled subscription keeps access until its expiryTime. */
-const GRANTING_SUBSCRIPTION_STATES = [
-  'SUBSCRIPTION_STATE_ACTIVE',
-  'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
-  'SUBSCRIPTION_STATE_CANCELED',
-];
+/** 400 is a malformed token or one of another product, and 404 an unknown token. */
+const TOKEN_ERROR_CODES = [400, 404, HTTP_GONE];
+
+const RENEWING_STATES = ['SUBSCRIPTION_STATE_ACTIVE', 'SUBSCRIPTION_STATE_IN_GRACE_PERIOD'];
 const PRODUCT_STATE_PURCHASED = 0;
 const PRODUCT_STATE_UNACKNOWLEDGED = 0;
 const PRODUCT_TYPE_TEST = 0;
 
-/**
- * Reads the API's error body rather than the HTTP status: refused credentials also give 400, and
- * an unpublished app 404, and neither says anything about the token.
- */
-function isUnknownTokenError(error) {
-  const { code, errors = [] } = error.response?.data?.error ?? {};
-  return UNKNOWN_TOKEN_CODES.includes(code)
-    && errors.every(({ reason }) => reason !== 'applicationNotFound');
-}
+const UNKNOWN_PRODUCT_RESULT = { rejectionReason: 'unknown productId' };
 
-/** Returns the response body, or null when Google does not know the token. */
-async function readPurchase(request) {
-  try {
-    return (await request).data;
-  } catch (error) {
-    if (isUnknownTokenError(error)) return null;
-    throw error;
-  }
+/**
+ * Returns `{ rejectionReason }` for an error about the token, and rethrows any other. It reads the
+ * error body, not the HTTP status: invalid credentials also give 400, and an unpublished app 404.
+ */
+function toRejection(error) {
+  const { code, errors } = error.response?.data?.error ?? {};
+  const reason = errors?.[0]?.reason;
+  if (!TOKEN_ERROR_CODES.includes(code) || reason === 'applicationNotFound') throw error;
+  return { rejectionReason: `${code} ${reason}` };
 }
 
 /** Google refunds after three days without acknowledgement. The phone acknowledges too. */
 async function acknowledgePurchase(resource, parameters) {
   await resource.acknowledge({ ...parameters, requestBody: {} })
-    .catch((error) => logError('Google Play refused an acknowledgement', error));
+    .catch((error) => logError('The Google Play acknowledgement failed', error));
 }
 
 /** Creates the verifier of Google Play purchase tokens from an androidpublisher v3 client. */
 export function createGoogleVerifier({ purchases }) {
-  async function fetchSubscriptionState(token) {
+  async function fetchSubscription(token) {
+    const statedAt = Date.now();
     const parameters = { packageName: APPLICATION_ID, token };
-    const subscription = await readPurchase(purchases.subscriptionsv2.get(parameters));
-    // A deferred plan change lists both plans. The one that runs has the later expiryTime.
-    const [item] = (subscription?.lineItems ?? [])
+    const { data: subscription } = await purchases.subscriptionsv2.get(parameters);
+    // A deferred plan change lists both plans. The current plan has the later expiryTime.
+    const [item] = (subscription.lineItems ?? [])
       .filter(({ productId }) => findPlan(productId))
       .map(({ productId, expiryTime }) => ({ productId, expiresAt: Date.parse(expiryTime) || 0 }))
       .sort((first, second) => second.expiresAt - first.expiresAt);
-    if (!item) return null;
+    if (!item) return UNKNOWN_PRODUCT_RESULT;
 
-    const isGranted = GRANTING_SUBSCRIPTION_STATES.includes(subscription.subscriptionState);
-    if (isGranted && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
+    const { subscriptionState, acknowledgementState } = subscription;
+    const isRenewing = RENEWING_STATES.includes(subscriptionState);
+    // A cancelled subscription is granted until its expiryTime.
+    const isGranted = isRenewing || subscriptionState === 'SUBSCRIPTION_STATE_CANCELED';
+    if (isGranted && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
       const subscriptionId = item.productId;
       await acknowledgePurchase(purchases.subscriptions, { ...parameters, subscriptionId });
     }
     return {
+      storePurchaseId: token,
       environment: subscription.testPurchase ? 'sandbox' : 'production',
       plan: findPlan(item.productId),
       isGranted,
-      expiresAt: item.expiresAt || null,
+      expiresAt: isRenewing ? extendPastExpiry(item.expiresAt, statedAt) : item.expiresAt || null,
+      statedAt,
     };
   }
 
-  async function fetchLifetimeState(token) {
+  async function fetchLifetimePurchase(token) {
+    const statedAt = Date.now();
     const productId = PRODUCT_ID_BY_PLAN.lifetime;
     const parameters = { packageName: APPLICATION_ID, productId, token };
-    const product = await readPurchase(purchases.products.get(parameters));
-    if (!product || (product.productId ?? productId) !== productId) return null;
+    const { data: product } = await purchases.products.get(parameters);
+    if ((product.productId ?? productId) !== productId) return UNKNOWN_PRODUCT_RESULT;
 
     const isGranted = product.purchaseState === PRODUCT_STATE_PURCHASED;
     if (isGranted && product.acknowledgementState === PRODUCT_STATE_UNACKNOWLEDGED) {
       await acknowledgePurchase(purchases.products, parameters);
     }
     return {
+      storePurchaseId: token,
       environment: product.purchaseType === PRODUCT_TYPE_TEST ? 'sandbox' : 'production',
       plan: 'lifetime',
       isGranted,
       expiresAt: null,
+      statedAt,
     };
   }
 
+  /** A token does not identify its product type, so both endpoints are tried. */
   async function verifyReceipt(token) {
-    if (!PURCHASE_TOKEN_PATTERN.test(token)) return null;
-    const statedAt = Date.now();
-    // A token does not reveal its product, and the client's word on it is not trusted.
-    const state = await fetchSubscriptionState(token) ?? await fetchLifetimeState(token);
-    return state && { ...state, storePurchaseId: token, statedAt };
+    if (!PURCHASE_TOKEN_PATTERN.test(token)) return { rejectionReason: 'malformed token' };
+    const subscription = await fetchSubscription(token).catch(toRejection);
+    if (!subscription.rejectionReason) return subscription;
+    const product = await fetchLifetimePurchase(token).catch(toRejection);
+    if (!product.rejectionReason) return product;
+    return { rejectionReason: `subscription: ${subscription.rejectionReason}; product: ${product.rejectionReason}` };
   }
 
+  /** Only HTTP_GONE ends a verified purchase. Other errors are rethrown as transient. */
   async function refreshPurchase(purchase) {
-    const statedAt = Date.now();
-    const fetchState = purchase.plan === 'lifetime' ? fetchLifetimeState : fetchSubscriptionState;
-    const state = await fetchState(purchase.storePurchaseId) ?? { isGranted: false };
-    return { ...purchase, ...state, statedAt };
+    const fetchPurchase = purchase.plan === 'lifetime' ? fetchLifetimePurchase : fetchSubscription;
+    try {
+      const result = await fetchPurchase(purchase.storePurchaseId);
+      if (result.rejectionReason) throw new Error(`A verified purchase has an ${result.rejectionReason}`);
+      return result;
+    } catch (error) {
+      if (error.status !== HTTP_GONE) throw error;
+      return {
+        ...purchase, isGranted: false, isFinal: true, statedAt: Date.now(),
+      };
+    }
   }
 
   return { verifyReceipt, refreshPurchase };

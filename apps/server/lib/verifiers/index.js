@@ -1,10 +1,11 @@
 /**
- * A purchase verifier has two methods, and both reject when the store gives no answer:
- * - `verifyReceipt(receipt)` resolves to a purchase, or to null when the receipt is invalid.
+ * A purchase verifier has two methods, and both reject when the request to the store fails:
+ * - `verifyReceipt(receipt)` resolves to a purchase, or to `{ rejectionReason }` for an invalid
+ *   receipt. rejectionReason is logged, so it contains no part of the receipt.
  * - `refreshPurchase(purchase)` resolves to the current state of a purchase verified earlier.
  *
- * A purchase is `{ storePurchaseId, environment, plan, isGranted, expiresAt, statedAt }`, with
- * times in epoch milliseconds. The first migration describes the fields.
+ * A purchase is `{ storePurchaseId, environment, plan, isGranted, expiresAt, statedAt, isFinal? }`,
+ * with times in epoch milliseconds. The migrations describe the fields.
  */
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
@@ -15,7 +16,12 @@ import { APPLICATION_ID } from './catalog.js';
 import { createGoogleVerifier } from './google.verifier.js';
 
 const GOOGLE_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-const GOOGLE_SOCKET_TIMEOUT_MS = 10000;
+
+/**
+ * Concurrent verifications share one access token request. It must end before STORE_TIMEOUT_MS,
+ * or the next verification would wait on the same stalled request.
+ */
+const GOOGLE_REQUEST_TIMEOUT_MS = 4000;
 
 /** Returns `parseBytes` of the file. The error omits its cause, which may quote a secret. */
 function readCredentialFile(path, expectedContent, parseBytes) {
@@ -58,8 +64,12 @@ function loadGoogleVerifier({ serviceAccountFile }) {
   const account = readCredentialFile(serviceAccountFile, 'a service account key', parseServiceAccount);
   return createGoogleVerifier(androidpublisher({
     version: 'v3',
-    auth: new auth.JWT({ ...account, scopes: [GOOGLE_SCOPE] }),
-    timeout: GOOGLE_SOCKET_TIMEOUT_MS,
+    auth: new auth.JWT({
+      ...account,
+      scopes: [GOOGLE_SCOPE],
+      // This transporter sends the API requests as well as the token requests.
+      transporterOptions: { timeout: GOOGLE_REQUEST_TIMEOUT_MS },
+    }),
     retry: false,
   }));
 }

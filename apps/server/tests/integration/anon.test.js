@@ -18,12 +18,14 @@ it('forbids caching of the token', async () => {
   expect(headers['cache-control']).toBe('no-store');
 });
 
-it('stores nothing but the id and the hash of the token', async () => {
+it('stores only the id, the hash of the token and the creation date', async () => {
   const { anonymousUserId, token } = await registerUser(createTestApp());
 
   const { rows } = await createTestPool().query('SELECT * FROM anonymous_users WHERE id = $1', [anonymousUserId]);
 
-  expect(rows).toEqual([{ id: anonymousUserId, token_hash: createHash('sha256').update(token).digest() }]);
+  expect(rows).toEqual([{
+    id: anonymousUserId, token_hash: createHash('sha256').update(token).digest(), created_on: expect.any(Date),
+  }]);
 });
 
 it('gives a new user no entitlement', async () => {
@@ -36,7 +38,7 @@ it('gives a new user no entitlement', async () => {
 
 it.each([
   ['get', ''], ['get', 'Bearer unknown'], ['get', 'Basic abc'], ['post', 'Bearer unknown'],
-])('answers %s /entitlement with 401 for Authorization "%s"', async (method, authorization) => {
+])('responds 401 to %s /entitlement with Authorization "%s"', async (method, authorization) => {
   const response = await request(createTestApp())[method]('/entitlement').set('Authorization', authorization);
 
   expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });

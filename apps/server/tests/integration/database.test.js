@@ -1,17 +1,15 @@
 import request from 'supertest';
 import { expect, it, onTestFinished } from 'vitest';
-import { createTemporaryDatabase } from '../../../../dev/postgres.js';
 import { migrateDatabase } from '../../lib/database.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import {
-  captureErrorLog, createTestApp, createTestPool, registerUser,
+  captureErrorLog,
+  createEmptyDatabase,
+  createMigratedDatabase,
+  createTestApp,
+  createTestPool,
+  registerUser,
 } from '../support/testApp.js';
-
-async function createEmptyDatabase() {
-  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  onTestFinished(dropDatabase);
-  return databaseUrl;
-}
 
 async function startProxiedApp() {
   captureErrorLog();
@@ -30,7 +28,7 @@ it('applies each migration once when several instances start together', async ()
   expect(rows).toEqual([{ run_count: 1 }]);
 });
 
-it('is healthy while the database answers', async () => {
+it('is healthy while the database responds', async () => {
   expect(await request(createTestApp()).get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
 });
 
@@ -42,7 +40,7 @@ it('is unhealthy while the database is down', async () => {
   expect((await request(app).get('/health')).status).toBe(503);
 });
 
-it('answers a valid token with 503, not 401, while the database is down', async () => {
+it('responds 503, not 401, to a valid token while the database is down', async () => {
   const { user, stopProxy } = await startProxiedApp();
 
   stopProxy();
@@ -60,7 +58,7 @@ it('serves again after the database restarts', async () => {
   expect((await user.getEntitlement()).status).toBe(200);
 });
 
-it('keeps the text of an SQL error from the client', async () => {
+it('omits the message of an SQL error from the response', async () => {
   captureErrorLog();
   const unmigratedApp = createTestApp({ databaseUrl: await createEmptyDatabase() });
 
@@ -68,4 +66,20 @@ it('keeps the text of an SQL error from the client', async () => {
 
   expect(status).toBe(500);
   expect(body).toEqual({ code: 'internalError', message: 'The request failed; retry later' });
+});
+
+it('leaves no backend waiting on a table lock after its requests time out', async () => {
+  captureErrorLog();
+  const databaseUrl = await createMigratedDatabase();
+  const user = await registerUser(createTestApp({ databaseUrl }));
+  const adminPool = createTestPool(databaseUrl);
+  const lockingClient = await adminPool.connect();
+  onTestFinished(() => lockingClient.release(true));
+  await lockingClient.query('BEGIN; LOCK TABLE anonymous_users');
+
+  await Promise.all(Array.from({ length: 10 }, () => user.getEntitlement().expect(503)));
+
+  const { rowCount } = await adminPool
+    .query("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'");
+  expect(rowCount).toBe(0);
 });

@@ -12,7 +12,7 @@ beforeEach(async () => {
   await user.submitPurchase({ store: 'google', receipt: 'purchase-token' });
 });
 
-it('does not ask the store about an active purchase under a day old', async () => {
+it('does not query the store for an active purchase under a day old', async () => {
   advanceClock(DAY_MS - MINUTE_MS);
 
   await user.getEntitlement();
@@ -53,7 +53,7 @@ it('keeps the last known state during a store outage', async () => {
   expect(await user.getEntitlement()).toMatchObject({ status: 200, body: { active: true } });
 });
 
-it('asks again five minutes after an outage', async () => {
+it('queries the store again five minutes after an outage', async () => {
   captureErrorLog();
   verifier.refreshPurchase.mockRejectedValueOnce(new Error('socket hang up'));
   verifier.updatePurchase({ isGranted: false });
@@ -64,7 +64,7 @@ it('asks again five minutes after an outage', async () => {
   expect((await user.getEntitlement()).body.active).toBe(false);
 });
 
-it('asks the store once for a burst of requests about a lapsed purchase', async () => {
+it('queries the store once for concurrent requests on a lapsed purchase', async () => {
   advanceClock(31 * DAY_MS);
 
   await Promise.all(Array.from({ length: 8 }, () => user.getEntitlement().expect(200)));

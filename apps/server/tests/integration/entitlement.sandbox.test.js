@@ -19,6 +19,21 @@ it('grants Pro for a day after a sandbox receipt is sent', async () => {
   expect((await user.getEntitlement()).body.active).toBe(true);
 });
 
+it('sets expiresAt of a sandbox lifetime purchase to a day after its submission', async () => {
+  advanceClock(0);
+  const user = await registerLifetimeUser('sandbox');
+
+  expect(Date.parse((await user.getEntitlement()).body.expiresAt)).toBe(Date.now() + DAY_MS);
+});
+
+it('keeps the earlier expiresAt of a sandbox subscription', async () => {
+  const expiresAt = Date.now() + 5 * MINUTE_MS;
+  const verifier = createStubVerifier({ environment: 'sandbox', expiresAt });
+  const user = await registerUser(createTestApp({ purchaseVerifiers: { apple: verifier } }));
+
+  expect(Date.parse((await user.submitPurchase(PURCHASE_BODY)).body.expiresAt)).toBe(expiresAt);
+});
+
 it('ignores a sandbox purchase whose receipt was last sent over a day ago', async () => {
   const user = await registerLifetimeUser('sandbox');
   advanceClock(DAY_MS + MINUTE_MS);

@@ -21,7 +21,7 @@ it('returns the entitlement of a verified purchase', async () => {
   expect((await user.submitPurchase(PURCHASE)).body).toEqual(ENTITLEMENT);
 });
 
-it('remembers the purchase', async () => {
+it('stores the purchase', async () => {
   await user.submitPurchase(PURCHASE);
 
   expect((await user.getEntitlement()).body).toEqual(ENTITLEMENT);
@@ -57,7 +57,7 @@ it('keeps one row when a receipt arrives several times at once', async () => {
   expect(rowCount).toBe(1);
 });
 
-it('does not let a statement from before a refund undo it', async () => {
+it('ignores a granted state whose statedAt is before a refund', async () => {
   verifier.updatePurchase({ isGranted: false });
   await user.submitPurchase(PURCHASE);
   verifier.updatePurchase({ isGranted: true, statedAt: Date.now() - DAY_MS });
@@ -66,13 +66,14 @@ it('does not let a statement from before a refund undo it', async () => {
   expect((await replayingUser.submitPurchase(PURCHASE)).body.active).toBe(false);
 });
 
-it('answers an invalid receipt with 422', async () => {
-  verifier.verifyReceipt.mockResolvedValue(null);
+it('responds 422 to an invalid receipt', async () => {
+  captureErrorLog();
+  verifier.verifyReceipt.mockResolvedValue({ rejectionReason: 'unknown productId' });
 
   expect(await user.submitPurchase(PURCHASE)).toMatchObject({ status: 422, body: { code: 'invalidReceipt' } });
 });
 
-it('answers 503 for a store without credentials', async () => {
+it('responds 503 for a store without credentials', async () => {
   const response = await user.submitPurchase({ ...PURCHASE, store: 'google' });
 
   expect(response).toMatchObject({ status: 503, body: { code: 'storeNotConfigured' } });
@@ -80,8 +81,8 @@ it('answers 503 for a store without credentials', async () => {
 
 it.each([
   ['fails', () => Promise.reject(new Error('socket hang up'))],
-  ['never answers', () => new Promise(() => {})],
-])('answers 503 when the store %s', async (description, verifyReceipt) => {
+  ['never responds', () => new Promise(() => {})],
+])('responds 503 when the store %s', async (description, verifyReceipt) => {
   captureErrorLog();
   verifier.verifyReceipt.mockImplementation(verifyReceipt);
 
@@ -94,7 +95,7 @@ it('logs a store failure without the receipt, token, user or address', async () 
 
   await user.submitPurchase(PURCHASE);
 
-  expect(readErrorLog()).toContain('gave no answer');
+  expect(readErrorLog()).toContain('The request to store');
   for (const identifier of [PURCHASE.receipt, user.token, user.anonymousUserId, '127.0.0.1']) {
     expect(readErrorLog()).not.toContain(identifier);
   }
@@ -106,7 +107,7 @@ it.each([
   ['an unknown store', { ...PURCHASE, store: 'fake' }, /^store: /],
   ['an empty receipt', { ...PURCHASE, receipt: '' }, /^receipt: /],
   ['a receipt of 16,001 characters', { ...PURCHASE, receipt: 'a'.repeat(16001) }, /^receipt: .*16000/],
-])('answers %s with 400', async (description, body, expectedMessage) => {
+])('responds 400 to %s', async (description, body, expectedMessage) => {
   expect(await user.submitPurchase(body)).toMatchObject({
     status: 400,
     body: { code: 'invalidBody', message: expect.stringMatching(expectedMessage) },

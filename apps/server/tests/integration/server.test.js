@@ -1,8 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { STORES } from '@tinless/core';
@@ -12,7 +9,9 @@ import {
 } from 'vitest';
 import { createFakeBilling } from '../../../../dev/billing.fake.js';
 import { createSigningAuthority, generateKeyPair } from '../support/certificates.js';
-import { registerUser } from '../support/testApp.js';
+import {
+  createMigratedDatabase, createTestPool, registerUser, writeTemporaryFile,
+} from '../support/testApp.js';
 
 const ENTRY_POINT = fileURLToPath(new URL('../../server.js', import.meta.url));
 
@@ -46,14 +45,6 @@ async function waitForFailure(child) {
   return { output, exitCode };
 }
 
-function writeTemporaryFile(content) {
-  const directory = mkdtempSync(join(tmpdir(), 'tinless-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  const path = join(directory, 'secret');
-  writeFileSync(path, content);
-  return path;
-}
-
 function createAppleVariables(certificatePath) {
   return {
     APPLE_APP_ID: '1',
@@ -64,7 +55,7 @@ function createAppleVariables(certificatePath) {
   };
 }
 
-it.each(STORES)('answers a purchase from %s with 503 when started without credentials', async (store) => {
+it.each(STORES)('responds 503 to a purchase from %s when started without credentials', async (store) => {
   const user = await registerUser(await waitForServerUrl(spawnServer({ NODE_ENV: 'development' })));
   const { receipt } = await createFakeBilling().purchase('yearly');
 
@@ -72,7 +63,7 @@ it.each(STORES)('answers a purchase from %s with 503 when started without creden
     .toMatchObject({ status: 503, body: { code: 'storeNotConfigured' } });
 });
 
-it('refuses a fake receipt when started with Apple credentials', async () => {
+it('rejects a fake receipt when started with Apple credentials', async () => {
   const certificatePath = writeTemporaryFile(createSigningAuthority().rootCertificate);
   const child = spawnServer(createAppleVariables(certificatePath));
   const user = await registerUser(await waitForServerUrl(child));
@@ -88,6 +79,17 @@ it('starts with a Google service account', async () => {
   const serverUrl = await waitForServerUrl(spawnServer({ GOOGLE_SERVICE_ACCOUNT_FILE: path }));
 
   expect((await request(serverUrl).get('/health')).status).toBe(200);
+});
+
+it('prunes users when it starts', async () => {
+  const databaseUrl = await createMigratedDatabase();
+  const pool = createTestPool(databaseUrl);
+  await pool.query("INSERT INTO anonymous_users VALUES (gen_random_uuid(), 'hash', current_date - 30)");
+
+  await waitForServerUrl(spawnServer({ DATABASE_URL: databaseUrl }));
+
+  const countUsers = async () => (await pool.query('SELECT FROM anonymous_users')).rowCount;
+  await expect.poll(countUsers, { timeout: 10000 }).toBe(0);
 });
 
 it('names a malformed credentials file without quoting it', async () => {

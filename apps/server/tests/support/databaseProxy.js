@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 import pg from 'pg';
 import { inject, onTestFinished } from 'vitest';
 
-/** Starts a loopback proxy to the test database. Stopping it looks like PostgreSQL stopping. */
+/** Starts a loopback proxy to the test database. stopProxy simulates a PostgreSQL outage. */
 export async function startDatabaseProxy() {
   const {
     host, port, user, password, database,

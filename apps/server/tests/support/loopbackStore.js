@@ -4,7 +4,7 @@ import { startHttpServer } from '../../lib/httpServer.js';
 
 /**
  * Starts a stand-in for a store's HTTP API on loopback, until the test ends.
- * It answers each path as told by `setResponse`, and any other with `defaultResponse`.
+ * It sends the response set by `setResponse` for a path, and otherwise `defaultResponse`.
  */
 export async function startLoopbackStore(defaultResponse) {
   const responseByPath = new Map();

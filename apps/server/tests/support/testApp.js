@@ -1,11 +1,28 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import request from 'supertest';
 import { inject, onTestFinished, vi } from 'vitest';
+import { createTemporaryDatabase } from '../../../../dev/postgres.js';
 import { createApp } from '../../app.js';
-import { createPool } from '../../lib/database.js';
+import { createPool, migrateDatabase } from '../../lib/database.js';
 
 export const MINUTE_MS = 60 * 1000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** Creates an empty database that is dropped when the test ends, and returns its URL. */
+export async function createEmptyDatabase() {
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  onTestFinished(dropDatabase);
+  return databaseUrl;
+}
+
+export async function createMigratedDatabase() {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
+  return databaseUrl;
+}
 
 export function createTestPool(databaseUrl = inject('databaseUrl')) {
   const pool = createPool(databaseUrl);
@@ -59,4 +76,12 @@ export function captureErrorLog() {
   const spy = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
   onTestFinished(() => spy.mockRestore());
   return () => spy.mock.calls.map(([text]) => text).join('');
+}
+
+export function writeTemporaryFile(content) {
+  const directory = mkdtempSync(join(tmpdir(), 'tinless-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const path = join(directory, 'secret');
+  writeFileSync(path, content);
+  return path;
 }

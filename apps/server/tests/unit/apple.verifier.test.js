@@ -92,7 +92,7 @@ describe('a genuine receipt', () => {
     expect(await verifier.verifyReceipt(signPayload(LIFETIME))).toMatchObject({ isGranted: false });
   });
 
-  it('gets no verdict while the API fails', async () => {
+  it('makes verifyReceipt reject while the API fails', async () => {
     await expect(verifier.verifyReceipt(signPayload(SUBSCRIPTION)))
       .rejects.toMatchObject({ httpStatusCode: 500 });
   });
@@ -108,8 +108,8 @@ describe('an invalid receipt', () => {
     ['is for another app', signPayload({ ...SUBSCRIPTION, bundleId: 'com.example.other' })],
     ['is for another product', signPayload({ ...SUBSCRIPTION, productId: 'tinless.other' })],
     ['comes from Xcode', signPayload({ ...SUBSCRIPTION, environment: 'Xcode' })],
-  ])('is refused without a request when it %s', async (description, receipt) => {
-    expect(await verifier.verifyReceipt(receipt)).toBeNull();
+  ])('is rejected without a request when it %s', async (description, receipt) => {
+    expect(await verifier.verifyReceipt(receipt)).toEqual({ rejectionReason: expect.any(String) });
     expect(store.requestLines).toEqual([]);
   });
 });

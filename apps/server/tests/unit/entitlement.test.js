@@ -21,7 +21,7 @@ it('falls back to a subscription when lifetime is refunded', () => {
     .toMatchObject({ active: true, plan: 'monthly' });
 });
 
-it('names the plan that ended last from the instant it expires', () => {
+it('reports the latest plan as inactive at its expiresAt', () => {
   expect(summarizeEntitlement([MONTHLY, YEARLY], YEARLY.expiresAt))
     .toMatchObject({ active: false, plan: 'yearly' });
 });

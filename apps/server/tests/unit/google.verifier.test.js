@@ -88,7 +88,7 @@ describe('a subscription token', () => {
   it('for another product is invalid', async () => {
     setSubscription({ lineItems: [{ productId: 'tinless.other', expiryTime: EXPIRY_TIME }] });
 
-    expect(await verifier.verifyReceipt(TOKEN)).toBeNull();
+    expect((await verifier.verifyReceipt(TOKEN)).rejectionReason).toContain('unknown productId');
   });
 });
 
@@ -102,7 +102,7 @@ describe('a lifetime token', () => {
   it('for another product is invalid', async () => {
     setProduct({ productId: 'tinless.other' });
 
-    expect(await verifier.verifyReceipt(TOKEN)).toBeNull();
+    expect((await verifier.verifyReceipt(TOKEN)).rejectionReason).toContain('unknown productId');
   });
 });
 
@@ -133,7 +133,7 @@ describe('acknowledgement', () => {
     expect(store.requestLines).not.toContain(`POST ${PRODUCT_PATH}:acknowledge`);
   });
 
-  it('does not cost the buyer access when it fails', async () => {
+  it('leaves isGranted true when it fails', async () => {
     captureErrorLog();
     setProduct({ acknowledgementState: 0 });
 
@@ -144,12 +144,13 @@ describe('acknowledgement', () => {
 describe('errors', () => {
   const purchase = { storePurchaseId: TOKEN, plan: 'yearly', isGranted: true };
 
-  it('treats a token that Google does not know as invalid', async () => {
-    expect(await verifier.verifyReceipt(TOKEN)).toBeNull();
+  it('rejects an unknown token', async () => {
+    expect(await verifier.verifyReceipt(TOKEN))
+      .toEqual({ rejectionReason: 'subscription: 400 invalid; product: 400 invalid' });
   });
 
-  it('refuses a malformed token without a request', async () => {
-    expect(await verifier.verifyReceipt('..')).toBeNull();
+  it('rejects a malformed token without a request', async () => {
+    expect(await verifier.verifyReceipt('..')).toEqual({ rejectionReason: 'malformed token' });
     expect(store.requestLines).toEqual([]);
   });
 
@@ -159,23 +160,24 @@ describe('errors', () => {
     expect(store.requestLines).toContain(`GET ${PURCHASES_PATH}/subscriptionsv2/tokens/abc%2F..%2Fdef%3Fg`);
   });
 
-  it('ends a subscription whose token has stopped working', async () => {
+  it('marks a subscription as final after a 410 response', async () => {
     store.setResponse(SUBSCRIPTION_PATH, createErrorResponse(410, 'purchaseTokenNoLongerValid'));
 
-    expect(await verifier.refreshPurchase(purchase)).toMatchObject({ plan: 'yearly', isGranted: false });
+    expect(await verifier.refreshPurchase(purchase))
+      .toMatchObject({ isGranted: false, isFinal: true });
   });
 
   it.each([
     [503, 'backendError'], [401, 'permissionDenied'], [404, 'applicationNotFound'],
-  ])('gives no verdict after %i %s', async (status, reason) => {
+  ])('rethrows %i %s, which is not about the token', async (status, reason) => {
     store.setResponse(SUBSCRIPTION_PATH, createErrorResponse(status, reason));
 
-    await expect(verifier.refreshPurchase(purchase)).rejects.toMatchObject({ status });
+    await expect(verifier.verifyReceipt(TOKEN)).rejects.toMatchObject({ status });
   });
 
-  it('gives no verdict when Google refuses our credentials', async () => {
+  it('rethrows the 400 response to invalid credentials', async () => {
     store.setResponse('/token', { status: 400, body: { error: 'invalid_grant' } });
 
-    await expect(verifier.refreshPurchase(purchase)).rejects.toThrow('invalid_grant');
+    await expect(verifier.verifyReceipt(TOKEN)).rejects.toThrow('invalid_grant');
   });
 });
