@@ -13,13 +13,19 @@ function createTransaction(plan) {
   };
 }
 
+function isSubscription({ plan }) {
+  return plan !== 'lifetime';
+}
+
 function isUnexpired({ expiresAt }) {
   return expiresAt === null || expiresAt > Date.now();
 }
 
 /** The receipt is the transaction as JSON, which only purchaseVerifier.fake.js accepts. */
-function toPurchase(transaction) {
-  return { plan: transaction.plan, store: 'apple', receipt: JSON.stringify(transaction) };
+function toPurchase({ storeState = 'purchased', ...transaction }) {
+  return {
+    plan: transaction.plan, store: 'google', receipt: JSON.stringify(transaction), storeState,
+  };
 }
 
 /**
@@ -42,14 +48,26 @@ export function createFakeBilling({ storage = null, ownedPlan = null } = {}) {
     if (!isStoreAvailable) throw new Error('The fake store is set to unavailable');
   }
 
-  function addTransaction(plan) {
-    const transaction = createTransaction(plan);
-    updateAccount({ transactions: [...account.transactions, transaction], isOnDevice: true });
+  /** A new subscription replaces the current one. */
+  function addTransaction(plan, storeState = 'purchased') {
+    const transaction = { ...createTransaction(plan), storeState };
+    const otherTransactions = account.transactions
+      .filter((other) => !isSubscription(other) || !isSubscription(transaction));
+    updateAccount({ transactions: [...otherTransactions, transaction], isOnDevice: true });
     return transaction;
   }
 
   function notifyListeners(transaction) {
     listeners.forEach((listener) => listener(toPurchase(transaction)));
+  }
+
+  function setStoreState(isSelected, storeState) {
+    const selectedTransactions = account.transactions.filter(isSelected);
+    const transactions = account.transactions.map((transaction) => (
+      isSelected(transaction) ? { ...transaction, storeState } : transaction
+    ));
+    updateAccount({ transactions });
+    selectedTransactions.forEach((transaction) => notifyListeners({ ...transaction, storeState }));
   }
 
   async function getOwnedPurchases() {
@@ -58,7 +76,7 @@ export function createFakeBilling({ storage = null, ownedPlan = null } = {}) {
   }
 
   if (!account) {
-    updateAccount({ transactions: [], pendingPlan: null, isOnDevice: true });
+    updateAccount({ transactions: [], deferredPlan: null, isOnDevice: true });
     if (ownedPlan) addTransaction(ownedPlan);
   }
 
@@ -72,8 +90,11 @@ export function createFakeBilling({ storage = null, ownedPlan = null } = {}) {
     },
     async purchase(plan) {
       const kind = isStoreAvailable ? purchaseOutcome : 'failed';
-      if (kind === 'pending') updateAccount({ pendingPlan: plan });
-      return kind === 'purchased' ? { kind, ...toPurchase(addTransaction(plan)) } : { kind };
+      if (kind === 'purchased') return { kind, ...toPurchase(addTransaction(plan)) };
+      if (kind === 'pending') return { kind, ...toPurchase(addTransaction(plan, 'pendingPayment')) };
+      if (kind !== 'askToBuy') return { kind };
+      updateAccount({ deferredPlan: plan });
+      return { kind: 'pending' };
     },
     async restore() {
       assertStoreAvailable();
@@ -88,7 +109,7 @@ export function createFakeBilling({ storage = null, ownedPlan = null } = {}) {
   };
 
   const controls = {
-    /** Sets how every later purchase ends: 'purchased', 'pending', 'cancelled' or 'failed'. */
+    /** Sets the `kind` of later purchases. 'askToBuy' is 'pending' with no listed transaction. */
     setPurchaseOutcome(outcome) {
       purchaseOutcome = outcome;
     },
@@ -100,10 +121,13 @@ export function createFakeBilling({ storage = null, ownedPlan = null } = {}) {
       notifyListeners(addTransaction(plan));
     },
     approvePendingPurchase() {
-      const { pendingPlan } = account;
-      updateAccount({ pendingPlan: null });
-      if (pendingPlan) controls.grantPlan(pendingPlan);
+      const { deferredPlan } = account;
+      updateAccount({ deferredPlan: null });
+      if (deferredPlan) controls.grantPlan(deferredPlan);
+      setStoreState(({ storeState }) => storeState === 'pendingPayment', 'purchased');
     },
+    suspendSubscription: () => setStoreState(isSubscription, 'suspended'),
+    resumeSubscription: () => setStoreState(isSubscription, 'purchased'),
     /** Ends every purchase now. The newer receipts carry the change to the server. */
     expirePlan() {
       const endedTransactions = account.transactions.filter(isUnexpired).map((transaction) => ({

@@ -5,7 +5,7 @@ import { expectVisible, openTestPreview } from './support/openTestPreview.js';
 const EMPTY_HISTORY_TEXT = 'Play a session on your watch to see it here.';
 const CONTINUE_BUTTON = { name: 'Continue · £29.99 a year' };
 
-/** Asks the real server with the phone's token, past the panel's network faults. */
+/** Requests GET /entitlement with the phone's token, bypassing the panel's network faults. */
 function fetchServerEntitlement(page) {
   return page.evaluate(async () => {
     const { serverUrl, tokenStore } = window.devices.phone.services;
@@ -31,15 +31,15 @@ async function openAsSubscriber(options) {
   return preview;
 }
 
-/** Runs in the phone's frame before the app does, and notes even one frame of the paywall. */
+/** Runs in the phone's frame before the app. Sets wasPaywallShown on any render of the paywall. */
 function observePaywall() {
   new MutationObserver(() => {
-    window.top.wasPaywallShown ||= document.body?.textContent.includes('See what every swing');
+    window.top.wasPaywallShown ||= document.body?.textContent.includes('Watch and data');
   }).observe(document, { childList: true, subtree: true });
 }
 
 describe('buying Pro', () => {
-  it('check 9: the paywall gives way to History after a yearly purchase', async () => {
+  it('opens History in place of the paywall after a yearly purchase', async () => {
     const { page, phone } = await openAsFreePlayer();
     await expectVisible(phone.getByText('See what every swing'));
 
@@ -92,6 +92,38 @@ describe('buying Pro', () => {
 
     await expectVisible(phone.getByText(EMPTY_HISTORY_TEXT));
     await expectYearlyPlanOnServer(page);
+  });
+});
+
+describe('a 320×640 phone', () => {
+  /** Returns whether a tap on the top edge and on the bottom edge of locator would reach it. */
+  function isFullyInView(locator) {
+    return locator.evaluate((element) => {
+      const {
+        top, bottom, left, width,
+      } = element.getBoundingClientRect();
+      return [top + 1, bottom - 1]
+        .every((y) => element.contains(document.elementFromPoint(left + width / 2, y)));
+    });
+  }
+
+  it.each([[[]], [[{ id: 'first' }]]])('shows all three plans with sessions %j', async (sessions) => {
+    const { phone } = await openTestPreview({ sessions, parameters: { ownedPlan: '', phoneSize: '320x640' } });
+
+    for (const name of ['Yearly', 'Monthly', 'Lifetime']) {
+      expect(await isFullyInView(phone.getByRole('radio', { name }))).toBe(true);
+    }
+  });
+
+  it('shows the notice of a failed upgrade without scrolling', async () => {
+    const { phone } = await openTestPreview({ parameters: { phoneSize: '320x640', purchaseOutcome: 'failed' } });
+    await phone.getByText('Profiles', { exact: true }).click();
+    await phone.getByRole('button', { name: 'Yearly' }).click();
+
+    await phone.getByRole('button', { name: 'Buy Lifetime ·' }).click();
+    await phone.getByRole('button', { name: 'Buy Lifetime', exact: true }).click();
+
+    await expect.poll(() => isFullyInView(phone.getByRole('alert'))).toBe(true);
   });
 });
 

@@ -5,11 +5,11 @@ import {
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Stores what the phone caches from a server answer of yesterday: by default, a yearly plan. */
+/** Caches a server response received one day ago: by default, an active yearly plan. */
 export function cacheEntitlement(keyValueStore, overrides = {}) {
   const entitlement = {
-    active: true, plan: 'yearly', expiresAt: Date.now() + 280 * DAY_MS, ...overrides,
+    active: true, plan: 'yearly', expiresAt: Date.now() + 280 * DAY_MS, anonymousUserId: null, ...overrides,
   };
   const record = setServerEntitlement(EMPTY_RECORD, entitlement, Date.now() - DAY_MS);
-  return saveEntitlementRecord(keyValueStore, record);
+  return saveEntitlementRecord({ keyValueStore }, record);
 }

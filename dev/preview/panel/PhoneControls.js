@@ -26,6 +26,8 @@ export default function PhoneControls() {
         settingNames={['purchaseOutcome', 'store', 'server']}
         actions={{
           'Expire plan': billing.expirePlan,
+          'Put plan on hold': billing.suspendSubscription,
+          'End hold': billing.resumeSubscription,
           'Approve pending purchase': billing.approvePendingPurchase,
         }}
       />

@@ -1,9 +1,17 @@
 import { goBack } from '../../../test/acceptance/support/sessionActions.js';
+import { TYPICAL_SESSIONS } from '../sessionKinds.js';
 
-const SESSIONS = [{ id: 'first' }, { id: 'second' }, { id: 'third' }];
+const SCORE_ONLY_MATCH = { gameScores: [[11, 7], [9, 11], [11, 6], [11, 8]], swings: [] };
 
 function tapButton(phone, name) {
   return phone.getByRole('button', { name }).click();
+}
+
+/** Sets an outcome that only the App Store has, and that the control panel does not offer. */
+function setPurchaseOutcome(page, outcome) {
+  return page.evaluate((kind) => {
+    window.devices.phone.services.billing.setPurchaseOutcome(kind);
+  }, outcome);
 }
 
 async function playPurchaseStates({
@@ -19,13 +27,10 @@ async function playPurchaseStates({
   await tapButton(phone, 'Continue');
   await captureScreen('paywall-failed');
 
-  await selectSetting('purchaseOutcome', 'pending');
   await selectSetting('store', 'slow');
   await phone.getByRole('radio', { name: 'Lifetime' }).click();
   await tapButton(phone, 'Try again');
   await captureScreen('paywall-buying');
-  await phone.getByText('Waiting for approval').waitFor();
-  await captureScreen('paywall-pending');
 
   await clickControl('Restart phone app');
   await phone.getByRole('button', { name: 'Continue', exact: true }).scrollIntoViewIfNeeded();
@@ -36,14 +41,57 @@ async function playPurchaseStates({
   await captureScreen('paywall-store-unavailable');
 }
 
+async function playPendingStates({
+  page, phone, captureScreen, selectSetting, clickControl,
+}) {
+  await setPurchaseOutcome(page, 'askToBuy');
+  await tapButton(phone, /^Continue ·/);
+  await phone.getByText('Waiting for approval').waitFor();
+  await captureScreen('paywall-ask-to-buy');
+
+  await selectSetting('purchaseOutcome', 'pending');
+  await tapButton(phone, 'Ask again');
+  await tapButton(phone, 'Check again');
+  await captureScreen('paywall-pending');
+
+  await clickControl('Put plan on hold');
+  await phone.getByText('Your plan is on hold').waitFor();
+  await captureScreen('paywall-on-hold');
+}
+
+async function playUpgradeStates({
+  page, phone, captureScreen, capturePages, selectSetting, clickControl,
+}) {
+  await phone.getByText('Profiles', { exact: true }).click();
+  await tapButton(phone, 'Monthly');
+  await capturePages('plan-monthly');
+
+  for (const outcome of ['failed', 'scheduled']) {
+    await setPurchaseOutcome(page, outcome);
+    await tapButton(phone, 'Switch ·');
+    await captureScreen(`plan-switch-${outcome}`);
+  }
+
+  await selectSetting('purchaseOutcome', 'pending');
+  await tapButton(phone, 'Buy Lifetime ·');
+  await phone.getByRole('button', { name: 'Buy Lifetime', exact: true }).click();
+  await captureScreen('plan-pending');
+
+  await clickControl('Approve pending purchase');
+  await captureScreen('plan-lifetime');
+}
+
 async function playServerStates({
   page, phone, captureScreen, selectSetting, clickControl,
 }) {
+  await phone.getByRole('radio', { name: 'Yearly' }).waitFor();
+  await captureScreen('paywall-no-sessions');
+
   await page.route('**/entitlement', (route) => (
     route.request().method() === 'POST' ? route.fulfill({ status: 422, json: {} }) : route.continue()
   ));
   await tapButton(phone, /^Continue ·/);
-  await phone.getByText('We couldn’t confirm that purchase').scrollIntoViewIfNeeded();
+  await phone.getByText('We couldn’t confirm your purchase').waitFor();
   await captureScreen('paywall-invalid');
 
   await selectSetting('server', 'slow');
@@ -73,14 +121,16 @@ async function playSubscriberStates({
   await captureScreen('paywall-lapsed');
 }
 
+function createScene(name, playScene, ownedPlan, sessionOptions = TYPICAL_SESSIONS) {
+  return {
+    name, device: 'phone', options: { ...sessionOptions, parameters: { ownedPlan } }, playScene,
+  };
+}
+
 export default [
-  {
-    name: 'paywall-purchase', device: 'phone', options: { sessions: SESSIONS, parameters: { ownedPlan: '' } }, playScene: playPurchaseStates,
-  },
-  {
-    name: 'paywall-server', device: 'phone', options: { parameters: { ownedPlan: '' } }, playScene: playServerStates,
-  },
-  {
-    name: 'paywall-subscriber', device: 'phone', options: { sessions: SESSIONS }, playScene: playSubscriberStates,
-  },
+  createScene('paywall-purchase', playPurchaseStates, ''),
+  createScene('paywall-pending', playPendingStates, ''),
+  createScene('paywall-server', playServerStates, '', {}),
+  createScene('paywall-subscriber', playSubscriberStates, 'yearly', { sessions: [SCORE_ONLY_MATCH] }),
+  createScene('paywall-upgrade', playUpgradeStates, 'monthly', {}),
 ];

@@ -2,10 +2,13 @@ import { createFakeBilling } from '../../../../dev/billing.fake.js';
 import { createFakeKeyValueStore } from '../../../../dev/phoneServices.fake.js';
 import { fakePurchaseVerifier } from '../../../../dev/purchaseVerifier.fake.js';
 import { createFakeTokenStore } from '../../../../dev/tokenStore.fake.js';
+import { startEntitlementApp } from '../../../../test/factories/entitlementApp.js';
 import { summarizeEntitlement } from '../../../server/lib/entitlement.js';
-import { createEntitlementService } from '../../src/services/entitlement/entitlementService.js';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const neverSettle = () => new Promise(() => {});
+export const failToConnect = () => Promise.reject(new TypeError('Network request failed'));
 
 export function createResponse(status, body = {}) {
   return { status, ok: status < 300, json: async () => body };
@@ -34,7 +37,7 @@ function createFakeServer() {
 
   return {
     fetch: jest.fn(sendRequest),
-    /** Answers requests with `fault()` instead, until it is set to null. */
+    /** Responds to each of methods with `fault()`, until fault is set to null. */
     setFault(fault, methods = ['GET', 'POST']) {
       methods.forEach((method) => { faultByMethod[method] = fault; });
     },
@@ -50,32 +53,33 @@ export function createEntitlementScenario() {
     fetch: server.fetch,
     billing: createFakeBilling(),
     keyValueStore: createFakeKeyValueStore(),
+    logError: jest.fn(),
     tokenStore: createFakeTokenStore(),
   };
-  let stopService = () => {};
+  let app = null;
 
-  /** Starts the app afresh. `statuses` logs each change of status. */
+  /** Restarts the app. Returns the result of startEntitlementApp. */
   async function launchApp() {
-    stopService();
-    const service = createEntitlementService(services);
-    const statuses = [];
-    service.subscribe(() => {
-      const { status } = service.getState();
-      if (status !== statuses.at(-1)) statuses.push(status);
-    });
-    stopService = service.startService();
+    app?.stopApp();
+    app = startEntitlementApp(services);
     await jest.advanceTimersByTimeAsync(0);
-    return { ...service, statuses, getEntitlement: () => service.getState().entitlement };
+    return app;
   }
 
   async function launchAndPurchase(plan) {
-    const app = await launchApp();
+    await launchApp();
     await app.purchasePlan(plan);
     await jest.advanceTimersByTimeAsync(0);
     return app;
   }
 
   return {
-    ...services, server, launchApp, launchAndPurchase,
+    ...services,
+    server,
+    launchApp,
+    launchAndPurchase,
+    stopApp: () => app?.stopApp(),
+    listSubmittedBodies: () => server.fetch.mock.calls
+      .flatMap(([, { body }]) => (body ? JSON.parse(body) : [])),
   };
 }

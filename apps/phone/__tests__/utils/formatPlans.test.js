@@ -1,28 +1,25 @@
 import { i18n } from '../../src/locales/index.js';
-import { formatPlanDetail } from '../../src/utils/formatPlans.js';
+import { formatPlanDetail, formatPlanSaving } from '../../src/utils/formatPlans.js';
 
-function formatYearlyDetail({ yearlyAmount, monthlyAmount, currencyCode = 'GBP' }) {
-  const yearlyOffer = { plan: 'yearly', priceAmount: yearlyAmount, currencyCode };
-  const otherOffers = monthlyAmount ? [{ plan: 'monthly', priceAmount: monthlyAmount, currencyCode }] : [];
-  return formatPlanDetail(yearlyOffer, [yearlyOffer, ...otherOffers], i18n.t);
-}
+const MONTHLY_OFFER = { plan: 'monthly', priceAmount: 500, currencyCode: 'JPY' };
+const YEARLY_OFFER = { plan: 'yearly', priceAmount: 3010, currencyCode: 'JPY' };
 
-it('never rounds the yearly saving up', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 29.99, monthlyAmount: 4.99 })).toBe('£2.50 a month · save\u00A049%');
+it("formats the yearly plan's price per month in the store's currency", () => {
+  expect(formatPlanDetail(YEARLY_OFFER, i18n.t)).toBe('JP¥251 a month');
 });
 
-it('states an exact saving in full', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 48, monthlyAmount: 5 })).toContain('save\u00A020%');
-});
+describe('formatPlanSaving', () => {
+  it('rounds the percentage down', () => {
+    expect(formatPlanSaving(YEARLY_OFFER, [MONTHLY_OFFER], i18n.t)).toBe('Save\u00A049%');
+  });
 
-it('claims no saving when the yearly plan is not cheaper', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 60, monthlyAmount: 5 })).toBe('£5.00 a month');
-});
+  it('returns null when the yearly plan costs as much as 12 months', () => {
+    const offer = { ...YEARLY_OFFER, priceAmount: 6000 };
 
-it('claims no saving without a monthly plan', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 30 })).toBe('£2.50 a month');
-});
+    expect(formatPlanSaving(offer, [MONTHLY_OFFER], i18n.t)).toBeNull();
+  });
 
-it('uses the decimal places of the currency', () => {
-  expect(formatYearlyDetail({ yearlyAmount: 4900, currencyCode: 'JPY' })).toMatch(/¥408 a month$/);
+  it('returns null without a monthly offer', () => {
+    expect(formatPlanSaving(YEARLY_OFFER, [YEARLY_OFFER], i18n.t)).toBeNull();
+  });
 });

@@ -1,39 +1,41 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { createEntitlementService } from '../services/entitlement/entitlementService.js';
-import { subscribeToForeground } from '../utils/subscribeToForeground.js';
+import { useEffect, useMemo } from 'react';
+import { createEntitlementQuery } from '../services/entitlement/entitlementQuery.js';
+import { createPurchaseActions } from '../services/entitlement/purchaseActions.js';
 import { createRequiredContext } from './createRequiredContext.js';
 import { useServices } from './ServicesContext.js';
 
-const [EntitlementContext, useEntitlementService] = createRequiredContext('EntitlementProvider');
+const [EntitlementContext, useEntitlement] = createRequiredContext('EntitlementProvider');
 
-export function EntitlementProvider({ children }) {
+function getStatus(entitlement) {
+  if (!entitlement) return 'loading';
+  return entitlement.active ? 'active' : 'inactive';
+}
+
+/**
+ * Provides `status` ('loading', 'active' or 'inactive'), `purchasePlan(plan)`, `restorePurchases()`
+ * and, after loading, `entitlement`, `blockingPurchase` and `subscriptionPlan`.
+ */
+function EntitlementProvider({ children }) {
   const services = useServices();
-  const service = useMemo(() => createEntitlementService(services), [services]);
+  const { billing } = services;
+  const client = useQueryClient();
+  const query = useMemo(() => createEntitlementQuery(services, client), [services, client]);
+  const actions = useMemo(() => createPurchaseActions(services, query), [services, query]);
+  const { entitlement, blockingPurchase, subscriptionPlan } = useQuery(query.options).data ?? {};
 
-  useEffect(() => {
-    const stopService = service.startService();
-    const unsubscribeFromForeground = subscribeToForeground(service.refreshEntitlement);
-    return () => {
-      unsubscribeFromForeground();
-      stopService();
-    };
-  }, [service]);
+  useEffect(() => billing.onEntitlementChange(actions.acceptPurchase), [billing, actions]);
 
-  return <EntitlementContext value={service}>{children}</EntitlementContext>;
+  const value = useMemo(() => ({
+    ...actions, status: getStatus(entitlement), entitlement, blockingPurchase, subscriptionPlan,
+  }), [actions, entitlement, blockingPurchase, subscriptionPlan]);
+
+  return <EntitlementContext value={value}>{children}</EntitlementContext>;
 }
 
 EntitlementProvider.propTypes = {
   children: PropTypes.node.isRequired,
 };
 
-/**
- * Returns `status` ('loading', 'active' or 'inactive'), `entitlement` (null while loading),
- * `hasInvalidPurchase`, `purchasePlan(plan)` and `restorePurchases()`.
- */
-export function useEntitlement() {
-  const {
-    subscribe, getState, purchasePlan, restorePurchases,
-  } = useEntitlementService();
-  return { ...useSyncExternalStore(subscribe, getState), purchasePlan, restorePurchases };
-}
+export { EntitlementProvider, useEntitlement };

@@ -12,7 +12,7 @@ export function useHealthPermission() {
 
 /**
  * Takes the current status. The system prompts only while it is 'undetermined'; after a denial
- * this opens its settings. The sync that follows writes the workouts that were waiting.
+ * this opens its settings. syncNow then writes the workouts with healthState 'pending'.
  */
 export function useRequestHealthPermission() {
   const { health } = useServices();

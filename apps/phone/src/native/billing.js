@@ -1,21 +1,25 @@
 import { PLANS, PRODUCT_ID_BY_PLAN } from '@tinless/core';
+import pTimeout from 'p-timeout';
 import { NativeEventEmitter, NativeModules } from 'react-native';
-import { subscribeToForeground } from '../utils/subscribeToForeground.js';
 
 const { TinlessBilling } = NativeModules;
 
 const PLAN_BY_PRODUCT_ID = new Map(PLANS.map((plan) => [PRODUCT_ID_BY_PLAN[plan], plan]));
 
+/** Bounds the queries before the store's sheet opens. The sheet itself has no timeout. */
+const QUERY_TIMEOUT_MS = 20000;
+
 function toProduct(plan) {
   return { productId: PRODUCT_ID_BY_PLAN[plan], isSubscription: plan !== 'lifetime' };
 }
 
-function toPurchase({ productId, store, receipt }) {
-  return { plan: PLAN_BY_PRODUCT_ID.get(productId), store, receipt };
+function isKnownProduct({ productId }) {
+  return PLAN_BY_PRODUCT_ID.has(productId);
 }
 
-function isPaidPlan({ productId, isPending }) {
-  return PLAN_BY_PRODUCT_ID.has(productId) && !isPending;
+function getStoreState({ isPending, isSuspended }) {
+  if (isSuspended) return 'suspended';
+  return isPending ? 'pendingPayment' : 'purchased';
 }
 
 /** The paywall states one price for a plan, so a trial or a discount is never selected. */
@@ -25,15 +29,11 @@ function findStandardOffer(offers, plan) {
   ));
 }
 
-/**
- * Tells the store that the plan was delivered, without waiting for its answer or for our server.
- * Google refunds an unfinished transaction after three days, so onEntitlementChange retries.
- */
-function acceptTransaction(transaction) {
-  if (!transaction.isFinished) {
-    TinlessBilling.finishTransaction(transaction.transactionId).catch(() => {});
-  }
-  return toPurchase(transaction);
+/** Returns the transaction of the other subscription, which a purchase of plan must replace. */
+function findReplacedTransaction(transactions, plan) {
+  if (plan === 'lifetime') return undefined;
+  const otherPlan = plan === 'yearly' ? 'monthly' : 'yearly';
+  return transactions.find(({ productId }) => productId === PRODUCT_ID_BY_PLAN[otherPlan]);
 }
 
 async function getPlans() {
@@ -48,59 +48,89 @@ async function getPlans() {
   });
 }
 
-async function getOwnedPurchases() {
-  return (await TinlessBilling.getTransactions()).filter(isPaidPlan).map(acceptTransaction);
-}
-
-async function runPurchase(plan) {
+/** Returns the argument of TinlessBilling.purchaseOffer for plan. */
+async function createPurchaseRequest(plan) {
   const product = toProduct(plan);
-  const offer = findStandardOffer(await TinlessBilling.getOffers([product]), plan);
-  if (!offer) return { kind: 'failed' };
-
-  const result = await TinlessBilling.purchaseOffer({ ...product, offerToken: offer.offerToken });
-  if (['cancelled', 'pending'].includes(result.outcome)) return { kind: result.outcome };
-
-  const transactions = result.outcome === 'alreadyOwned'
-    ? await TinlessBilling.getTransactions()
-    : result.transactions;
-  const transaction = transactions.find(({ productId }) => productId === product.productId);
-  if (!transaction) return { kind: 'failed' };
-  if (transaction.isPending) return { kind: 'pending' };
-  return { kind: 'purchased', ...acceptTransaction(transaction) };
-}
-
-async function restorePurchases() {
-  await TinlessBilling.syncTransactions();
-  return getOwnedPurchases();
-}
-
-/** Reports purchases made outside purchase(), including those made while the app was closed. */
-function onEntitlementChange(listener) {
-  function reportTransaction(transaction) {
-    if (isPaidPlan(transaction)) listener(acceptTransaction(transaction));
-  }
-
-  async function reportUnfinishedTransactions() {
-    // An unavailable store is asked again on the next return to the foreground.
-    const transactions = await TinlessBilling.getTransactions().catch(() => []);
-    transactions.filter(({ isFinished }) => !isFinished).forEach(reportTransaction);
-  }
-
-  const subscription = new NativeEventEmitter(TinlessBilling)
-    .addListener('transactionUpdated', reportTransaction);
-  const unsubscribeFromForeground = subscribeToForeground(reportUnfinishedTransactions);
-  reportUnfinishedTransactions();
-  return () => {
-    subscription.remove();
-    unsubscribeFromForeground();
+  const [offers, transactions] = await pTimeout(
+    Promise.all([TinlessBilling.getOffers([product]), TinlessBilling.getTransactions()]),
+    { milliseconds: QUERY_TIMEOUT_MS },
+  );
+  const offer = findStandardOffer(offers, plan);
+  if (!offer) throw new Error(`The store has no standard offer for plan ${plan}`);
+  const replacedTransaction = findReplacedTransaction(transactions, plan);
+  return {
+    ...product,
+    offerToken: offer.offerToken,
+    replacedProductId: replacedTransaction?.productId ?? null,
+    replacedReceipt: replacedTransaction?.receipt ?? null,
   };
 }
 
-export const billing = {
-  getPlans,
-  purchase: (plan) => runPurchase(plan).catch(() => ({ kind: 'failed' })),
-  restore: restorePurchases,
-  getOwnedPurchases,
-  onEntitlementChange,
-  openSubscriptionManagement: () => TinlessBilling.openSubscriptionManagement(),
-};
+/** Creates the Billing adapter. A purchase is `{ plan, store, receipt, storeState }`. */
+export function createBilling(logError) {
+  /**
+   * Returns the purchase of transaction, and finishes it when it is paid. Google refunds an
+   * unfinished transaction after three days, so this does not wait for the server.
+   */
+  function acceptTransaction(transaction) {
+    const { productId, store, receipt } = transaction;
+    const storeState = getStoreState(transaction);
+    if (storeState === 'purchased' && !transaction.isFinished) {
+      TinlessBilling.finishTransaction(transaction.transactionId)
+        .catch((error) => logError('billing.finishTransaction', error));
+    }
+    return {
+      plan: PLAN_BY_PRODUCT_ID.get(productId), store, receipt, storeState,
+    };
+  }
+
+  const acceptTransactions = (list) => list.filter(isKnownProduct).map(acceptTransaction);
+
+  async function getOwnedPurchases() {
+    return acceptTransactions(await TinlessBilling.getTransactions());
+  }
+
+  async function runPurchase(plan) {
+    const request = await createPurchaseRequest(plan);
+    const { outcome, transactions } = await TinlessBilling.purchaseOffer(request);
+    if (outcome === 'cancelled' || outcome === 'pending') return { kind: outcome };
+
+    const purchases = outcome === 'alreadyOwned' ? await getOwnedPurchases() : acceptTransactions(transactions);
+    const purchase = purchases.find((candidate) => candidate.plan === plan);
+    if (purchase) return { kind: purchase.storeState === 'purchased' ? 'purchased' : 'pending', ...purchase };
+    // The App Store changes plan at the next renewal, and returns the current transaction.
+    if (transactions.some(({ productId }) => productId === request.replacedProductId)) {
+      return { kind: 'scheduled' };
+    }
+    throw new Error(`Outcome ${outcome} has no transaction for plan ${plan}`);
+  }
+
+  return {
+    getPlans,
+    getOwnedPurchases,
+    /**
+     * Resolves to `{ kind }`, with the purchase's fields when the store lists one. kind is
+     * 'purchased', 'pending', 'scheduled', 'cancelled' or 'failed'.
+     */
+    async purchase(plan) {
+      try {
+        return await runPurchase(plan);
+      } catch (error) {
+        logError('billing.purchase', error);
+        return { kind: 'failed' };
+      }
+    },
+    async restore() {
+      await TinlessBilling.syncTransactions();
+      return getOwnedPurchases();
+    },
+    /** Calls listener with each purchase made outside the app. Returns the unsubscribe function. */
+    onEntitlementChange(listener) {
+      const subscription = new NativeEventEmitter(TinlessBilling).addListener('transactionUpdated', (transaction) => {
+        if (isKnownProduct(transaction)) listener(acceptTransaction(transaction));
+      });
+      return () => subscription.remove();
+    },
+    openSubscriptionManagement: () => TinlessBilling.openSubscriptionManagement(),
+  };
+}

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../../../dev/billing.fake.js';
 import { createFakeKeyValueStore } from '../../../../../dev/phoneServices.fake.js';
 import { cacheEntitlement } from '../../../../../test/factories/entitlement.js';
+import { createSwings } from '../../../../../test/factories/session.js';
 import { renderApp } from '../../support/renderApp.js';
 
 const EMPTY_HISTORY_TEXT = 'Play a session on your watch to see it here.';
@@ -33,9 +34,9 @@ describe('the offer', () => {
     const options = await screen.findAllByRole('radio');
 
     expect(options.map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Yearly, £29.99\u00A0a\u00A0year. £2.50 a month · save\u00A049%',
-      'Monthly, £4.99\u00A0a\u00A0month. Cancel any time',
-      'Lifetime, £79.99\u00A0once. Pay once',
+      'Yearly, £29.99\u00A0a\u00A0year, £2.50 a month, Save\u00A049%',
+      'Monthly, £4.99\u00A0a\u00A0month, Cancel any time',
+      'Lifetime, £79.99\u00A0once, Pay once',
     ]);
   });
 
@@ -48,12 +49,6 @@ describe('the offer', () => {
     await user.press(await screen.findByRole('radio', { name }));
 
     expect(await screen.findByText(expectedTerms)).toBeOnTheScreen();
-  });
-
-  it('counts the sessions that are waiting', async () => {
-    await renderPaywall({ sessions: [{ id: 'first' }, { id: 'second' }] });
-
-    expect(await screen.findByText('2 sessions are waiting for you')).toBeOnTheScreen();
   });
 
   it('tells a lapsed subscriber when the plan ended', async () => {
@@ -95,6 +90,59 @@ describe('the offer', () => {
   });
 });
 
+describe('the latest session', () => {
+  const match = {
+    id: 'latest',
+    startedAt: Date.UTC(2026, 5, 2),
+    gameScores: [[11, 5], [11, 5], [11, 5]],
+    swings: [...createSwings(3, { score: 90 }), ...createSwings(1, { score: 50 })],
+  };
+  const sessions = [match, { id: 'earlier', startedAt: Date.UTC(2026, 5, 1) }];
+
+  it('is shown with its quality, result and grade mix', async () => {
+    await renderPaywall({ sessions });
+
+    expect(await screen.findByText(/^Won.3–.?0$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Quality: 80/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^3 best, 0 good, 1 needs work/i)).toBeOnTheScreen();
+  });
+
+  it('is followed by the count of other sessions', async () => {
+    await renderPaywall({ sessions });
+
+    expect(await screen.findByText('1 more session, with trends')).toBeOnTheScreen();
+  });
+
+  it('promises no shot breakdown when it has no swings', async () => {
+    await renderPaywall({ sessions: [{ ...match, swings: [] }] });
+
+    await screen.findByText('How the match went, game by game');
+    expect(screen.queryByText(/by shot/)).toBeNull();
+  });
+});
+
+describe('a suspended subscription', () => {
+  beforeEach(() => {
+    billing.grantPlan('monthly');
+    billing.suspendSubscription();
+  });
+
+  it('is explained in place of the plans', async () => {
+    await renderPaywall();
+
+    expect(await screen.findByText('Your plan is on hold')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Continue/ })).toBeNull();
+  });
+
+  it("links to the store's subscription settings", async () => {
+    const openManagement = jest.spyOn(billing, 'openSubscriptionManagement');
+
+    await renderAndPress('Manage subscription');
+
+    expect(openManagement).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('buying', () => {
   it('buys the selected plan', async () => {
     const { user } = await renderPaywall();
@@ -112,6 +160,30 @@ describe('buying', () => {
     await renderAndPress(/^Continue ·/);
 
     expect(await findButton('Waiting for the store…')).toBeDisabled();
+  });
+
+  it('starts one purchase for two taps in the same frame', async () => {
+    billing.purchase = jest.fn(async () => ({ kind: 'failed' }));
+    await renderPaywall();
+    const button = await findButton(/^Continue ·/);
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await findButton(/^Try again/);
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
+  });
+
+  it('still shows a pending payment after Restore', async () => {
+    billing.setPurchaseOutcome('pending');
+    const user = await renderAndPress(/^Continue ·/);
+    await screen.findByText('Waiting for approval');
+
+    await user.press(await findButton('Restore'));
+
+    expect(await screen.findByText('The store is still waiting for your payment.')).toBeOnTheScreen();
   });
 
   it('offers a retry after a failure', async () => {

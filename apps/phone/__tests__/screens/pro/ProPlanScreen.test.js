@@ -8,6 +8,12 @@ function findButton(name) {
   return screen.findByRole('button', { name });
 }
 
+function renderWithOwnedPlans(routeName, plans) {
+  const billing = createFakeBilling();
+  plans.forEach(billing.grantPlan);
+  return renderRoute(routeName, undefined, { isPro: false, services: { billing } });
+}
+
 describe('the Pro section of Profiles', () => {
   it('shows when the current period ends', async () => {
     const keyValueStore = createFakeKeyValueStore();
@@ -19,11 +25,22 @@ describe('the Pro section of Profiles', () => {
   });
 
   it('does not present a provisional expiry as the end of the plan', async () => {
-    const billing = createFakeBilling({ ownedPlan: 'yearly' });
-
-    await renderRoute('Profiles', undefined, { isPro: false, services: { billing } });
+    await renderWithOwnedPlans('Profiles', ['yearly']);
 
     expect(await screen.findByText('Active · confirming your purchase')).toBeOnTheScreen();
+  });
+
+  it('links to a subscription that continues beside Lifetime', async () => {
+    await renderWithOwnedPlans('Profiles', ['monthly', 'lifetime']);
+
+    expect(await findButton(/Manage subscription/)).toHaveTextContent(/You still have a Monthly plan/);
+  });
+
+  it('has no subscription link for Lifetime alone', async () => {
+    await renderWithOwnedPlans('Profiles', ['lifetime']);
+
+    await findButton(/Restore purchases/);
+    expect(screen.queryByText('Manage subscription')).toBeNull();
   });
 
   it('confirms a restore', async () => {
@@ -45,22 +62,42 @@ describe('the Pro section of Profiles', () => {
   });
 });
 
+describe('switching to yearly', () => {
+  it('replaces the monthly plan', async () => {
+    const { user } = await renderWithOwnedPlans('ProPlan', ['monthly']);
+
+    await user.press(await findButton('Switch · £29.99 a year'));
+
+    expect(await screen.findByRole('heading', { name: 'Yearly' })).toBeOnTheScreen();
+  });
+
+  it('is not offered for a plan of another store account', async () => {
+    const keyValueStore = createFakeKeyValueStore();
+    await cacheEntitlement(keyValueStore, { plan: 'monthly' });
+
+    await renderRoute('ProPlan', undefined, { isPro: false, services: { keyValueStore } });
+
+    await screen.findByText('Switch to Lifetime');
+    expect(screen.queryByText('Switch to Yearly')).toBeNull();
+  });
+});
+
 describe('switching to lifetime', () => {
   it('buys nothing when the subscriber declines the warning', async () => {
     const { user, services } = await renderRoute('ProPlan');
     services.dialogs.setAnswer(false);
 
-    await user.press(await findButton('Buy Lifetime · £79.99'));
+    await user.press(await findButton(/^Buy Lifetime/));
 
     expect(services.dialogs.requests).toMatchObject([{ title: 'Your subscription keeps running' }]);
     expect(await services.billing.getOwnedPurchases()).toEqual([]);
   });
 
   it('reminds the buyer to stop the subscription', async () => {
-    const { user } = await renderRoute('ProPlan');
+    const { user } = await renderWithOwnedPlans('ProPlan', ['yearly']);
 
-    await user.press(await findButton('Buy Lifetime · £79.99'));
+    await user.press(await findButton(/^Buy Lifetime/));
 
-    expect(await screen.findByText(/Had a subscription before/)).toBeOnTheScreen();
+    expect(await screen.findByText(/cancel it in your store account so that it doesn’t renew/)).toBeOnTheScreen();
   });
 });

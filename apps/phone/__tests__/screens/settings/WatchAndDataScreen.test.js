@@ -25,7 +25,7 @@ it('writes the waiting workouts once a player without Pro allows it', async () =
     isPro: false, sessions: [{ id: 'waiting', healthState: 'pending' }],
   });
 
-  await user.press(await screen.findByRole('button', { name: 'Allow workouts' }));
+  await user.press(await screen.findByRole('button', { name: 'Continue' }));
 
   await waitFor(() => expect(health.writtenSessionIds).toEqual(['waiting']));
 });
@@ -57,7 +57,7 @@ it('reports a permission request that fails', async () => {
   const { user, health } = await renderWithHealth('undetermined');
   health.requestPermission = () => Promise.reject(new Error('No activity'));
 
-  await user.press(await screen.findByRole('button', { name: 'Allow workouts' }));
+  await user.press(await screen.findByRole('button', { name: 'Continue' }));
 
   expect(await screen.findByRole('alert', { name: /Apple Health didn’t open/ })).toBeOnTheScreen();
 });

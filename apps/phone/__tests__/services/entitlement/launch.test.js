@@ -1,7 +1,6 @@
-import { DAY_MS, createEntitlementScenario, createResponse } from '../../support/entitlementScenario.js';
-
-const hangForever = () => new Promise(() => {});
-const failToConnect = () => Promise.reject(new TypeError('Network request failed'));
+import {
+  DAY_MS, createEntitlementScenario, createResponse, failToConnect, neverSettle,
+} from '../../support/entitlementScenario.js';
 
 let scenario;
 
@@ -10,7 +9,10 @@ beforeEach(() => {
   scenario = createEntitlementScenario();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  scenario.stopApp();
+  jest.useRealTimers();
+});
 
 describe('a first launch', () => {
   it('keeps the token in the keychain and out of the cache', async () => {
@@ -23,20 +25,29 @@ describe('a first launch', () => {
   });
 
   it('is inactive without waiting for the server', async () => {
-    scenario.server.setFault(hangForever);
+    scenario.server.setFault(neverSettle);
 
     expect((await scenario.launchApp()).statuses).toEqual(['inactive']);
   });
 
+  it("is inactive after 5 s when the store's list never resolves", async () => {
+    scenario.billing.getOwnedPurchases = neverSettle;
+    const { statuses } = await scenario.launchApp();
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(statuses).toEqual(['inactive']);
+  });
+
   it('is active at once when the store lists a purchase', async () => {
     scenario.billing.grantPlan('yearly');
-    scenario.server.setFault(hangForever);
+    scenario.server.setFault(neverSettle);
 
     expect((await scenario.launchApp()).statuses).toEqual(['active']);
   });
 });
 
-describe('a sandbox purchase that the server has stopped counting', () => {
+describe('a sandbox purchase that the server no longer grants', () => {
   beforeEach(async () => {
     await scenario.launchAndPurchase('lifetime');
     scenario.server.setFault(() => createResponse(200, { active: false, plan: null, expiresAt: null }), ['GET']);
@@ -57,19 +68,19 @@ describe('a subscriber', () => {
   beforeEach(() => scenario.launchAndPurchase('monthly'));
 
   it('waits for neither the server nor the store', async () => {
-    scenario.server.setFault(hangForever);
-    scenario.billing.getOwnedPurchases = hangForever;
+    scenario.server.setFault(neverSettle);
+    scenario.billing.getOwnedPurchases = neverSettle;
 
     expect((await scenario.launchApp()).statuses).toEqual(['active']);
   });
 
   it.each([
-    ['never answers', hangForever],
+    ['never responds', neverSettle],
     ['is unreachable', failToConnect],
-    ['answers 500', () => createResponse(500)],
-    ['answers 429', () => createResponse(429)],
-    ['refuses every token', () => createResponse(401)],
-    ['answers with another shape', () => createResponse(200, { active: false })],
+    ['responds 500', () => createResponse(500)],
+    ['responds 429', () => createResponse(429)],
+    ['responds 401', () => createResponse(401)],
+    ['responds with an invalid body', () => createResponse(200, { active: false })],
   ])('keeps the cached entitlement when the server %s', async (description, fault) => {
     scenario.server.setFault(fault);
     scenario.billing.setStoreAvailable(false);
@@ -80,13 +91,13 @@ describe('a subscriber', () => {
     expect(statuses).toEqual(['active']);
   });
 
-  it('stays active while a refused token is replaced', async () => {
-    const refusedCredentials = await scenario.tokenStore.getCredentials();
+  it('stays active while a rejected token is replaced', async () => {
+    const rejectedCredentials = await scenario.tokenStore.getCredentials();
     scenario.server.deleteUsers();
 
     const { statuses } = await scenario.launchApp();
 
-    expect(await scenario.tokenStore.getCredentials()).not.toEqual(refusedCredentials);
+    expect(await scenario.tokenStore.getCredentials()).not.toEqual(rejectedCredentials);
     expect(statuses).toEqual(['active']);
   });
 
@@ -107,6 +118,36 @@ describe('a subscriber', () => {
     expect((await scenario.launchApp()).statuses).toEqual(['active']);
   });
 
+  it.each([
+    ['entitlement.loadRecord', 'keyValueStore', 'getItem'],
+    ['entitlement.saveRecord', 'keyValueStore', 'setItem'],
+    ['entitlement.loadCredentials', 'tokenStore', 'getCredentials'],
+    ['entitlement.getOwnedPurchases', 'billing', 'getOwnedPurchases'],
+  ])('logs %s when %s.%s fails', async (operation, serviceName, methodName) => {
+    const error = new Error('Unavailable');
+    scenario[serviceName][methodName] = () => Promise.reject(error);
+
+    await scenario.launchApp();
+
+    expect(scenario.logError).toHaveBeenCalledWith(operation, error);
+  });
+
+  it('does not resubmit a receipt that the server grants', async () => {
+    await scenario.launchApp();
+    await jest.advanceTimersByTimeAsync(2 * DAY_MS);
+
+    expect(scenario.listSubmittedBodies()).toHaveLength(1);
+  });
+
+  it('keeps the cached plan when a new anonymous id cannot be verified', async () => {
+    jest.setSystemTime(Date.now() + 10 * DAY_MS);
+    scenario.billing.setStoreAvailable(false);
+    scenario.server.setFault(() => createResponse(200, { active: false, plan: null, expiresAt: null }), ['GET']);
+    scenario.server.setFault(() => createResponse(503), ['POST']);
+
+    expect((await scenario.launchApp()).statuses).toEqual(['active']);
+  });
+
   it('gains a lifetime plan that was bought on another phone', async () => {
     await scenario.billing.purchase('lifetime');
 
@@ -114,7 +155,7 @@ describe('a subscriber', () => {
       .toMatchObject({ plan: 'lifetime', isProvisional: false });
   });
 
-  it('believes the server over a clock that runs ahead', async () => {
+  it('stays active when the phone clock is past the expiresAt of an active response', async () => {
     const expiresAt = new Date(Date.now() - DAY_MS).toISOString();
     scenario.server.setFault(() => createResponse(200, { active: true, plan: 'monthly', expiresAt }));
 
@@ -122,14 +163,15 @@ describe('a subscriber', () => {
   });
 
   it('lapses when the plan expires while the app is open', async () => {
+    jest.setSystemTime(Date.now() + 30 * DAY_MS - 1000);
     const app = await scenario.launchApp();
 
-    await jest.advanceTimersByTimeAsync(30 * DAY_MS);
+    await jest.advanceTimersByTimeAsync(1000);
 
     expect(app.getEntitlement()).toMatchObject({ active: false, plan: 'monthly' });
   });
 
-  describe('after a refund that the on-device list has missed', () => {
+  describe('after a refund while the on-device list is stale', () => {
     const refundedEntitlement = { active: false, plan: 'monthly', expiresAt: null };
     beforeEach(() => scenario.server.setFault(() => createResponse(200, refundedEntitlement)));
 
@@ -137,7 +179,15 @@ describe('a subscriber', () => {
       expect((await scenario.launchApp()).statuses).toEqual(['active', 'inactive']);
     });
 
-    it('does not regain it by going offline', async () => {
+    it('fails a purchase for which the store returns the refunded receipt', async () => {
+      const app = await scenario.launchApp();
+      const [purchase] = await scenario.billing.getOwnedPurchases();
+      scenario.billing.purchase = async () => ({ kind: 'purchased', ...purchase });
+
+      expect(await app.purchasePlan('monthly')).toBe('failed');
+    });
+
+    it('stays inactive while the server is unreachable', async () => {
       await scenario.launchApp();
       scenario.server.setFault(failToConnect);
 
@@ -171,12 +221,12 @@ describe('a subscriber', () => {
       scenario.billing.clearDevicePurchases();
     });
 
-    it('goes straight to active on the answer of the server', async () => {
+    it('becomes active from the server response, with no inactive status', async () => {
       expect((await scenario.launchApp()).statuses).toEqual(['active']);
     });
 
-    it('is inactive after 8 s without an answer', async () => {
-      scenario.server.setFault(hangForever);
+    it('is inactive after 8 s without a response', async () => {
+      scenario.server.setFault(neverSettle);
       const { statuses } = await scenario.launchApp();
 
       await jest.advanceTimersByTimeAsync(7999);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TipCard } from '../../design-system/index.js';
 import { useHealthPermission } from '../../hooks/useHealthPermission.js';
 
-/** Offers health access until the player has answered the system's prompt either way. */
+/** Links to the health permission while its status is 'undetermined'. */
 export default function HealthAccessNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,16 +1,12 @@
+import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/ServicesContext.js';
-import { useToast } from '../../context/ToastContext.js';
 import { ListRow } from '../../design-system/index.js';
+import { useSubscriptionManagement } from '../../hooks/usePurchases.js';
 
-/** Opens the store's own subscription settings. */
-export default function ManageSubscriptionRow() {
+export default function ManageSubscriptionRow({ subtitle = null }) {
   const { t } = useTranslation();
-  const { billing } = useServices();
-  const { showToast } = useToast();
-
-  const openManagement = () => billing.openSubscriptionManagement()
-    .catch(() => showToast(t('pro:settings.manageFailed'), 'error'));
-
-  return <ListRow icon="card-outline" title={t('pro:settings.manage')} onPress={openManagement} />;
+  const openManagement = useSubscriptionManagement();
+  return <ListRow icon="card-outline" title={t('pro:settings.manage')} subtitle={subtitle} onPress={openManagement} />;
 }
+
+ManageSubscriptionRow.propTypes = { subtitle: PropTypes.string };

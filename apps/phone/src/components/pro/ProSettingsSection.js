@@ -7,19 +7,20 @@ import { useRestorePurchases } from '../../hooks/usePurchases.js';
 import { formatPlanStatus } from '../../utils/formatPlans.js';
 import ManageSubscriptionRow from './ManageSubscriptionRow.js';
 
-const TOAST_KIND_BY_OUTCOME = { restored: 'success', nothingToRestore: 'info', restoreFailed: 'error' };
+const TOAST_KIND_BY_OUTCOME = { restored: 'success', restoreFailed: 'error', invalid: 'error' };
 
 export default function ProSettingsSection() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { showToast } = useToast();
-  const { entitlement } = useEntitlement();
-  const restore = useRestorePurchases();
-
-  const restorePurchases = async () => {
-    const outcome = await restore.mutateAsync();
-    showToast(t(`pro:restoreToast.${outcome}`), TOAST_KIND_BY_OUTCOME[outcome]);
-  };
+  const { entitlement, subscriptionPlan } = useEntitlement();
+  const restore = useRestorePurchases((outcome) => (
+    showToast(t(`pro:restoreResult.${outcome}`), TOAST_KIND_BY_OUTCOME[outcome] ?? 'info')
+  ));
+  const isLifetime = entitlement.plan === 'lifetime';
+  const overlapText = isLifetime && subscriptionPlan
+    ? t('pro:yourPlan.overlap.title', { planName: t(`pro:planName.${subscriptionPlan}`) })
+    : null;
 
   return (
     <>
@@ -31,13 +32,13 @@ export default function ProSettingsSection() {
           subtitle={formatPlanStatus(entitlement, t)}
           onPress={() => navigate('ProPlan')}
         />
-        {entitlement.plan !== 'lifetime' && <ManageSubscriptionRow />}
+        {(!isLifetime || overlapText) && <ManageSubscriptionRow subtitle={overlapText} />}
         <ListRow
           icon="refresh-outline"
           title={restore.isPending ? t('pro:settings.restoring') : t('pro:settings.restore')}
           hasChevron={false}
           isDisabled={restore.isPending}
-          onPress={restorePurchases}
+          onPress={() => restore.mutate()}
         />
         <ListRow icon="shield-checkmark-outline" title={t('pro:privacy.title')} onPress={() => navigate('Privacy')} />
         <ListRow icon="document-text-outline" title={t('pro:terms.title')} onPress={() => navigate('Terms')} />

@@ -7,18 +7,18 @@ import {
 const FAILURE_ICON = { name: 'alert-circle', color: 'red' };
 const ICON_BY_OUTCOME = {
   failed: FAILURE_ICON,
-  invalid: FAILURE_ICON,
   restoreFailed: FAILURE_ICON,
-  pending: { name: 'time', color: 'yellow' },
+  storeUnavailable: { name: 'cloud-offline-outline', color: 'accent' },
+  scheduled: { name: 'checkmark-circle', color: 'green' },
   nothingToRestore: { name: 'information-circle', color: 'accent' },
 };
 
-// A raised surface keeps the notice from reading as one more plan.
+// surfaceRaised distinguishes the notice from the plan options above it.
 const useStyles = createThemedStyles(({ colors }) => ({
   notice: { paddingVertical: GUTTER, backgroundColor: colors.surfaceRaised },
 }));
 
-/** Explains the outcome of a purchase or restore. Success and cancellation need no notice. */
+/** Explains an outcome listed in ICON_BY_OUTCOME. Renders nothing for other outcomes. */
 export default function PurchaseNotice({ outcome = null }) {
   const { t } = useTranslation();
   const styles = useStyles();

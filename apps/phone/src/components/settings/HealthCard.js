@@ -1,14 +1,14 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useToast } from '../../context/ToastContext.js';
 import { Button } from '../../design-system/index.js';
 import { useRequestHealthPermission } from '../../hooks/useHealthPermission.js';
+import { formatHealthStoreName } from '../../utils/formatHealthStoreName.js';
 import StatusCard from './StatusCard.js';
 
 const PRESENTATION_BY_STATUS = {
   granted: { icon: 'heart', color: 'green' },
-  undetermined: { icon: 'heart-outline', color: 'accent', actionKey: 'settings:health.allow' },
+  undetermined: { icon: 'heart-outline', color: 'accent', actionKey: 'settings:health.continue' },
   denied: { icon: 'heart-dislike-outline', color: 'yellow', actionKey: 'settings:health.openSettings' },
   unavailable: { icon: 'heart-outline', color: 'textMuted' },
 };
@@ -18,7 +18,7 @@ export default function HealthCard({ status }) {
   const { showToast } = useToast();
   const request = useRequestHealthPermission();
   const { icon, color, actionKey } = PRESENTATION_BY_STATUS[status];
-  const store = Platform.OS === 'android' ? t('settings:health.androidStore') : t('settings:health.appleStore');
+  const store = formatHealthStoreName(t);
 
   const requestPermission = () => request.mutate(status, {
     onError: () => showToast(t('settings:health.failure', { store }), 'error'),

@@ -3,6 +3,8 @@ export default {
   checking: 'Checking your plan…',
   paywall: {
     title: 'See what every swing is\u00A0telling you',
+    sessionTitle: { match: 'Unlock your last match', practice: 'Unlock your last session' },
+    gradeCount: '{{grade}} {{swingCount, number}}',
     lapsedTitle: 'Pick up where you left\u00A0off',
     lapsedOn: 'Your plan ended on {{date}}.\nNothing has been deleted.',
     lapsed: 'Your plan has ended. Nothing has been deleted.',
@@ -17,11 +19,19 @@ export default {
     trends: 'Speed and consistency over time',
     profiles: 'A profile for each player you coach',
   },
+  addition: {
+    title: 'Pro adds',
+    shots: 'Your swings, broken down by shot',
+    games: 'How the match went, game by game',
+    history_one: '{{count, number}} more session, with trends',
+    history_other: '{{count, number}} more sessions, with trends',
+    focus: 'What to practise, and if it’s working',
+    progress: 'Your streaks and achievements',
+  },
   planName: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
   planPrice: { monthly: '{{price}}\u00A0a\u00A0month', yearly: '{{price}}\u00A0a\u00A0year', lifetime: '{{price}}\u00A0once' },
   planDetail: { monthly: 'Cancel any time', yearly: '{{monthlyPrice}} a month', lifetime: 'Pay once' },
-  planDetailWithSaving: '{{detail}} · save\u00A0{{percent}}%',
-  planLabel: '{{name}}, {{price}}. {{detail}}',
+  planSaving: 'Save\u00A0{{percent, number}}%',
   planTerms: {
     monthly: 'Renews at {{price}} each month until you cancel.',
     yearly: 'Renews at {{price}} each year until you cancel.',
@@ -33,22 +43,41 @@ export default {
     retryWithPrice: 'Try again · {{price}}',
     buying: 'Waiting for the store…',
   },
-  storeUnavailable: {
-    title: 'Can’t reach the store',
-    body: 'Check that you’re online and signed in to your app store, then try again.',
+  blocked: {
+    pendingPayment: {
+      title: 'Waiting for approval',
+      body: 'Your {{planName}} plan starts by itself once the store has your payment. There’s no need to buy it again.',
+      action: 'Check again',
+    },
+    deferred: {
+      title: 'Waiting for approval',
+      body: 'Your {{planName}} plan starts by itself once the purchase is approved. If it isn’t, you can choose another plan 24 hours after asking.',
+      action: 'Ask again',
+    },
+    suspended: {
+      title: 'Your plan is on hold',
+      body: 'Your {{planName}} plan is paused, or a payment didn’t go through. Resume it or update your payment method in your store account. To choose another plan, cancel this one there first.',
+      action: 'Manage subscription',
+    },
+    invalid: {
+      title: 'We couldn’t confirm your purchase',
+      body: 'Your store lists a {{planName}} plan, so don’t buy it again. Tinless rechecks it at every launch and once a day. If that doesn’t help, use the support link on the app’s store page.',
+      action: 'Check again',
+    },
+    checkFailed: 'That check didn’t finish. Please try again.',
   },
   notice: {
+    storeUnavailable: {
+      title: 'Can’t reach the store',
+      body: 'Check that you’re online and signed in to your app store, then try again.',
+    },
     failed: {
       title: 'That purchase didn’t go through',
       body: 'Check your connection and payment method, then try again.',
     },
-    pending: {
-      title: 'Waiting for approval',
-      body: 'Your plan starts by itself as soon as the payment is approved.',
-    },
-    invalid: {
-      title: 'We couldn’t confirm that purchase',
-      body: 'If you were charged, tap Restore to recheck.',
+    scheduled: {
+      title: 'Yearly starts at your next renewal',
+      body: 'You keep Monthly until then, and pay for Yearly when it starts.',
     },
     nothingToRestore: {
       title: 'Nothing to restore',
@@ -59,10 +88,14 @@ export default {
       body: 'Check that you’re online and signed in to your app store, then try again.',
     },
   },
-  restoreToast: {
+  restoreResult: {
     restored: 'Your purchase is restored.',
     nothingToRestore: 'Nothing to restore on this store account.',
     restoreFailed: 'Restore didn’t finish. Please try again.',
+    pendingPayment: 'The store is still waiting for your payment.',
+    deferred: 'Your purchase hasn’t been approved yet.',
+    suspended: 'Your subscription is still on hold.',
+    invalid: 'We still can’t confirm your purchase.',
   },
   settings: {
     periodEnds: 'Current period ends {{date}}',
@@ -75,13 +108,24 @@ export default {
   },
   yourPlan: {
     title: 'Your plan',
-    subscriptionNote: 'Your store account shows whether this plan renews. Change or cancel it there.',
+    subscriptionNote: 'Your store account shows whether this plan renews. You can cancel it there.',
     lifetimeNote: 'Had a subscription before? Lifetime doesn’t cancel it, so check that it’s stopped in your store account.',
+    overlap: {
+      title: 'You still have a {{planName}} plan',
+      body: 'Lifetime doesn’t cancel it. If you haven’t already, cancel it in your store account so that it doesn’t renew.',
+    },
   },
   upgrade: {
-    title: 'Switch to Lifetime',
-    body: 'Pay once and keep Pro. This doesn’t cancel your subscription: stop that in your store account afterwards.',
-    buy: 'Buy Lifetime · {{price}}',
+    yearly: {
+      title: 'Switch to Yearly',
+      body: 'Yearly replaces your Monthly plan, so you never pay for both. The store shows when you’ll be charged before you confirm.',
+      action: 'Switch · {{price}}\u00A0a\u00A0year',
+    },
+    lifetime: {
+      title: 'Switch to Lifetime',
+      body: 'Pay once and keep Pro. This doesn’t cancel your subscription: stop that in your store account afterwards.',
+      action: 'Buy Lifetime · {{price}}',
+    },
     confirmTitle: 'Your subscription keeps running',
     confirmMessage: 'Buying Lifetime doesn’t cancel it. Cancel it in your store account, or you’ll pay for both.',
     confirm: 'Buy Lifetime',
@@ -100,7 +144,7 @@ export default {
       rights: 'Your rights',
     },
     body: {
-      licence: 'You may use Tinless on your own devices, for your game and for players you coach. Pro adds history, trends, comparisons, share cards and profiles on the phone.',
+      licence: 'You may use Tinless on your own devices, for your game and for players you coach. Pro adds history, trends, a focus to work on, comparisons, share cards and profiles on the phone.',
       subscriptions: 'Your store account is charged the price shown when you confirm. The plan renews automatically each month or year until you cancel in your store account. Cancel at least 24 hours before a renewal to avoid paying for it. You keep Pro until the end of the period you paid for.',
       lifetime: 'One payment unlocks Pro with no end date. It doesn’t cancel a subscription you already have, and neither does deleting the app.',
       refunds: 'The store decides on refunds, and a refunded purchase no longer unlocks Pro. Restore brings Pro to another phone that uses the same store account. A purchase doesn’t move from one store to another.',
@@ -119,15 +163,17 @@ export default {
       server: 'On our server',
       payments: 'Payments',
       sharing: 'What you share',
+      errorLog: 'The error log',
       deleting: 'Deleting your data',
     },
     body: {
-      devices: 'During a session your watch reads wrist motion, heart rate and calories. It passes the swings, scores and totals to your phone over the system’s own watch connection. They are kept there with your players’ names and your notes, and may be part of your phone’s own backups.',
-      health: 'With your permission, your own sessions are saved as squash workouts in Apple Health or Health Connect. A student’s sessions never are. You can withdraw permission at any time in your device’s settings.',
-      server: 'The app gets a random ID the first time it opens. Our server keeps that ID and, if you buy Pro, the plan, its end date, the store’s reference for the purchase and when it was last checked. Your IP address is held in memory for about two minutes to limit misuse, and is never saved or logged by our server.',
+      devices: 'During a session your watch reads wrist motion, heart rate and calories. It passes the swings, scores and totals to your phone over the system’s own watch connection. They are kept there with your notes and each player’s name, learned style and focus, and may be part of your phone’s own backups. Your phone sends the watch each player’s name, level, style, focus drill and recent opponents’ names.',
+      health: 'With your permission, your own sessions are saved as squash workouts in {{healthStore}}. Sessions recorded for a student are not. If you move one of yours to a student, its workout stays. You can withdraw permission at any time in your device’s settings.',
+      server: 'The app gets a random ID the first time it opens. Our server keeps that ID and the day it was issued. If you buy Pro, it adds the plan, its end date, the store’s reference for the purchase and when it was last checked. Your IP address is held in memory for about two minutes to limit misuse, and is never saved or logged by our server.',
       payments: 'Your phone’s app store takes the payment. Our server asks the store whether the purchase is still valid, and keeps no name, email address or card details.',
-      sharing: 'Share cards, exports and backup files leave your phone only when you send them. A share card shows a name only if you ask it to. Exports and backup files include names and health data, so keep them somewhere safe.',
-      deleting: 'Delete a session from History, or everything from Your data. Workouts stay in your health app until you remove them there. The purchase record stays on our server, with nothing in it that says who you are. For questions, use the support link on the app’s store page.',
+      sharing: 'Share cards, exports and backup files leave your phone only when you send them. A share card shows a name or the session’s note only if you ask it to. Exports and backup files include names, notes and health data, so keep them somewhere safe.',
+      errorLog: 'When something goes wrong, the app notes what failed and when in a short log on your phone. It holds no names, notes, access tokens or receipts. Tinless never sends it anywhere: you can choose to share it from Watch and data.',
+      deleting: 'Delete a session from History, or everything from Your data. Workouts stay in your health app until you remove them there. Our server deletes an ID with no purchase after about 30 days. A purchase record stays there, with nothing in it that says who you are. For questions, use the support link on the app’s store page.',
     },
   },
 };

@@ -18,7 +18,7 @@ export default {
   health: {
     appleStore: 'Apple Health',
     androidStore: 'Health Connect',
-    allow: 'Allow workouts',
+    continue: 'Continue',
     openSettings: 'Open settings',
     failure: '{{store}} didn’t open. Please try again.',
     status: {
@@ -29,7 +29,7 @@ export default {
     },
     advice: {
       granted: 'Your own sessions are saved as squash workouts, with heart rate and calories.',
-      undetermined: 'Save your own sessions as squash workouts, with heart rate and calories.',
+      undetermined: 'Save your own sessions as squash workouts, with heart rate and calories. You choose what to share on the next screen.',
       denied: 'Your sessions still save here. To add them as squash workouts, give Tinless access in {{store}}.',
       unavailable: 'This phone doesn’t have {{store}}. Your sessions still save here.',
     },

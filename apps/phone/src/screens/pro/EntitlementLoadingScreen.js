@@ -6,7 +6,7 @@ import {
   AppText, CourtIllustration, SPACING, createThemedStyles,
 } from '../../design-system/index.js';
 
-/** Reading the cache takes far less, so an ordinary launch shows only the background. */
+/** Longer than a cache read, so a launch with a cached plan shows only the background. */
 const PROGRESS_DELAY_MS = 600;
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,37 +1,26 @@
-import { useTranslation } from 'react-i18next';
-import BenefitList from '../../components/pro/BenefitList.js';
-import PaywallHeadline from '../../components/pro/PaywallHeadline.js';
-import PaywallIllustration from '../../components/pro/PaywallIllustration.js';
-import PaywallLinks from '../../components/pro/PaywallLinks.js';
-import PlanPicker from '../../components/pro/PlanPicker.js';
-import PurchaseButton from '../../components/pro/PurchaseButton.js';
-import PurchaseNotice from '../../components/pro/PurchaseNotice.js';
-import WaitingSessionsChip from '../../components/pro/WaitingSessionsChip.js';
-import { Button, Screen } from '../../design-system/index.js';
-import { useIsLargeText } from '../../design-system/useIsLargeText.js';
-import { usePaywall } from './usePaywall.js';
+import { useWindowDimensions } from 'react-native';
+import { useEntitlement } from '../../context/EntitlementContext.js';
+import { Screen } from '../../design-system/index.js';
+import BlockedActions from './paywall/BlockedActions.js';
+import PaywallLinks from './paywall/PaywallLinks.js';
+import PaywallPitch from './paywall/PaywallPitch.js';
+import PurchaseActions from './paywall/PurchaseActions.js';
+import { usePaywall } from './paywall/usePaywall.js';
+
+/** Below this window height, divided by fontScale, a fixed footer would hide the content. */
+const MIN_HEIGHT_FOR_FOOTER = 600;
 
 export default function PaywallScreen() {
-  const { t } = useTranslation();
+  const { blockingPurchase } = useEntitlement();
+  const { height, fontScale } = useWindowDimensions();
   const paywall = usePaywall();
-  // With large text, a fixed footer would leave no room for the plans.
-  const isLargeText = useIsLargeText();
-  const { data: offers, isLoadingError: isStoreUnavailable, refetch } = paywall.offersQuery;
+  const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
 
   const actions = (
     <>
-      <PurchaseNotice outcome={paywall.outcome} />
-      {isStoreUnavailable ? (
-        <Button icon="refresh" label={t('action.retry')} onPress={refetch} />
-      ) : (
-        <PurchaseButton
-          offer={paywall.selectedOffer}
-          isBuying={paywall.isBuying}
-          isDisabled={paywall.isRestoring}
-          hasFailed={paywall.outcome === 'failed'}
-          onPress={paywall.purchaseSelectedPlan}
-        />
-      )}
+      {blockingPurchase
+        ? <BlockedActions paywall={paywall} />
+        : <PurchaseActions paywall={paywall} />}
       <PaywallLinks
         isRestoring={paywall.isRestoring}
         isRestoreDisabled={paywall.isBuying}
@@ -41,19 +30,9 @@ export default function PaywallScreen() {
   );
 
   return (
-    <Screen footer={isLargeText ? null : actions}>
-      <PaywallIllustration />
-      <PaywallHeadline />
-      <BenefitList />
-      <WaitingSessionsChip />
-      <PlanPicker
-        offers={offers}
-        selectedPlan={paywall.selectedOffer?.plan}
-        isStoreUnavailable={isStoreUnavailable}
-        isLocked={paywall.isBuying}
-        onSelect={paywall.selectPlan}
-      />
-      {isLargeText && actions}
+    <Screen footer={hasFooter ? actions : null}>
+      <PaywallPitch />
+      {!hasFooter && actions}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { credentialsSchema, entitlementSchema } from '@tinless/core';
+import pTimeout from 'p-timeout';
 import * as v from 'valibot';
-import { runWithTimeout } from './runWithTimeout.js';
 
 const SERVER_TIMEOUT_MS = 8000;
 const HTTP_UNAUTHORIZED = 401;
@@ -8,30 +8,35 @@ const HTTP_INVALID_RECEIPT = 422;
 
 async function parseResponse(response, schema) {
   if (!response.ok) {
-    throw new Error(`Expected a 2xx status, received ${response.status}`);
+    const error = new Error(`Expected a 2xx status, received ${response.status}`);
+    throw Object.assign(error, { status: response.status });
   }
   return v.parse(schema, await response.json());
 }
 
 /**
- * Creates the client of the entitlement server. Its requests never reject: they resolve to
- * `{ kind: 'answered', anonymousUserId, entitlement }`, `{ kind: 'invalid' }` for a receipt that
- * the store disowns, or `{ kind: 'unavailable' }` after a timeout or any other failure.
+ * Creates the client of the entitlement server. A request resolves to
+ * `{ active, plan, expiresAt, anonymousUserId }`. It rejects on failure, after SERVER_TIMEOUT_MS,
+ * and when its signal aborts.
  */
-export function createEntitlementApi({ serverUrl, fetch, tokenStore }) {
+export function createEntitlementApi({
+  serverUrl, fetch, tokenStore, logError,
+}) {
   let credentials = null;
 
   async function loadCredentials() {
     // An unreadable keychain entry, as after an Android backup restore, counts as missing.
-    credentials ??= await tokenStore.getCredentials().catch(() => null);
+    credentials ??= await tokenStore.getCredentials()
+      .catch((error) => logError('entitlement.loadCredentials', error));
     return credentials;
   }
 
   async function registerUser(signal) {
     const response = await fetch(`${serverUrl}/anon`, { method: 'POST', signal });
     credentials = await parseResponse(response, credentialsSchema);
-    // When the keychain refuses the write, the credentials still serve until the app exits.
-    await tokenStore.setCredentials(credentials).catch(() => {});
+    // After a failed keychain write, credentials stay in memory until the app exits.
+    await tokenStore.setCredentials(credentials)
+      .catch((error) => logError('entitlement.saveCredentials', error));
   }
 
   function sendRequest(purchase, signal) {
@@ -53,22 +58,33 @@ export function createEntitlementApi({ serverUrl, fetch, tokenStore }) {
     return sendRequest(purchase, signal);
   }
 
-  function requestEntitlement(purchase) {
-    return runWithTimeout(async (signal) => {
-      const response = await sendAuthenticatedRequest(purchase, signal);
-      if (response.status === HTTP_INVALID_RECEIPT) return { kind: 'invalid' };
-      const { active, plan, expiresAt } = await parseResponse(response, entitlementSchema);
-      return {
-        kind: 'answered',
-        anonymousUserId: credentials.anonymousUserId,
-        entitlement: { active, plan, expiresAt: expiresAt && Date.parse(expiresAt) },
-      };
-    }, SERVER_TIMEOUT_MS).catch(() => ({ kind: 'unavailable' }));
+  async function requestEntitlement(purchase, signal) {
+    const controller = new AbortController();
+    const request = sendAuthenticatedRequest(purchase, controller.signal)
+      .then((response) => parseResponse(response, entitlementSchema));
+    const timeoutOptions = { milliseconds: SERVER_TIMEOUT_MS, signal };
+    const { active, plan, expiresAt } = await pTimeout(request, timeoutOptions)
+      .finally(() => controller.abort());
+    const { anonymousUserId } = credentials;
+    return {
+      active, plan, expiresAt: expiresAt && Date.parse(expiresAt), anonymousUserId,
+    };
+  }
+
+  /** Resolves to null when the server rejects the receipt with HTTP 422. */
+  async function submitPurchase(purchase, signal) {
+    try {
+      return await requestEntitlement(purchase, signal);
+    } catch (error) {
+      if (error.status !== HTTP_INVALID_RECEIPT) throw error;
+      logError('entitlement.submitPurchase', error);
+      return null;
+    }
   }
 
   return {
     hasCredentials: async () => Boolean(await loadCredentials()),
-    fetchEntitlement: () => requestEntitlement(null),
-    submitPurchase: requestEntitlement,
+    fetchEntitlement: (signal) => requestEntitlement(null, signal),
+    submitPurchase,
   };
 }

@@ -1,20 +1,38 @@
 /**
- * What the phone knows about Pro, as an immutable record:
- * - `serverEntitlement`: the server's last answer and the time it was received.
- * - `purchases`: the store's latest receipt for each plan, with the server's verdict on it.
+ * Pure functions over the entitlement record, which has these fields:
+ * - serverEntitlement: the server's latest response and its receivedAt, or null.
+ * - purchases: the store's receipts, each with its storeState and verificationStatus.
+ * - deferredPurchase: `{ plan, requestedAt }` of an Ask to Buy request, which the App Store does
+ *   not list, or null.
  */
+import { PLANS } from '@tinless/core';
 
-/** How long a purchase unlocks Pro on the store's word alone. */
-const PROVISIONAL_DURATION_MS = 3 * 24 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
 
-/** How long an answer of "active" holds on a phone whose clock is already past its expiresAt. */
+/** The duration of Pro without the server, from the last time that the store listed a purchase. */
+const PROVISIONAL_DURATION_MS = 72 * HOUR_MS;
+
+/** An Ask to Buy request expires after 24 hours. StoreKit reports neither expiry nor a decline. */
+const DEFERRED_DURATION_MS = 24 * HOUR_MS;
+
+/** The minimum validity of an active response, for a phone clock that is past its expiresAt. */
 const CLOCK_SKEW_ALLOWANCE_MS = 5 * 60 * 1000;
 
-export const VERDICTS = ['awaited', 'active', 'inactive', 'invalid'];
-export const EMPTY_RECORD = { anonymousUserId: null, serverEntitlement: null, purchases: [] };
+export const STORE_STATES = ['purchased', 'pendingPayment', 'suspended', 'unlisted'];
+export const VERIFICATION_STATUSES = ['pending', 'active', 'inactive', 'invalid'];
+export const EMPTY_RECORD = { serverEntitlement: null, purchases: [], deferredPurchase: null };
 
-function isRefused(purchase) {
-  return purchase.verdict === 'inactive' || purchase.verdict === 'invalid';
+/** Returns whether entitlement is active with plan or a later entry of PLANS. */
+export function coversPlan(entitlement, plan) {
+  return entitlement.active && PLANS.indexOf(entitlement.plan) >= PLANS.indexOf(plan);
+}
+
+function isRefused({ verificationStatus }) {
+  return verificationStatus === 'inactive' || verificationStatus === 'invalid';
+}
+
+function isPaid({ storeState }) {
+  return storeState === 'purchased' || storeState === 'unlisted';
 }
 
 function isCurrent(serverEntitlement, nowMs) {
@@ -23,76 +41,130 @@ function isCurrent(serverEntitlement, nowMs) {
   return expiresAt === null || nowMs < Math.max(expiresAt, receivedAt + CLOCK_SKEW_ALLOWANCE_MS);
 }
 
-function setVerdict(record, receipt, verdict) {
+function mapVerificationStatuses(record, getStatus) {
   const purchases = record.purchases.map((purchase) => (
-    purchase.receipt === receipt ? { ...purchase, verdict } : purchase
+    { ...purchase, verificationStatus: getStatus(purchase) }
   ));
   return { ...record, purchases };
 }
 
-export function getUnverifiedPurchases(record) {
-  return record.purchases.filter(({ verdict }) => verdict === 'awaited');
+export function listUnverifiedPurchases(record) {
+  return record.purchases.filter((purchase) => isPaid(purchase) && purchase.verificationStatus === 'pending');
 }
 
-export function selectNewPurchases(record, storePurchases) {
-  const knownReceipts = record.purchases.map(({ receipt }) => receipt);
-  return storePurchases.filter(({ receipt }) => !knownReceipts.includes(receipt));
+/** Returns the purchases that the store lists as paid and the server has refused. */
+export function listRefusedPurchases(record) {
+  return record.purchases.filter((purchase) => purchase.storeState === 'purchased' && isRefused(purchase));
 }
 
-/** Adds a purchase that the store confirms, unless the server has refused that same receipt. */
-export function addStorePurchase(record, { plan, store, receipt }, nowMs) {
-  if (record.purchases.some((purchase) => purchase.receipt === receipt && isRefused(purchase))) {
-    return record;
-  }
-  const otherPurchases = record.purchases.filter((purchase) => purchase.plan !== plan);
-  const addedPurchase = {
-    plan, store, receipt, verdict: 'awaited', provisionalExpiresAt: nowMs + PROVISIONAL_DURATION_MS,
+/** Adds or updates one purchase. A known receipt keeps its verificationStatus while it is paid. */
+export function addStorePurchase(record, storePurchase, nowMs) {
+  const knownPurchase = record.purchases.find(({ receipt }) => receipt === storePurchase.receipt);
+  const purchase = {
+    ...storePurchase,
+    verificationStatus: knownPurchase && isPaid(storePurchase) ? knownPurchase.verificationStatus : 'pending',
+    provisionalExpiresAt: nowMs + PROVISIONAL_DURATION_MS,
   };
-  return { ...record, purchases: [addedPurchase, ...otherPurchases] };
+  const { deferredPurchase } = record;
+  return {
+    ...record,
+    purchases: [purchase, ...record.purchases.filter((other) => other !== knownPurchase)],
+    deferredPurchase: deferredPurchase?.plan === purchase.plan ? null : deferredPurchase,
+  };
 }
 
-/** A new anonymousUserId owns nothing on the server, so accepted purchases are sent again. */
-export function setAnonymousUserId(record, anonymousUserId) {
-  if (record.anonymousUserId === anonymousUserId) return record;
-  const purchases = record.purchases.map((purchase) => (
-    purchase.verdict === 'active' ? { ...purchase, verdict: 'awaited' } : purchase
-  ));
-  return { ...record, anonymousUserId, purchases };
+/**
+ * Applies the store's complete list. Of the purchases that it omits, a pending one is kept until
+ * it is verified, and an invalid one so that listing it again grants nothing.
+ */
+export function setStorePurchases(record, storePurchases, nowMs) {
+  const listedReceipts = storePurchases.map(({ receipt }) => receipt);
+  const listedPlans = storePurchases.map(({ plan }) => plan);
+  const shouldKeepUnlisted = (purchase) => isPaid(purchase)
+    && ['pending', 'invalid'].includes(purchase.verificationStatus)
+    && !listedPlans.includes(purchase.plan);
+  const purchases = record.purchases
+    .filter((purchase) => listedReceipts.includes(purchase.receipt) || shouldKeepUnlisted(purchase))
+    .map((purchase) => ({ ...purchase, storeState: 'unlisted' }));
+  return storePurchases.reduce(
+    (result, storePurchase) => addStorePurchase(result, storePurchase, nowMs),
+    { ...record, purchases },
+  );
 }
 
-/** Stores the server's answer. "Inactive" is ignored while a purchase awaits its verdict. */
+export function setDeferredPurchase(record, plan, nowMs) {
+  return { ...record, deferredPurchase: { plan, requestedAt: nowMs } };
+}
+
+/**
+ * Applies a server response. A purchase that it no longer covers becomes pending, and a refused
+ * purchase whose plan it grants becomes active. While a purchase is unverified, an inactive
+ * response does not replace serverEntitlement.
+ */
 export function setServerEntitlement(record, entitlement, nowMs) {
-  if (!entitlement.active && getUnverifiedPurchases(record).length > 0) return record;
-  return { ...record, serverEntitlement: { ...entitlement, receivedAt: nowMs } };
+  const result = mapVerificationStatuses(record, (purchase) => {
+    const { plan, verificationStatus } = purchase;
+    if (verificationStatus === 'active' && !coversPlan(entitlement, plan)) return 'pending';
+    if (isRefused(purchase) && entitlement.active && entitlement.plan === plan) return 'active';
+    return verificationStatus;
+  });
+  if (!entitlement.active && listUnverifiedPurchases(result).length > 0) return result;
+  return { ...result, serverEntitlement: { ...entitlement, receivedAt: nowMs } };
 }
 
-/** Stores the server's answer to `receipt`. An answer without an entitlement means "invalid". */
-export function applyVerdict(record, receipt, { entitlement }, nowMs) {
-  if (!entitlement) return setVerdict(record, receipt, 'invalid');
-  const verdict = entitlement.active ? 'active' : 'inactive';
-  return setServerEntitlement(setVerdict(record, receipt, verdict), entitlement, nowMs);
+/** Applies the response to submitting a purchase. entitlement is null after HTTP 422. */
+export function applyVerification(record, { plan, receipt }, entitlement, nowMs) {
+  const setStatus = (status) => mapVerificationStatuses(record, (purchase) => (
+    purchase.receipt === receipt ? status : purchase.verificationStatus
+  ));
+  if (!entitlement) return setStatus('invalid');
+  const status = coversPlan(entitlement, plan) ? 'active' : 'inactive';
+  return setServerEntitlement(setStatus(status), entitlement, nowMs);
 }
 
 /**
  * Returns `{ active, plan, expiresAt, isProvisional }` at nowMs.
- * When inactive, plan and expiresAt describe the plan that lapsed, if any.
+ * When active is false, plan and expiresAt describe the lapsed plan, if any.
  */
 export function resolveEntitlement(record, nowMs) {
-  const active = isCurrent(record.serverEntitlement, nowMs);
   const { plan = null, expiresAt = null } = record.serverEntitlement ?? {};
-  const provisionalPurchase = getUnverifiedPurchases(record).find((purchase) => {
-    const isUpgrade = !active || (purchase.plan === 'lifetime' && plan !== 'lifetime');
-    return isUpgrade && nowMs < purchase.provisionalExpiresAt;
-  });
-  if (provisionalPurchase) {
-    return {
-      active: true,
-      plan: provisionalPurchase.plan,
-      expiresAt: provisionalPurchase.provisionalExpiresAt,
-      isProvisional: true,
-    };
-  }
-  return {
-    active, plan, expiresAt, isProvisional: false,
+  let entitlement = {
+    active: isCurrent(record.serverEntitlement, nowMs), plan, expiresAt, isProvisional: false,
   };
+  for (const purchase of record.purchases) {
+    const { provisionalExpiresAt } = purchase;
+    const canUnlock = isPaid(purchase) && !isRefused(purchase) && nowMs < provisionalExpiresAt;
+    if (canUnlock && !coversPlan(entitlement, purchase.plan)) {
+      entitlement = {
+        active: true, plan: purchase.plan, expiresAt: provisionalExpiresAt, isProvisional: true,
+      };
+    }
+  }
+  return entitlement;
+}
+
+/**
+ * Returns `{ plan, reason }` of a purchase that grants nothing but can charge the account, or null.
+ * No other plan may be sold beside it. reason is 'pendingPayment', 'suspended', 'invalid' or
+ * 'deferred'.
+ */
+export function findBlockingPurchase(record, nowMs) {
+  const unpaidPurchase = record.purchases.find((purchase) => !isPaid(purchase));
+  if (unpaidPurchase) return { plan: unpaidPurchase.plan, reason: unpaidPurchase.storeState };
+
+  const invalidPurchase = listRefusedPurchases(record)
+    .find(({ verificationStatus }) => verificationStatus === 'invalid');
+  if (invalidPurchase) return { plan: invalidPurchase.plan, reason: 'invalid' };
+
+  const { deferredPurchase } = record;
+  // Math.abs bounds the block when the clock was ahead at requestedAt.
+  const isDeferred = deferredPurchase
+    && Math.abs(nowMs - deferredPurchase.requestedAt) < DEFERRED_DURATION_MS;
+  return isDeferred ? { plan: deferredPurchase.plan, reason: 'deferred' } : null;
+}
+
+/** Returns the plan of a subscription that the store lists in any state, or null. */
+export function findSubscriptionPlan(record) {
+  return record.purchases
+    .find(({ plan, storeState }) => plan !== 'lifetime' && storeState !== 'unlisted')?.plan ?? null;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, GUTTER, SPACING } from '../../design-system/index.js';
+import { Button, GUTTER, SPACING } from '../../../design-system/index.js';
 
 const styles = StyleSheet.create({
   // The links' touch targets already pad them.

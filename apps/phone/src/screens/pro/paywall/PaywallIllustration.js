@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CourtIllustration, SPACING } from '../../design-system/index.js';
+import { CourtIllustration, SPACING } from '../../../design-system/index.js';
 
 const MIN_LEGIBLE_HEIGHT = 64;
 
 const styles = StyleSheet.create({ space: { flexGrow: 1, marginTop: -SPACING.sm } });
 
-/** Fills the height that the paywall has to spare, so that the plans stay in view. */
+/** Fills the paywall's unused height, and is blank below MIN_LEGIBLE_HEIGHT. */
 export default function PaywallIllustration() {
   const [height, setHeight] = useState(0);
   return (

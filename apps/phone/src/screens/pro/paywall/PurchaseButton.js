@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText, Button, SPACING, TYPOGRAPHY,
-} from '../../design-system/index.js';
-import { formatPlanPrice } from '../../utils/formatPlans.js';
-import { offerPropType } from './offerPropType.js';
+} from '../../../design-system/index.js';
+import { formatPlanPrice } from '../../../utils/formatPlans.js';
+import { offerPropType } from '../../../components/pro/offerPropType.js';
 
 const styles = StyleSheet.create({
   column: { gap: SPACING.sm },
