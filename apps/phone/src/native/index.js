@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native';
 import { createErrorLog } from '../services/errorLog/errorLog.js';
-import { billing } from './billing.js';
+import { createBilling } from './billing.js';
 import { getServerUrl } from './buildSettings.js';
 import { openDatabase } from './database.js';
 import { dialogs } from './dialogs.js';
@@ -18,7 +18,7 @@ import { watchLink } from './watchLink.js';
 const { logError, readErrorLog } = createErrorLog(keyValueStore);
 
 export const services = {
-  billing,
+  billing: createBilling(logError),
   createUuid,
   dialogs,
   fetch,

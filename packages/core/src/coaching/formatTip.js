@@ -76,10 +76,8 @@ function formatPraise({ code, shotType, parameters }, t) {
  * release, keeps its stored text.
  */
 export function formatTip(tip, { t, speedUnit }) {
-  const cue = formatTipCue(tip, t);
-  if (!tip.parameters && !tip.text) return { cue };
-  if (isCorrection(tip)) return { ...formatCorrection(tip, { t, speedUnit }), cue };
-  if (PRAISE_CODES.includes(tip.code)) return { ...formatPraise(tip, t), cue };
+  if (isCorrection(tip)) return formatCorrection(tip, { t, speedUnit });
+  if (PRAISE_CODES.includes(tip.code)) return formatPraise(tip, t);
   return { title: t(`terms:shotType.${tip.shotType}`), body: tip.text };
 }
 

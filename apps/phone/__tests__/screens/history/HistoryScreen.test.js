@@ -72,7 +72,7 @@ describe('the list', () => {
 
   it('loads again after a failed read', async () => {
     const database = await createTestDatabase();
-    const endFailure = failStatements(database, /ORDER BY startedAt DESC, id DESC/);
+    const endFailure = failStatements(database, /ORDER BY startedAt DESC, sessions.id DESC/);
     const { user } = await renderApp({ database, sessions: [{}] });
     const retryButton = await screen.findByRole('button', { name: 'Try again' });
     endFailure();
@@ -137,7 +137,7 @@ it('links to the health permission when the latest healthState is pending', asyn
 
   await user.press(await screen.findByRole('button', { name: /Count squash as a workout/ }));
 
-  expect(await screen.findByRole('button', { name: 'Allow workouts' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Continue' })).toBeVisible();
 });
 
 describe('this week', () => {
