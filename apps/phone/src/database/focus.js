@@ -14,7 +14,7 @@ function encodeFocus(profileId, {
   ];
 }
 
-function decodeFocusRow(row) {
+export function decodeFocusRow(row) {
   return { ...row, baseline: JSON.parse(row.baseline) };
 }
 

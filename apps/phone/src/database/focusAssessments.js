@@ -1,7 +1,7 @@
 import {
   assessFocus, getTipFocus, isCorrection, isSameSubject, listShownTips,
 } from '@tinless/core';
-import { listActiveFocuses } from './focus.js';
+import { decodeFocusRow } from './focus.js';
 
 /** 13 weeks. Older sessions do not count as the form before a focus. */
 const REFERENCE_PERIOD_MS = 13 * 7 * 24 * 3600 * 1000;
@@ -17,27 +17,29 @@ function groupBy(rows, column) {
   return groups;
 }
 
-/** Returns the result of assessFocus, with its focus, for each of profiles that has one active. */
-export async function listFocusAssessments(database, profiles) {
-  const focuses = await listActiveFocuses(database);
-  const profileIds = profiles.length === 1 ? [profiles[0].id] : [];
-  // CROSS JOIN fixes the join order, so that each step is an index search.
+/**
+ * Returns the result of assessFocus, with its focus, for each active focus of the profiles that
+ * profileFilter selects: `{ id }` or `{ kind }`.
+ */
+export async function listFocusAssessments(database, profileFilter) {
+  const [[column, value]] = Object.entries(profileFilter);
+  // CROSS JOIN fixes the join order, so that each later table is searched by an index.
+  const activeFocuses = `profiles CROSS JOIN focuses
+    ON focuses.profileId = profiles.id AND focuses.endedAt IS NULL AND profiles.${column} = ?`;
+  const focusRows = await database.executeSql(`SELECT focuses.*, skillLevel FROM ${activeFocuses}`, [value]);
   const rowsByProfileId = groupBy(await database.executeSql(
-    `SELECT profileId, sessionId, sessions.startedAt AS startedAt, utcOffsetMinutes, kind,
-        drillType, summary.swingCount AS swingCount, mean, standardDeviation
-      FROM focuses CROSS JOIN sessions USING (profileId)
+    `SELECT profileId, sessionId, sessions.startedAt AS startedAt, utcOffsetMinutes,
+        sessions.kind AS kind, drillType, summary.swingCount AS swingCount, mean, standardDeviation
+      FROM ${activeFocuses} CROSS JOIN sessions USING (profileId)
         CROSS JOIN measurementSummaries AS summary USING (shotType, strokeSide, measurement)
-      WHERE sessionId = sessions.id AND focuses.endedAt IS NULL
+      WHERE sessionId = sessions.id
         AND sessions.startedAt >= focuses.startedAt - ${REFERENCE_PERIOD_MS}
-        ${profileIds.length > 0 ? 'AND focuses.profileId = ?' : ''}
       ORDER BY sessions.startedAt`,
-    profileIds,
+    [value],
   ), 'profileId');
-  return profiles.flatMap(({ id, skillLevel }) => {
-    const focus = focuses.find(({ profileId }) => profileId === id);
-    if (!focus) return [];
+  return focusRows.map(decodeFocusRow).map(({ skillLevel, ...focus }) => {
     const { shotType, strokeSide, measurement } = focus;
-    const rows = (rowsByProfileId.get(id) ?? [])
+    const rows = (rowsByProfileId.get(focus.profileId) ?? [])
       .map((row) => Object.assign(row, { shotType, strokeSide, measurement }));
     return { focus, ...assessFocus({ focus, rows, skillLevel }) };
   });
@@ -75,7 +77,7 @@ export async function loadFocusOverview(database, profileId) {
     [profileId],
   );
   if (!profile) return { profile: null, assessment: null, suggestion: null };
-  const [assessment = null] = await listFocusAssessments(database, [profile]);
+  const [assessment = null] = await listFocusAssessments(database, { id: profileId });
   const [suggestion = null] = assessment ? [] : await listFocusSuggestions(database, profileId);
   return { profile, assessment, suggestion };
 }

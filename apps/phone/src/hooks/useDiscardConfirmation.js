@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext.js';
+import { useCloseScreen } from './useCloseScreen.js';
 
 /**
  * Asks before the screen closes while hasUnsavedChanges is true.
@@ -11,6 +12,7 @@ export function useDiscardConfirmation(hasUnsavedChanges) {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
@@ -26,6 +28,6 @@ export function useDiscardConfirmation(hasUnsavedChanges) {
 
   return function closeSavedScreen() {
     isSavedRef.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 }

@@ -14,6 +14,7 @@ describe('createChartLayout', () => {
     [[42, 118], [40, 80, 120]],
     [[100], [90, 95, 100]],
     [[0], [0, 5, 10]],
+    [[-30, 70], [-40, 0, 40, 80]],
   ])('encloses %j with the y ticks %j', (yValues, expectedTicks) => {
     expect(createLayout({ yValues }).yTicks).toEqual(expectedTicks);
   });

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { listProfiles } from '../../../src/database/profiles.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderRoute } from '../../support/renderApp.js';
+import { suspendStatements } from '../../support/suspendStatements.js';
 
 async function typeName(name) {
   const result = await renderRoute('CreateProfile');
@@ -13,12 +15,13 @@ function submitForm(user) {
 }
 
 it('adds a player at the chosen level', async () => {
-  const { user } = await typeName(' Amira ');
+  const { user, database } = await typeName(' Amira ');
   await user.press(screen.getByRole('radio', { name: /Beginner/ }));
 
   await submitForm(user);
 
-  expect(await screen.findByRole('button', { name: /Amira/ })).toHaveTextContent(/AmiraBeginner · 0 sessions/);
+  await screen.findByText('No sessions yet');
+  expect((await listProfiles(database))[1]).toMatchObject({ name: 'Amira', skillLevel: 'beginner' });
 });
 
 it('closes without a question after saving', async () => {
@@ -32,6 +35,7 @@ it('closes without a question after saving', async () => {
 
 it.each([
   ['  ', 'Enter a name of 1 to 40 characters.'],
+  ['\u200B', 'Enter a name of 1 to 40 characters.'],
   ['me', /^Another player has this name/],
 ])('refuses the name "%s"', async (name, expectedMessage) => {
   const { user } = await typeName(name);
@@ -49,6 +53,40 @@ it('keeps the typed name when saving fails', async () => {
 
   await screen.findByRole('alert', { name: /wasn’t saved/ });
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amira');
+});
+
+describe('on slow storage', () => {
+  async function submitSlowly() {
+    const result = await typeName('Amira');
+    const resumeStatements = suspendStatements(result.database, /INSERT INTO profiles/);
+    await submitForm(result.user);
+    return { ...result, resumeStatements };
+  }
+
+  it('shows that the save is pending', async () => {
+    await submitSlowly();
+
+    expect(screen.getByRole('button', { name: 'Add player' })).toBeBusy();
+  });
+
+  it('does not offer to discard a player that is being saved', async () => {
+    const { navigation, services } = await submitSlowly();
+
+    await act(async () => navigation.goBack());
+
+    expect(services.dialogs.requests).toEqual([]);
+  });
+
+  it('does not close a screen that was opened during the save', async () => {
+    const { navigation, resumeStatements } = await submitSlowly();
+    await act(async () => navigation.goBack());
+    await act(async () => navigation.navigate('Terms'));
+
+    resumeStatements();
+
+    await screen.findByRole('alert', { name: /Amira added/ });
+    expect(navigation.getCurrentRoute().name).toBe('Terms');
+  });
 });
 
 it('stays open when the player chooses to keep editing', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { listProfiles } from '../../../src/database/profiles.js';
 import { createCoachDatabase } from '../../support/createCoachDatabase.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderRoute } from '../../support/renderApp.js';
@@ -19,16 +20,17 @@ it('renames a player', async () => {
 
   await pressButton(user, 'Save');
 
-  expect(await screen.findByRole('button', { name: /Amira K/ })).toBeVisible();
+  expect(await screen.findByText('Amira K')).toBeVisible();
 });
 
 it('changes the level', async () => {
-  const { user } = await openProfile('Amira');
+  const { user, database } = await openProfile('Amira');
   await user.press(screen.getByRole('radio', { name: /Advanced/ }));
 
   await pressButton(user, 'Save');
 
-  expect(await screen.findByText('Advanced · 2 sessions')).toBeVisible();
+  await screen.findByRole('heading', { name: 'Profiles' });
+  expect((await listProfiles(database))[1].skillLevel).toBe('advanced');
 });
 
 it('explains the Unassigned player', async () => {
@@ -51,7 +53,7 @@ describe('the learned style', () => {
   it('shows how many swings it comes from', async () => {
     await openProfile('Amira');
 
-    expect(screen.getByText('Learned from 6 swings')).toBeVisible();
+    expect(await screen.findByText('Learned from 6 swings')).toBeVisible();
   });
 
   it('sends a reset to the watch', async () => {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { OWNER_PROFILE_ID } from '@tinless/core';
 import moment from 'moment';
 import { createSwings } from '../../../../../test/factories/session.js';
 import { createSessionOn } from '../../../../../test/factories/time.js';
@@ -8,12 +7,14 @@ import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
 
 const SESSIONS = [
-  createSessionOn('2026-11-04', 60, { drillType: 'drop', swings: createSwings(5, { type: 'drop', score: 60 }) }),
+  createSessionOn('2026-11-04', 60, {
+    drillType: 'drop', swings: createSwings(5, { type: 'drop', strokeSide: 'backhand', score: 60 }),
+  }),
   createSessionOn('2027-01-06', 78),
 ];
 
 async function renderHistory(sessions, rangeName = 'threeMonths') {
-  const params = { profileId: OWNER_PROFILE_ID, metric: 'qualityScore', rangeName };
+  const params = { metric: 'score', sessionFilter: 'all', rangeName };
   const result = await renderRoute('TrendHistory', params, { sessions });
   const chart = await screen.findByLabelText(/^Quality over/);
   layOutChart(chart);
@@ -40,13 +41,24 @@ describe('TrendHistoryScreen', () => {
     expect(screen.getByRole('heading', { name: 'Week of 2 Nov 2026' })).toBeOnTheScreen();
   });
 
-  it('narrows the trend to one shot type', async () => {
+  it.each([
+    ['Shot: All shots', 'Drop', 'Average quality: 60'],
+    ['Side: Both sides', 'Forehand', 'Average quality: 78'],
+    ['Sessions: All sessions', 'Drills', 'Average quality: 60'],
+    ['Measurement: Quality', 'Swing speed', 'Average speed: 80 km/h'],
+  ])('after "%s" is set to %s shows "%s"', async (chipName, optionName, expectedLabel) => {
     const { user } = await renderHistory(SESSIONS);
 
-    await user.press(screen.getByRole('button', { name: 'Shot: All shots' }));
-    await user.press(screen.getByRole('radio', { name: 'Drop' }));
+    await user.press(screen.getByRole('button', { name: chipName }));
+    await user.press(screen.getByRole('radio', { name: optionName }));
 
-    expect(await screen.findByLabelText('Average quality: 60')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('shows the period before with its swing count', async () => {
+    await renderHistory([createSessionOn('2026-09-02', 51), ...SESSIONS]);
+
+    expect(screen.getByText('In the 3 months before').parent.parent.parent).toHaveTextContent(/^51.*5 swings$/);
   });
 
   it('says when quality was graded at different levels', async () => {

@@ -11,7 +11,7 @@ export const assessmentPropType = PropTypes.shape({
   focus: subjectPropType.isRequired,
   status: PropTypes.string.isRequired,
   zone: PropTypes.shape({ min: PropTypes.number, max: PropTypes.number }).isRequired,
-  rowsByGroup: PropTypes.objectOf(PropTypes.arrayOf(PropTypes.shape({}))).isRequired,
+  rows: PropTypes.arrayOf(PropTypes.shape({ group: PropTypes.string.isRequired })).isRequired,
 });
 
 export const focusOverviewPropType = PropTypes.shape({

@@ -22,13 +22,13 @@ const STYLE_BY_STATUS = {
   onTarget: COMPLETE,
 };
 
-export function countDrills({ rowsByGroup }) {
-  return rowsByGroup.practice.filter((row) => row.drillType !== null).length;
+export function countDrills({ rows }) {
+  return rows.filter((row) => row.group === 'practice' && row.drillType !== null).length;
 }
 
 /** Returns the i18next options that replace "drills" when the group holds other practices too. */
-export function getPracticeOptions(assessment) {
-  const isMixed = countDrills(assessment) < assessment.rowsByGroup.practice.length;
+export function getPracticeOptions({ rows }) {
+  const isMixed = rows.some((row) => row.group === 'practice' && row.drillType === null);
   return isMixed ? { context: 'mixed' } : {};
 }
 

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { OWNER_PROFILE_ID } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import { UNASSIGNED_PROFILE_NAME } from '../../database/profiles.js';
 import {
-  ListGroup, ListRow, SectionHeading, TipCard,
+  ListGroup, ListRow, QueryContent, SectionHeading, TipCard,
 } from '../../design-system/index.js';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
-import { useDeleteProfile, useResetProfileStyle } from '../../hooks/useProfiles.js';
+import { useFocusOverview } from '../../hooks/useFocus.js';
+import { useDeleteProfile } from '../../hooks/useProfiles.js';
+import FocusCard from '../focus/FocusCard.js';
+import LearnedStyleSection from './LearnedStyleSection.js';
 import { profilePropType } from './profilePropType.js';
 
 export default function ProfileActions({ profile }) {
@@ -15,24 +16,15 @@ export default function ProfileActions({ profile }) {
   const navigation = useNavigation();
   const { selectProfile } = useProfileFilter();
   const runConfirmedAction = useConfirmedAction();
-  const styleReset = useResetProfileStyle();
   const deletion = useDeleteProfile();
   const { id, name, sessionCount } = profile;
-  const learnedSwingCount = profile.baselines.reduce((total, baseline) => total + baseline.n, 0);
+  const focusQuery = useFocusOverview(id);
+  const isUnassigned = profile.kind === 'unassigned';
 
-  const openHistory = () => {
+  const openTab = (tabName, screen) => {
     selectProfile(id);
-    navigation.navigate('HistoryTab', { screen: 'History', pop: true });
+    navigation.navigate(tabName, { screen, pop: true });
   };
-
-  const confirmStyleReset = () => runConfirmedAction({
-    title: t('profiles:style.title'),
-    message: t('profiles:style.message'),
-    confirmLabel: t('profiles:style.confirm'),
-    runAction: () => styleReset.mutateAsync(id),
-    successMessage: t('profiles:style.success'),
-    failureMessage: t('saveError'),
-  });
 
   const confirmDeletion = () => runConfirmedAction({
     title: t('profiles:delete.title', { name }),
@@ -46,30 +38,33 @@ export default function ProfileActions({ profile }) {
   return (
     <>
       <SectionHeading>{t('profiles:edit.playHeading')}</SectionHeading>
-      {name === UNASSIGNED_PROFILE_NAME && (
+      {isUnassigned ? (
         <TipCard icon="help-circle" title={t('profiles:unassigned.title')} body={t('profiles:unassigned.body')} />
+      ) : (
+        <QueryContent query={focusQuery} skeletonHeights={[88]}>
+          {(overview) => overview.profile && <FocusCard overview={overview} />}
+        </QueryContent>
       )}
       <ListGroup>
         <ListRow
           icon="time-outline"
           title={t('profiles:edit.viewHistory')}
           value={t('sessionCount', { count: sessionCount })}
-          onPress={openHistory}
+          onPress={() => openTab('HistoryTab', 'History')}
         />
         <ListRow
-          icon="refresh-outline"
-          title={t('profiles:style.action')}
-          subtitle={t('profiles:style.learnedFrom', { count: learnedSwingCount })}
-          hasChevron={false}
-          onPress={confirmStyleReset}
+          icon="trending-up-outline"
+          title={t('profiles:edit.viewTrends')}
+          onPress={() => openTab('TrendsTab', 'Trends')}
         />
       </ListGroup>
-      {id !== OWNER_PROFILE_ID && (
+      {!isUnassigned && <LearnedStyleSection profileId={id} />}
+      {profile.kind !== 'owner' && (
         <ListGroup>
           <ListRow
             icon="trash-outline"
             color="red"
-            title={t('profiles:delete.action')}
+            title={deletion.isPending ? t('profiles:delete.pending') : t('profiles:delete.action')}
             hasChevron={false}
             isDisabled={deletion.isPending}
             onPress={confirmDeletion}

@@ -1,8 +1,11 @@
-import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { AppText, createThemedStyles, RADII } from '../../design-system/index.js';
+import {
+  AppText, createThemedStyles, Icon, RADII,
+} from '../../design-system/index.js';
+import { getInitials } from './getInitials.js';
+import { profilePropType } from './profilePropType.js';
 
-export const AVATAR_SIZE = 36;
+const AVATAR_SIZE = 38;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   avatar: {
@@ -16,16 +19,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
   owner: { backgroundColor: colors.accent },
 }));
 
-export default function ProfileAvatar({ name, isOwner }) {
+export default function ProfileAvatar({ profile }) {
   const styles = useStyles();
-  const initial = String.fromCodePoint(name.codePointAt(0)).toUpperCase();
+  const isOwner = profile.kind === 'owner';
+  const isUnassigned = profile.kind === 'unassigned';
+  const initials = isUnassigned ? '' : getInitials(profile.name);
+  const color = isOwner ? 'onAccent' : 'text';
   return (
     <View aria-hidden style={[styles.avatar, isOwner && styles.owner]}>
-      <AppText variant="heading" color={isOwner ? 'onAccent' : 'text'} allowFontScaling={false}>
-        {initial}
-      </AppText>
+      {initials
+        ? <AppText variant="heading" color={color} allowFontScaling={false}>{initials}</AppText>
+        : <Icon name={isUnassigned ? 'help' : 'person'} size={18} color={color} />}
     </View>
   );
 }
 
-ProfileAvatar.propTypes = { name: PropTypes.string.isRequired, isOwner: PropTypes.bool.isRequired };
+ProfileAvatar.propTypes = { profile: profilePropType.isRequired };

@@ -1,4 +1,6 @@
-import { MAX_NAME_LENGTH, SKILL_LEVELS } from '@tinless/core';
+import {
+  cleanName, MAX_NAME_LENGTH, SKILL_LEVELS, validateName,
+} from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +10,6 @@ import {
 } from '../../design-system/index.js';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
-import { findNameProblem } from '../../utils/findNameProblem.js';
 
 /**
  * A screen that edits the name and skillLevel of savedValues. It closes when the promise of
@@ -22,36 +23,34 @@ export default function ProfileForm({
   const { data: profiles = [] } = useProfiles();
   const nameInputRef = useRef(null);
   const [edits, setEdits] = useState({});
-  const [shouldShowProblem, setShouldShowProblem] = useState(false);
+  const [shouldShowError, setShouldShowError] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
   const { name, skillLevel } = { ...savedValues, ...edits };
   const isNewProfile = savedValues.name === '';
-  const hasChanges = name.trim() !== savedValues.name || skillLevel !== savedValues.skillLevel;
+  const hasChanges = cleanName(name) !== cleanName(savedValues.name)
+    || skillLevel !== savedValues.skillLevel;
   const otherNames = profiles
     .map((profile) => profile.name)
     .filter((profileName) => profileName !== savedValues.name);
-  const nameProblem = findNameProblem(name, otherNames);
-  const closeSavedScreen = useDiscardConfirmation(hasChanges);
+  const nameError = validateName(name, otherNames);
+  const closeSavedScreen = useDiscardConfirmation(hasChanges && !isSaving);
 
   const submitForm = async () => {
-    setShouldShowProblem(nameProblem !== null);
-    if (nameProblem) {
+    setShouldShowError(nameError !== null);
+    if (nameError) {
       nameInputRef.current.focus();
       return;
     }
     setIsSaving(true);
-    try {
-      await onSubmit({ name: name.trim(), skillLevel });
-      closeSavedScreen();
-    } catch {
+    await onSubmit({ name: cleanName(name), skillLevel }).then(closeSavedScreen, () => {
       showToast(t('saveError'), 'error');
       setIsSaving(false);
-    }
+    });
   };
 
-  const nameError = shouldShowProblem && nameProblem
-    ? t(`profiles:name.problem.${nameProblem}`, { maxLength: MAX_NAME_LENGTH })
+  const errorMessage = shouldShowError && nameError
+    ? t(`profiles:name.error.${nameError}`, { maxLength: MAX_NAME_LENGTH })
     : null;
   const submitButton = <Button label={submitLabel} isBusy={isSaving} onPress={submitForm} />;
 
@@ -62,10 +61,11 @@ export default function ProfileForm({
           ref={nameInputRef}
           label={t('profiles:name.label')}
           value={name}
-          error={nameError}
+          error={errorMessage}
           maxLength={MAX_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
+          readOnly={isSaving}
           autoFocus={isNewProfile}
           enterKeyHint="done"
           onChangeText={(text) => setEdits({ ...edits, name: text })}
@@ -79,7 +79,7 @@ export default function ProfileForm({
             label={t(`terms:skillLevel.${level}`)}
             description={t(`profiles:level.description.${level}`)}
             isSelected={level === skillLevel}
-            onPress={() => setEdits({ ...edits, skillLevel: level })}
+            onPress={() => !isSaving && setEdits({ ...edits, skillLevel: level })}
           />
         ))}
       </ListGroup>

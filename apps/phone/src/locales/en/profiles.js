@@ -1,7 +1,7 @@
 export default {
   name: {
     label: 'Name',
-    problem: {
+    error: {
       length: 'Enter a name of 1 to {{maxLength}} characters.',
       duplicate: 'Another player has this name. Add an initial to tell them apart on the watch.',
     },
@@ -21,7 +21,25 @@ export default {
     tipTitle: 'Lend them your watch',
     tipBody: 'Pick their name on the watch before they play. Their sessions stay apart from yours, and out of your health app.',
   },
-  edit: { playHeading: 'On court', viewHistory: 'View history' },
+  students: 'Your students',
+  lastSession: {
+    none: 'No sessions yet',
+    today: 'Played today',
+    yesterday: 'Played yesterday',
+    date: 'Played {{date}}',
+    weeksAgo_one: 'Played a week ago',
+    weeksAgo_other: 'Played {{count, number}} weeks ago',
+  },
+  studentFocus: 'Focus of {{name}}: {{status}}',
+  edit: { playHeading: 'On court', viewHistory: 'View history', viewTrends: 'View trends' },
+  taughtShots: {
+    heading: 'Shots taught',
+    noneTitle: 'None yet',
+    none: 'A drill on the watch teaches Tinless how this player hits a shot.',
+    unaided: '{{unaidedCount, number}} of {{swingCount, number}}',
+    unaidedCaption: 'Named unaided in the latest drill',
+    unmeasured: 'Drill it again to see how many are named unaided',
+  },
   unassigned: {
     title: 'Sessions without a player',
     body: 'They arrived for a player who isn’t on this phone. Open each one to move it, or change this name to keep them together.',
@@ -38,6 +56,7 @@ export default {
   },
   delete: {
     action: 'Delete player',
+    pending: 'Deleting…',
     title: 'Delete {{name}}?',
     message_zero: 'They have no sessions. Their name will leave the watch too.',
     message_one: 'Their {{count, number}} session and their achievements will be deleted too. This can’t be undone.',

@@ -26,10 +26,9 @@ function getYExtent(values) {
 export default function FocusChart({ assessment }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { focus, zone, rowsByGroup } = assessment;
+  const { focus, zone } = assessment;
   const { axisUnit, convertValue, formatValue } = useMeasurementFormat(focus.measurement);
-  const rows = dropSparseRows(Object.values(rowsByGroup).flat())
-    .sort((first, second) => first.startedAt - second.startedAt);
+  const rows = dropSparseRows(assessment.rows);
   if (rows.length === 0) return null;
 
   const dates = rows.map((row) => formatDate(row.startedAt, 'dayMonth', row.utcOffsetMinutes));
@@ -39,7 +38,7 @@ export default function FocusChart({ assessment }) {
     title: formatValue(row.mean),
     caption: joinWithDots([formatSessionKind(row, t), dates[index]]),
   }));
-  const getPoints = (group) => points.filter(({ x }) => rowsByGroup[group].includes(rows[x]));
+  const getPoints = (group) => points.filter(({ x }) => rows[x].group === group);
   const linePoints = [...getPoints('before'), ...getPoints('matches')];
   const startX = rows.filter((row) => row.startedAt < focus.startedAt).length - 0.5;
   const [min, max] = [zone.min, zone.max].map(convertValue);

@@ -1,22 +1,24 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import ProfileActions from '../../components/profiles/ProfileActions.js';
 import ProfileForm from '../../components/profiles/ProfileForm.js';
-import { useProfiles, useRenameProfile, useUpdateSkillLevel } from '../../hooks/useProfiles.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
+import { useProfile } from '../../hooks/useProfile.js';
+import { useRenameProfile, useUpdateSkillLevel } from '../../hooks/useProfiles.js';
 
 /** Opens from the loaded list of profiles, and returns to it once the profile is deleted. */
 export default function EditProfileScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { profileId } = useRoute().params;
   const { mutateAsync: renameProfile } = useRenameProfile();
   const { mutateAsync: updateSkillLevel } = useUpdateSkillLevel();
-  const profile = useProfiles().data?.find(({ id }) => id === profileId);
+  const profile = useProfile(profileId);
 
   useEffect(() => {
-    if (!profile) navigation.popTo('Profiles');
-  }, [navigation, profile]);
+    if (!profile) closeScreen();
+  }, [closeScreen, profile]);
 
   if (!profile) return null;
 

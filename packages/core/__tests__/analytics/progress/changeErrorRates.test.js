@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { assessChanges, hasChanged, isSameSubject } from '@tinless/core';
+import {
+  assessChanges, assessFocus, hasChanged, isSameSubject,
+} from '@tinless/core';
 import { BACKHAND_FINISH } from '../../../../../test/factories/measurements.js';
 import { measureRate, simulateRows } from './simulatePlayers.js';
 
@@ -35,6 +37,37 @@ describe('assessChanges on seeded players', { timeout: SIMULATION_TIMEOUT_MS }, 
   it('finds a real change of 20 degrees over eight sessions a period for at least 80%', () => {
     const rate = measureRate((chance) => simulateChanges(chance, [8, 8], { shiftDegrees: 20 })
       .some((change) => isSameSubject(change, BACKHAND_FINISH) && change.status === 'increased'));
+
+    expect(rate).toBeGreaterThanOrEqual(0.8);
+  });
+});
+
+describe('assessFocus on seeded players', { timeout: SIMULATION_TIMEOUT_MS }, () => {
+  /** The source is the worst of nine earlier matches, as when a bad day prompts a focus. */
+  function simulateStatus(chance, shiftDegrees) {
+    const createRows = (options, fields) => simulateRows(chance, options)
+      .filter((row) => isSameSubject(row, BACKHAND_FINISH))
+      .map((row) => ({
+        ...row, kind: 'match', drillType: null, ...fields,
+      }));
+    const [worstRow, ...earlierRows] = createRows({ sessionCount: 9 }, { startedAt: 0 })
+      .sort((first, second) => first.mean - second.mean);
+    const rows = [
+      { ...worstRow, sessionId: 'source' },
+      ...earlierRows,
+      ...createRows({ sessionCount: 4 }, { startedAt: 1, kind: 'practice', drillType: 'drive' }),
+      ...createRows({ sessionCount: 8, shiftDegrees }, { startedAt: 1 }),
+    ];
+    const focus = { ...BACKHAND_FINISH, startedAt: 1, sourceSessionId: 'source' };
+    return assessFocus({ focus, rows, skillLevel: 'intermediate' }).status;
+  }
+
+  it('claims a change for at most 1 in 20 unchanged players', () => {
+    expect(measureRate((chance) => simulateStatus(chance, 0) !== 'steady')).toBeLessThanOrEqual(0.05);
+  });
+
+  it('finds a real change of 20 degrees over eight matches for at least 80%', () => {
+    const rate = measureRate((chance) => ['betterInMatches', 'reached'].includes(simulateStatus(chance, 20)));
 
     expect(rate).toBeGreaterThanOrEqual(0.8);
   });

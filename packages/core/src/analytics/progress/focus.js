@@ -74,8 +74,8 @@ function getFocusStatus({ practiceChange, matchChange, zone }) {
  * first, with the session's sessionId, startedAt, kind and drillType. The source session is left
  * out of the test, because it was selected for being poor.
  *
- * Returns zone, the summaries `before`, `practice` (drills included) and `matches`, rowsByGroup
- * with the rows of each, and a status:
+ * Returns zone, the summaries `before`, `practice` (drills included) and `matches`, their rows,
+ * each with that name as its group, and a status:
  * - tooEarly, steady, or noReference when nothing earlier can be compared.
  * - better, worse or overshot, with the suffix InPractice or InMatches.
  * - reached (better) or onTarget (no change found), once matches are well inside zone.
@@ -103,6 +103,9 @@ export function assessFocus({ focus, rows, skillLevel }) {
     before: assessGroup(beforeRows, []).earlier,
     practice: practiceChange.later,
     matches: matchChange.later,
-    rowsByGroup: { before: beforeRows, practice: practiceRows, matches: matchRows },
+    rows: [
+      ...beforeRows.map((row) => ({ ...row, group: 'before' })),
+      ...laterRows.map((row) => ({ ...row, group: isMatch(row) ? 'matches' : 'practice' })),
+    ],
   };
 }

@@ -1,0 +1,110 @@
+import { describe, expect, it } from 'vitest';
+import { assessFocus, getTargetZone, listFocusMeasurements } from '@tinless/core';
+import { BACKHAND_FINISH, createMeasurementRows } from '../../../../../test/factories/measurements.js';
+
+const FOCUS = {
+  ...BACKHAND_FINISH, startedAt: 100, sourceSessionId: 'source', baseline: null,
+};
+const ZONE = getTargetZone({ ...FOCUS, skillLevel: 'intermediate' });
+const SHORT = ZONE.min - 40;
+const FULL = (ZONE.min + ZONE.max) / 2;
+const LONG = ZONE.max + 30;
+
+const MATCH = { kind: 'match', drillType: null };
+const DRILL = { kind: 'practice', drillType: 'drive' };
+
+function createRows(count, mean, fields) {
+  return createMeasurementRows(Array(count).fill(mean), { sessionId: 'other', ...fields });
+}
+
+const createEarlier = (count, mean, kind = MATCH) => (
+  createRows(count, mean, { startedAt: 1, ...kind })
+);
+const createDrills = (count, mean) => createRows(count, mean, { startedAt: 100, ...DRILL });
+const createMatches = (count, mean) => createRows(count, mean, { startedAt: 100, ...MATCH });
+const createSource = (mean) => createEarlier(1, mean, { ...MATCH, sessionId: 'source' });
+
+function assessRows(...rowLists) {
+  return assessFocus({ focus: FOCUS, rows: rowLists.flat(), skillLevel: 'intermediate' });
+}
+
+describe('assessFocus after four matches with a short finish', () => {
+  it.each([
+    ['tooEarly', 'no session', []],
+    ['tooEarly', 'one much better drill', createDrills(1, FULL)],
+    ['tooEarly', 'two unchanged matches', createMatches(2, SHORT)],
+    ['steady', 'three unchanged matches', createMatches(3, SHORT)],
+    ['steady', 'three unchanged drills', createDrills(3, SHORT)],
+    ['betterInPractice', 'better drills only', [...createDrills(2, FULL), ...createMatches(3, SHORT)]],
+    ['betterInMatches', 'better matches below the zone', createMatches(3, ZONE.min - 2)],
+    ['betterInMatches', 'better matches just inside the zone', createMatches(3, ZONE.min + 2)],
+    ['betterInMatches', 'two matches inside the zone', createMatches(2, FULL)],
+    ['reached', 'three matches inside the zone', createMatches(3, FULL)],
+    ['worseInPractice', 'shorter drills', createDrills(3, SHORT - 30)],
+    ['worseInMatches', 'shorter matches', [...createDrills(3, FULL), ...createMatches(3, SHORT - 30)]],
+    ['overshotInMatches', 'matches above the zone', createMatches(3, LONG)],
+  ])('returns %s for %s', (expectedStatus, _, laterRows) => {
+    expect(assessRows(createEarlier(4, SHORT), laterRows).status).toBe(expectedStatus);
+  });
+
+  it('returns tooEarly for three matches of three swings inside the zone', () => {
+    const laterRows = createMatches(3, FULL).map((row) => ({ ...row, swingCount: 3 }));
+
+    expect(assessRows(createEarlier(4, SHORT), laterRows).status).toBe('tooEarly');
+  });
+});
+
+describe('assessFocus', () => {
+  it('treats a decrease as better when the finish was too long', () => {
+    expect(assessRows(createEarlier(4, LONG), createDrills(3, FULL)).status).toBe('betterInPractice');
+  });
+
+  it('returns onTarget, with no claim of change, when matches were inside the zone before', () => {
+    expect(assessRows(createEarlier(4, FULL), createMatches(3, FULL)).status).toBe('onTarget');
+  });
+
+  it('leaves the source session out of the earlier mean', () => {
+    expect(assessRows(createEarlier(3, 50), createSource(10)).before.mean).toBeCloseTo(50);
+  });
+
+  it('shows the source session, untested, when it is the only earlier one', () => {
+    expect(assessRows(createSource(0), createMatches(8, ZONE.min - 2)))
+      .toMatchObject({ status: 'noReference', before: { mean: 0 } });
+  });
+
+  it('uses only earlier matches when there are three', () => {
+    const practices = createEarlier(4, 90, { kind: 'practice', drillType: null });
+
+    expect(assessRows(createEarlier(3, 50), practices).before.mean).toBeCloseTo(50);
+  });
+
+  it('leaves earlier drills out when there is other earlier play', () => {
+    const drills = createEarlier(4, 90, DRILL);
+
+    expect(assessRows(createEarlier(1, 50), drills).before.mean).toBeCloseTo(50);
+  });
+
+  it('compares drills with earlier drills when there is no other earlier play', () => {
+    expect(assessRows(createEarlier(3, SHORT, DRILL), createDrills(3, FULL)).status).toBe('betterInPractice');
+  });
+
+  it('never compares matches with earlier drills', () => {
+    expect(assessRows(createEarlier(3, FULL, DRILL), createMatches(3, SHORT)).status).toBe('noReference');
+  });
+
+  it('summarizes the latest eight matches', () => {
+    expect(assessRows(createMatches(5, 20), createMatches(8, 60)).matches.mean).toBeCloseTo(60);
+  });
+
+  it('takes a speed zone from the baseline stored with the focus', () => {
+    const focus = { ...FOCUS, measurement: 'peakSpeed', baseline: { n: 50, meanSpeed: 200 } };
+
+    expect(assessFocus({ focus, rows: [], skillLevel: 'beginner' }).zone.min).toBeGreaterThan(100);
+  });
+});
+
+describe('listFocusMeasurements', () => {
+  it('omits a measurement that has no target zone for the shot type', () => {
+    expect(listFocusMeasurements('drop')).not.toContain('faceRotationDegrees');
+  });
+});
