@@ -1,3 +1,4 @@
+import { MAX_NOTES_LENGTH } from '@tinless/core';
 import { getSessionRecord } from '../../apps/phone/src/database/sessionRecords.js';
 import { listSessionPage } from '../../apps/phone/src/database/sessions.js';
 import { importTestSession } from '../../test/factories/database.js';
@@ -5,6 +6,7 @@ import { FIXED_NOW_MS } from '../../test/factories/time.js';
 import { LONG_NAME } from './longName.js';
 
 const SPARSE_STARTED_AT = Date.parse('2027-01-08T20:00:00Z');
+const NOTE = 'Much better length on the backhand today. Next week: volleys, and getting back to the T after every shot.';
 
 /** Adds sessions that reuse the swings and heart rate of the newest one in database. */
 async function importSparseSessions(database) {
@@ -16,7 +18,17 @@ async function importSparseSessions(database) {
     id, startedAt: SPARSE_STARTED_AT, heartRateSamples, ...options,
   });
   await importSession('unfinished', {
-    gameScores: [[16, 14], [4, 6]], opponentName: LONG_NAME, swings: swings.slice(0, 200),
+    gameScores: [[16, 14], [4, 6]],
+    opponentName: LONG_NAME,
+    swings: swings.slice(0, 200),
+    notes: `${NOTE} `.repeat(5).slice(0, MAX_NOTES_LENGTH),
+  });
+  await importSession('single-game', {
+    gameScores: [[13, 11]],
+    format: { bestOf: 1 },
+    swings: swings.slice(0, 80),
+    notes: NOTE,
+    heartRateSamples: [...heartRateSamples.slice(0, 20), ...heartRateSamples.slice(-20)],
   });
   await importSession('score-only', {
     gameScores: [[11, 7], [9, 11], [12, 14], [11, 6], [10, 12]], swings: [],

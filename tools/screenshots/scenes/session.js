@@ -1,10 +1,10 @@
 import { goBack, openSession } from '../../../test/acceptance/support/sessionActions.js';
 import { SPARSE_LABEL_BY_NAME, SPARSE_SESSIONS, TYPICAL_SESSIONS } from '../sessionKinds.js';
 
-/** The comparison with the average is the last part of the screen to load. */
+/** The swing picture is the last part of the screen to load. */
 async function openTypicalSession(phone, label) {
   await openSession(phone, label);
-  await phone.getByText(/on your average quality$/).waitFor();
+  await phone.getByRole('img', { name: /The finish zone is/ }).waitFor();
 }
 
 export default [
@@ -24,8 +24,15 @@ export default [
       await phone.getByRole('button', { name: 'Got it' }).click();
       await phone.getByRole('img', { name: /^Swing speed through/ }).click();
       await captureScreen('session-speed-touched');
-      await phone.getByRole('button', { name: /^Drop:/ }).click();
+      await phone.getByRole('button', { name: /^Drive:/ }).click();
       await capturePages('session-shot');
+      for (const [name, label] of [['best', 'Best swings'], ['last-month', 'Last month']]) {
+        await phone.getByRole('checkbox', { name: label }).click();
+        await captureScreen(`session-shot-${name}`);
+      }
+      await goBack(phone);
+      await phone.getByRole('button', { name: /^Serve:/ }).click();
+      await captureScreen('session-shot-serve');
       await goBack(phone);
       await phone.getByRole('button', { name: /^Game 2:/ }).click();
       await capturePages('session-rallies');
@@ -53,6 +60,26 @@ export default [
         await capturePages(`session-${name}`);
         await goBack(phone);
       }
+    },
+  },
+  {
+    name: 'session-complete',
+    device: 'phone',
+    options: SPARSE_SESSIONS,
+    async playScene({ phone, captureScreen, capturePages }) {
+      await openSession(phone, SPARSE_LABEL_BY_NAME.unfinished);
+      await phone.getByRole('button', { name: 'Complete this match' }).click();
+      await phone.getByLabel('Game 2: Me').fill('14');
+      await captureScreen('session-complete-invalid');
+      await phone.getByLabel('Game 2: Me').fill('11');
+      await phone.getByLabel('Game 3: Me').fill('5');
+      await phone.getByRole('radio', { name: 'Opponent retired' }).click();
+      await captureScreen('session-complete');
+      await phone.getByRole('button', { name: 'Save' }).click();
+      await phone.getByText(/· Opponent retired$/).waitFor();
+      await capturePages('session-completed');
+      await phone.getByRole('button', { name: /^Game 3:/ }).click();
+      await captureScreen('session-completed-rallies');
     },
   },
   {

@@ -38,6 +38,13 @@ export default [
       await openShareCard(phone, SPARSE_LABEL_BY_NAME.unfinished);
       await phone.getByRole('switch', { name: 'Show names' }).click();
       await captureScreen('share-long-name');
+      await phone.getByRole('switch', { name: 'Show the note' }).click();
+      await captureScreen('share-long-note');
+      await goBack(phone);
+      await goBack(phone);
+      await openShareCard(phone, SPARSE_LABEL_BY_NAME['single-game']);
+      await phone.getByRole('switch', { name: 'Show the note' }).click();
+      await captureScreen('share-note');
     },
   },
 ];

@@ -1,33 +1,39 @@
-import { compareSessions } from '@tinless/core';
-import { getSession, listSessionPage } from './sessions.js';
+import { compareSessions, countMatchRallies, selectCounterpart } from '@tinless/core';
+import { listGames, listPoints } from './matchRows.js';
+import { decodeSessionRow, getSession, listSessionPage } from './sessions.js';
 
-/**
- * Returns the session to compare with until one is chosen. In order of preference: the player's
- * previous session of the same kind, their previous session, their latest, anyone's latest.
- */
-async function findDefaultCounterpart(database, session) {
-  const { profileId, kind, drillType } = session;
-  for (const filter of [{ profileId, cursor: session }, { profileId }, {}]) {
-    const page = await listSessionPage(database, filter);
-    const candidates = page.sessions.filter(({ id }) => id !== session.id);
-    if (candidates.length > 0) {
-      const isSameKind = (other) => other.kind === kind && other.drillType === drillType;
-      return candidates.find(isSameKind) ?? candidates[0];
-    }
-  }
-  return null;
+/** Bounds the rows read on each side of a session, whatever the length of the history. */
+const MAX_CANDIDATE_COUNT = 30;
+
+/** Returns the player's nearest sessions before and after session, with swings if it has any. */
+async function listNearbySessions(database, { profileId, startedAt, swingCount }) {
+  const listSessions = (operator, direction) => database.executeSql(
+    `SELECT * FROM sessions WHERE profileId = ? AND startedAt ${operator} ? AND swingCount >= ?
+      ORDER BY startedAt ${direction} LIMIT ${MAX_CANDIDATE_COUNT}`,
+    [profileId, startedAt, Math.min(1, swingCount)],
+  );
+  return [...await listSessions('<=', 'DESC'), ...await listSessions('>', 'ASC')].map(decodeSessionRow);
 }
 
-async function addShotsAndGames(database, session) {
-  const shotSummaries = await database.executeSql(
-    'SELECT * FROM shotSummaries WHERE sessionId = ?',
-    [session.id],
+/** Returns the session to compare with until one is chosen, or null when there is no other. */
+async function findDefaultCounterpart(database, session) {
+  const counterpart = selectCounterpart(session, await listNearbySessions(database, session))
+    ?? selectCounterpart(session, (await listSessionPage(database)).sessions);
+  return counterpart && getSession(database, counterpart.id);
+}
+
+async function addSummaries(database, session) {
+  const listRows = (tableName) => (
+    database.executeSql(`SELECT * FROM ${tableName} WHERE sessionId = ?`, [session.id])
   );
-  const games = await database.executeSql(
-    'SELECT myPoints, oppPoints FROM games WHERE sessionId = ?',
-    [session.id],
-  );
-  return { ...session, shotSummaries, games };
+  const games = await listGames(database, session.id);
+  const points = await listPoints(database, session.id);
+  return {
+    ...session,
+    ...countMatchRallies({ session, games, points }),
+    shotSummaries: await listRows('shotSummaries'),
+    measurementRows: await listRows('measurementSummaries'),
+  };
 }
 
 /**
@@ -41,7 +47,7 @@ export async function loadComparison(database, { sessionId, otherSessionId = nul
   const otherSession = chosenSession ?? await findDefaultCounterpart(database, session);
   if (!otherSession) return null;
   const sessionPair = await Promise.all(
-    [otherSession, session].map((row) => addShotsAndGames(database, row)),
+    [otherSession, session].map((row) => addSummaries(database, row)),
   );
   return compareSessions(sessionPair, speedUnit);
 }

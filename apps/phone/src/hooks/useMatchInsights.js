@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 
 /** Returns analyzeMatch(record). Editing the session's notes or opponent does not recompute it. */
 export function useMatchInsights({
-  session: { matchFormat }, swings, games, points,
+  session: { matchFormat, playIntervals }, swings, games, points,
 }) {
   return useMemo(() => analyzeMatch({
-    session: { matchFormat }, swings, games, points,
-  }), [matchFormat, swings, games, points]);
+    session: { matchFormat, playIntervals }, swings, games, points,
+  }), [matchFormat, playIntervals, swings, games, points]);
 }

@@ -4,13 +4,13 @@ import { formatSessionTitle } from '../utils/formatSessions.js';
 import { useConfirmedAction } from './useConfirmedAction.js';
 import { useDeleteSession } from './useSessions.js';
 
-/** Returns a function that deletes session after confirmation, then calls onDeleted if given. */
+/** confirmDeletion() deletes session after confirmation, then calls onDeleted if given. */
 export function useSessionDeletion(session, onDeleted) {
   const { t } = useTranslation();
   const runConfirmedAction = useConfirmedAction();
-  const { mutateAsync: deleteSession } = useDeleteSession();
+  const { mutateAsync: deleteSession, isPending: isDeleting } = useDeleteSession();
 
-  return () => runConfirmedAction({
+  const confirmDeletion = () => runConfirmedAction({
     title: t('history:delete.title'),
     message: t('history:delete.message', {
       title: formatSessionTitle(session, t),
@@ -21,4 +21,6 @@ export function useSessionDeletion(session, onDeleted) {
     successMessage: t('history:delete.success'),
     failureMessage: t('history:delete.failure'),
   });
+
+  return { confirmDeletion, isDeleting };
 }

@@ -31,26 +31,50 @@ export function formatSwingCount(swingCount, t) {
 
 /** Returns "18:30 · 48 min · 412 swings", with the start formatted in dateStyle. */
 export function formatSessionDetails(session, dateStyle, t) {
-  const { startedAt, endedAt, swingCount } = session;
+  const { playedMs, swingCount } = session;
   return joinWithDots([
     formatSessionDate(session, dateStyle),
-    t('common:minuteCount', { count: getDurationMinutes(endedAt - startedAt) }),
+    t('common:minuteCount', { count: getDurationMinutes(playedMs) }),
     formatSwingCount(swingCount, t),
   ]);
 }
 
-/** Returns "Won 3–1", or null for a session without a matchResult. */
-export function formatMatchResult({ matchResult, myGameCount, oppGameCount }, t) {
-  if (!matchResult) return null;
-  return t(`terms:matchResult.${matchResult}`, { myGames: myGameCount, oppGames: oppGameCount });
+/** Returns "Amira v Sam", "v Sam", "Amira" or null. It omits the owner's default name. */
+export function formatPlayerNames({ profileKind, profileName, opponentName }, t) {
+  const hasDefaultName = profileKind === 'owner' && profileName === t('terms:ownerProfileName');
+  const parts = [!hasDefaultName && profileName, opponentName && t('session:versus', { opponentName })];
+  return parts.filter(Boolean).join(' ') || null;
+}
+
+/** Adds a word joiner, U+2060, after each dash of text, so that no score breaks across lines. */
+export function joinScores(text) {
+  return text.replaceAll('–', '–\u2060');
+}
+
+/** Returns `[mine, theirs]`: the points of a match with one scored game, otherwise games won. */
+export function getHeadlineScore({ gameScores, myGameCount, oppGameCount }) {
+  return gameScores.length === 1 ? gameScores[0] : [myGameCount, oppGameCount];
+}
+
+/** Returns "Won 3–1" or "Lost 9–11", or null for a session without a matchResult. */
+export function formatMatchResult(session, t) {
+  if (!session.matchResult) return null;
+  const [myGames, oppGames] = getHeadlineScore(session);
+  return t(`terms:matchResult.${session.matchResult}`, { myGames, oppGames });
+}
+
+/** Returns "11–7 · 9–11", or null when getHeadlineScore already gives the only game's points. */
+export function formatGameScores({ gameScores }) {
+  if (gameScores.length < 2) return null;
+  return joinScores(joinWithDots(gameScores.map((points) => formatScore(...points))));
+}
+
+/** Returns "Opponent retired", "You retired" or "Amira retired", or null when nobody did. */
+export function formatRetirement({ retiredPlayer, profileKind, profileName }, t) {
+  return retiredPlayer && t(`session:retired.${retiredPlayer}`, { context: profileKind, profileName });
 }
 
 /** Returns "11–7" for a game, or for the score after a rally. */
 export function formatPoints({ myPoints, oppPoints }) {
   return formatScore(myPoints, oppPoints);
-}
-
-/** Returns "11–7 · 9–11". A word joiner after each dash keeps a score on one line. */
-export function formatGameScores(games) {
-  return joinWithDots(games.map(formatPoints)).replaceAll('–', '–\u2060');
 }

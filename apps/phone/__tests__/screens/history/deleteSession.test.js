@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getSession } from '../../../src/database/sessions.js';
+import { blockStatements } from '../../support/blockStatements.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderApp } from '../../support/renderApp.js';
 
@@ -41,6 +42,15 @@ it('keeps the session when the player cancels', async () => {
   await requestDeletion();
 
   expect(await getSession(database, 'practice')).not.toBeNull();
+});
+
+it('shows that a slow deletion is pending', async () => {
+  const { database } = await renderApp(OPTIONS);
+  blockStatements(database, /DELETE FROM sessions/);
+
+  await requestDeletion();
+
+  expect(await screen.findByText('Deleting…')).toBeOnTheScreen();
 });
 
 it('reports a failed deletion', async () => {

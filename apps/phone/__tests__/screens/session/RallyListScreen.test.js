@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { joinScores } from '../../../src/utils/formatSessions.js';
 import { renderSession, WON_MATCH } from './renderSession.js';
 
 async function openGame(name) {
@@ -11,13 +12,13 @@ describe('RallyListScreen', () => {
   it('lists every rally of the game', async () => {
     await openGame('Game 3: 12–10');
 
-    expect(await screen.findAllByText(/serve, (left|right) box/)).toHaveLength(22);
+    expect(await screen.findAllByText(/(Serving|Receiving), (left|right) box/)).toHaveLength(22);
   });
 
   it('gives a rally its score, server and box', async () => {
     await openGame('Game 1: 11–7');
 
-    expect(await screen.findByLabelText('9–7, Won, Your serve, left box')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('9–7, Won, Serving, left box')).toBeOnTheScreen();
   });
 
   it('marks a saved game point', async () => {
@@ -31,6 +32,6 @@ describe('RallyListScreen', () => {
 
     await user.press(await screen.findByRole('radio', { name: 'G2' }));
 
-    expect(await screen.findByText('Lost 9–11')).toBeOnTheScreen();
+    expect(await screen.findByText(joinScores('Lost 9–11'))).toBeOnTheScreen();
   });
 });

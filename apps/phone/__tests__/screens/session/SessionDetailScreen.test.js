@@ -1,22 +1,36 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTestDatabase } from '../../../../../test/factories/database.js';
-import { createSwings } from '../../../../../test/factories/session.js';
-import { renderRoute } from '../../support/renderApp.js';
+import { createSessionPayload, createSwing, createSwings } from '../../../../../test/factories/session.js';
+import { importWatchPayload } from '../../../src/database/importer.js';
+import { joinScores } from '../../../src/utils/formatSessions.js';
+import { blockStatements } from '../../support/blockStatements.js';
 import { failStatements } from '../../support/failStatements.js';
-import { renderSession, SESSION_ID, WON_MATCH } from './renderSession.js';
+import { renderRoute } from '../../support/renderApp.js';
+import {
+  createStudentDatabase, renderSession, SESSION_ID, STUDENT_ID, WON_MATCH,
+} from './renderSession.js';
 
 describe('the headline', () => {
   it('gives the result and game scores of a match', async () => {
     await renderSession(WON_MATCH);
 
-    expect(await screen.findByText('Won 3–1')).toBeOnTheScreen();
-    expect(screen.getByText('11–\u20607 · 9–\u206011 · 12–\u206010 · 11–\u20606')).toBeOnTheScreen();
+    expect(await screen.findByText(joinScores('Won 3–1'))).toBeOnTheScreen();
+    expect(screen.getByText(joinScores('11–7 · 9–11 · 12–10 · 11–6'))).toBeOnTheScreen();
   });
 
   it('says that a match is unfinished', async () => {
     await renderSession({ gameScores: [[11, 7], [3, 4]] });
 
-    expect(await screen.findByText('Unfinished 1–0')).toBeOnTheScreen();
+    expect(await screen.findByText(joinScores('Unfinished 1–0'))).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a single game', { gameScores: [[11, 7]], format: { bestOf: 1 } }, 'Won 11–7'],
+    ['a match stopped in game 1', { gameScores: [[7, 5]] }, 'Unfinished 7–5'],
+  ])('gives the points of %s', async (_, session, headline) => {
+    await renderSession(session);
+
+    expect(await screen.findByRole('heading', { name: joinScores(headline) })).toBeOnTheScreen();
   });
 
   it('names the grade', async () => {
@@ -24,6 +38,39 @@ describe('the headline', () => {
 
     expect(await screen.findByText('Quality: Good')).toBeOnTheScreen();
   });
+});
+
+describe('the figures', () => {
+  it('give the time played as the duration', async () => {
+    await renderSession({ startedAt: 0, playIntervals: [[0, 300000], [2100000, 2400000]] });
+
+    expect(await screen.findByLabelText('Duration: 10 min')).toBeOnTheScreen();
+  });
+
+  it('round a mean speed of 68.46 to 68', async () => {
+    const swings = [68.4, 68.4, 68.5, 68.5, 68.5].map((peakSpeed) => createSwing({ peakSpeed }));
+
+    await renderSession({ swings });
+
+    expect(await screen.findAllByLabelText('Swing speed: 68 km/h')).not.toHaveLength(0);
+    expect(screen.queryByLabelText('Swing speed: 69 km/h')).toBeNull();
+  });
+
+  it('label one swing in the singular', async () => {
+    await renderSession({ swings: createSwings(1) });
+
+    expect(await screen.findByLabelText('Swing: 1')).toBeOnTheScreen();
+  });
+});
+
+it('has no "you" or "your" in a student’s match', async () => {
+  const database = await createStudentDatabase();
+  const session = { ...WON_MATCH, profileId: STUDENT_ID, swings: createSwings(400) };
+
+  await renderSession(session, { database });
+
+  await screen.findByText('Rallies won');
+  expect(screen.queryAllByText(/\byour?\b/i).map((text) => text.props.children)).toEqual([]);
 });
 
 describe('missing data', () => {
@@ -50,7 +97,7 @@ describe('missing data', () => {
   it('tells the player of a score-only match how to get grades', async () => {
     await renderSession({ ...WON_MATCH, swings: [] });
 
-    expect(await screen.findByText(/wear the watch on your racket wrist/)).toBeOnTheScreen();
+    expect(await screen.findByText(/watch is on the racket wrist/)).toBeOnTheScreen();
   });
 });
 
@@ -58,7 +105,7 @@ describe('match insights', () => {
   it('lead with a finding and its counts', async () => {
     await renderSession({ gameScores: [[11, 9]], swings: [] });
 
-    expect(await screen.findByText('You won 9 of 9 points on return')).toBeOnTheScreen();
+    expect(await screen.findByText('Won 9 of 9 rallies on return')).toBeOnTheScreen();
   });
 
   it('give the points won on serve', async () => {
@@ -71,6 +118,23 @@ describe('match insights', () => {
     await renderSession({ ...WON_MATCH, swings: createSwings(400, { score: 81, peakSpeed: 92 }) });
 
     expect(await screen.findByLabelText('Game 2: Quality 81, Speed 92')).toBeOnTheScreen();
+  });
+
+  it('give the fall in heart rate during a rest', async () => {
+    const gameEndMs = 11 * 22000;
+    const { points, ...payload } = createSessionPayload({
+      startedAt: 0,
+      gameScores: [[11, 0], [1, 0]],
+      swings: [],
+      heartRateSamples: [[gameEndMs, 171], [gameEndMs + 90000, 137]],
+    });
+    points.at(-1).scoredAt = gameEndMs + 120000;
+    const database = await createTestDatabase();
+    await importWatchPayload(database, JSON.stringify({ ...payload, points }));
+
+    await renderRoute('SessionDetail', { sessionId: SESSION_ID }, { database });
+
+    expect(await screen.findByText('Rest: heart rate fell 34 bpm, 171 to 137')).toBeOnTheScreen();
   });
 
   it('are left out after only a few rallies', async () => {
@@ -104,7 +168,7 @@ describe('the shot breakdown', () => {
 
     await user.press(await screen.findByRole('button', { name: /Drop: 4 swings/ }));
 
-    expect(await screen.findByText('Forehand against backhand')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: '4 drops' })).toBeOnTheScreen();
   });
 });
 
@@ -124,11 +188,9 @@ describe('the swing speed explanation', () => {
 describe('without a record', () => {
   it('shows a skeleton while loading', async () => {
     const database = await createTestDatabase();
-    const executeSql = (sql, parameters) => (
-      sql.includes('FROM swings') ? new Promise(() => {}) : database.executeSql(sql, parameters)
-    );
+    blockStatements(database, /FROM swings/);
 
-    await renderSession({}, { database: { ...database, executeSql } });
+    await renderSession({}, { database });
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
@@ -148,6 +210,6 @@ describe('without a record', () => {
     stopFailing();
     await user.press(retryButton);
 
-    expect(await screen.findByText('Won 3–1')).toBeOnTheScreen();
+    expect(await screen.findByText(joinScores('Won 3–1'))).toBeOnTheScreen();
   });
 });

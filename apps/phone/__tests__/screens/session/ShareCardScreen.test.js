@@ -13,6 +13,12 @@ describe('the share card', () => {
     expect(screen.getByText('Match won')).toBeOnTheScreen();
   });
 
+  it('leads with the points of a single game', async () => {
+    await renderCard({ gameScores: [[11, 7]], format: { bestOf: 1 } });
+
+    expect(await screen.findByText('11–7')).toBeOnTheScreen();
+  });
+
   it('leads with the quality of a drill', async () => {
     await renderCard({ drillType: 'boast', swings: createSwings(6, { type: 'boast', score: 83 }) });
 
@@ -26,11 +32,11 @@ describe('the share card', () => {
     expect(await screen.findByText('Minutes on court')).toBeOnTheScreen();
   });
 
-  it('shows points in place of grades for a score-only match', async () => {
+  it('shows rallies won in place of grades for a score-only match', async () => {
     await renderCard({ ...WON_MATCH, swings: [] });
 
     expect(await screen.findByText('43')).toBeOnTheScreen();
-    expect(screen.queryByText(/% best/)).toBeNull();
+    expect(screen.queryByText(/% Best/)).toBeNull();
   });
 
   it('names the top shot', async () => {
@@ -44,17 +50,22 @@ describe('the share card', () => {
 
     const shares = await screen.findAllByText(/^\d+% /);
 
-    expect(shares.map((share) => share.props.children)).toEqual(['33% best', '34% good', '33% needs work']);
+    expect(shares.map((share) => share.props.children)).toEqual(['33% Best', '34% Good', '33% Needs work']);
   });
 
-  it('shows a name only when asked', async () => {
-    await renderCard({ ...WON_MATCH, opponentName: 'Sam' });
-    const namesSwitch = await screen.findByRole('switch', { name: 'Show names' });
-    expect(screen.queryByText(/Sam/)).toBeNull();
+  it('has no name or note by default', async () => {
+    await renderCard({ ...WON_MATCH, opponentName: 'Sam', notes: 'Great length' });
 
-    fireEvent(namesSwitch, 'valueChange', true);
+    await findShareButton();
+    expect(screen.queryByText(/Sam|Great length/)).toBeNull();
+  });
 
-    expect(await screen.findByText('v Sam')).toBeOnTheScreen();
+  it.each([['Show names', 'v Sam'], ['Show the note', 'Great length']])('with "%s" on shows "%s"', async (name, text) => {
+    await renderCard({ ...WON_MATCH, opponentName: 'Sam', notes: 'Great length' });
+
+    fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 });
 

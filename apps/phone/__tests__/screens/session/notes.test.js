@@ -3,6 +3,7 @@ import {
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getSession } from '../../../src/database/sessions.js';
+import { blockStatements } from '../../support/blockStatements.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderSession, SESSION_ID } from './renderSession.js';
 
@@ -62,6 +63,37 @@ describe('session notes', () => {
     });
 
     expect(await readStoredNotes(database)).toBe(NOTES);
+  });
+});
+
+describe('notes on slow storage', () => {
+  const reopenSession = (navigation) => (
+    act(async () => navigation.navigate('SessionDetail', { sessionId: SESSION_ID }))
+  );
+
+  it('keep an edit whose write is pending when the session is reopened and edited', async () => {
+    const { database, navigation, user } = await renderSession();
+    const unblockStatements = blockStatements(database, /SET notes/);
+    await enterNotes();
+    await act(async () => navigation.goBack());
+    await reopenSession(navigation);
+
+    await user.type(await findNotesField(), ' Lob.');
+    unblockStatements();
+
+    await waitFor(async () => expect(await readStoredNotes(database)).toBe(`${NOTES} Lob.`));
+  });
+
+  it('are not editable from a cached record that lacks the stored edit', async () => {
+    const { database, navigation } = await renderSession();
+    await enterNotes();
+    await act(async () => navigation.goBack());
+    await waitFor(async () => expect(await readStoredNotes(database)).toBe(NOTES));
+    blockStatements(database, /FROM swings/);
+
+    await reopenSession(navigation);
+
+    expect(screen.queryByDisplayValue('')).toBeNull();
   });
 });
 

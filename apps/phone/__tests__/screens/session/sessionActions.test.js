@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createTestDatabase } from '../../../../../test/factories/database.js';
-import { createProfile } from '../../../src/database/profiles.js';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getSession } from '../../../src/database/sessions.js';
+import { blockStatements } from '../../support/blockStatements.js';
 import { failStatements } from '../../support/failStatements.js';
-import { renderSession, SESSION_ID, WON_MATCH } from './renderSession.js';
+import {
+  createStudentDatabase, renderSession, SESSION_ID, STUDENT_ID, WON_MATCH,
+} from './renderSession.js';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -39,19 +40,31 @@ describe('the opponent', () => {
   });
 });
 
-describe('a session', () => {
-  it('moves to another profile', async () => {
-    const database = await createTestDatabase();
-    await createProfile(database, { id: 'amira', name: 'Amira', nowMs: 0 });
-    const { user } = await renderSession({}, { database });
-
+describe('moving a session to a student', () => {
+  async function moveSession(session) {
+    const { database, user } = await renderSession(session, {
+      database: await createStudentDatabase(),
+    });
     await user.press(await findButton(/Player/));
     await user.press(screen.getByRole('radio', { name: 'Amira' }));
+    return database;
+  }
+
+  it('stores the new profile', async () => {
+    const database = await moveSession({});
 
     await screen.findByText('Moved to Amira');
-    expect((await getSession(database, SESSION_ID)).profileId).toBe('amira');
+    expect((await getSession(database, SESSION_ID)).profileId).toBe(STUDENT_ID);
   });
 
+  it('says that a written workout stays in the health store', async () => {
+    await moveSession({ healthState: 'written', healthWorkoutId: 'workout-1' });
+
+    expect(await screen.findByRole('alert', { name: /workout stays in your health app/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a session', () => {
   it('goes to the share sheet as a file', async () => {
     const { services, user } = await renderSession();
 
@@ -75,6 +88,28 @@ describe('a session', () => {
     await user.press(await findButton('Delete session'));
 
     expect(await screen.findByText('Play a session on your watch to see it here.')).toBeOnTheScreen();
+  });
+
+  it('shows that a slow deletion is pending', async () => {
+    const { database, user } = await renderSession();
+    blockStatements(database, /DELETE FROM sessions/);
+
+    await user.press(await findButton('Delete session'));
+
+    expect(await findButton('Deleting…')).toBeBusy();
+  });
+
+  it('closes no other screen when a slow deletion ends', async () => {
+    const { database, navigation, user } = await renderSession({}, { sessions: [{ id: 'other' }] });
+    const unblockStatements = blockStatements(database, /DELETE FROM sessions/);
+    await user.press(await findButton('Delete session'));
+    await act(async () => navigation.goBack());
+    await act(async () => navigation.navigate('SessionDetail', { sessionId: 'other' }));
+
+    unblockStatements();
+
+    await screen.findByText('Session deleted');
+    expect(navigation.getCurrentRoute().params).toEqual({ sessionId: 'other' });
   });
 
   it('is kept when its deletion is cancelled', async () => {

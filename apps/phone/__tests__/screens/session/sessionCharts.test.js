@@ -40,23 +40,16 @@ describe('the heart-rate chart', () => {
 
     expect(within(chart).getByText('112 bpm')).toBeOnTheScreen();
   });
-});
 
-describe('the swing path', () => {
-  const swings = [...createSwings(9), ...createSwings(2, { type: 'lob', strokeSide: 'backhand' })];
+  it('shows a recorded rate for a touch in a 20-minute gap', async () => {
+    const heartRateSamples = Array.from({ length: 241 }, (_, index) => (
+      index <= 120 ? [index * 5000, 170] : [index * 5000 + 20 * 60000, 110]
+    ));
+    await renderSession({ startedAt: 0, heartRateSamples });
+    const chart = await findChart(/from 110 to 170 bpm/);
 
-  it('starts at the most played shot', async () => {
-    await renderSession({ swings });
+    await dragChartTo(165);
 
-    expect(await screen.findByLabelText('Swing path from 9 swings: Forehand · tight')).toBeOnTheScreen();
-  });
-
-  it('changes to the chosen shot', async () => {
-    const { user } = await renderSession({ swings });
-
-    await user.press(await screen.findByRole('button', { name: 'Shot: Drive' }));
-    await user.press(screen.getByRole('radio', { name: 'Lob' }));
-
-    expect(await screen.findByLabelText('Swing path from 2 swings: Backhand')).toBeOnTheScreen();
+    expect(within(chart).getByText('170 bpm')).toBeOnTheScreen();
   });
 });

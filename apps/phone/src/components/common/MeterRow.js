@@ -2,10 +2,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  AppText, Delta, ProgressBar, SPACING, SplitRow,
+  AppText, ProgressBar, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
-import { formatDelta } from '../../utils/formatNumbers.js';
 
 const styles = StyleSheet.create({
   meter: { gap: SPACING.xs },
@@ -15,18 +14,15 @@ const styles = StyleSheet.create({
   },
 });
 
-/**
- * A label and a value above a bar filled to fraction. Each can have a muted note beside it.
- * delta and isNeutral are the value and isNeutral of a Delta before the value.
- */
+/** A label and a value above a bar filled to fraction. Each can have a muted note beside it. */
 export default function MeterRow({
-  label, labelNote = null, value, valueNote = null, delta = null, isNeutral = false, fraction,
+  label, labelNote = null, value, valueNote = null, fraction,
 }) {
   const { t } = useTranslation();
   const isStacked = useIsLargeText() && valueNote !== null;
   const description = t('labelledValue', {
     label: [label, labelNote].filter(Boolean).join(', '),
-    value: [value, valueNote, delta !== null && formatDelta(delta, t)].filter(Boolean).join(', '),
+    value: [value, valueNote].filter(Boolean).join(', '),
   });
   return (
     <View accessible aria-label={description} style={styles.meter}>
@@ -37,7 +33,6 @@ export default function MeterRow({
         </View>
         <View style={styles.pair}>
           {valueNote && <AppText variant="caption" color="textMuted" isTabular>{valueNote}</AppText>}
-          {delta !== null && <Delta value={delta} isNeutral={isNeutral} />}
           <AppText variant="figureSmall">{value}</AppText>
         </View>
       </SplitRow>
@@ -51,7 +46,5 @@ MeterRow.propTypes = {
   labelNote: PropTypes.string,
   value: PropTypes.string.isRequired,
   valueNote: PropTypes.string,
-  delta: PropTypes.number,
-  isNeutral: PropTypes.bool,
   fraction: PropTypes.number.isRequired,
 };

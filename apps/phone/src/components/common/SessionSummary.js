@@ -6,7 +6,7 @@ import {
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import {
-  formatMatchResult, formatSessionDetails, formatSessionTitle,
+  formatMatchResult, formatSessionDetails, formatSessionTitle, joinScores,
 } from '../../utils/formatSessions.js';
 
 const styles = StyleSheet.create({
@@ -22,7 +22,9 @@ const styles = StyleSheet.create({
 });
 
 /** The content of a session's row in any list. badge ends the line of details. */
-export default function SessionSummary({ session, dateStyle = 'time', badge = null }) {
+export default function SessionSummary({
+  session, dateStyle = 'time', playerName = null, badge = null,
+}) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const result = formatMatchResult(session, t);
@@ -31,6 +33,7 @@ export default function SessionSummary({ session, dateStyle = 'time', badge = nu
     <View style={styles.row}>
       <QualityRing score={session.qualityScore} />
       <View style={styles.content}>
+        {playerName && <AppText variant="label" color="accent">{playerName}</AppText>}
         <View style={!isLargeText && styles.titleLine}>
           <AppText
             variant="heading"
@@ -39,7 +42,7 @@ export default function SessionSummary({ session, dateStyle = 'time', badge = nu
           >
             {formatSessionTitle(session, t)}
           </AppText>
-          {result && <AppText variant="figureSmall">{result}</AppText>}
+          {result && <AppText variant="figureSmall">{joinScores(result)}</AppText>}
         </View>
         <View style={styles.detailsLine}>
           <AppText variant="caption" color="textMuted" style={styles.details}>
@@ -59,5 +62,6 @@ SessionSummary.propTypes = {
     swingCount: PropTypes.number.isRequired,
   }).isRequired,
   dateStyle: PropTypes.string,
+  playerName: PropTypes.string,
   badge: PropTypes.node,
 };

@@ -7,7 +7,9 @@ import {
   AppText, Card, Icon, QualityRing, Sheet, SPACING,
 } from '../../design-system/index.js';
 import { formatSessionDate } from '../../utils/formatDates.js';
-import { formatMatchResult, formatSessionKind, joinWithDots } from '../../utils/formatSessions.js';
+import {
+  formatMatchResult, formatSessionKind, joinScores, joinWithDots,
+} from '../../utils/formatSessions.js';
 import { comparedSessionPropType } from './comparePropTypes.js';
 import SessionPicker from './SessionPicker.js';
 
@@ -21,7 +23,7 @@ const styles = StyleSheet.create({
   distinction: { alignSelf: 'stretch' },
 });
 
-/** Returns what else tells session from otherSession: its player, opponent and time of day. */
+/** Returns session's opponent, and its player or start time where they distinguish it. */
 function formatDistinction(session, otherSession, t) {
   const isSameDay = formatSessionDate(session, 'dayMonthYear') === formatSessionDate(otherSession, 'dayMonthYear');
   return joinWithDots([
@@ -56,7 +58,7 @@ export default function ComparedSessionCard({
         style={styles.card}
       >
         <QualityRing score={session.qualityScore} size={86} tintColor={side === 'later' ? colors.accent : colors.textMuted} />
-        <AppText variant="figureSmall" align="center" style={styles.title}>{title}</AppText>
+        <AppText variant="figureSmall" align="center" style={styles.title}>{joinScores(title)}</AppText>
         <View style={styles.date}>
           <AppText variant="caption" color="textMuted" align="center" style={styles.dateText}>{date}</AppText>
           <Icon name="chevron-down" size={14} />

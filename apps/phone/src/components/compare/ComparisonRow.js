@@ -2,10 +2,11 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  AppText, createThemedStyles, Delta, RADII, SPACING,
+  AppText, createThemedStyles, Delta, RADII, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { formatDelta, formatNumber } from '../../utils/formatNumbers.js';
+import { formatSwingCount } from '../../utils/formatSessions.js';
 import { valueComparisonPropType } from './comparePropTypes.js';
 
 const useStyles = createThemedStyles(({ colors }) => {
@@ -21,26 +22,33 @@ const useStyles = createThemedStyles(({ colors }) => {
   };
 });
 
-function describeComparison(label, { earlierValue, laterValue, delta }, t) {
-  const values = t('compare:spokenValues', {
-    label, earlierValue: earlierValue ?? t('noValue'), laterValue: laterValue ?? t('noValue'),
-  });
-  return delta ? `${values}. ${formatDelta(delta, t)}` : values;
+function describeComparison({ label, comparison, swingCounts }, t) {
+  const { earlierValue, laterValue, delta } = comparison;
+  return [
+    t('compare:spokenValues', {
+      label, earlierValue: earlierValue ?? t('noValue'), laterValue: laterValue ?? t('noValue'),
+    }),
+    delta && formatDelta(delta, t),
+    swingCounts && t('compare:sample', { earlierCount: swingCounts[0], laterCount: swingCounts[1] }),
+  ].filter(Boolean).join('. ');
 }
 
 /** The earlier value on the left and the later on the right, with bars that grow outwards. */
-export default function ComparisonRow({ label, comparison, isNeutral }) {
+export default function ComparisonRow({ label, comparison, swingCounts = null }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const { earlierValue, laterValue, delta } = comparison;
+  const {
+    earlierValue, laterValue, delta, isNeutral,
+  } = comparison;
+  const description = describeComparison({ label, comparison, swingCounts }, t);
   const fullBarValue = Math.max(earlierValue ?? 0, laterValue ?? 0, 1);
   const getBarSize = (value) => ({ width: `${((value ?? 0) / fullBarValue) * 100}%` });
   const getColor = (value) => (value === null ? 'textMuted' : 'text');
   const labelText = <AppText variant="caption" color="textMuted" align="center">{label}</AppText>;
 
   return (
-    <View accessible aria-label={describeComparison(label, comparison, t)} style={styles.row}>
+    <View accessible aria-label={description} style={styles.row}>
       {isLargeText && labelText}
       <View style={styles.columns}>
         <AppText variant="figure" color={getColor(earlierValue)} style={styles.side}>
@@ -62,6 +70,12 @@ export default function ComparisonRow({ label, comparison, isNeutral }) {
           <View style={[styles.laterBar, getBarSize(laterValue)]} />
         </View>
       </View>
+      {swingCounts && (
+        <SplitRow>
+          <AppText variant="footnote" color="textMuted">{formatSwingCount(swingCounts[0], t)}</AppText>
+          <AppText variant="footnote" color="textMuted">{formatSwingCount(swingCounts[1], t)}</AppText>
+        </SplitRow>
+      )}
     </View>
   );
 }
@@ -69,5 +83,5 @@ export default function ComparisonRow({ label, comparison, isNeutral }) {
 ComparisonRow.propTypes = {
   label: PropTypes.string.isRequired,
   comparison: valueComparisonPropType.isRequired,
-  isNeutral: PropTypes.bool.isRequired,
+  swingCounts: PropTypes.arrayOf(PropTypes.number),
 };

@@ -1,7 +1,7 @@
-import { isNeutralMetric, SHOT_METRICS } from '@tinless/core';
+import { MIN_CHANGE_SWING_COUNT, SHOT_METRICS } from '@tinless/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SelectChip } from '../../design-system/index.js';
+import { AppText, Card, SelectChip } from '../../design-system/index.js';
 import { useSpeedFormat } from '../../hooks/useSpeedFormat.js';
 import { shotComparisonsPropType } from './comparePropTypes.js';
 import ComparisonRow from './ComparisonRow.js';
@@ -21,14 +21,19 @@ export default function ShotsCard({ shots }) {
       title={t('compare:shots')}
       accessory={<SelectChip label={t('compare:shotMetric')} options={options} value={metric} onChange={setMetric} />}
     >
-      {shots.map(({ shotType, comparisonByMetric }) => (
+      {shots.map(({ shotType, swingCounts, comparisonByMetric }) => (
         <ComparisonRow
           key={shotType}
           label={t(`terms:shotType.${shotType}`)}
           comparison={comparisonByMetric[metric]}
-          isNeutral={isNeutralMetric(metric, shotType)}
+          swingCounts={swingCounts}
         />
       ))}
+      {shots.some((shot) => shot.comparisonByMetric[metric].delta === null) && (
+        <AppText variant="caption" color="textMuted">
+          {t('compare:noDelta', { minSwingCount: MIN_CHANGE_SWING_COUNT })}
+        </AppText>
+      )}
     </Card>
   );
 }

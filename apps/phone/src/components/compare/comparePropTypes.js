@@ -5,6 +5,7 @@ export const valueComparisonPropType = PropTypes.shape({
   earlierValue: PropTypes.number,
   laterValue: PropTypes.number,
   delta: PropTypes.number,
+  isNeutral: PropTypes.bool.isRequired,
 });
 
 export const shotComparisonsPropType = PropTypes.arrayOf(PropTypes.shape({
@@ -18,4 +19,11 @@ export const comparedSessionPropType = PropTypes.shape({
   profileName: PropTypes.string.isRequired,
   qualityScore: PropTypes.number,
   swingCount: PropTypes.number.isRequired,
+});
+
+/** A result of compareSessions. */
+export const comparisonPropType = PropTypes.shape({
+  earlierSession: comparedSessionPropType.isRequired,
+  laterSession: comparedSessionPropType.isRequired,
+  pairing: PropTypes.oneOf(['sameKind', 'drillAndPlay', 'twoPlayers']).isRequired,
 });

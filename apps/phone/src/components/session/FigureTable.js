@@ -1,52 +1,57 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, createThemedStyles, SPACING } from '../../design-system/index.js';
+import {
+  AppText, createThemedStyles, SPACING, SplitRow,
+} from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  header: { justifyContent: 'flex-end', paddingBottom: SPACING.sm },
   row: {
-    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: SPACING.sm,
+    gap: SPACING.xs, paddingVertical: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border,
   },
-  divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  label: { width: '44%' },
-  stackedLabel: { width: '100%' },
-  cell: { flexGrow: 1, flexBasis: '25%' },
+  label: { flex: 1 },
+  cell: { width: '29%' },
 }));
 
-/** Each of rows has a label and one formatted value for each of columnLabels. */
+/**
+ * Each of rows has a label, one formatted value for each of columnLabels, and an optional footer.
+ * With large text, each value has its own line beside its column's label.
+ */
 export default function FigureTable({ columnLabels, rows }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsLargeText();
-  const labelStyle = isStacked ? styles.stackedLabel : styles.label;
-  const align = isStacked ? 'left' : 'right';
   const describeRow = ({ label, values }) => t('labelledValue', {
     label, value: columnLabels.map((column, index) => `${column} ${values[index]}`).join(', '),
   });
+  const renderValue = (column, value) => (isStacked ? (
+    <SplitRow key={column}>
+      <AppText variant="caption" color="textMuted">{column}</AppText>
+      <AppText variant="figureSmall">{value}</AppText>
+    </SplitRow>
+  ) : <AppText key={column} variant="figureSmall" align="right" style={styles.cell}>{value}</AppText>);
+
   return (
     <View>
-      <View aria-hidden style={styles.row}>
-        <View style={labelStyle} />
-        {columnLabels.map((column) => (
-          <AppText key={column} variant="caption" color="textMuted" align={align} style={styles.cell}>
-            {column}
-          </AppText>
-        ))}
-      </View>
-      {rows.map((row) => (
-        <View
-          key={row.label}
-          accessible
-          aria-label={describeRow(row)}
-          style={[styles.row, styles.divided]}
-        >
-          <AppText style={labelStyle}>{row.label}</AppText>
-          {columnLabels.map((column, index) => (
-            <AppText key={column} variant="figureSmall" align={align} style={styles.cell}>
-              {row.values[index]}
+      {!isStacked && (
+        <View aria-hidden style={[styles.columns, styles.header]}>
+          {columnLabels.map((column) => (
+            <AppText key={column} variant="caption" color="textMuted" align="right" numberOfLines={1} adjustsFontSizeToFit style={styles.cell}>
+              {column}
             </AppText>
           ))}
+        </View>
+      )}
+      {rows.map((row) => (
+        <View key={row.label} style={styles.row}>
+          <View accessible aria-label={describeRow(row)} style={!isStacked && styles.columns}>
+            <AppText style={!isStacked && styles.label}>{row.label}</AppText>
+            {columnLabels.map((column, index) => renderValue(column, row.values[index]))}
+          </View>
+          {row.footer}
         </View>
       ))}
     </View>
@@ -58,5 +63,6 @@ FigureTable.propTypes = {
   rows: PropTypes.arrayOf(PropTypes.shape({
     label: PropTypes.string.isRequired,
     values: PropTypes.arrayOf(PropTypes.string).isRequired,
+    footer: PropTypes.node,
   })).isRequired,
 };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, QualityRing, SPACING } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { useIsNarrowWindow } from '../../design-system/useIsNarrowWindow.js';
-import { formatSessionStart } from '../../utils/formatSessions.js';
+import { formatSessionStart, joinScores } from '../../utils/formatSessions.js';
 import GradeCaption from './GradeCaption.js';
 import { sessionPropType } from './propTypes.js';
 
@@ -33,7 +33,7 @@ export default function QualityHeadline({
         <AppText variant="overline" color="textMuted">
           {formatSessionStart(session)}
         </AppText>
-        <AppText variant={isHero ? 'hero' : 'subtitle'} role="heading">{title}</AppText>
+        <AppText variant={isHero ? 'hero' : 'subtitle'} role="heading">{joinScores(title)}</AppText>
         {children}
         {qualityScore !== null && <GradeCaption qualityScore={qualityScore} />}
       </View>

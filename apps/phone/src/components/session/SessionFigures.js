@@ -7,7 +7,7 @@ import { useSwingFigures } from './useSwingFigures.js';
 export default function SessionFigures({ session }) {
   const { t } = useTranslation();
   const swingFigures = useSwingFigures(session);
-  const minuteCount = getDurationMinutes(session.endedAt - session.startedAt);
+  const minuteCount = getDurationMinutes(session.playedMs);
   const figures = [
     ...(session.swingCount > 0 ? swingFigures : []),
     { label: t('session:figure.duration'), value: minuteCount, unit: t('session:unit.minutes') },

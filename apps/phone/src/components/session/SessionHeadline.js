@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../design-system/index.js';
-import { usePlayerNames } from '../../hooks/usePlayerNames.js';
-import { formatGameScores, formatMatchResult, formatSwingCount } from '../../utils/formatSessions.js';
-import { insightsPropType, sessionPropType } from './propTypes.js';
+import {
+  formatGameScores, formatMatchResult, formatPlayerNames, formatRetirement, formatSwingCount,
+  joinWithDots,
+} from '../../utils/formatSessions.js';
+import { sessionPropType } from './propTypes.js';
 import QualityHeadline from './QualityHeadline.js';
 
 function formatTopShot({ topShotType, drillType }, t) {
@@ -10,10 +12,12 @@ function formatTopShot({ topShotType, drillType }, t) {
   return t('labelledValue', { label: t('topShot'), value: t(`terms:shotType.${topShotType}`) });
 }
 
-export default function SessionHeadline({ session, insights = null }) {
+export default function SessionHeadline({ session }) {
   const { t } = useTranslation();
-  const playerNames = usePlayerNames(session);
-  const caption = insights ? formatGameScores(insights.games) : formatTopShot(session, t);
+  const playerNames = formatPlayerNames(session, t);
+  const caption = session.matchResult
+    ? joinWithDots([formatGameScores(session), formatRetirement(session, t)])
+    : formatTopShot(session, t);
   return (
     <QualityHeadline
       session={session}
@@ -21,9 +25,9 @@ export default function SessionHeadline({ session, insights = null }) {
       title={formatMatchResult(session, t) ?? formatSwingCount(session.swingCount, t)}
     >
       {playerNames && <AppText variant="label">{playerNames}</AppText>}
-      {caption && <AppText variant="caption" color="textMuted">{caption}</AppText>}
+      {Boolean(caption) && <AppText variant="caption" color="textMuted">{caption}</AppText>}
     </QualityHeadline>
   );
 }
 
-SessionHeadline.propTypes = { session: sessionPropType.isRequired, insights: insightsPropType };
+SessionHeadline.propTypes = { session: sessionPropType.isRequired };

@@ -27,12 +27,18 @@ export const swingSummaryPropType = PropTypes.shape({
 
 /** A result of analyzeMatch. */
 export const insightsPropType = PropTypes.shape({
-  games: PropTypes.arrayOf(PropTypes.shape({ rallies: rowsPropType.isRequired })).isRequired,
-  closingStagePoints: PropTypes.number.isRequired,
+  games: PropTypes.arrayOf(PropTypes.shape({ gameIndex: PropTypes.number.isRequired })).isRequired,
+  closingStage: PropTypes.shape({ points: PropTypes.number }).isRequired,
 });
 
 /** A result of useTimeAxis. */
 export const timeAxisPropType = PropTypes.shape({
   getScale: PropTypes.func.isRequired,
   formatTime: PropTypes.func.isRequired,
+});
+
+/** An item of the result of assessChanges. */
+export const changePropType = PropTypes.shape({
+  measurement: PropTypes.string.isRequired,
+  status: PropTypes.string.isRequired,
 });

@@ -6,7 +6,7 @@ export function useSwingFigures({ swingCount, avgSpeed, consistency }) {
   const { t } = useTranslation();
   const { formatSpeed, speedUnitLabel } = useSpeedFormat();
   return [
-    { label: t('session:figure.swings'), value: swingCount },
+    { label: t('session:figure.swings', { count: swingCount }), value: swingCount },
     { label: t('session:figure.speed'), value: formatSpeed(avgSpeed), unit: speedUnitLabel },
     { label: t('session:figure.consistency'), value: consistency },
   ];

@@ -19,16 +19,27 @@ const styles = StyleSheet.create({
     marginTop: toPoints(-40),
     marginBottom: toPoints(-28),
   },
+  compactHeadline: createTextStyle(FONT_FAMILIES.displayStrong, 130, 156),
   figure: createTextStyle(FONT_FAMILIES.display, 92, 110),
   names: createTextStyle(FONT_FAMILIES.bodyStrong, 44, 58),
   caption: createTextStyle(FONT_FAMILIES.body, 43, 60),
   label: createTextStyle(FONT_FAMILIES.body, 38, 50),
+  shortNote: createTextStyle(FONT_FAMILIES.body, 46, 62),
+  mediumNote: createTextStyle(FONT_FAMILIES.body, 35, 47),
+  longNote: createTextStyle(FONT_FAMILIES.body, 26, 34),
 });
 
 /** Text on the card. It ignores the system text size, which must not change the image. */
-export default function CardText({ variant, color = 'text', children }) {
+export default function CardText({
+  variant, color = 'text', maxLineCount = 2, children,
+}) {
   return (
-    <AppText allowFontScaling={false} numberOfLines={2} color={color} style={styles[variant]}>
+    <AppText
+      allowFontScaling={false}
+      numberOfLines={maxLineCount}
+      color={color}
+      style={styles[variant]}
+    >
       {children}
     </AppText>
   );
@@ -37,5 +48,6 @@ export default function CardText({ variant, color = 'text', children }) {
 CardText.propTypes = {
   variant: PropTypes.oneOf(Object.keys(styles)).isRequired,
   color: colorNamePropType,
+  maxLineCount: PropTypes.number,
   children: PropTypes.string.isRequired,
 };

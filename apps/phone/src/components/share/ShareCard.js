@@ -7,6 +7,7 @@ import { recordPropType } from '../session/propTypes.js';
 import CardBackground from './CardBackground.js';
 import { createCardContent } from './cardContent.js';
 import { CARD_SIZES, toPoints } from './cardLayout.js';
+import CardNote from './CardNote.js';
 import CardText from './CardText.js';
 
 const styles = StyleSheet.create({
@@ -19,8 +20,10 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The picture that is shared. It fills its parent, and is dark in every theme. */
-export default function ShareCard({ record, sizeName, names = null }) {
+/** The shared picture. It fills its parent and is dark in every theme. note replaces the court. */
+export default function ShareCard({
+  record, sizeName, names = null, note = null,
+}) {
   const { t } = useTranslation();
   const content = createCardContent(record, t);
   const paddingVertical = toPoints(CARD_SIZES[sizeName].verticalPadding);
@@ -33,11 +36,12 @@ export default function ShareCard({ record, sizeName, names = null }) {
           <CardText variant="brand">{t('appName')}</CardText>
           <CardText variant="overline" color="textMuted">{content.date}</CardText>
         </View>
-        <CourtIllustration style={styles.court} />
+        {note ? <View style={styles.section} /> : <CourtIllustration style={styles.court} />}
         <CardText variant="overline" color="accent">{content.overline}</CardText>
-        <CardText variant="headline">{content.headline}</CardText>
+        <CardText variant={note ? 'compactHeadline' : 'headline'}>{content.headline}</CardText>
         {names && <CardText variant="names">{names}</CardText>}
-        <CardText variant="caption" color="textMuted">{content.caption}</CardText>
+        {content.caption !== '' && <CardText variant="caption" color="textMuted">{content.caption}</CardText>}
+        {note && <CardNote note={note} />}
         {hasGrades && (
           <View style={styles.section}>
             <GradeBar counts={content.gradeCounts} height={toPoints(30)} style={styles.gradeBar} />
@@ -65,4 +69,5 @@ ShareCard.propTypes = {
   record: recordPropType.isRequired,
   sizeName: PropTypes.oneOf(Object.keys(CARD_SIZES)).isRequired,
   names: PropTypes.string,
+  note: PropTypes.string,
 };

@@ -1,7 +1,9 @@
-import { getDurationMinutes, GRADES } from '@tinless/core';
+import { countMatchRallies, getDurationMinutes, GRADES } from '@tinless/core';
 import { formatSessionDate } from '../../utils/formatDates.js';
 import { formatNumber, formatScore } from '../../utils/formatNumbers.js';
-import { formatGameScores, formatSessionKind } from '../../utils/formatSessions.js';
+import {
+  formatGameScores, formatSessionKind, getHeadlineScore, joinWithDots,
+} from '../../utils/formatSessions.js';
 
 const MAX_FIGURE_COUNT = 3;
 
@@ -11,15 +13,17 @@ function listGradeShares({ swingCount, greenCount, yellowCount }, t) {
   const green = Math.round((greenCount / swingCount) * 100);
   const greenAndYellow = Math.round(((greenCount + yellowCount) / swingCount) * 100);
   const percentByGrade = { green, yellow: greenAndYellow - green, red: 100 - greenAndYellow };
-  return GRADES.map((grade) => t(`share:gradeShare.${grade}`, { percent: percentByGrade[grade] }));
+  return GRADES.map((grade) => (
+    t('share:gradeShare', { percent: percentByGrade[grade], grade: t(`terms:grade.${grade}`) })
+  ));
 }
 
-function getHeadline({ session, games }, minuteCount, t) {
+function getHeadline(session, minuteCount, t) {
   if (session.matchResult) {
     return {
       overline: t(`share:result.${session.matchResult}`),
-      headline: formatScore(session.myGameCount, session.oppGameCount),
-      caption: formatGameScores(games.filter((game) => game.myPoints + game.oppPoints > 0)),
+      headline: formatScore(...getHeadlineScore(session)),
+      caption: joinWithDots([formatGameScores(session), session.retiredPlayer && t('share:byRetirement')]),
     };
   }
   const hasQuality = session.qualityScore !== null;
@@ -31,19 +35,19 @@ function getHeadline({ session, games }, minuteCount, t) {
 }
 
 /** Returns the first three figures that the session has and its headline does not show. */
-function listFigures({ session, points }, minuteCount, t) {
+function listFigures(record, minuteCount, t) {
+  const { session } = record;
   const { qualityScore, topShotType, swingCount } = session;
   const isMatch = session.matchResult !== null;
   const hasSwings = swingCount > 0;
-  const rallies = points.filter((point) => !point.undone);
-  const wonCount = rallies.filter((rally) => rally.winner === 'me').length;
+  const { rallyCount, wonCount } = countMatchRallies(record);
   const createFigure = (label, value) => ({ label, value: formatNumber(value) });
   return [
     isMatch && hasSwings && createFigure(t('quality'), qualityScore),
     topShotType && { label: t('topShot'), value: t(`terms:shotType.${topShotType}`) },
-    hasSwings && createFigure(t('session:figure.swings'), swingCount),
-    rallies.length > 0 && createFigure(t('share:pointsWon'), wonCount),
-    rallies.length > 0 && createFigure(t('share:rallies'), rallies.length),
+    hasSwings && createFigure(t('session:figure.swings', { count: swingCount }), swingCount),
+    rallyCount > 0 && createFigure(t('share:ralliesWon', { count: wonCount }), wonCount),
+    rallyCount > 0 && createFigure(t('share:rallies', { count: rallyCount }), rallyCount),
     (isMatch || hasSwings) && { label: t('onCourt'), value: t('minuteCount', { count: minuteCount }) },
   ].filter(Boolean).slice(0, MAX_FIGURE_COUNT);
 }
@@ -52,10 +56,10 @@ function listFigures({ session, points }, minuteCount, t) {
 export function createCardContent(record, t) {
   const { session } = record;
   const { greenCount, yellowCount, redCount } = session;
-  const minuteCount = getDurationMinutes(session.endedAt - session.startedAt);
+  const minuteCount = getDurationMinutes(session.playedMs);
   return {
     date: formatSessionDate(session, 'dayMonthYear'),
-    ...getHeadline(record, minuteCount, t),
+    ...getHeadline(session, minuteCount, t),
     gradeCounts: { greenCount, yellowCount, redCount },
     gradeShares: listGradeShares(session, t),
     figures: listFigures(record, minuteCount, t),

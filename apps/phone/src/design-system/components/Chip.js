@@ -20,20 +20,21 @@ const useStyles = createThemedStyles(({ colors, outline }) => ({
     borderRadius: RADII.sheet,
     backgroundColor: colors.surfaceRaised,
   },
+  selectedFace: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 }));
 
 /** A pill of status, or a button when onPress is given. Other props go to the container. */
 export default function Chip({
-  label, icon = null, iconColor = 'accent', hasChevron = false, onPress = null, style = null,
-  ...containerProps
+  label, icon = null, iconColor = 'accent', hasChevron = false, isSelected = false, onPress = null,
+  style = null, ...containerProps
 }) {
   const styles = useStyles();
   const containerStyle = [styles.container, style];
   const face = (
-    <View style={styles.face}>
+    <View style={[styles.face, isSelected && styles.selectedFace]}>
       {icon && <Icon name={icon} size={17} color={iconColor} />}
-      <AppText variant="label" numberOfLines={hasChevron ? 1 : undefined} style={styles.label}>
+      <AppText variant="label" color={isSelected ? 'onAccent' : 'text'} numberOfLines={hasChevron ? 1 : undefined} style={styles.label}>
         {label}
       </AppText>
       {hasChevron && <Icon name="chevron-down" size={14} color="text" />}
@@ -50,6 +51,7 @@ Chip.propTypes = {
   icon: PropTypes.string,
   iconColor: colorNamePropType,
   hasChevron: PropTypes.bool,
+  isSelected: PropTypes.bool,
   onPress: PropTypes.func,
   style: stylePropType,
 };

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber, MISSING_VALUE } from '../../utils/formatNumbers.js';
-import { stylePropType } from '../propTypes.js';
+import { colorNamePropType, stylePropType } from '../propTypes.js';
 import { SPACING } from '../spacing.js';
 import AppText from './AppText.js';
 
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 
 /** A value above its label. A number is rounded and grouped; null shows as a dash. */
 export default function Figure({
-  label, value = null, unit = null, size = 'medium', style = null,
+  label, value = null, unit = null, size = 'medium', color = 'text', style = null,
 }) {
   const { t } = useTranslation();
   const valueText = typeof value === 'string' ? value : formatNumber(value);
@@ -26,7 +26,7 @@ export default function Figure({
   return (
     <View accessible aria-label={t('labelledValue', { label, value: spokenValue })} style={style}>
       <View style={styles.valueRow}>
-        <AppText variant={VARIANT_BY_SIZE[size]} color={hasValue ? 'text' : 'textMuted'}>
+        <AppText variant={VARIANT_BY_SIZE[size]} color={hasValue ? color : 'textMuted'}>
           {valueText}
         </AppText>
         {hasValue && unit && <AppText variant="caption" color="textMuted">{unit}</AppText>}
@@ -41,5 +41,6 @@ Figure.propTypes = {
   value: PropTypes.oneOfType([PropTypes.string, PropTypes.number]),
   unit: PropTypes.string,
   size: PropTypes.oneOf(Object.keys(VARIANT_BY_SIZE)),
+  color: colorNamePropType,
   style: stylePropType,
 };

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.js';
 import { colorNamePropType } from '../propTypes.js';
 import { GUTTER, SPACING } from '../spacing.js';
 import AppText from './AppText.js';
@@ -21,8 +22,9 @@ const styles = StyleSheet.create({
  */
 export default function ListRow({
   title, subtitle = null, value = null, icon = null, leading = null, trailing = null,
-  color = 'text', onPress = null, hasChevron = true, ...containerProps
+  color = 'text', onPress = null, hasChevron = true, isBusy = false, ...containerProps
 }) {
+  const { colors } = useTheme();
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={color === 'text' ? 'accent' : color} />)}
@@ -34,13 +36,23 @@ export default function ListRow({
         {value && <AppText variant="caption" color="textMuted" style={styles.text}>{value}</AppText>}
         {trailing}
       </SplitRow>
-      {onPress && hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
+      {isBusy && <ActivityIndicator color={colors.textMuted} aria-hidden />}
+      {onPress && hasChevron && !isBusy && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </>
   );
 
-  return onPress
-    ? <Touchable onPress={onPress} style={styles.row} {...containerProps}>{content}</Touchable>
-    : <View style={styles.row} {...containerProps}>{content}</View>;
+  if (!onPress) return <View style={styles.row} {...containerProps}>{content}</View>;
+  return (
+    <Touchable
+      onPress={onPress}
+      isDisabled={isBusy}
+      aria-busy={isBusy}
+      style={styles.row}
+      {...containerProps}
+    >
+      {content}
+    </Touchable>
+  );
 }
 
 ListRow.propTypes = {
@@ -53,4 +65,5 @@ ListRow.propTypes = {
   color: colorNamePropType,
   onPress: PropTypes.func,
   hasChevron: PropTypes.bool,
+  isBusy: PropTypes.bool,
 };

@@ -11,8 +11,9 @@ export default {
     qualityScore: 'Quality',
     avgSpeed: 'Swing speed, {{speedUnitLabel}}',
     consistency: 'Consistency',
-    greenPercent: 'Green swings, %',
-    pointsWonPercent: 'Points won, %',
+    greenPercent: '$t(terms:grade.green) swings, %',
+    ralliesWonPercent: 'Rallies won, %',
+    followThroughDegrees: 'Follow-through, °',
     smoothnessScore: '$t(terms:component.smoothnessScore)',
     speedScore: 'Speed score',
     followThroughScore: '$t(terms:component.followThroughScore)',
@@ -22,26 +23,45 @@ export default {
     calories: 'Energy, kcal',
   },
   spokenValues: '{{label}}: {{earlierValue}}, then {{laterValue}}',
+  sample: 'From {{earlierCount, number}} and {{laterCount, number}} swings',
   shots: 'Shot by shot',
   shotMetric: 'Compare shots by',
-  technique: 'Technique',
+  noDelta: 'A difference is shown from {{minSwingCount}} swings of the shot in both sessions.',
+  form: 'Form',
+  measurements: 'Most played shots',
   effort: 'Effort',
-  biggestChange: {
-    title: 'Biggest change: {{shots}}',
-    up: {
-      smoothnessScore: 'Quality rose from {{earlierValue}} to {{laterValue}}, led by a smoother swing.',
-      speedScore: 'Quality rose from {{earlierValue}} to {{laterValue}}, led by better-judged pace.',
-      followThroughScore: 'Quality rose from {{earlierValue}} to {{laterValue}}, led by a fuller follow-through.',
-    },
-    down: {
-      smoothnessScore: 'Quality fell from {{earlierValue}} to {{laterValue}}, led by a less smooth swing.',
-      speedScore: 'Quality fell from {{earlierValue}} to {{laterValue}}, led by pace that was off your usual.',
-      followThroughScore: 'Quality fell from {{earlierValue}} to {{laterValue}}, led by a shorter follow-through.',
-    },
+  difference: {
+    twoPlayers: 'Two players: a difference, not a change',
+    drillAndPlay: 'A drill against play: a difference, not a change',
   },
+  evidence: '{{shot}} {{measurement}} was {{earlierValue}}, then {{laterValue}}. $t(compare:sample).',
+  evidence_twoPlayers: '{{shot}} {{measurement}}: {{earlierName}} {{earlierValue}}, {{laterName}} {{laterValue}}. $t(compare:sample).',
   noChange: {
-    title: 'No shot stands out',
-    body: 'Each shot held its quality, or wasn’t played enough in both sessions to tell.',
+    title: 'No clear change in the swing',
+    body: 'Two sessions can only show a very large change. Trends finds smaller ones, over more sessions.',
+  },
+  fewSwings: {
+    title: 'Too few swings to tell',
+    body: 'It takes {{minSwingCount}} swings of the same shot and side in both sessions.',
+  },
+  reference: {
+    grading: {
+      title: 'The grading changed',
+      body: 'These sessions were graded by different versions of Tinless.',
+    },
+    level: {
+      title: 'The reference moved with the level',
+      body: 'Swings were graded against {{earlierValue}} targets, then {{laterValue}} ones.',
+    },
+    player: {
+      title: 'Each player has their own reference',
+      body: 'A swing is graded against that player’s level and usual speed.',
+    },
+    speed: {
+      title: 'The reference moved',
+      body: 'The pace of {{shots}} was graded against {{earlierValue}}, then {{laterValue}}, because the reference follows the player’s usual speed.',
+    },
+    consequence: 'So the same swing can score differently.',
   },
   noSwings: {
     title: 'No swings to compare',

@@ -8,9 +8,11 @@ export default {
   versus: 'v {{opponentName}}',
   game: 'Game {{gameIndex}}',
   gameShort: 'G{{gameIndex}}',
-  average: { session: 'on your average quality', shot: 'on your average {{shot}}' },
+  retired: { me: '{{profileName}} retired', me_owner: 'You retired', opp: 'Opponent retired' },
+  closingStage: { from: 'From {{points}} points on', mixed: 'Late in a game' },
   figure: {
-    swings: 'Swings',
+    swings_one: 'Swing',
+    swings_other: 'Swings',
     speed: 'Swing speed',
     speedInUnit: 'Speed, {{unit}}',
     consistency: 'Consistency',
@@ -21,7 +23,7 @@ export default {
   unit: { minutes: 'min', heartRate: 'bpm', energy: 'kcal' },
   noSwings: {
     title: 'No swings recorded',
-    body: 'To have your swings graded, wear the watch on your racket wrist and allow motion access.',
+    body: 'Swings are graded when the watch is on the racket wrist and has motion access.',
   },
   tips: {
     showMore_one: '{{count}} more tip',
@@ -29,45 +31,37 @@ export default {
     showFewer: 'Fewer tips',
   },
   finding: {
-    longRalliesBetter: {
-      title: 'You won {{first.wonCount}} of {{first.rallyCount}} long rallies',
-      body: 'And {{second.wonCount}} of {{second.rallyCount}} short ones. Find your length first and make your opponent work.',
+    rally: {
+      longRalliesBetter: {
+        title: 'Won {{better.wonCount}} of {{better.rallyCount}} long rallies',
+        body: 'But {{worse.wonCount}} of {{worse.rallyCount}} short ones. Find a length first and make the opponent work.',
+      },
+      shortRalliesBetter: {
+        title: 'Won {{better.wonCount}} of {{better.rallyCount}} short rallies',
+        body: 'But {{worse.wonCount}} of {{worse.rallyCount}} long ones. When a rally drags on, lift the ball and get back to the T.',
+      },
+      serveBetter: {
+        title: 'Won {{better.wonCount}} of {{better.rallyCount}} rallies on serve',
+        body: 'But {{worse.wonCount}} of {{worse.rallyCount}} on return. Volley the serve when possible, straight and deep.',
+      },
+      returnBetter: {
+        title: 'Won {{better.wonCount}} of {{better.rallyCount}} rallies on return',
+        body: 'But {{worse.wonCount}} of {{worse.rallyCount}} on serve. Aim the serve at the side wall, then step to the T.',
+      },
     },
-    shortRalliesBetter: {
-      title: 'You won {{second.wonCount}} of {{second.rallyCount}} short rallies',
-      body: 'But {{first.wonCount}} of {{first.rallyCount}} long ones. When a rally drags on, lift the ball and get back to the T.',
+    swing: {
+      peakSpeed: {
+        increased: '{{shot}} sped up from {{earlierValue}} to {{laterValue}}',
+        decreased: '{{shot}} slowed from {{earlierValue}} to {{laterValue}}',
+      },
+      followThroughDegrees: {
+        increased: '{{shot}} follow-through grew from {{earlierValue}} to {{laterValue}}',
+        decreased: '{{shot}} follow-through shortened from {{earlierValue}} to {{laterValue}}',
+      },
     },
-    serveBetter: {
-      title: 'You won {{first.wonCount}} of {{first.rallyCount}} points on serve',
-      body: 'But {{second.wonCount}} of {{second.rallyCount}} on return. Volley the serve when you can, straight and deep.',
-    },
-    returnBetter: {
-      title: 'You won {{second.wonCount}} of {{second.rallyCount}} points on return',
-      body: 'But {{first.wonCount}} of {{first.rallyCount}} on serve. Aim your serve at the side wall, then step to the T.',
-    },
-    closingQualityFell: {
-      title: 'Your swing slipped from {{closingStagePoints}} points on',
-      body: 'Quality was {{second.mean}} over those {{second.swingCount}} swings, down from {{first.mean}}. Take a breath before the big points.',
-    },
-    closingQualityRose: {
-      title: 'You swung best from {{closingStagePoints}} points on',
-      body: 'Quality was {{second.mean}} over those {{second.swingCount}} swings, up from {{first.mean}}. Bring that focus to the start of a game.',
-    },
-    qualityFell: {
-      title: 'Quality fell from {{first.mean}} to {{second.mean}} by game {{lastGameIndex}}',
-      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. When you tire, get your racket up early.',
-    },
-    qualityRose: {
-      title: 'Quality rose from {{first.mean}} to {{second.mean}} by game {{lastGameIndex}}',
-      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. A longer warm-up may get you there sooner.',
-    },
-    speedFell: {
-      title: 'Your swing slowed from {{firstSpeed}} to {{secondSpeed}} {{speedUnitLabel}}',
-      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. As pace drops, aim higher to keep your length.',
-    },
-    speedRose: {
-      title: 'Your swing sped up from {{firstSpeed}} to {{secondSpeed}} {{speedUnitLabel}}',
-      body: 'From {{first.swingCount}} swings in game 1 and {{second.swingCount}} in game {{lastGameIndex}}. You had more to give, so try raising the pace earlier.',
+    sample: {
+      lastGame: 'From {{earlierCount, number}} swings in game {{firstGameIndex}} and {{laterCount, number}} in game {{lastGameIndex}}.',
+      closingStage: 'In the closing points of a game: {{laterCount, number}} swings, against {{earlierCount, number}} before them.',
     },
   },
   shots: {
@@ -76,6 +70,7 @@ export default {
     row: '{{shot}}: {{swings}}, quality {{qualityScore}}. {{gradeMix}}',
     unclear_one: '{{count, number}} swing was too unclear to name.',
     unclear_other: '{{count, number}} swings were too unclear to name.',
+    estimate: 'Names are estimated from the arm. A drill teaches them.',
   },
   shot: {
     title: 'Shot',
@@ -87,11 +82,12 @@ export default {
       followThroughScore: 'How far the racket carries on after contact',
     },
     grades: 'Grades',
+    side: 'Side',
     sides: 'Forehand against backhand',
   },
   speed: {
     explain: 'About swing speed',
-    explanation: 'Swing speed is the speed of your racket head, estimated from how fast your arm turns. It isn’t ball speed, so compare it with your own sessions rather than a radar gun.',
+    explanation: 'Swing speed is the speed of the racket head, estimated from how fast the arm turns. It isn’t ball speed, so compare it with other sessions rather than a radar gun.',
     dismiss: 'Got it',
     summary: 'Swing speed through the session. Average {{average}} {{unit}}, fastest {{fastest}} {{unit}}.',
     caption: 'Average {{average}} · Fastest {{fastest}}',
@@ -100,17 +96,51 @@ export default {
     summary: 'Heart rate through the session, from {{lowest}} to {{peak}} bpm.',
     peak: 'Peak {{peak}} bpm',
     value: '{{bpm}} bpm',
+    gap: 'No heart rate was recorded where the line breaks.',
   },
-  path: {
+  swing: {
     title: 'Swing path',
-    shotType: 'Shot',
-    pattern: { tight: 'tight', varied: 'varied' },
-    caption: 'Your wrist from backswing (left) to finish. The bold line is your average and the dot is contact.',
-    description: 'Swing path from {{swings}}: {{label}}',
+    openShot: 'More on this shot',
+    headline: {
+      short: 'Stops {{degrees}}° short',
+      short_owner: 'You stop {{degrees}}° short',
+      inside: 'Finishes in the zone',
+      inside_owner: 'You finish in the zone',
+      long: 'Swings {{degrees}}° too far',
+      long_owner: 'You swing {{degrees}}° too far',
+    },
+    caption_one: 'One swing, seen from the side wall',
+    caption_other: 'Average of {{count, number}}, seen from the side wall',
+    play: 'Play the swing',
+    description: '{{shot}}: backswing {{backswing}}, follow-through {{followThrough}}. The finish zone is {{min}}° to {{max}}°.',
+    label: { contact: 'Contact', finishZone: 'Finish here', frontWall: 'Front wall' },
+    finish: { short: 'Short', inside: 'In the zone', long: 'Too far' },
+    omitted_one: '{{count, number}} more swing was hit at another height or not fully measured.',
+    omitted_other: '{{count, number}} more swings were hit at another height or not fully measured.',
+  },
+  overlay: {
+    title: 'Compare with',
+    best: 'Best swings',
+    lastMonth: 'Last month',
+    thisSession: 'This session',
+    allSwings: 'All swings',
+    bestTitle: 'The {{bestCount, number}} highest scores of {{swingCount, number}}',
+    monthSample: 'Last month is the 30 days before this session, without drills: {{swings}} in {{sessions}}.',
+    monthSample_drill: 'Last month is the drills of the 30 days before this one: {{swings}} in {{sessions}}.',
+    noMonth: {
+      title: 'Nothing from last month',
+      body: 'No match or practice in the 30 days before this one has this shot.',
+      body_drill: 'No drill in the 30 days before this one has this shot.',
+    },
+    steady: 'No clear change',
+    insufficientData: 'Too few swings to tell a change',
   },
   rallies: {
     title: 'Rally by rally',
-    lead: 'Your lead',
+    lead: 'Lead',
+    none: 'No rallies recorded',
+    scoreSet: 'Score set',
+    scoreSetHint: 'Not counted as a rally',
     gamePicker: 'Game',
     gameResult: { me: 'Won {{score}}', opp: 'Lost {{score}}', unfinished: 'Unfinished {{score}}' },
     winner: { me: 'Won', opp: 'Lost' },
@@ -124,7 +154,7 @@ export default {
         opp: { taken: 'Lost the match', saved: 'Match point saved' },
       },
     },
-    server: { me: 'Your serve', opp: 'Their serve' },
+    server: { me: 'Serving', opp: 'Receiving' },
     box: { left: 'left\u00A0box', right: 'right\u00A0box' },
   },
   ralliesWon: {
@@ -134,16 +164,15 @@ export default {
     openSwingRange: '{{minSwingCount}} or more',
     onServe: 'On serve',
     onReturn: 'On return',
-    closingStage: 'From {{points}} points on',
-    byLength: 'By your swings in the rally',
+    byLength: 'By own swings in the rally',
     count: '{{wonCount}} of {{rallyCount}}',
     percent: '{{percent}}%',
   },
   gameByGame: {
     title: 'Game by game',
     speed: 'Speed',
-    closingQuality: 'Quality from {{points}} points on',
-    closingChange: 'on earlier points',
+    restFall: 'Rest: heart rate fell {{fallBpm}} bpm, {{startBpm}} to {{endBpm}}',
+    restNoFall: 'Rest: no fall in heart rate, {{startBpm}} to {{endBpm}} bpm',
   },
   notes: {
     title: 'Notes',
@@ -160,11 +189,23 @@ export default {
   move: {
     title: 'Who played this?',
     done: 'Moved to {{name}}',
+    doneWithWorkout: 'Moved to {{name}}. Its workout stays in your health app.',
+    playerWithWorkout: '{{name}}. The workout stays in your health app until you delete it there.',
   },
   send: {
     row: 'Send as a file',
     hint: 'To a coach who has Tinless',
     failed: 'The file couldn’t be sent. Please try again.',
   },
+  complete: {
+    title: 'Match result',
+    open: 'Complete this match',
+    edit: 'Edit the result',
+    hint: 'Enter each game’s final score. Points entered here count towards the result, but not as rallies.',
+    impossibleScore: 'A game to {{pointsToWin}} ends at {{pointsToWin}}, or after that at the first two-point lead.',
+    retirement: 'Did anyone retire?',
+    noRetirement: 'No',
+  },
   delete: 'Delete session',
+  deleting: 'Deleting…',
 };

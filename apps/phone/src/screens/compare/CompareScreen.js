@@ -2,12 +2,15 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardPair from '../../components/common/CardPair.js';
-import MixedLevelsNotice from '../../components/common/MixedLevelsNotice.js';
-import BiggestChangeCard from '../../components/compare/BiggestChangeCard.js';
 import ComparedSessionCard from '../../components/compare/ComparedSessionCard.js';
+import MeasurementsCard from '../../components/compare/MeasurementsCard.js';
 import MetricsCard from '../../components/compare/MetricsCard.js';
+import ReferenceNotice from '../../components/compare/ReferenceNotice.js';
 import ShotsCard from '../../components/compare/ShotsCard.js';
-import { EmptyState, QueryContent, Screen } from '../../design-system/index.js';
+import VerdictCard from '../../components/compare/VerdictCard.js';
+import {
+  EmptyState, QueryContent, Screen, TipCard,
+} from '../../design-system/index.js';
 import { useComparison } from './useComparison.js';
 
 const SKELETON_HEIGHTS = [172, 92, 310];
@@ -31,19 +34,25 @@ export default function CompareScreen() {
     if (!comparison) {
       return <EmptyState title={t('compare:empty.title')} message={t('compare:empty.message')} />;
     }
-    const { earlierSession, laterSession } = comparison;
+    const { earlierSession, laterSession, referenceChanges } = comparison;
     const hasSwings = earlierSession.swingCount > 0 && laterSession.swingCount > 0;
-    const hasMixedLevels = earlierSession.skillLevel !== laterSession.skillLevel;
+    const counts = { earlierCount: earlierSession.swingCount, laterCount: laterSession.swingCount };
+    const sample = hasSwings ? t('compare:sample', counts) : null;
     return (
       <>
         <CardPair canStack={false}>
           {renderSide('earlier', earlierSession, laterSession)}
           {renderSide('later', laterSession, earlierSession)}
         </CardPair>
-        <BiggestChangeCard change={comparison.biggestChange} hasSwings={hasSwings} />
-        {hasSwings && hasMixedLevels && <MixedLevelsNotice />}
-        <MetricsCard comparisons={comparison.form} />
-        {hasSwings && <MetricsCard title={t('compare:technique')} comparisons={comparison.technique} />}
+        {hasSwings
+          ? <VerdictCard comparison={comparison} />
+          : <TipCard icon="information-circle" title={t('compare:noSwings.title')} body={t('compare:noSwings.body')} />}
+        {hasSwings && referenceChanges.length > 0 && <ReferenceNotice comparison={comparison} />}
+        <MetricsCard title={t('compare:form')} accessory={sample} comparisons={comparison.form} />
+        <MeasurementsCard changes={comparison.changes} />
+        {hasSwings && (
+          <MetricsCard title={t('session:shot.components')} accessory={sample} comparisons={comparison.technique} />
+        )}
         {hasSwings && <ShotsCard shots={comparison.shots} />}
         <MetricsCard title={t('compare:effort')} comparisons={comparison.effort} />
       </>

@@ -6,10 +6,11 @@ import {
   AppText, Card, ListGroup, Screen, SegmentedControl, SplitRow,
 } from '../../design-system/index.js';
 import { useMatchInsights } from '../../hooks/useMatchInsights.js';
-import { formatPoints, joinWithDots } from '../../utils/formatSessions.js';
+import { formatPoints, joinScores, joinWithDots } from '../../utils/formatSessions.js';
 import { recordPropType } from '../../components/session/propTypes.js';
 import LeadChart from '../../components/session/match/LeadChart.js';
 import RallyRow from '../../components/session/match/RallyRow.js';
+import ScoreEntryRow from '../../components/session/match/ScoreEntryRow.js';
 import { withSessionRecord } from './withSessionRecord.js';
 
 const CHART_HEIGHT = 88;
@@ -19,7 +20,7 @@ function RallyListScreen({ record }) {
   const [gameIndex, setGameIndex] = useState(useRoute().params.gameIndex);
   const { games } = useMatchInsights(record);
   const game = games.find((candidate) => candidate.gameIndex === gameIndex);
-  const { winner } = record.games.find(({ index }) => index === gameIndex);
+  const { winner, playedMs } = game;
   const gameOptions = games.map((option) => ({
     value: option.gameIndex, label: t('session:gameShort', { gameIndex: option.gameIndex }),
   }));
@@ -36,19 +37,23 @@ function RallyListScreen({ record }) {
       <Card>
         <SplitRow>
           <AppText variant="subtitle" role="heading">
-            {t(`session:rallies.gameResult.${winner ?? 'unfinished'}`, { score: formatPoints(game) })}
+            {t(`session:rallies.gameResult.${winner ?? 'unfinished'}`, { score: joinScores(formatPoints(game)) })}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {joinWithDots([
               t('session:game', { gameIndex }),
-              t('minuteCount', { count: getDurationMinutes(game.endedAt - game.startedAt) }),
+              playedMs && t('minuteCount', { count: getDurationMinutes(playedMs) }),
             ])}
           </AppText>
         </SplitRow>
-        <LeadChart game={game} scaleGames={[game]} height={CHART_HEIGHT} />
+        {game.rallies.length > 0 && (
+          <LeadChart game={game} scaleGames={[game]} height={CHART_HEIGHT} />
+        )}
       </Card>
       <ListGroup>
-        {game.rallies.map((rally) => <RallyRow key={rally.id} rally={rally} />)}
+        {game.entries.map((entry) => (entry.kind === 'rally'
+          ? <RallyRow key={entry.position} rally={entry} />
+          : <ScoreEntryRow key={entry.position} score={formatPoints(entry)} />))}
       </ListGroup>
     </Screen>
   );

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { listShownTips } from '@tinless/core';
+import { useDeferredValue, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TipCard } from '../../design-system/index.js';
-import { useMatchInsights } from '../../hooks/useMatchInsights.js';
-import { useScreenTitle } from '../../hooks/useScreenTitle.js';
-import { formatSessionKind } from '../../utils/formatSessions.js';
 import HeartRateCard from '../../components/session/charts/HeartRateCard.js';
 import SpeedCard from '../../components/session/charts/SpeedCard.js';
-import SwingPathCard from '../../components/session/charts/SwingPathCard.js';
 import NotesCard from '../../components/session/editing/NotesCard.js';
 import SessionActions from '../../components/session/editing/SessionActions.js';
 import FindingList from '../../components/session/match/FindingList.js';
@@ -19,7 +15,12 @@ import SessionFigures from '../../components/session/SessionFigures.js';
 import SessionHeaderButtons from '../../components/session/SessionHeaderButtons.js';
 import SessionHeadline from '../../components/session/SessionHeadline.js';
 import ShotBreakdownCard from '../../components/session/shots/ShotBreakdownCard.js';
+import SwingPathCard from '../../components/session/swing/SwingPathCard.js';
 import TipList from '../../components/session/TipList.js';
+import { Button, Screen, TipCard } from '../../design-system/index.js';
+import { useMatchInsights } from '../../hooks/useMatchInsights.js';
+import { useScreenTitle } from '../../hooks/useScreenTitle.js';
+import { formatSessionKind } from '../../utils/formatSessions.js';
 import { useTimeAxis } from './useTimeAxis.js';
 import { withSessionRecord } from './withSessionRecord.js';
 
@@ -34,38 +35,46 @@ function useHeaderButtons(sessionId) {
 
 function SessionDetailScreen({ record }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { session, swings, tips } = record;
   const insights = useMatchInsights(record);
   const timeAxis = useTimeAxis(session.startedAt, insights);
+  // False in the first render, so that the first screenful does not wait for the cards below it.
+  const shouldRenderAll = useDeferredValue(true, false);
   useScreenTitle(formatSessionKind(session, t));
   useHeaderButtons(session.id);
+  const hasSwings = swings.length > 0;
   return (
     <Screen>
-      <SessionHeadline session={session} insights={insights} />
+      <SessionHeadline session={session} />
+      {session.matchResult === 'unfinished' && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('session:complete.open')}
+          onPress={() => navigation.navigate('CompleteMatch', { sessionId: session.id })}
+        />
+      )}
       <SessionFigures session={session} />
       {insights && <FindingList insights={insights} />}
-      <TipList tips={tips} />
-      {swings.length > 0 ? (
+      <TipList session={session} tips={listShownTips(tips)} />
+      {hasSwings
+        ? <ShotBreakdownCard session={session} swings={swings} />
+        : <TipCard icon="watch-outline" title={t('session:noSwings.title')} body={t('session:noSwings.body')} />}
+      {shouldRenderAll && (
         <>
-          <ShotBreakdownCard session={session} swings={swings} />
-          <SpeedCard session={session} swings={swings} timeAxis={timeAxis} />
-          <SwingPathCard swings={swings} />
-        </>
-      ) : (
-        <TipCard icon="watch-outline" title={t('session:noSwings.title')} body={t('session:noSwings.body')} />
-      )}
-      {insights && (
-        <>
-          <GameLeadCard sessionId={session.id} insights={insights} />
-          <RalliesWonCard insights={insights} />
-          <GameByGameCard insights={insights} />
+          {hasSwings && <SpeedCard session={session} swings={swings} timeAxis={timeAxis} />}
+          <SwingPathCard session={session} swings={swings} />
+          {insights && <GameLeadCard sessionId={session.id} insights={insights} />}
+          {insights && <RalliesWonCard insights={insights} />}
+          {insights && <GameByGameCard record={record} insights={insights} />}
+          {session.heartRateSamples.length > 1 && (
+            <HeartRateCard samples={session.heartRateSamples} timeAxis={timeAxis} />
+          )}
+          <NotesCard session={session} />
+          <SessionActions record={record} />
         </>
       )}
-      {session.heartRateSamples.length > 1 && (
-        <HeartRateCard samples={session.heartRateSamples} timeAxis={timeAxis} />
-      )}
-      <NotesCard session={session} />
-      <SessionActions session={session} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useToast } from '../../context/ToastContext.js';
 import {
   Button, ListGroup, Screen, SegmentedControl, SwitchRow,
 } from '../../design-system/index.js';
-import { usePlayerNames } from '../../hooks/usePlayerNames.js';
+import { formatPlayerNames } from '../../utils/formatSessions.js';
 import { recordPropType } from '../../components/session/propTypes.js';
 import { CARD_SIZES } from '../../components/share/cardLayout.js';
 import CardPreview from '../../components/share/CardPreview.js';
@@ -18,7 +18,9 @@ function ShareCardScreen({ record }) {
   const captureRef = useRef(null);
   const [sizeName, setSizeName] = useState('post');
   const [shouldShowNames, setShouldShowNames] = useState(false);
-  const names = usePlayerNames(record.session);
+  const [shouldShowNote, setShouldShowNote] = useState(false);
+  const names = formatPlayerNames(record.session, t);
+  const note = record.session.notes.trim() || null;
   const shareImage = useShareImage(captureRef);
   const sizeOptions = Object.keys(CARD_SIZES).map((value) => ({ value, label: t(`share:size.${value}`) }));
 
@@ -33,17 +35,22 @@ function ShareCardScreen({ record }) {
   return (
     <Screen footer={footer}>
       <CardPreview sizeName={sizeName} captureRef={captureRef}>
-        <ShareCard record={record} sizeName={sizeName} names={shouldShowNames ? names : null} />
+        <ShareCard
+          record={record}
+          sizeName={sizeName}
+          names={shouldShowNames ? names : null}
+          note={shouldShowNote ? note : null}
+        />
       </CardPreview>
       <SegmentedControl label={t('share:size.label')} options={sizeOptions} value={sizeName} onChange={setSizeName} />
-      {names && (
+      {(names || note) && (
         <ListGroup>
-          <SwitchRow
-            icon="person-outline"
-            title={t('share:showNames')}
-            isOn={shouldShowNames}
-            onChange={setShouldShowNames}
-          />
+          {names && (
+            <SwitchRow icon="person-outline" title={t('share:showNames')} isOn={shouldShowNames} onChange={setShouldShowNames} />
+          )}
+          {note && (
+            <SwitchRow icon="chatbox-outline" title={t('share:showNote')} isOn={shouldShowNote} onChange={setShouldShowNote} />
+          )}
         </ListGroup>
       )}
     </Screen>

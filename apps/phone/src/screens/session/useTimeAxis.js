@@ -29,7 +29,7 @@ function createTimeAxis({ startedAt, games, isCompact }, t) {
     const xDomain = [start, Math.max(start + 1, getX(Math.max(...times)))];
     const gameTicks = games
       .map((game) => ({
-        value: getX((game.startedAt + game.endedAt) / 2),
+        value: getX((game.timeRange[0] + game.timeRange[1]) / 2),
         label: isCompact ? formatShortGame(game) : formatGame(game),
       }))
       .filter(({ value }) => value >= xDomain[0] && value <= xDomain[1]);
@@ -37,7 +37,8 @@ function createTimeAxis({ startedAt, games, isCompact }, t) {
   }
 
   function formatTime(epochMs) {
-    const gameInPlay = games.find((game) => epochMs >= game.startedAt && epochMs <= game.endedAt);
+    const gameInPlay = games
+      .find(({ timeRange: [startMs, endMs] }) => epochMs >= startMs && epochMs <= endMs);
     return joinWithDots([
       gameInPlay && formatGame(gameInPlay), t('minuteCount', { count: Math.round(getX(epochMs)) }),
     ]);
@@ -55,7 +56,7 @@ export function useTimeAxis(startedAt, insights) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   return useMemo(() => {
-    const games = insights?.games ?? [];
+    const games = insights?.games.filter((game) => game.timeRange) ?? [];
     const isCompact = games.length * MIN_WIDTH_PER_GAME * fontScale > width;
     return createTimeAxis({ startedAt, games, isCompact }, t);
   }, [startedAt, insights, width, fontScale, t]);

@@ -1,16 +1,25 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  compareSessions, compareValues, SPEED_UNITS, summarizeShots, summarizeSwings,
+  compareSessions, compareValues, countMatchRallies, getPlayedMs, hasChanged, SPEED_UNITS,
+  summarizeMeasurements, summarizeShots, summarizeSwings,
 } from '@tinless/core';
 import { createSessionRecord, createSwings } from '../../../../../test/factories/session.js';
 
-function createSession(startedAt, options) {
-  const { session, swings, games } = createSessionRecord({ startedAt, ...options });
+function createSession(startedAt, { referenceSpeed = 80, ...options }) {
+  const record = createSessionRecord({ startedAt, swings: createSwings(10), ...options });
+  const { session, swings } = record;
   return {
-    ...session, ...summarizeSwings(swings), shotSummaries: summarizeShots(swings), games,
+    ...session,
+    ...summarizeSwings(swings),
+    ...countMatchRallies(record),
+    playedMs: getPlayedMs(session),
+    shotSummaries: summarizeShots(swings).map((summary) => ({ ...summary, referenceSpeed })),
+    measurementRows: summarizeMeasurements(swings),
   };
 }
+
+const findMetric = (comparisons, name) => comparisons.find(({ metric }) => metric === name);
 
 function compareOptions(earlierOptions, laterOptions) {
   return compareSessions([createSession(1000, earlierOptions), createSession(2000, laterOptions)], 'kmh');
@@ -42,15 +51,15 @@ describe('compareSessions', () => {
     const earlierSession = createSession(1000, { swings: createSwings(5, { score: 71 }) });
     const laterSession = createSession(2000, { swings: createSwings(5, { score: 78 }) });
 
-    expect(compareSessions([laterSession, earlierSession], 'kmh').form).toContainEqual({
-      metric: 'qualityScore', earlierValue: 71, laterValue: 78, delta: 7,
-    });
+    const { form } = compareSessions([laterSession, earlierSession], 'kmh');
+
+    expect(findMetric(form, 'qualityScore')).toMatchObject({ earlierValue: 71, laterValue: 78, delta: 7 });
   });
 
   it('has no delta for a metric that one session lacks', () => {
-    expect(compareOptions({ avgHeartRate: null }, { avgHeartRate: 150 }).effort).toContainEqual({
-      metric: 'avgHeartRate', earlierValue: null, laterValue: 150, delta: null,
-    });
+    const { effort } = compareOptions({ avgHeartRate: null }, { avgHeartRate: 150 });
+
+    expect(findMetric(effort, 'avgHeartRate')).toMatchObject({ laterValue: 150, delta: null });
   });
 
   it('omits the metrics that both sessions lack', () => {
@@ -65,43 +74,70 @@ describe('compareSessions', () => {
     expect(shots.map((shot) => shot.shotType)).toEqual(['lob', 'serve']);
   });
 
-  it('compares the share of points won in two matches', () => {
+  it('compares the share of rallies won in two matches', () => {
     const { form } = compareOptions({ gameScores: [[9, 11]] }, { gameScores: [[11, 0], [4, 5]] });
 
-    expect(form).toContainEqual({
-      metric: 'pointsWonPercent', earlierValue: 45, laterValue: 75, delta: 30,
-    });
+    expect(findMetric(form, 'ralliesWonPercent')).toMatchObject({ earlierValue: 45, laterValue: 75 });
+  });
+
+  it('compares time played', () => {
+    const { effort } = compareOptions({}, { playIntervals: [[2000, 302000], [2102000, 2402000]] });
+
+    expect(findMetric(effort, 'durationMinutes').laterValue).toBe(10);
+  });
+
+  it.each([[9, null], [10, 15]])('gives a shot with %i swings the delta %s', (swingCount, delta) => {
+    const { shots } = compareSwings(createSwings(50), createSwings(swingCount, { score: 90 }));
+
+    expect(shots[0].comparisonByMetric.qualityScore.delta).toBe(delta);
   });
 });
 
-describe('the biggest change', () => {
-  it('is the shot whose quality moved most, up or down', () => {
-    const { biggestChange } = compareSwings(
-      [...createSwings(5, { score: 70 }), ...createSwings(5, { type: 'drop', score: 70 })],
-      [...createSwings(5, { score: 75 }), ...createSwings(5, { type: 'drop', score: 60 })],
+describe('changes', () => {
+  it('are steady when only the scores differ', () => {
+    const { changes } = compareSwings(createSwings(40), createSwings(40, { score: 95 }));
+
+    expect(changes.map((change) => change.status)).toEqual(['steady', 'steady']);
+  });
+
+  it('include a large change in a measurement', () => {
+    const { changes } = compareSwings(
+      createSwings(40, { followThroughDegrees: 30 }),
+      createSwings(40, { followThroughDegrees: 110 }),
     );
 
-    expect(biggestChange).toMatchObject({ shotType: 'drop', earlierValue: 70, laterValue: 60 });
+    expect(changes.filter(hasChanged)).toMatchObject([{ measurement: 'followThroughDegrees' }]);
   });
 
-  it('names the component that moved furthest in the same direction', () => {
-    const { biggestChange } = compareSwings(
-      createSwings(5, { score: 70 }),
-      createSwings(5, { score: 75, followThroughScore: 90, speedScore: 45 }),
-    );
-
-    expect(biggestChange.component).toBe('followThroughScore');
+  it('leave out a shot with under 10 swings in one session', () => {
+    expect(compareSwings(createSwings(9), createSwings(40)).changes).toEqual([]);
   });
+});
 
-  it('ignores a shot with fewer than five swings in either session', () => {
-    const result = compareSwings(createSwings(4, { score: 40 }), createSwings(50, { score: 90 }));
-
-    expect(result.biggestChange).toBeNull();
+describe('referenceChanges', () => {
+  it.each([
+    [{}, []],
+    [{ gradingVersion: 1 }, ['grading']],
+    [{ skillLevel: 'beginner', referenceSpeed: 60 }, ['level']],
+    [{ skillLevel: 'beginner', gradingVersion: 1 }, ['grading', 'level']],
+    [{ skillLevel: 'beginner', profileId: 'student' }, ['player']],
+    [{ referenceSpeed: 96 }, ['speed']],
+    [{ referenceSpeed: 81 }, []],
+    [{ referenceSpeed: null }, []],
+  ])('for an earlier session with %j are %j', (options, kinds) => {
+    expect(compareOptions(options, {}).referenceChanges.map(({ kind }) => kind)).toEqual(kinds);
   });
+});
 
-  it('ignores a change of one point', () => {
-    const result = compareSwings(createSwings(5, { score: 70 }), createSwings(5, { score: 71 }));
-
-    expect(result.biggestChange).toBeNull();
+describe('isNeutral', () => {
+  it.each([
+    ['qualityScore', 'comparable sessions', false, {}],
+    ['qualityScore', 'a moved reference', true, { referenceSpeed: 96 }],
+    ['avgSpeed', 'a moved reference', false, { referenceSpeed: 96 }],
+    ['avgSpeed', 'two players', true, { profileId: 'student' }],
+    ['avgSpeed', 'a drill against a practice', true, { drillType: 'drive' }],
+    ['avgSpeed', 'under 10 swings', true, { swings: createSwings(9) }],
+  ])('of %s with %s is %s', (metric, _, isNeutral, options) => {
+    expect(findMetric(compareOptions(options, {}).form, metric).isNeutral).toBe(isNeutral);
   });
 });

@@ -1,13 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { listRallyWinners } from '../../../../../test/factories/match.js';
 import { listRallies } from '../../../src/analytics/match/rallies.js';
 import {
-  createMatchRecord, hitSwings, PAUSE, playRally, tapPoint, UNDO,
+  createMatchRecord, enterScore, hitSwings, PAUSE, playRallies, playRally, tapPoint, UNDO,
 } from './createMatchRecord.js';
 
-const playGame = (myPoints, oppPoints) => (
-  listRallyWinners(myPoints, oppPoints).map((winner) => playRally(winner))
-);
 const listSwingCounts = (steps) => (
   listRallies(createMatchRecord(steps)).map((rally) => rally.swings.length)
 );
@@ -22,15 +18,21 @@ describe('listRallies', () => {
   });
 
   it('restarts the score in each game', () => {
-    const rallies = listRallies(createMatchRecord([playGame(11, 0), playRally('opp')]));
+    const rallies = listRallies(createMatchRecord([playRallies(11, 0), playRally('opp')]));
 
     expect(rallies.at(-1)).toMatchObject({ gameIndex: 2, myPoints: 0, oppPoints: 1 });
   });
 
   it('marks the rally played at match point', () => {
-    const record = createMatchRecord([playGame(11, 0), playGame(11, 0)], { bestOf: 3 });
+    const record = createMatchRecord([playRallies(11, 0), playRallies(11, 0)], { bestOf: 3 });
 
     expect(listRallies(record).at(-1).alert).toEqual({ kind: 'matchPoint', player: 'me' });
+  });
+
+  it('adds no rally for a set-score entry', () => {
+    const rallies = listRallies(createMatchRecord([enterScore(7, 4), playRally('me')]));
+
+    expect(rallies).toMatchObject([{ myPoints: 8, oppPoints: 4 }]);
   });
 
   it('leaves out an undone point', () => {
@@ -56,7 +58,7 @@ describe('the swings of a rally', () => {
   });
 
   it('exclude hits during the rest between games', () => {
-    const steps = [playGame(11, 0), PAUSE, hitSwings(10), playRally('me', 4)];
+    const steps = [playRallies(11, 0), PAUSE, hitSwings(10), playRally('me', 4)];
 
     expect(listSwingCounts(steps).at(-1)).toBe(4);
   });
@@ -65,6 +67,10 @@ describe('the swings of a rally', () => {
     const steps = [playRally('me', 1), PAUSE, hitSwings(6), playRally('me', 2)];
 
     expect(listSwingCounts(steps)).toEqual([1, 2]);
+  });
+
+  it('exclude the swings before a set-score entry', () => {
+    expect(listSwingCounts([hitSwings(5), enterScore(1, 0), playRally('opp', 0)])).toEqual([0]);
   });
 
   it('exclude hits after the last point', () => {

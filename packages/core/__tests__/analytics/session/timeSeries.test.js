@@ -41,13 +41,23 @@ describe('createSpeedSeries', () => {
 describe('createHeartRateSeries', () => {
   it('keeps every sample of a short session', () => {
     expect(createHeartRateSeries([[0, 120], [5000, 150]])).toEqual([
-      { t: 0, bpm: 120 }, { t: 5000, bpm: 150 },
+      [{ t: 0, bpm: 120 }, { t: 5000, bpm: 150 }],
     ]);
   });
 
   it('averages a long session into 90 points', () => {
     const samples = Array.from({ length: 180 }, (_, index) => [index, index % 2 ? 160 : 140]);
 
-    expect(createHeartRateSeries(samples).map(({ bpm }) => bpm)).toEqual(Array(90).fill(150));
+    expect(createHeartRateSeries(samples)[0].map(({ bpm }) => bpm)).toEqual(Array(90).fill(150));
+  });
+
+  it('does not average across a gap', () => {
+    const samples = Array.from({ length: 301 }, (_, index) => (
+      index < 151 ? [index * 5000, 170] : [index * 5000 + 20 * 60000, 110]
+    ));
+
+    const rates = createHeartRateSeries(samples).map((run) => new Set(run.map(({ bpm }) => bpm)));
+
+    expect(rates).toEqual([new Set([170]), new Set([110])]);
   });
 });

@@ -1,2 +1,3 @@
+export * from './counterpart.js';
 export * from './sessions.js';
 export * from './values.js';

@@ -1,17 +1,18 @@
-import { sum } from 'simple-statistics';
 import { SCORE_COMPONENTS, SHOT_TYPES } from '../../constants.js';
+import { TOUCH_SHOT_TYPES } from '../../motion/index.js';
+import { assessChanges } from '../progress/change.js';
 import { getDurationMinutes } from '../progress/duration.js';
-import { findBiggestChange } from './biggestChange.js';
+import { MIN_CHANGE_SWING_COUNT } from '../progress/subjects.js';
+import { listReferenceChanges } from './scoreReference.js';
 import { compareValues } from './values.js';
 
-const FORM_METRICS = ['qualityScore', 'avgSpeed', 'consistency', 'greenPercent', 'pointsWonPercent'];
+const FORM_METRICS = ['qualityScore', 'avgSpeed', 'consistency', 'greenPercent', 'ralliesWonPercent'];
 const EFFORT_METRICS = ['swingCount', 'durationMinutes', 'avgHeartRate', 'calories'];
-/** Shots that are played for touch, where a faster swing is not a better one. */
-const TOUCH_SHOT_TYPES = ['serve', 'boast', 'drop', 'lob'];
+/** These depend on the grading, the level and the baseline as well as on the swing. */
+const SCORE_METRICS = ['qualityScore', 'greenPercent', ...SCORE_COMPONENTS];
 
 export const SHOT_METRICS = [
-  'qualityScore', 'avgSpeed', 'consistency', 'greenPercent', 'smoothnessScore', 'speedScore',
-  'followThroughScore', 'swingCount',
+  'qualityScore', 'avgSpeed', 'consistency', 'greenPercent', ...SCORE_COMPONENTS, 'swingCount',
 ];
 
 /** Returns whether a rise in metric is neither better nor worse, for shotType or for all shots. */
@@ -24,60 +25,87 @@ function getPercent(count, totalCount) {
   return totalCount === 0 ? null : (count / totalCount) * 100;
 }
 
-function getPointsWonPercent(games) {
-  const wonCount = sum(games.map((game) => game.myPoints));
-  return getPercent(wonCount, wonCount + sum(games.map((game) => game.oppPoints)));
-}
-
 function readMetric(summary, metric) {
   if (summary === undefined) return metric === 'swingCount' ? 0 : null;
-  if (metric === 'durationMinutes') return getDurationMinutes(summary.endedAt - summary.startedAt);
+  if (metric === 'durationMinutes') return getDurationMinutes(summary.playedMs);
   if (metric === 'greenPercent') return getPercent(summary.greenCount, summary.swingCount);
-  if (metric === 'pointsWonPercent') return getPointsWonPercent(summary.games);
+  if (metric === 'ralliesWonPercent') return getPercent(summary.wonCount, summary.rallyCount);
   return summary[metric];
 }
 
-function compareMetric(summaries, metric, speedUnit) {
-  return compareValues(metric, summaries.map((summary) => readMetric(summary, metric)), speedUnit);
+function listSwingCounts(summaries) {
+  return summaries.map((summary) => readMetric(summary, 'swingCount'));
+}
+
+/** Returns compareValues, with isNeutral: whether the delta must not be rated better or worse. */
+function compareMetric(summaries, metric, context) {
+  const {
+    speedUnit, shotType, pairing, referenceChanges,
+  } = context;
+  const hasFewSwings = Math.min(...listSwingCounts(summaries)) < MIN_CHANGE_SWING_COUNT;
+  return {
+    ...compareValues(metric, summaries.map((summary) => readMetric(summary, metric)), speedUnit),
+    isNeutral: pairing !== 'sameKind'
+      || isNeutralMetric(metric, shotType)
+      || (hasFewSwings && metric !== 'ralliesWonPercent')
+      || (referenceChanges.length > 0 && SCORE_METRICS.includes(metric)),
+  };
 }
 
 /** Returns a comparison for each of metrics that at least one of the two summaries has. */
-function compareMetrics(summaries, metrics, speedUnit) {
+function compareMetrics(summaries, metrics, context) {
   return metrics
-    .map((metric) => compareMetric(summaries, metric, speedUnit))
+    .map((metric) => compareMetric(summaries, metric, context))
     .filter(({ earlierValue, laterValue }) => earlierValue !== null || laterValue !== null);
 }
 
-/** Returns each shot type played in either session, those played in both first. */
-function compareShots(sessions, speedUnit) {
-  const shots = SHOT_TYPES.flatMap((shotType) => {
+/** Returns each shot type played in either session, ordered by its smaller swing count. */
+function compareShots(sessions, context) {
+  const getSmallerCount = (shot) => Math.min(...shot.swingCounts);
+  return SHOT_TYPES.flatMap((shotType) => {
     const summaries = sessions.map(
       (session) => session.shotSummaries.find((summary) => summary.shotType === shotType),
     );
     if (!summaries.some(Boolean)) return [];
-    const entries = SHOT_METRICS.map(
-      (metric) => [metric, compareMetric(summaries, metric, speedUnit)],
-    );
-    return { shotType, comparisonByMetric: Object.fromEntries(entries) };
-  });
-  const isInBoth = (shot) => shot.comparisonByMetric.qualityScore.delta !== null;
-  return [...shots.filter(isInBoth), ...shots.filter((shot) => !isInBoth(shot))];
+    const swingCounts = listSwingCounts(summaries);
+    const entries = SHOT_METRICS.map((metric) => {
+      const comparison = compareMetric(summaries, metric, { ...context, shotType });
+      const hasDelta = metric === 'swingCount' || Math.min(...swingCounts) >= MIN_CHANGE_SWING_COUNT;
+      return [metric, hasDelta ? comparison : { ...comparison, delta: null }];
+    });
+    return { shotType, swingCounts, comparisonByMetric: Object.fromEntries(entries) };
+  }).sort((first, second) => getSmallerCount(second) - getSmallerCount(first));
+}
+
+/** Only 'sameKind', one player's two drills or two other sessions, can show a change. */
+function getPairing(earlierSession, laterSession) {
+  if (earlierSession.profileId !== laterSession.profileId) return 'twoPlayers';
+  const isSameKind = (earlierSession.drillType === null) === (laterSession.drillType === null);
+  return isSameKind ? 'sameKind' : 'drillAndPlay';
 }
 
 /**
- * Compares two sessions in either order, each with its swing summary, shotSummaries and games.
- * form, technique, effort and shots[].comparisonByMetric hold results of compareValues.
+ * Compares two sessions in either order. Each has its swing summary, playedMs, rallyCount,
+ * wonCount, shotSummaries and measurementRows. changes has the tested results of assessChanges.
+ * form, technique, effort and shots[].comparisonByMetric hold results of compareMetric.
  */
 export function compareSessions(sessionPair, speedUnit) {
   const sessions = [...sessionPair].sort((first, second) => first.startedAt - second.startedAt);
-  const shots = compareShots(sessions, speedUnit);
+  const [earlierSession, laterSession] = sessions;
+  const pairing = getPairing(earlierSession, laterSession);
+  const referenceChanges = listReferenceChanges(earlierSession, laterSession);
+  const context = { speedUnit, pairing, referenceChanges };
   return {
-    earlierSession: sessions[0],
-    laterSession: sessions[1],
-    form: compareMetrics(sessions, FORM_METRICS, speedUnit),
-    technique: compareMetrics(sessions, SCORE_COMPONENTS, speedUnit),
-    effort: compareMetrics(sessions, EFFORT_METRICS, speedUnit),
-    shots,
-    biggestChange: findBiggestChange(shots),
+    earlierSession,
+    laterSession,
+    pairing,
+    referenceChanges,
+    changes: assessChanges({
+      earlierRows: earlierSession.measurementRows, laterRows: laterSession.measurementRows,
+    }).filter((change) => change.status !== 'insufficientData'),
+    form: compareMetrics(sessions, FORM_METRICS, context),
+    technique: compareMetrics(sessions, SCORE_COMPONENTS, context),
+    effort: compareMetrics(sessions, EFFORT_METRICS, context),
+    shots: compareShots(sessions, context),
   };
 }

@@ -1,22 +1,20 @@
 import { summarizeSwings } from '../session/swingSummary.js';
-import { selectFindings } from './findings.js';
+import { listGames } from './games.js';
 import { listRallies } from './rallies.js';
+import { listRallyFindings } from './rallyFindings.js';
 import {
-  countRallies, getClosingStagePoints, groupByGame, groupByLength, groupByServer, groupByStage,
+  countRallies, getClosingStagePoints, groupByLength, groupByServer, groupByStage, MIN_RALLY_COUNT,
 } from './rallyGroups.js';
-import { MIN_RALLY_COUNT, MIN_SWING_COUNT } from './sampleComparison.js';
+import { listSwingFindings } from './swingFindings.js';
 
-function getSwingFigures(swings) {
+const MIN_SWING_COUNT = 15;
+const MAX_FINDING_COUNT = 2;
+
+function getSwingFigures(rallies) {
+  const swings = rallies.flatMap((rally) => rally.swings);
   if (swings.length < MIN_SWING_COUNT) return { qualityScore: null, avgSpeed: null };
   const { qualityScore, avgSpeed } = summarizeSwings(swings);
   return { qualityScore, avgSpeed };
-}
-
-function summarizeGame({ swings, ...game }) {
-  const { myPoints, oppPoints } = game.rallies[game.rallies.length - 1];
-  return {
-    ...game, myPoints, oppPoints, ...getSwingFigures(swings),
-  };
 }
 
 function summarizeLengths(byLength) {
@@ -31,41 +29,46 @@ function summarizeService({ onServe, onReturn }) {
   return { onServe: countRallies(onServe), onReturn: countRallies(onReturn) };
 }
 
-function summarizeClosingStage({ early, closing }) {
-  const getQuality = (rallies) => (
-    getSwingFigures(rallies.flatMap((rally) => rally.swings)).qualityScore
-  );
-  const qualityScore = getQuality(closing);
-  const earlyQualityScore = getQuality(early);
-  if (qualityScore === null || earlyQualityScore === null) return null;
-  return { ...countRallies(closing), qualityScore, earlyQualityScore };
+/** Returns the score at which the closing stage starts, or null when the format changed it. */
+function findClosingStagePoints(rallies) {
+  const scores = [...new Set(rallies.map((rally) => getClosingStagePoints(rally.format)))];
+  return scores.length === 1 ? scores[0] : null;
 }
 
-/** Returns the rounded percentage of rallies won, or null when rallyCount is too small to tell. */
-export function getWinPercent({ wonCount, rallyCount }) {
-  return rallyCount < MIN_RALLY_COUNT ? null : Math.round((wonCount / rallyCount) * 100);
+/** Alternates findings about rallies won and about the swing, starting with rallies. */
+function selectFindings(groups) {
+  const rallyFindings = listRallyFindings(groups);
+  const swingFindings = listSwingFindings(groups);
+  return [rallyFindings[0], swingFindings[0], rallyFindings[1], swingFindings[1]]
+    .filter(Boolean)
+    .slice(0, MAX_FINDING_COUNT);
 }
 
 /**
- * Joins the swings and points of a session record. Returns null for a practice and for a match
- * with no counted point. A section or figure with too small a sample is null.
+ * Joins the swings and rallies of a session record. Returns null for a practice and for a match
+ * with no points. A section or figure with too small a sample is null.
  */
 export function analyzeMatch(record) {
-  const rallies = listRallies(record);
-  if (rallies.length === 0) return null;
-  const { matchFormat } = record.session;
+  if (!record.session.matchFormat) return null;
+  const games = listGames(record, listRallies(record));
+  if (games.length === 0) return null;
+  const rallies = games.flatMap((game) => game.rallies);
   const groups = {
+    games,
     byLength: groupByLength(rallies),
     byServer: groupByServer(rallies),
-    byStage: groupByStage(rallies, matchFormat),
-    byGame: groupByGame(rallies, record.swings),
+    byStage: groupByStage(rallies),
   };
+  const { closing } = groups.byStage;
   return {
-    games: groups.byGame.map(summarizeGame),
+    games: games.map((game) => ({ ...game, ...getSwingFigures(game.rallies) })),
     rallyLengths: summarizeLengths(groups.byLength),
     service: summarizeService(groups.byServer),
-    closingStagePoints: getClosingStagePoints(matchFormat),
-    closingStage: summarizeClosingStage(groups.byStage),
+    closingStage: {
+      points: findClosingStagePoints(rallies),
+      ...countRallies(closing),
+      ...getSwingFigures(closing),
+    },
     findings: selectFindings(groups),
   };
 }

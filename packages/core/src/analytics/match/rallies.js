@@ -1,34 +1,23 @@
-import { addPointToGame, getAlert } from '../../scoring/rules.js';
-import { assignSwingsToPoints } from './rallySwings.js';
+import { createMatchFromRows, listScoredRallies } from '../../scoring/index.js';
+import { countRallies } from './rallyGroups.js';
+import { assignSwingsToRallies } from './rallySwings.js';
 
-function replayGame(game, { session, games, points }) {
-  const earlierGames = games.filter(({ index }) => index < game.index);
-  let score = { myPoints: 0, oppPoints: 0, winner: null };
-  return points
-    .filter((point) => point.gameId === game.id && !point.undone)
-    .map((point) => {
-      const alert = getAlert([...earlierGames, score], session.matchFormat);
-      const leadingPointsBefore = Math.max(score.myPoints, score.oppPoints);
-      score = addPointToGame(score, point.winner, session.matchFormat);
-      return {
-        ...point,
-        gameIndex: game.index,
-        alert,
-        leadingPointsBefore,
-        myPoints: score.myPoints,
-        oppPoints: score.oppPoints,
-      };
-    });
+/** Returns the set-score entries of a match record that are not undone, with the score they set. */
+export function listScoreEntries(record) {
+  return createMatchFromRows(record).points
+    .filter((point) => point.kind === 'setScore' && !point.undone)
+    .map((point) => ({ ...point, ...point.change }));
 }
 
-/**
- * Returns the counted points of a session record whose rows are in playing order. Each gains
- * gameIndex, the score after it (myPoints, oppPoints), the state in which it was played (alert,
- * leadingPointsBefore) and the player's own swings in it.
- */
+/** Returns `{ rallyCount, wonCount }` of a session record. Points that were set are not rallies. */
+export function countMatchRallies(record) {
+  const isMatch = record.session.matchFormat !== null;
+  return countRallies(isMatch ? listScoredRallies(createMatchFromRows(record)) : []);
+}
+
+/** Returns listScoredRallies of a match record, each with the player's own swings in it. */
 export function listRallies(record) {
-  if (!record.session.matchFormat) return [];
-  const rallies = record.games.flatMap((game) => replayGame(game, record));
-  const swingsByRally = assignSwingsToPoints(rallies, record.swings);
+  const rallies = listScoredRallies(createMatchFromRows(record));
+  const swingsByRally = assignSwingsToRallies(rallies, record.swings, listScoreEntries(record));
   return rallies.map((rally, index) => ({ ...rally, swings: swingsByRally[index] }));
 }

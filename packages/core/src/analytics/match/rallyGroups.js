@@ -8,6 +8,9 @@ const RALLY_LENGTHS = [
 /** With swings in a smaller share of rallies, the watch missed too much play to measure length. */
 const MIN_TRACKED_RALLY_SHARE = 0.6;
 
+/** The smallest group for which a share of rallies won is reported. */
+export const MIN_RALLY_COUNT = 8;
+
 /** Returns the score at which the closing stage of a game starts: 9, or 13 in games to 15. */
 export function getClosingStagePoints({ pointsToWin }) {
   return pointsToWin - 2;
@@ -18,6 +21,11 @@ export function countRallies(rallies) {
     rallyCount: rallies.length,
     wonCount: rallies.filter((rally) => rally.winner === 'me').length,
   };
+}
+
+/** Returns the rounded percentage of rallies won, or null below MIN_RALLY_COUNT rallies. */
+export function getWinPercent({ wonCount, rallyCount }) {
+  return rallyCount < MIN_RALLY_COUNT ? null : Math.round((wonCount / rallyCount) * 100);
 }
 
 /** Returns each of RALLY_LENGTHS with its rallies; all are empty when too few have swings. */
@@ -40,28 +48,11 @@ export function groupByServer(rallies) {
   };
 }
 
-/** A rally is in the closing stage once either player has getClosingStagePoints(matchFormat). */
-export function groupByStage(rallies, matchFormat) {
-  const closingStagePoints = getClosingStagePoints(matchFormat);
+/** A rally is in the closing stage once either player has getClosingStagePoints(rally.format). */
+export function groupByStage(rallies) {
+  const isClosing = (rally) => rally.leadingPointsBefore >= getClosingStagePoints(rally.format);
   return {
-    early: rallies.filter((rally) => rally.leadingPointsBefore < closingStagePoints),
-    closing: rallies.filter((rally) => rally.leadingPointsBefore >= closingStagePoints),
+    early: rallies.filter((rally) => !isClosing(rally)),
+    closing: rallies.filter(isClosing),
   };
-}
-
-/** Returns each game that has a rally, with the swings from its first rally to its last point. */
-export function groupByGame(rallies, swings) {
-  const gameIndexes = [...new Set(rallies.map((rally) => rally.gameIndex))];
-  return gameIndexes.map((gameIndex) => {
-    const gameRallies = rallies.filter((rally) => rally.gameIndex === gameIndex);
-    const startedAt = gameRallies[0].swings[0]?.t ?? gameRallies[0].scoredAt;
-    const endedAt = gameRallies[gameRallies.length - 1].scoredAt;
-    return {
-      gameIndex,
-      startedAt,
-      endedAt,
-      rallies: gameRallies,
-      swings: swings.filter(({ t }) => t >= startedAt && t <= endedAt),
-    };
-  });
 }

@@ -21,18 +21,18 @@ function trimToServe(swings) {
 }
 
 /**
- * Returns, for each of points (none undone, in playing order), the swings of its rally.
+ * Returns the swings of each of rallies, which are in playing order.
  *
- * A rally is the last unbroken sequence of swings before its point. Earlier sequences since the
- * previous point are a knock-up, hits during rest or a let. Points entered together, to catch up
- * or after undoing several, take the last sequences in order, or none if there are too few.
+ * A rally is the last unbroken sequence of swings since the previous rally or one of scoreEntries.
+ * Earlier sequences are a knock-up, hits during rest or a let. Rallies entered together, to catch
+ * up or after undoing several, take the last sequences in order, or none if there are too few.
  */
-export function assignSwingsToPoints(points, swings) {
-  const pointBatches = splitAtGaps(points, 'scoredAt', MAX_BATCH_GAP_MS);
-  const getEndTime = (batch) => batch[batch.length - 1].scoredAt;
-  return pointBatches.flatMap((batch, batchIndex) => {
-    const startTime = batchIndex === 0 ? -Infinity : getEndTime(pointBatches[batchIndex - 1]);
-    const batchSwings = swings.filter(({ t }) => t > startTime && t <= getEndTime(batch));
+export function assignSwingsToRallies(rallies, swings, scoreEntries) {
+  const entryTimes = [...rallies, ...scoreEntries].map((entry) => entry.scoredAt);
+  return splitAtGaps(rallies, 'scoredAt', MAX_BATCH_GAP_MS).flatMap((batch) => {
+    const startMs = Math.max(...entryTimes.filter((timeMs) => timeMs < batch[0].scoredAt));
+    const endMs = batch.at(-1).scoredAt;
+    const batchSwings = swings.filter(({ t }) => t > startMs && t <= endMs);
     const sequences = splitAtGaps(batchSwings, 't', MAX_SWING_GAP_MS).slice(-batch.length);
     if (sequences.length < batch.length) return batch.map(() => []);
     return sequences.map((sequence, index) => (

@@ -1,4 +1,5 @@
 import { getRoundedMean } from '../../statistics.js';
+import { splitHeartRateSamples } from '../heartRate.js';
 import { sampleEvenly, splitEvenly } from './sampling.js';
 
 /** More dots than this merge into a solid band at the width of a phone. */
@@ -26,10 +27,16 @@ export function createSpeedSeries(swings) {
   };
 }
 
-/** Averages heartRateSamples, `[t, bpm]` in time order, into a bounded list of `{ t, bpm }`. */
+/**
+ * Returns a list of `{ t, bpm }` for each run of heartRateSamples, `[t, bpm]` in time order, that
+ * has no gap. Samples are averaged within a run to about MAX_HEART_RATE_POINT_COUNT points in all.
+ */
 export function createHeartRateSeries(heartRateSamples) {
-  const samples = heartRateSamples.map(([t, bpm]) => ({ t, bpm }));
-  return splitEvenly(samples, MAX_HEART_RATE_POINT_COUNT).map((group) => ({
-    t: getRoundedMean(group, 't'), bpm: getRoundedMean(group, 'bpm'),
-  }));
+  return splitHeartRateSamples(heartRateSamples).map((run) => {
+    const runShare = run.length / heartRateSamples.length;
+    const samples = run.map(([t, bpm]) => ({ t, bpm }));
+    return splitEvenly(samples, Math.ceil(runShare * MAX_HEART_RATE_POINT_COUNT)).map((group) => ({
+      t: getRoundedMean(group, 't'), bpm: getRoundedMean(group, 'bpm'),
+    }));
+  });
 }

@@ -13,12 +13,15 @@ export default function PlayerRow({ session, profiles }) {
   const { showToast } = useToast();
   const moveSession = useMoveSession();
   const [isOpen, setIsOpen] = useState(false);
-  const getName = (profileId) => profiles.find((profile) => profile.id === profileId)?.name;
+  const hasOwnersWorkout = session.healthState === 'written';
 
   const moveToProfile = (profileId) => {
     if (profileId === session.profileId) return;
+    const { name, kind } = profiles.find((profile) => profile.id === profileId);
     moveSession.mutate({ sessionId: session.id, profileId }, {
-      onSuccess: () => showToast(t('session:move.done', { name: getName(profileId) })),
+      onSuccess: () => (hasOwnersWorkout && kind !== 'owner'
+        ? showToast(t('session:move.doneWithWorkout', { name }), 'info')
+        : showToast(t('session:move.done', { name }))),
       onError: () => showToast(t('saveError'), 'error'),
     });
   };
@@ -28,7 +31,10 @@ export default function PlayerRow({ session, profiles }) {
       <ListRow
         icon="person-circle-outline"
         title={t('player')}
-        subtitle={getName(session.profileId)}
+        subtitle={hasOwnersWorkout && session.profileKind !== 'owner'
+          ? t('session:move.playerWithWorkout', { name: session.profileName })
+          : session.profileName}
+        isBusy={moveSession.isPending}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

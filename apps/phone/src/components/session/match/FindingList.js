@@ -1,31 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { TipCard } from '../../../design-system/index.js';
-import { useSpeedFormat } from '../../../hooks/useSpeedFormat.js';
 import { insightsPropType } from '../propTypes.js';
+import SwingFindingCard from './SwingFindingCard.js';
 
 export default function FindingList({ insights }) {
   const { t } = useTranslation();
-  const { formatSpeed, speedUnitLabel } = useSpeedFormat();
-  const { findings, games, closingStagePoints } = insights;
-  return findings.map(({ code, first, second }) => {
-    const values = {
-      first,
-      second,
-      firstSpeed: formatSpeed(first.mean),
-      secondSpeed: formatSpeed(second.mean),
-      speedUnitLabel,
-      closingStagePoints,
-      lastGameIndex: games[games.length - 1].gameIndex,
-    };
-    return (
-      <TipCard
-        key={code}
-        icon="stats-chart"
-        title={t(`session:finding.${code}.title`, values)}
-        body={t(`session:finding.${code}.body`, values)}
-      />
-    );
-  });
+  return insights.findings.map((finding) => (finding.change ? (
+    <SwingFindingCard key={finding.code} finding={finding} />
+  ) : (
+    <TipCard
+      key={finding.code}
+      icon="stats-chart"
+      title={t(`session:finding.rally.${finding.code}.title`, finding)}
+      body={t(`session:finding.rally.${finding.code}.body`, finding)}
+    />
+  )));
 }
 
 FindingList.propTypes = { insights: insightsPropType.isRequired };

@@ -1,40 +1,47 @@
+import { listRestHeartRates } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
-import {
-  Card, Delta, Figure, SplitRow,
-} from '../../../design-system/index.js';
+import { Card, IconLabel } from '../../../design-system/index.js';
 import { useSpeedFormat } from '../../../hooks/useSpeedFormat.js';
 import { formatNumber } from '../../../utils/formatNumbers.js';
 import FigureTable from '../FigureTable.js';
-import { insightsPropType } from '../propTypes.js';
+import { insightsPropType, recordPropType } from '../propTypes.js';
+import { formatClosingStage } from './formatClosingStage.js';
 
-export default function GameByGameCard({ insights }) {
+export default function GameByGameCard({ record, insights }) {
   const { t } = useTranslation();
   const { formatSpeed, speedUnitLabel } = useSpeedFormat();
-  const { games, closingStage, closingStagePoints } = insights;
-  if (games.every((game) => game.qualityScore === null)) return null;
+  const { games, closingStage } = insights;
+  const rests = listRestHeartRates(record);
+  const hasSwingFigures = games.some((game) => game.qualityScore !== null);
+  if (!hasSwingFigures && rests.length === 0) return null;
+
+  const listValues = ({ qualityScore, avgSpeed }) => (
+    [formatNumber(qualityScore), formatSpeed(avgSpeed)]
+  );
+  const renderRest = (rest) => rest && (
+    <IconLabel icon="heart" isCompact variant="caption" color="textMuted">
+      {rest.fallBpm > 0 ? t('session:gameByGame.restFall', rest) : t('session:gameByGame.restNoFall', rest)}
+    </IconLabel>
+  );
+  const rows = games.map((game) => ({
+    label: t('session:game', { gameIndex: game.gameIndex }),
+    values: listValues(game),
+    footer: renderRest(rests.find((rest) => rest.gameIndex === game.gameIndex)),
+  }));
+  if (closingStage.qualityScore !== null) {
+    rows.push({ label: formatClosingStage(closingStage, t), values: listValues(closingStage) });
+  }
   return (
-    <Card title={t('session:gameByGame.title')} accessory={speedUnitLabel}>
+    <Card title={t('session:gameByGame.title')} accessory={hasSwingFigures && speedUnitLabel}>
       <FigureTable
-        columnLabels={[t('quality'), t('session:gameByGame.speed')]}
-        rows={games.map(({ gameIndex, qualityScore, avgSpeed }) => ({
-          label: t('session:game', { gameIndex }),
-          values: [formatNumber(qualityScore), formatSpeed(avgSpeed)],
-        }))}
+        columnLabels={hasSwingFigures ? [t('quality'), t('session:gameByGame.speed')] : []}
+        rows={rows.filter((row) => hasSwingFigures || row.footer)}
       />
-      {closingStage && (
-        <SplitRow>
-          <Figure
-            label={t('session:gameByGame.closingQuality', { points: closingStagePoints })}
-            value={closingStage.qualityScore}
-          />
-          <Delta
-            value={closingStage.qualityScore - closingStage.earlyQualityScore}
-            suffix={t('session:gameByGame.closingChange')}
-          />
-        </SplitRow>
-      )}
     </Card>
   );
 }
 
-GameByGameCard.propTypes = { insights: insightsPropType.isRequired };
+GameByGameCard.propTypes = {
+  record: recordPropType.isRequired,
+  insights: insightsPropType.isRequired,
+};

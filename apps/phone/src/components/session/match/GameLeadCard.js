@@ -38,7 +38,9 @@ export default function GameLeadCard({ sessionId, insights }) {
                 {t('session:gameShort', { gameIndex })}
               </AppText>
               <View style={styles.chart}>
-                <LeadChart game={game} scaleGames={insights.games} height={MIN_TOUCH_SIZE} />
+                {game.rallies.length > 0
+                  ? <LeadChart game={game} scaleGames={insights.games} height={MIN_TOUCH_SIZE} />
+                  : <AppText variant="caption" color="textMuted">{t('session:rallies.none')}</AppText>}
               </View>
               <AppText variant="figureSmall" align="right" style={scoreStyle}>{score}</AppText>
               <Icon name="chevron-forward" size={14} color="textMuted" />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, SectionHeading } from '../../../design-system/index.js';
 import { insightsPropType } from '../propTypes.js';
+import { formatClosingStage } from './formatClosingStage.js';
 import WinRateRow from './WinRateRow.js';
 
 function formatSwingRange({ minSwingCount, maxSwingCount }, t) {
@@ -11,20 +12,13 @@ function formatSwingRange({ minSwingCount, maxSwingCount }, t) {
 
 export default function RalliesWonCard({ insights }) {
   const { t } = useTranslation();
-  const {
-    service, rallyLengths, closingStage, closingStagePoints,
-  } = insights;
+  const { service, rallyLengths, closingStage } = insights;
   if (!service) return null;
   return (
     <Card title={t('session:ralliesWon.title')}>
       <WinRateRow label={t('session:ralliesWon.onServe')} counts={service.onServe} />
       <WinRateRow label={t('session:ralliesWon.onReturn')} counts={service.onReturn} />
-      {closingStage && (
-        <WinRateRow
-          label={t('session:ralliesWon.closingStage', { points: closingStagePoints })}
-          counts={closingStage}
-        />
-      )}
+      <WinRateRow label={formatClosingStage(closingStage, t)} counts={closingStage} />
       {rallyLengths && <SectionHeading>{t('session:ralliesWon.byLength')}</SectionHeading>}
       {rallyLengths?.map((group) => (
         <WinRateRow

@@ -1,23 +1,11 @@
 import { PLAYERS, SERVICE_BOXES } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  AppText, createThemedStyles, ListRow, RADII, SPACING,
-} from '../../../design-system/index.js';
+import { ListRow } from '../../../design-system/index.js';
 import { useIsNarrowWindow } from '../../../design-system/useIsNarrowWindow.js';
 import { formatPoints } from '../../../utils/formatSessions.js';
 import { swingsPropType } from '../propTypes.js';
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  score: {
-    minWidth: 60,
-    padding: SPACING.xs,
-    borderRadius: RADII.segment,
-    backgroundColor: colors.surfaceRaised,
-  },
-  wonScore: { backgroundColor: colors.accent },
-}));
+import ScoreBadge from './ScoreBadge.js';
 
 function formatOutcome({ alert, winner }, t) {
   if (!alert?.player) return t(`session:rallies.winner.${winner}`);
@@ -27,25 +15,18 @@ function formatOutcome({ alert, winner }, t) {
 
 export default function RallyRow({ rally }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isNarrowWindow = useIsNarrowWindow();
-  const isWon = rally.winner === 'me';
   const score = formatPoints(rally);
   const outcome = formatOutcome(rally, t);
   const service = [t(`session:rallies.server.${rally.server}`), t(`session:rallies.box.${rally.box}`)].join(', ');
   const length = rally.swings.length > 0 ? t('swingCount', { count: rally.swings.length }) : null;
-  // Left to wrap, length would fit beside some rows of a narrow window and under others.
+  // In a narrow window, automatic wrapping would put length beside some rows and under others.
   const isLengthBelow = isNarrowWindow && length !== null;
-  const scoreBadge = (
-    <View style={[styles.score, isWon && styles.wonScore]}>
-      <AppText variant="figureSmall" color={isWon ? 'onAccent' : 'text'} align="center">{score}</AppText>
-    </View>
-  );
   return (
     <ListRow
       accessible
       aria-label={[score, outcome, service, length].filter(Boolean).join(', ')}
-      leading={scoreBadge}
+      leading={<ScoreBadge score={score} isWon={rally.winner === 'me'} />}
       title={outcome}
       subtitle={isLengthBelow ? `${service}\n${length}` : service}
       value={isLengthBelow ? null : length}

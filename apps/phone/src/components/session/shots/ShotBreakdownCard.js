@@ -34,6 +34,7 @@ export default function ShotBreakdownCard({ session, swings }) {
           {t('session:shots.unclear', { count: unclearCount })}
         </AppText>
       )}
+      <AppText variant="caption" color="textMuted">{t('session:shots.estimate')}</AppText>
     </Card>
   );
 }

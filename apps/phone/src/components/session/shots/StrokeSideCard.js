@@ -20,7 +20,7 @@ export default function StrokeSideCard({ swings }) {
       <FigureTable
         columnLabels={STROKE_SIDES.map((strokeSide) => t(`terms:strokeSide.${strokeSide}`))}
         rows={[
-          createRow(t('session:figure.swings'), 'swingCount'),
+          createRow(t('session:figure.swings', { count: 2 }), 'swingCount'),
           createRow(t('quality'), 'qualityScore'),
           createRow(t('session:figure.speedInUnit', { unit: speedUnitLabel }), 'avgSpeed', formatSpeed),
           createRow(t('session:figure.consistency'), 'consistency'),

@@ -1,0 +1,23 @@
+import { STROKE_SIDES } from '@tinless/core';
+import PropTypes from 'prop-types';
+
+export const meanSwingPropType = PropTypes.shape({
+  swingCount: PropTypes.number.isRequired,
+  backswingDegrees: PropTypes.number.isRequired,
+  followThroughDegrees: PropTypes.number.isRequired,
+  peakSpeed: PropTypes.number.isRequired,
+});
+
+/** A result of createSwingPattern. */
+export const patternPropType = PropTypes.shape({
+  strokeSide: PropTypes.oneOf(STROKE_SIDES).isRequired,
+  isOverhead: PropTypes.bool.isRequired,
+  usualSwing: meanSwingPropType.isRequired,
+  finishZone: PropTypes.shape({ min: PropTypes.number, max: PropTypes.number }).isRequired,
+});
+
+/** A result of getMirroring. */
+export const mirroringPropType = PropTypes.shape({
+  scaleX: PropTypes.number.isRequired,
+  scaleY: PropTypes.number.isRequired,
+});

@@ -1,0 +1,48 @@
+import {
+  completeMatch, getStoppedGameIndex, hasPoints, isPossibleScore,
+} from '@tinless/core';
+import { useState } from 'react';
+
+/** Returns the stored score, as text by player, of every possible game from firstGameIndex on. */
+function listPointTexts({ session, games }, firstGameIndex) {
+  return Array.from({ length: session.matchFormat.bestOf }, (_, offset) => games[offset])
+    .slice(firstGameIndex - 1)
+    .map((game) => (game && hasPoints(game)
+      ? { me: String(game.myPoints), opp: String(game.oppPoints) }
+      : { me: '', opp: '' }));
+}
+
+const parseScore = ({ me, opp }) => ({ myPoints: Number(me), oppPoints: Number(opp) });
+
+/**
+ * Returns the state of the form that completes record. gameFields has one item for each game that
+ * the entered scores reach, and rows is what saving stores.
+ */
+export function useMatchCompletion(record) {
+  const { session } = record;
+  const firstGameIndex = getStoppedGameIndex(record);
+  const storedTexts = listPointTexts(record, firstGameIndex);
+  const [texts, setTexts] = useState(storedTexts);
+  const [retiredPlayer, setRetiredPlayer] = useState(session.retiredPlayer);
+  const gameScores = texts.map(parseScore);
+  const { rows, scoreState } = completeMatch(record, { gameScores, retiredPlayer });
+  const gameFields = texts
+    .map((pointTexts, offset) => ({
+      gameIndex: firstGameIndex + offset,
+      pointTexts,
+      isValid: isPossibleScore(gameScores[offset], session.matchFormat),
+      onChange: (newTexts) => setTexts(
+        texts.map((oldTexts, index) => (index === offset ? newTexts : oldTexts)),
+      ),
+    }))
+    .filter(({ gameIndex }) => gameIndex <= scoreState.games.length);
+  return {
+    gameFields,
+    retiredPlayer,
+    setRetiredPlayer,
+    rows,
+    scoreState,
+    isEdited: retiredPlayer !== session.retiredPlayer
+      || JSON.stringify(texts) !== JSON.stringify(storedTexts),
+  };
+}

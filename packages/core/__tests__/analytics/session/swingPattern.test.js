@@ -1,0 +1,65 @@
+import { describe, expect, it } from 'vitest';
+import { createSwing, createSwings } from '../../../../../test/factories/session.js';
+import { createSwingPattern, getTargetZone, groupByStroke } from '../../../src/index.js';
+
+const ZONE = getTargetZone({ measurement: 'followThroughDegrees', shotType: 'drive', skillLevel: 'advanced' });
+const OVERHEAD = { type: 'volley', contactElevationDegrees: 70 };
+
+const createPattern = (swings) => createSwingPattern(groupByStroke(swings)[0], 'advanced');
+const createFinishes = (angles) => (
+  angles.map((followThroughDegrees) => createSwing({ followThroughDegrees }))
+);
+
+describe('groupByStroke', () => {
+  it('orders shots and sides by swing count', () => {
+    const strokes = groupByStroke([...createSwings(1), ...createSwings(2, { strokeSide: 'backhand' })]);
+
+    expect(strokes.map((stroke) => stroke.strokeSide)).toEqual(['backhand', 'forehand']);
+  });
+
+  it('leaves out swings below 0.5 confidence', () => {
+    expect(groupByStroke(createSwings(3, { confidence: 0.4 }))).toEqual([]);
+  });
+});
+
+describe('createSwingPattern', () => {
+  it.each([
+    [[ZONE.min - 20, ZONE.min - 16], { kind: 'short', degrees: 18 }],
+    [[ZONE.min - 1, ZONE.min, ZONE.min], { kind: 'inside', degrees: 0 }],
+    [[ZONE.max], { kind: 'inside', degrees: 0 }],
+    [[ZONE.max + 12], { kind: 'long', degrees: 12 }],
+  ])('classifies the mean of the follow-throughs %j as %j', (angles, usualFinish) => {
+    expect(createPattern(createFinishes(angles)).usualFinish).toEqual(usualFinish);
+  });
+
+  it('counts every finish against the zone', () => {
+    const swings = createFinishes([...Array(30).fill(ZONE.min - 1), ZONE.min, ZONE.max + 1]);
+
+    expect(createPattern(swings).finishCounts).toEqual({ short: 30, inside: 1, long: 1 });
+  });
+
+  it('samples at most 16 swings', () => {
+    expect(createPattern(createSwings(5000)).sampleSwings).toHaveLength(16);
+  });
+
+  it('averages the highest-scoring quarter into bestSwing', () => {
+    const swings = [...createSwings(6), ...createSwings(2, { score: 95, backswingDegrees: 130 })];
+
+    expect(createPattern(swings).bestSwing).toMatchObject({ swingCount: 2, backswingDegrees: 130 });
+  });
+
+  it('has no bestSwing below eight swings', () => {
+    expect(createPattern(createSwings(7)).bestSwing).toBeNull();
+  });
+
+  it.each([[3, true], [1, false]])('with %i overhead and 2 low volleys has isOverhead %s', (count, isOverhead) => {
+    const swings = [...createSwings(count, OVERHEAD), ...createSwings(2, { type: 'volley' })];
+
+    expect(createPattern(swings))
+      .toMatchObject({ isOverhead, omittedSwingCount: Math.min(count, 2) });
+  });
+
+  it('is null when no swing has a follow-through', () => {
+    expect(createPattern(createFinishes([null]))).toBeNull();
+  });
+});

@@ -1,0 +1,92 @@
+import { mean } from 'simple-statistics';
+import { SHOT_TYPES, STROKE_SIDES } from '../../constants.js';
+import { isConfidentSwing } from '../../grades.js';
+import { getTargetZone, isOverheadSwing } from '../../motion/index.js';
+import { sampleEvenly } from './sampling.js';
+
+/** The measurements that the swing picture shows. */
+export const PATTERN_MEASUREMENTS = ['backswingDegrees', 'peakSpeed', 'followThroughDegrees'];
+
+export const FINISH_KINDS = ['short', 'inside', 'long'];
+
+const MAX_FOLLOW_THROUGH_DEGREES = 180;
+const MAX_SAMPLE_SWING_COUNT = 16;
+const BEST_SWING_SHARE = 0.25;
+const MIN_BEST_SWING_COUNT = 2;
+
+/** Returns `{ shotType, strokeSide, swings }` for the confident swings, most played first. */
+export function groupByStroke(swings) {
+  const confidentSwings = swings.filter(isConfidentSwing);
+  return SHOT_TYPES
+    .flatMap((shotType) => STROKE_SIDES.map((strokeSide) => ({
+      shotType,
+      strokeSide,
+      swings: confidentSwings
+        .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide),
+    })))
+    .filter((stroke) => stroke.swings.length > 0)
+    .sort((first, second) => second.swings.length - first.swings.length);
+}
+
+function getMeanSwing(swings) {
+  const means = PATTERN_MEASUREMENTS
+    .map((measurement) => [measurement, mean(swings.map((swing) => swing[measurement]))]);
+  return { swingCount: swings.length, ...Object.fromEntries(means) };
+}
+
+function getBestSwing(swings) {
+  const bestCount = Math.floor(swings.length * BEST_SWING_SHARE);
+  if (bestCount < MIN_BEST_SWING_COUNT) return null;
+  const rankedSwings = [...swings].sort((first, second) => second.score - first.score);
+  return getMeanSwing(rankedSwings.slice(0, bestCount));
+}
+
+/** Returns one of FINISH_KINDS, and the distance from the displayed follow-through to the zone. */
+function classifyFinish({ followThroughDegrees }, { min, max }) {
+  const degrees = Math.round(followThroughDegrees);
+  if (degrees < min) return { kind: 'short', degrees: min - degrees };
+  return degrees > max ? { kind: 'long', degrees: degrees - max } : { kind: 'inside', degrees: 0 };
+}
+
+/**
+ * Returns what the swing picture draws for one of groupByStroke, or null when no swing has every
+ * one of PATTERN_MEASUREMENTS. Overhead swings have their own arc and zone, so the pattern covers
+ * either them or the lower swings, whichever are more.
+ */
+export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings }, skillLevel) {
+  const measuredSwings = strokeSwings
+    .filter((swing) => PATTERN_MEASUREMENTS.every((field) => Number.isFinite(swing[field])));
+  if (measuredSwings.length === 0) return null;
+  const isOverhead = measuredSwings.filter(isOverheadSwing).length > measuredSwings.length / 2;
+  const swings = measuredSwings.filter((swing) => isOverheadSwing(swing) === isOverhead);
+  const { min, max } = getTargetZone({
+    measurement: 'followThroughDegrees', shotType, skillLevel, isOverhead,
+  });
+  const finishZone = { min: min ?? 0, max: max ?? MAX_FOLLOW_THROUGH_DEGREES };
+  const getFinishKind = (swing) => classifyFinish(swing, finishZone).kind;
+  const countFinishes = (kind) => swings.filter((swing) => getFinishKind(swing) === kind).length;
+  const usualSwing = getMeanSwing(swings);
+  return {
+    shotType,
+    strokeSide,
+    isOverhead,
+    finishZone,
+    usualSwing,
+    usualFinish: classifyFinish(usualSwing, finishZone),
+    bestSwing: getBestSwing(swings),
+    finishCounts: Object.fromEntries(FINISH_KINDS.map((kind) => [kind, countFinishes(kind)])),
+    sampleSwings: sampleEvenly(swings, MAX_SAMPLE_SWING_COUNT)
+      .map((swing) => ({ ...swing, finishKind: getFinishKind(swing) })),
+    omittedSwingCount: strokeSwings.length - swings.length,
+  };
+}
+
+/**
+ * Returns the mean swing of period, 'earlier' or 'later', from the assessChanges result for each of
+ * PATTERN_MEASUREMENTS. Returns null when the period lacks one of them.
+ */
+export function getPeriodSwing(changes, period) {
+  if (changes.some((change) => change[period].mean === null)) return null;
+  const means = changes.map((change) => [change.measurement, change[period].mean]);
+  return { swingCount: changes[0][period].swingCount, ...Object.fromEntries(means) };
+}
