@@ -3,10 +3,11 @@ import { combineWatchLinks } from '../../test/watchLink.fake.js';
 import { createPhoneEdits } from './phoneEdits.js';
 import { listSessionViolations } from './sessionInvariants.js';
 import { createSimulatedPhone } from './simulatedPhone.js';
-import { createSimulatedWatch, START_EPOCH_MS } from './simulatedWatch.js';
+import { createSimulatedWatch } from './simulatedWatch.js';
 import { createSteps, OPTIONAL_STEP_GROUPS } from './steps.js';
 import { listStyleViolations } from './styleInvariants.js';
 
+const START_EPOCH_MS = Date.parse('2027-01-06T18:30:00Z');
 const STEP_COUNT = 150;
 
 /** A sync request, the files that it recovers, an upload and the snapshot that includes it. */
@@ -31,8 +32,13 @@ async function createSimulation(chance, shiftPhoneClock) {
   };
   const addWatch = () => watches.push(createSimulatedWatch({ chance, sessionRecords }));
 
-  function replaceWatch(watch) {
-    watch.eraseWatch();
+  /** The sessions that the phone does not hold yet are lost with the watch. */
+  async function replaceWatch(watch) {
+    const storedIds = (await phone.listSessions()).map(({ id }) => id);
+    [...watch.ownRecords]
+      .filter(({ id }) => !storedIds.includes(id))
+      .forEach((record) => Object.assign(record, { mayBeAbsent: true }));
+    watch.host.killApp();
     replacedWatches.push(...watches.splice(watches.indexOf(watch), 1));
     addWatch();
   }

@@ -1,87 +1,99 @@
 import { listControls } from '@tinless/watch-state';
 import { generateRecording } from '../../dev/syntheticRecordings/index.js';
 import { createFakeWatchHost, createFixedClock } from '../../dev/watchHost.fake.js';
+import { createEffectObserver } from './effectObserver.js';
+import { createFaultyLink } from './faultyLink.js';
 
-export const START_EPOCH_MS = Date.parse('2027-01-06T18:30:00Z');
-const JOURNAL_NAME_PATTERN = /^journal-(.+)\.jsonl$/;
 const WRITE_EFFECT_TYPES = ['writeFile', 'appendFile'];
-const SWING_SAMPLES = generateRecording({ seed: 1, shots: [{ type: 'drive', strokeSide: 'forehand' }] }).samples;
+
+/** Drives of different speeds, so that a baseline's speed sum identifies its sessions. */
+const SWING_RECORDINGS = [0.8, 0.87, 0.93, 1, 1.06, 1.14].map((speedFactor, seed) => (
+  generateRecording({ seed, shots: [{ type: 'drive', strokeSide: 'forehand', speedFactor }] })
+));
 
 /** Longer than the watch's debounce, so that every tap counts. */
 const TAP_INTERVAL_MS = 1000;
 
-/** Any other action has a weight of 1. */
+/** Keyed by an action or its name. Any other action has a weight of 1. */
 const WEIGHT_BY_ACTION = {
-  'openScreen:matchSetup': 6,
-  'openScreen:player': 2,
-  startMatch: 60,
-  'awardPoint:me': 3,
-  'awardPoint:opp': 3,
-  endSession: 2,
-  resumeSession: 4,
-  saveSession: 10,
+  'openScreen:matchSetup': 8,
+  'openScreen:player': 3,
+  startMatch: 20,
+  awardPoint: 3,
+  pauseSession: 3,
+  openSetScore: 2,
+  applyScore: 4,
+  applyFormat: 4,
+  endSession: 3,
+  resumeSession: 2,
+  saveSession: 8,
 };
+
+const POINT_KIND_BY_ACTION_NAME = { awardPoint: 'rally', applyScore: 'setScore', applyFormat: 'format' };
 
 /**
  * Returns the real wrist app on a stand-in host, with a player who taps random controls.
- * sessionRecords holds what that player did and was told, without reading the watch's files.
+ * sessionRecords receives what that player did and was shown, without reading the watch's files.
  */
-export function createSimulatedWatch({ chance, watchEndpoint }) {
-  const sessionRecords = new Map();
-  let playedRecord = null;
-  let journaledRecord = null;
-  let isDiscarding = false;
+export function createSimulatedWatch({ chance, sessionRecords }) {
+  const link = createFaultyLink(chance);
+  const observer = createEffectObserver(sessionRecords);
   let isTearPending = false;
   let remainingWriteCount = Infinity;
   let host = null;
 
-  function getRecord(sessionId) {
-    if (!sessionRecords.has(sessionId)) {
-      sessionRecords.set(sessionId, { points: [], isSaved: false, isDiscarded: false });
-    }
-    return sessionRecords.get(sessionId);
-  }
-
-  function observeEffect(effect) {
-    const [, journalSessionId] = JOURNAL_NAME_PATTERN.exec(effect.name) ?? [];
+  function handleEffect(effect) {
     if (WRITE_EFFECT_TYPES.includes(effect.type)) {
       host.setStorageFull(remainingWriteCount <= 0);
       remainingWriteCount -= 1;
     }
-    if (effect.type === 'startWorkout') playedRecord = getRecord(effect.sessionId);
-    if (effect.type === 'appendFile') {
-      journaledRecord = getRecord(journalSessionId);
-      isTearPending = false;
-    }
-    if (effect.haptic === 'saved') journaledRecord.isSaved = true;
-    if (isDiscarding && journalSessionId) getRecord(journalSessionId).isDiscarded = true;
+    if (effect.type === 'appendFile') isTearPending = false;
+    observer.observeEffect(effect);
   }
 
   host = createFakeWatchHost({
-    clock: createFixedClock(START_EPOCH_MS),
+    clock: createFixedClock(Date.now()),
     platform: chance.pickone(['wearOs', 'watchOs']),
     createUuid: () => chance.guid({ version: 4 }),
-    onEffect: observeEffect,
-    watchEndpoint,
+    onEffect: handleEffect,
+    watchEndpoint: link.watchEndpoint,
   });
 
+  const getViewModel = () => host.getRuntime()?.getViewModel();
+
   function listActions() {
-    const viewModel = host.getRuntime()?.getViewModel();
-    return viewModel ? listControls(viewModel).map(({ action }) => action).filter(Boolean) : [];
+    const controls = host.getRuntime() ? listControls(getViewModel()) : [];
+    return controls.map(({ action }) => action).filter(Boolean);
   }
 
-  /** A point counts as checkpointed when storage was sound and the app outlived its effects. */
+  function recordAction(record, action, isCheckpointed) {
+    const [name, winner] = action.split(':');
+    const kind = POINT_KIND_BY_ACTION_NAME[name];
+    if (kind) record.entries.push({ kind, winner: kind === 'rally' ? winner : null, isCheckpointed });
+    if (kind || name === 'undoPoint') {
+      const shownPoints = getViewModel()?.layout === 'score' && getViewModel().tiles.map((tile) => Number(tile.value));
+      const isScoreCertain = record.isScoreCertain && isCheckpointed;
+      Object.assign(record, { shownPoints, isScoreCertain });
+    }
+    if (name === 'discardSession') Object.assign(record, { isDiscarded: isCheckpointed, mayBeAbsent: true });
+  }
+
+  /** An entry is checkpointed when no storage fault was pending and the app did not crash. */
   async function tapAction(action) {
     const runtime = host.getRuntime();
-    const [actionName, winner] = action.split(':');
-    const isStorageSound = remainingWriteCount > 0 && !isTearPending;
-    isDiscarding = actionName === 'discardSession';
-    runtime.sendTap(action);
-    await runtime.waitUntilIdle();
-    isDiscarding = false;
-    if (actionName === 'awardPoint') {
-      const isCheckpointed = isStorageSound && host.getRuntime() !== null;
-      playedRecord.points.push({ winner, isCheckpointed });
+    const hasStorageFault = remainingWriteCount <= 0 || isTearPending;
+    const record = await observer.findJournaledRecord(() => {
+      runtime.sendTap(action);
+      return runtime.waitUntilIdle();
+    });
+    if (record) recordAction(record, action, !hasStorageFault && host.getRuntime() !== null);
+  }
+
+  /** Taps each of actions that is on screen at its turn. */
+  async function tapAvailableActions(...actions) {
+    for (const action of actions) {
+      host.skipTime(TAP_INTERVAL_MS);
+      if (listActions().includes(action)) await tapAction(action);
     }
   }
 
@@ -90,30 +102,51 @@ export function createSimulatedWatch({ chance, watchEndpoint }) {
     await host.advanceTime(TAP_INTERVAL_MS);
     const actions = listActions();
     if (actions.length === 0) return;
-    const weights = actions.map((action) => WEIGHT_BY_ACTION[action] ?? 1);
-    await tapAction(chance.weighted(actions, weights));
+    const getWeight = (action) => WEIGHT_BY_ACTION[action] ?? WEIGHT_BY_ACTION[action.split(':')[0]] ?? 1;
+    await tapAction(chance.weighted(actions, actions.map(getWeight)));
   }
 
-  /** Restarts the app and saves every session that it offers to resume. */
-  async function saveInterruptedSessions() {
+  function playSwing() {
+    return host.advanceTime(host.playRecording(chance.pickone(SWING_RECORDINGS).samples));
+  }
+
+  /** Saves a practice or a drill of one swing, if the watch is on its home screen. */
+  async function playPractice() {
+    await tapAvailableActions(...chance.pickone([['startPractice'], ['openScreen:drill', 'startDrill:forehand']]));
+    await playSwing();
+    await tapAvailableActions('endSession', 'saveSession');
+  }
+
+  /** A null fraction cancels a tear that has not happened yet. */
+  function tearNextAppend(fraction) {
+    isTearPending = fraction !== null;
+    host.tearNextAppend(fraction);
+  }
+
+  /** Ends every fault, restarts the app and saves each session that it offers to resume. */
+  async function recoverWithoutFaults() {
+    host.killApp();
+    host.setDeleteFailing(false);
+    remainingWriteCount = Infinity;
+    tearNextAppend(null);
+    link.setReachable(true);
     await host.launchApp();
-    for (let count = 0; count < sessionRecords.size && listActions().includes('saveSession'); count += 1) {
-      host.skipTime(TAP_INTERVAL_MS);
-      await tapAction('saveSession');
-    }
+    await tapAvailableActions(...Array(observer.ownRecords.size).fill('saveSession'));
   }
 
   return {
     host,
-    sessionRecords,
+    link,
+    ownRecords: observer.ownRecords,
     tapRandomControl,
-    saveInterruptedSessions,
-    playSwing: () => host.advanceTime(host.playRecording(SWING_SAMPLES)),
+    playSwing,
+    playPractice,
+    tearNextAppend,
+    recoverWithoutFaults,
     fillStorageAfterWrites(writeCount) { remainingWriteCount = writeCount; },
-    /** A null fraction cancels a tear that has not happened yet. */
-    tearNextAppend(fraction) {
-      isTearPending = fraction !== null;
-      host.tearNextAppend(fraction);
+    async launchWithFailedRead() {
+      if (host.files.size > 0) host.failNextRead(chance.pickone([...host.files.keys()]));
+      await host.launchApp();
     },
   };
 }

@@ -2,11 +2,11 @@ import { encodeAckMessage } from '@tinless/core';
 import pLimit from 'p-limit';
 
 /**
- * Returns the watch's end of the Wear OS Data Layer. nativeLink is the TinlessPhoneLink module, and
+ * Returns the watch's end of the Wear OS Data Layer. TinlessPhoneLink is the native module, and
  * emitEvent receives the phoneMessage, link and transferFinished events.
  */
 export function createDataLayerLink({
-  nativeLink, listFileNames, readFile, emitEvent, logError,
+  TinlessPhoneLink, listFileNames, readFile, emitEvent, logError,
 }) {
   const runInOrder = pLimit(1);
   let isMessageReadQueued = false;
@@ -21,11 +21,11 @@ export function createDataLayerLink({
   /** All of a phone's watches share the Data Layer, so another's acknowledgement is not deleted. */
   async function reportAcks() {
     const fileNames = new Set(await listFileNames());
-    const sessionIds = (await nativeLink.listAcks())
+    const sessionIds = (await TinlessPhoneLink.listAcks())
       .filter((sessionId) => fileNames.has(`outbox-${sessionId}.json`));
     if (sessionIds.length === 0) return;
     emitMessage(encodeAckMessage(sessionIds));
-    for (const sessionId of sessionIds) await nativeLink.deleteAck(sessionId);
+    for (const sessionId of sessionIds) await TinlessPhoneLink.deleteAck(sessionId);
   }
 
   /** Calls made before a read has started share that read. */
@@ -36,13 +36,13 @@ export function createDataLayerLink({
       isMessageReadQueued = false;
       return reportAcks();
     });
-    enqueueTask('link.readStyles', async () => (await nativeLink.readNewStyles()).forEach(emitMessage));
-    enqueueTask('link.readSettings', async () => (await nativeLink.readSettings()).forEach(emitMessage));
+    enqueueTask('link.readStyles', async () => (await TinlessPhoneLink.readNewStyles()).forEach(emitMessage));
+    enqueueTask('link.readSettings', async () => (await TinlessPhoneLink.readSettings()).forEach(emitMessage));
   }
 
   function reportReachability() {
     enqueueTask('link.readReachability', async () => {
-      emitEvent({ type: 'link', isReachable: await nativeLink.isPhoneReachable() });
+      emitEvent({ type: 'link', isReachable: await TinlessPhoneLink.isPhoneReachable() });
     });
   }
 
@@ -50,8 +50,8 @@ export function createDataLayerLink({
   async function putSession({ name, sessionId }) {
     let isDelivered = false;
     try {
-      if (!await nativeLink.isSessionQueued(sessionId)) {
-        await nativeLink.sendSession(sessionId, await readFile({ name }));
+      if (!await TinlessPhoneLink.isSessionQueued(sessionId)) {
+        await TinlessPhoneLink.sendSession(sessionId, await readFile({ name }));
       }
       isDelivered = true;
     } finally {

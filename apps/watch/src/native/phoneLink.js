@@ -8,7 +8,7 @@ const { TinlessFiles, TinlessPhoneLink } = NativeModules;
 const listeners = new Set();
 
 const link = createDataLayerLink({
-  nativeLink: TinlessPhoneLink,
+  TinlessPhoneLink,
   listFileNames: () => TinlessFiles.listNames(),
   emitEvent: (event) => listeners.forEach((listener) => listener(event)),
   readFile,

@@ -86,8 +86,6 @@ export function createOutbox(files, { effects, clock }) {
     addSession,
     addReport,
     removeFiles,
-    removeSessions: removeFiles,
-    sendDueSessions: transferQueue.sendDueFiles,
     sendDueFiles: transferQueue.sendDueFiles,
     recordTransferResult: transferQueue.recordResult,
     requestResend: transferQueue.requestResend,
