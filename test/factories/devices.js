@@ -31,7 +31,7 @@ async function launchPairedWatch(hostOptions) {
       return saveSwings(swingCount);
     },
     async saveDrill(shotType, swingCount) {
-      await watch.tapControls('openScreen:drill', `startPractice:${shotType}`);
+      await watch.tapControls('openScreen:drill', `selectDrillShot:${shotType}`, 'startDrill:forehand');
       return saveSwings(swingCount, { type: shotType });
     },
   };

@@ -1,4 +1,4 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
+import { createMatchFromRows, getMatchState, OWNER_PROFILE_ID } from '@tinless/core';
 import { getSessionRecord } from '../../apps/phone/src/database/sessionRecords.js';
 
 function isSubsequence(entries, ofEntries) {
@@ -23,6 +23,12 @@ function countWorkouts({ watches, replacedWatches, phone }, sessionId) {
   return countIn(watchWorkouts.map((workout) => workout.sessionId)) + phoneWriteCount - repeatCount;
 }
 
+function hasShownScore(stored, { isScoreCertain, shownPoints }) {
+  if (!isScoreCertain || !shownPoints) return true;
+  const { myPoints, oppPoints } = getMatchState(createMatchFromRows(stored)).games.at(-1);
+  return myPoints === shownPoints[0] && oppPoints === shownPoints[1];
+}
+
 async function findSessionViolation(simulation, expected) {
   const stored = await getSessionRecord(simulation.phone.getDatabase(), expected.id);
   const checkpointedEntries = expected.entries.filter((entry) => entry.isCheckpointed);
@@ -39,6 +45,7 @@ async function findSessionViolation(simulation, expected) {
 
   if (!isSubsequence(checkpointedEntries, stored.points)) return 'a checkpointed entry was lost';
   if (!isSubsequence(stored.points, expected.entries)) return 'it has an entry that no tap made';
+  if (!hasShownScore(stored, expected)) return 'its score is not the last one shown';
   if (stored.session.profileId === OWNER_PROFILE_ID) {
     return stored.session.healthState === 'pending' && 'its workout was never written';
   }

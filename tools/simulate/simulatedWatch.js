@@ -1,8 +1,8 @@
 import { listControls } from '@tinless/watch-state';
 import { generateRecording } from '../../dev/syntheticRecordings/index.js';
 import { createFakeWatchHost, createFixedClock } from '../../dev/watchHost.fake.js';
-import { createEffectObserver } from './effectObserver.js';
 import { createFaultyLink } from './faultyLink.js';
+import { createSessionObserver } from './sessionObserver.js';
 
 const WRITE_EFFECT_TYPES = ['writeFile', 'appendFile'];
 
@@ -29,22 +29,23 @@ const WEIGHT_BY_ACTION = {
   saveSession: 8,
 };
 
-const POINT_KIND_BY_ACTION_NAME = { awardPoint: 'rally', applyScore: 'setScore', applyFormat: 'format' };
+function getWeight({ action }) {
+  return WEIGHT_BY_ACTION[action] ?? WEIGHT_BY_ACTION[action.split(':')[0]] ?? 1;
+}
 
-/**
- * Returns the real wrist app on a stand-in host, with a player who taps random controls.
- * sessionRecords receives what that player did and was shown, without reading the watch's files.
- */
+/** Returns the real wrist app on a stand-in host, with a player who taps random controls. */
 export function createSimulatedWatch({ chance, sessionRecords }) {
   const link = createFaultyLink(chance);
-  const observer = createEffectObserver(sessionRecords);
+  const observer = createSessionObserver(sessionRecords);
   let isTearPending = false;
   let remainingWriteCount = Infinity;
+  let refusedWriteCount = 0;
   let host = null;
 
   function handleEffect(effect) {
     if (WRITE_EFFECT_TYPES.includes(effect.type)) {
       host.setStorageFull(remainingWriteCount <= 0);
+      if (remainingWriteCount <= 0) refusedWriteCount += 1;
       remainingWriteCount -= 1;
     }
     if (effect.type === 'appendFile') isTearPending = false;
@@ -61,49 +62,36 @@ export function createSimulatedWatch({ chance, sessionRecords }) {
 
   const getViewModel = () => host.getRuntime()?.getViewModel();
 
-  function listActions() {
-    const controls = host.getRuntime() ? listControls(getViewModel()) : [];
-    return controls.map(({ action }) => action).filter(Boolean);
+  function listEnabledControls() {
+    return host.getRuntime() ? listControls(getViewModel()).filter(({ action }) => action) : [];
   }
 
-  function recordAction(record, action, isCheckpointed) {
-    const [name, winner] = action.split(':');
-    const kind = POINT_KIND_BY_ACTION_NAME[name];
-    if (kind) record.entries.push({ kind, winner: kind === 'rally' ? winner : null, isCheckpointed });
-    if (kind || name === 'undoPoint') {
-      const shownPoints = getViewModel()?.layout === 'score' && getViewModel().tiles.map((tile) => Number(tile.value));
-      const isScoreCertain = record.isScoreCertain && isCheckpointed;
-      Object.assign(record, { shownPoints, isScoreCertain });
-    }
-    if (name === 'discardSession') Object.assign(record, { isDiscarded: isCheckpointed, mayBeAbsent: true });
-  }
-
-  /** An entry is checkpointed when no storage fault was pending and the app did not crash. */
-  async function tapAction(action) {
+  async function tapControl(control) {
     const runtime = host.getRuntime();
-    const hasStorageFault = remainingWriteCount <= 0 || isTearPending;
-    const record = await observer.findJournaledRecord(() => {
-      runtime.sendTap(action);
-      return runtime.waitUntilIdle();
-    });
-    if (record) recordAction(record, action, !hasStorageFault && host.getRuntime() !== null);
+    const previousRefusedWriteCount = refusedWriteCount;
+    const willTear = isTearPending;
+    observer.observeTapStart(control);
+    runtime.sendTap(control.action);
+    await runtime.waitUntilIdle();
+    const hadFault = willTear || refusedWriteCount > previousRefusedWriteCount;
+    const viewModel = getViewModel();
+    observer.observeTapEnd(control, { isCheckpointed: !hadFault && Boolean(viewModel), viewModel });
   }
 
   /** Taps each of actions that is on screen at its turn. */
   async function tapAvailableActions(...actions) {
     for (const action of actions) {
       host.skipTime(TAP_INTERVAL_MS);
-      if (listActions().includes(action)) await tapAction(action);
+      const control = listEnabledControls().find((candidate) => candidate.action === action);
+      if (control) await tapControl(control);
     }
   }
 
   async function tapRandomControl() {
     if (!host.getRuntime()) await host.launchApp();
     await host.advanceTime(TAP_INTERVAL_MS);
-    const actions = listActions();
-    if (actions.length === 0) return;
-    const getWeight = (action) => WEIGHT_BY_ACTION[action] ?? WEIGHT_BY_ACTION[action.split(':')[0]] ?? 1;
-    await tapAction(chance.weighted(actions, actions.map(getWeight)));
+    const controls = listEnabledControls();
+    if (controls.length > 0) await tapControl(chance.weighted(controls, controls.map(getWeight)));
   }
 
   function playSwing() {

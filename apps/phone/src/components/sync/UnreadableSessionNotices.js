@@ -1,1 +1,0 @@
-export { default } from './SyncNotices.js'; // eslint-disable-line no-restricted-exports
