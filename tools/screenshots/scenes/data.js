@@ -52,12 +52,12 @@ export default [
     await preview.captureScreen('data-restore-confirmation');
     await preview.selectSetting('database', 'slow');
     await preview.confirmDialog('Restore');
-    await preview.phone.getByText(/^([5-9]|\d\d)%/).waitFor();
+    await preview.phone.getByText(/^\d\d%/).waitFor();
     await preview.captureScreen('data-restore-progress');
     await preview.selectSetting('database', 'working');
     await preview.captureNotice('data-restored');
 
-    await preview.pickFile('Restore from a backup', backupText.replace('"score":75', '"score":'));
+    await preview.pickFile('Restore from a backup', backupText.replace('"score":[75', '"score":[76'));
     await preview.confirmDialog('Restore');
     await preview.captureNotice('data-restored-partly');
   }),
@@ -67,6 +67,17 @@ export default [
   }, async (preview) => {
     await preview.pickFile('Add a player’s session', await createSessionFileBytes(await createCoachDatabase(), 'match'));
     await preview.captureScreen('data-shared-session');
+  }),
+
+  createScene('data-player-backup', {
+    prepareDatabase: (database) => createProfile(database, STUDENT), sessions: [{}],
+  }, async (preview) => {
+    await preview.pickFile('Restore from a backup', await createBackupBytes(await createCoachDatabase()));
+    await preview.captureScreen('data-backup-question');
+    await preview.pressButton(/^A new player/);
+    await preview.phone.getByLabel('Player’s name').fill('me');
+    await preview.pressButton('Add player');
+    await preview.captureScreen('data-backup-new-player');
   }),
 
   {

@@ -3,7 +3,7 @@ import { openDatabase } from '../../src/native/database.js';
 
 let executedSql;
 
-/** Answers the library's JavaScript as its native modules do. The statement FAIL fails. */
+/** Stubs the library's native module. The statement 'FAIL' returns an error result. */
 beforeEach(() => {
   executedSql = [];
   NativeModules.SQLite = {

@@ -14,6 +14,12 @@ it.each([['ios', 'card.png'], ['android', 'card']])('names the file for %s "%s"'
   expect(Share.open.mock.lastCall).toMatchObject([{ filename }]);
 });
 
+it('shares companionUris together with uri', async () => {
+  await shareSheet.shareFile({ ...FILE, uri: 'file:///a.db', companionUris: ['file:///a.db-wal'] });
+
+  expect(Share.open.mock.lastCall).toMatchObject([{ urls: ['file:///a.db', 'file:///a.db-wal'] }]);
+});
+
 it('reports a dismissed sheet as cancelled', async () => {
   Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
 

@@ -12,8 +12,8 @@ export function useAchievements(profileId) {
 }
 
 /**
- * Returns the codes among unlocked that the focused screen is the first to show. They are stored
- * as seen at once, and stay in newCodes until clearNewCodes is called or the screen loses focus.
+ * Returns newCodes, the codes in unlocked that had isNew while the screen was focused. They are
+ * marked seen at once, and stay in newCodes until clearNewCodes is called or focus is lost.
  */
 export function useNewAchievementCodes(profileId, unlocked) {
   const [newCodes, setNewCodes] = useState([]);

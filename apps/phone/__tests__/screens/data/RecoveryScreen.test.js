@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeFiles } from '../../../../../dev/files.fake.js';
 import { createTestDatabase, importTestSession, openTestDatabase } from '../../../../../test/factories/database.js';
@@ -33,6 +34,27 @@ describe('RecoveryScreen', () => {
     expect(await screen.findByText('Won 3–0')).toBeOnTheScreen();
   });
 
+  it('logs the cause', async () => {
+    const { services } = await renderApp({ services: { openDatabase: openCorruptDatabase } });
+
+    await screen.findByText('Your history won’t open');
+    expect(JSON.stringify(await services.readErrorLog())).toMatch(/database\.connect.*not a database/);
+  });
+
+  it('checkpoints a database that opens before copying it', async () => {
+    const database = await createTestDatabase();
+    await database.executeSql('PRAGMA user_version = 999');
+    const executeSql = jest.spyOn(database, 'executeSql');
+    const files = createFakeFiles({ readDatabaseBytes: async () => executeSql.mock.lastCall[0] });
+    const { user } = await renderApp({ database, services: { files } });
+
+    await user.press(await screen.findByText('Save a copy of your data'));
+
+    await waitFor(() => expect(files.listExportUris()).toHaveLength(1));
+    const lastSqlBeforeCopy = files.readExportBytes(files.listExportUris()[0]).toString();
+    expect(lastSqlBeforeCopy).toBe('PRAGMA wal_checkpoint(TRUNCATE)');
+  });
+
   it('shares a copy of the database file', async () => {
     const files = createFakeFiles({ readDatabaseBytes: async () => CORRUPT_BYTES });
     const { user, services } = await renderApp({
@@ -44,5 +66,18 @@ describe('RecoveryScreen', () => {
     const { sharedFiles } = services.shareSheet;
     await waitFor(() => expect(sharedFiles).toHaveLength(1));
     expect([...files.readExportBytes(sharedFiles[0].uri)]).toEqual([...CORRUPT_BYTES]);
+  });
+});
+
+describe('DatabaseUpgradeScreen', () => {
+  it('is shown while released sessions are converted', async () => {
+    const database = await openTestDatabase(readFileSync('test/fixtures/database-v2.sqlite'));
+    const executeSql = (sql, parameters) => (
+      sql.includes('releasedSwings') ? new Promise(() => {}) : database.executeSql(sql, parameters)
+    );
+
+    await renderApp({ database: { ...database, executeSql } });
+
+    expect(await screen.findByRole('progressbar', { name: 'Updating your history' })).toBeOnTheScreen();
   });
 });

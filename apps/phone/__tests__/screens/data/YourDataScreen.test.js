@@ -19,28 +19,28 @@ function createPickingFiles(bytes) {
   return createFakeFiles({ chooseFile: () => ({ bytes }) });
 }
 
-async function restoreCoachBackup({ settings, database } = {}) {
+async function restoreCoachBackup({ settings, ...options } = {}) {
   const files = createPickingFiles(await createBackupBytes(await createCoachDatabase(), settings));
-  return pressOnScreen('Restore from a backup', { database, services: { files } });
+  return pressOnScreen('Restore from a backup', { ...options, services: { files } });
 }
 
 /** Starts a restore whose first write waits until resumeWrite() is called. */
-async function startBlockedRestore() {
+async function startBlockedRestore(options) {
   const database = await createTestDatabase();
   let resumeWrite;
   const blockedWrite = new Promise((resolve) => { resumeWrite = resolve; });
   jest.spyOn(database, 'sqlBatch').mockReturnValueOnce(blockedWrite);
-  const result = await restoreCoachBackup({ database });
+  const result = await restoreCoachBackup({ ...options, database });
   await screen.findByRole('progressbar', { name: 'Restoring' });
   return { ...result, resumeWrite };
 }
 
 describe('backing up', () => {
-  it('shares a backup and shows its date', async () => {
+  it('saves a backup and shows its date', async () => {
     const { services } = await pressOnScreen('Back up now', { sessions: [{}] });
 
     expect(await screen.findByText(/^Last backup \d/)).toBeOnTheScreen();
-    expect(services.shareSheet.sharedFiles[0].fileName).toMatch(/^tinless-backup-.*\.jsonl$/);
+    expect(services.files.savedFiles[0].fileName).toMatch(/^tinless-backup-.*\.jsonl$/);
   });
 
   it('counts a session that was played before the last backup but arrived after it', async () => {
@@ -53,12 +53,12 @@ describe('backing up', () => {
     expect(await screen.findByText(/1 session since$/)).toBeOnTheScreen();
   });
 
-  it('does not count a backup whose share sheet was cancelled', async () => {
-    const shareSheet = { shareFile: jest.fn().mockResolvedValue('cancelled') };
+  it('does not count a backup whose save dialog was cancelled', async () => {
+    const files = { ...createFakeFiles(), saveFile: jest.fn().mockResolvedValue(false) };
 
-    await pressOnScreen('Back up now', { services: { shareSheet } });
+    await pressOnScreen('Back up now', { services: { files } });
 
-    await waitFor(() => expect(shareSheet.shareFile).toHaveBeenCalled());
+    await waitFor(() => expect(files.saveFile).toHaveBeenCalled());
     await waitFor(() => expect(screen.getByRole('button', { name: 'Back up now' })).toBeEnabled());
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
@@ -71,6 +71,15 @@ describe('backing up', () => {
     expect(await screen.findByText('The backup wasn’t saved')).toBeOnTheScreen();
   });
 
+  it('logs the cause of a failure', async () => {
+    const files = { ...createFakeFiles(), createExportFile: () => Promise.reject(new Error('ENOSPC')) };
+
+    const { services } = await pressOnScreen('Back up now', { services: { files } });
+
+    await screen.findByText('The backup wasn’t saved');
+    expect(JSON.stringify(await services.readErrorLog())).toMatch(/data\.backup.*ENOSPC/);
+  });
+
   it('works without Pro', async () => {
     await pressOnScreen('Back up now', { isPro: false });
 
@@ -81,6 +90,30 @@ describe('backing up', () => {
 describe('restoring', () => {
   it('reports how many sessions were added', async () => {
     await restoreCoachBackup();
+
+    expect(await screen.findByText('2 sessions were added.')).toBeOnTheScreen();
+  });
+
+  it('shows the name, session count and dates before restoring', async () => {
+    const { services } = await restoreCoachBackup();
+
+    await screen.findByText('Backup restored');
+    expect(services.dialogs.requests[0].message)
+      .toMatch(/^Saved by Zoë .* 2 sessions, from 5 Jan 2027 to 6 Jan 2027\./);
+  });
+
+  it('shows the restored backup as the last backup', async () => {
+    await restoreCoachBackup();
+
+    expect(await screen.findByText(/^Last backup .*\d{4}$/, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('finishes when Pro unlocks and the navigator is replaced', async () => {
+    const { navigation, services, resumeWrite } = await startBlockedRestore({ isPro: false });
+    await services.billing.purchase('yearly');
+    await waitFor(() => expect(navigation.getCurrentRoute().name).not.toBe('YourData'));
+
+    resumeWrite();
 
     expect(await screen.findByText('2 sessions were added.')).toBeOnTheScreen();
   });
@@ -136,15 +169,15 @@ describe('other files', () => {
     expect(await getSession(database, 'sent')).toMatchObject({ profileId: 'student' });
   });
 
-  it('reports a sent session that cannot be added without opening a second sheet', async () => {
+  it('reports a sent session that cannot be stored', async () => {
     const files = createPickingFiles(await createSessionFileBytes(await createCoachDatabase(), 'match'));
     const { user, database } = await pressOnScreen('Add a player’s session', { services: { files } });
-    const ownerRow = await screen.findByText('Me');
+    const ownerRow = await screen.findByText('Mine');
     failStatements(database, /INSERT/);
 
     await user.press(ownerRow);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/The session wasn’t added/);
+    expect(await screen.findByText('That didn’t finish')).toBeOnTheScreen();
   });
 
   it('shares a spreadsheet', async () => {

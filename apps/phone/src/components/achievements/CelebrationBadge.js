@@ -25,7 +25,7 @@ const useStyles = createThemedStyles(({ colors }) => {
   };
 });
 
-/** An icon that scales in while rays spread around it. With reduced motion it is still. */
+/** An icon that scales in while rays spread around it. Static when motion is reduced. */
 export default function CelebrationBadge({ icon }) {
   const styles = useStyles();
   const progress = useEntranceProgress(TIMING);

@@ -21,7 +21,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   close: { position: 'absolute', top: 0, right: 0 },
 }));
 
-/** One card for any number of newly unlocked achievements. It features the first. */
+/** Shows the first of the newly unlocked achievements, and the count of the others. */
 export default function CelebrationCard({ achievements, onPress, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();

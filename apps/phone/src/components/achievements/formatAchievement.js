@@ -7,7 +7,7 @@ export function formatAchievement({
 }, t) {
   const isLocked = unlockedAt === null;
   const text = {
-    title: t(`trends:achievement.${code}.title`),
+    title: t(`trends:achievement.${code}.title`, { target }),
     goal: t(`trends:achievement.${code}.goal`, { target, swingCount: MIN_BEST_QUALITY_SWING_COUNT }),
     status: isLocked
       ? t('trends:achievements.progress', { progress, target })

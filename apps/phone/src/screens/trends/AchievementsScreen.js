@@ -2,6 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { ACHIEVEMENTS } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import AchievementSection from '../../components/achievements/AchievementSection.js';
+import SelectedPlayerHeading from '../../components/trends/SelectedPlayerHeading.js';
+import { useProfileFilter } from '../../context/ProfileFilterContext.js';
 import {
   Card, Figure, ProgressBar, QueryContent, Screen,
 } from '../../design-system/index.js';
@@ -11,12 +13,15 @@ const SKELETON_HEIGHTS = [116, 290, 220];
 
 export default function AchievementsScreen() {
   const { t } = useTranslation();
-  const { profileId, newCodes } = useRoute().params;
+  const { params } = useRoute();
+  const { profileId } = useProfileFilter();
+  const newCodes = params?.profileId === profileId ? params.newCodes : [];
   const query = useAchievements(profileId);
   const unlockedLabel = t('trends:achievements.unlocked');
 
   return (
     <Screen>
+      <SelectedPlayerHeading />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {({ unlocked, locked }) => (
           <>
