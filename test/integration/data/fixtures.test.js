@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
@@ -6,10 +6,10 @@ import { importWatchPayload } from '../../../apps/phone/src/database/importer.js
 import { getSessionRecord } from '../../../apps/phone/src/database/sessionRecords.js';
 import { createTestDatabase, openTestDatabase } from '../../factories/database.js';
 import { openFileBytes } from '../../factories/dataFiles.js';
+import { readFixture } from '../../fixtures/readFixture.js';
 
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../fixtures');
 
-const readFixture = (fileName) => readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
 const connectFixture = (fileName) => connectDatabase(() => openTestDatabase(readFixture(fileName)));
 const readSchema = (database) => database.executeSql('SELECT name, sql FROM sqlite_master ORDER BY name');
 

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import {
   beforeEach, describe, expect, it, vi,
 } from 'vitest';
@@ -9,11 +8,12 @@ import { listProfiles } from '../../../apps/phone/src/database/profiles.js';
 import { getSession } from '../../../apps/phone/src/database/sessions.js';
 import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
 import { dumpDatabase, openTestDatabase } from '../../factories/database.js';
+import { readFixture } from '../../fixtures/readFixture.js';
 
-const VERSION_2_BYTES = readFileSync(new URL('../../fixtures/database-v2.sqlite', import.meta.url));
+const openVersion2Database = () => openTestDatabase(readFixture('database-v2.sqlite'));
 
 let database;
-beforeEach(async () => { database = await openTestDatabase(Buffer.from(VERSION_2_BYTES)); });
+beforeEach(async () => { database = await openVersion2Database(); });
 
 const migrateDatabase = (onProgress) => connectDatabase(async () => database, onProgress);
 
@@ -45,6 +45,12 @@ describe('migrating a version 2 database', () => {
     await migrateDatabase();
 
     expect((await getSession(database, 'match')).avgSpeed).toBeCloseTo(68.467, 3);
+  });
+
+  it('computes meanScore', async () => {
+    await migrateDatabase();
+
+    expect(await getSession(database, 'match')).toMatchObject({ meanScore: 75 });
   });
 
   it('stores measurement summaries', async () => {
@@ -121,7 +127,7 @@ describe('migrating a version 2 database', () => {
         return database.sqlBatch(batchIndex === failingIndex ? [...statements, ['FAIL']] : statements);
       },
     };
-    const expected = await connectDatabase(() => openTestDatabase(Buffer.from(VERSION_2_BYTES)));
+    const expected = await connectDatabase(openVersion2Database);
     expect(await connectDatabase(async () => failingDatabase)).toMatchObject({ kind: 'failed' });
 
     await migrateDatabase();

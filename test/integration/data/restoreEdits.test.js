@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import {
   afterEach, beforeEach, describe, expect, it, vi,
 } from 'vitest';
@@ -12,9 +11,9 @@ import { COACH_MATCH_OPTIONS, createCoachDatabase } from '../../factories/coachD
 import { importTestSession, openTestDatabase } from '../../factories/database.js';
 import { createBackupBytes, openFileBytes } from '../../factories/dataFiles.js';
 import { createSessionRecord } from '../../factories/session.js';
+import { readFixture } from '../../fixtures/readFixture.js';
 
 const sessionId = 'unfinished';
-const readFixture = (fileName) => readFileSync(new URL(`../../fixtures/${fileName}`, import.meta.url));
 
 function replaceMatch(database, options) {
   const { session, games, points } = createSessionRecord({ id: sessionId, ...options });

@@ -8,6 +8,9 @@ const CELL_SEPARATOR = '\x1F';
 const NULL_TEXT = '<null>';
 const SIGNIFICANT_DIGIT_COUNT = 14;
 
+/** The default page size is 1,024 bytes before SQLite 3.12, and 4,096 since. */
+const VERSION_DEPENDENT_PATTERN = /^PRAGMA page_(count|size)$/;
+
 // Each statement gets a new shell process, and so a new connection.
 const SCRIPT_HEADER = `.mode ascii\n.headers on\n.nullvalue ${NULL_TEXT}\nPRAGMA foreign_keys = ON;\n`;
 
@@ -65,7 +68,7 @@ export function createComparingDatabase({ shellPath, databasePath, referenceData
       const actualTable = parseShellTable(runOnShell([[sql, parameters]]));
       const rows = await referenceDatabase.executeSql(sql, parameters);
       const expectedTable = createTable(rows);
-      if (!isDeepStrictEqual(actualTable, expectedTable)) {
+      if (!VERSION_DEPENDENT_PATTERN.test(sql) && !isDeepStrictEqual(actualTable, expectedTable)) {
         throw new Error(`${sql}\nexpected ${JSON.stringify(expectedTable)}\nreceived ${JSON.stringify(actualTable)}`);
       }
       return rows;

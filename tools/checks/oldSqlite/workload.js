@@ -1,29 +1,45 @@
 import { getWeekIndex, OWNER_PROFILE_ID } from '@tinless/core';
-import { markAchievementsSeen } from '../../../apps/phone/src/database/achievements.js';
-import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
+import { loadAchievements, markAchievementsSeen } from '../../../apps/phone/src/database/achievements.js';
+import { countChangedSessions, deleteAllData, getDatabaseSizeBytes } from '../../../apps/phone/src/database/backup.js';
 import { loadComparison } from '../../../apps/phone/src/database/comparison.js';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
-import { listOpponentRecords, loadHeadToHead } from '../../../apps/phone/src/database/opponentRecords.js';
+import { MIGRATIONS } from '../../../apps/phone/src/database/migrations/index.js';
+import { listOpponentRecords } from '../../../apps/phone/src/database/opponentRecords.js';
 import {
   createProfile, deleteProfile, renameProfile, resetProfileStyle, updateSkillLevel,
 } from '../../../apps/phone/src/database/profiles.js';
+import { isOwnBackup } from '../../../apps/phone/src/database/restore.js';
 import {
-  deleteSession, moveSession, updateSessionNotes, updateSessionOpponent,
+  deleteSession, listSessionPage, moveSession, updateSessionMatch, updateSessionNotes,
+  updateSessionOpponent,
 } from '../../../apps/phone/src/database/sessions.js';
-import { loadTrendHistory, loadTrends } from '../../../apps/phone/src/database/trends.js';
-import { loadWeekSummary } from '../../../apps/phone/src/database/weeks.js';
-import { writePendingWorkouts } from '../../../apps/phone/src/services/sync/writePendingWorkouts.js';
-import { dumpDatabase, importTestSession } from '../../../test/factories/database.js';
+import { createInsertStatements } from '../../../apps/phone/src/database/statements.js';
+import { loadStreak, loadWeekSummary } from '../../../apps/phone/src/database/weeks.js';
+import { dumpDatabase, importTestSession, openTestDatabase } from '../../../test/factories/database.js';
 import { createBackupBytes, openFileBytes } from '../../../test/factories/dataFiles.js';
-import { createSwings } from '../../../test/factories/session.js';
-import { createFakeHealth } from '../../../test/health.fake.js';
+import { createSessionRecord, createSwings } from '../../../test/factories/session.js';
+import { readFixture } from '../../../test/fixtures/readFixture.js';
+import { runProgressWorkload } from './progressWorkload.js';
+import { runSyncWorkload } from './syncWorkload.js';
 
 const NOW_MS = Date.parse('2027-01-06T18:30:00Z');
 const WEEK_MS = 7 * 24 * 3600000;
 
-/** The weeks arrive out of order, so that the triggers join streaks and redate achievements. */
+/** Copies the version 2 fixture, which has the profile 'student', to database and migrates it. */
+async function migrateReleasedData(database) {
+  const fixture = await openTestDatabase(readFixture('database-v2.sqlite'));
+  const statements = [...MIGRATIONS.slice(0, 2).flat(), 'PRAGMA user_version = 2', 'DELETE FROM profiles'];
+  await database.sqlBatch(statements.map((sql) => [sql, []]));
+  for (const tableName of ['profiles', 'sessions', 'heartRates', 'swings', 'games', 'points', 'tips', 'achievements']) {
+    const rows = await fixture.executeSql(`SELECT * FROM ${tableName}`);
+    await database.sqlBatch(createInsertStatements(tableName, Object.keys(rows[0]), rows));
+  }
+  const connection = await connectDatabase(async () => database);
+  if (connection.kind !== 'ready') throw connection.error;
+}
+
 async function importSessions(database) {
-  await createProfile(database, { id: 'student', name: 'Asha', nowMs: NOW_MS });
+  await createProfile(database, { id: 'new-student', name: 'Ben', nowMs: NOW_MS });
   for (const weeksAgo of [0, 2, 1, 5, 4]) {
     await importTestSession(database, {
       id: `week-${weeksAgo}`,
@@ -35,7 +51,6 @@ async function importSessions(database) {
     });
   }
   await importTestSession(database, { id: 'late', profileId: 'deleted-student' });
-  await writePendingWorkouts({ database, health: createFakeHealth() });
 }
 
 async function editData(database) {
@@ -43,6 +58,8 @@ async function editData(database) {
   await updateSessionOpponent(database, { sessionId: 'week-2', opponentName: 'Sam' });
   await moveSession(database, { sessionId: 'week-1', profileId: 'student' });
   await deleteSession(database, 'week-4');
+  const { session, ...matchRows } = createSessionRecord({ id: 'week-5', gameScores: [[3, 1]], retiredPlayer: 'me' });
+  await updateSessionMatch(database, { ...session, ...matchRows, sessionId: session.id });
   await renameProfile(database, { profileId: 'student', name: 'Asha K' });
   await updateSkillLevel(database, { profileId: 'student', skillLevel: 'advanced', nowMs: NOW_MS });
   await resetProfileStyle(database, { profileId: 'student', nowMs: NOW_MS });
@@ -57,28 +74,33 @@ async function deleteAndRestore(database) {
   await openFileBytes(database, backupBytes);
   // The second restore finds every session stored.
   await openFileBytes(database, backupBytes);
+  await moveSession(database, { sessionId: 'week-0', profileId: 'student' });
+  await openFileBytes(database, backupBytes, { profileId: 'new-student' });
 }
 
 async function readData(database) {
-  const options = {
-    profileId: OWNER_PROFILE_ID, rangeName: 'fourWeeks', weekIndex: getWeekIndex(NOW_MS, 0), speedUnit: 'kmh',
-  };
+  const options = { profileId: OWNER_PROFILE_ID, weekIndex: getWeekIndex(NOW_MS, 0), speedUnit: 'kmh' };
   await loadWeekSummary(database, options);
-  await loadTrends(database, options);
-  await loadTrendHistory(database, { ...options, metric: 'avgSpeed', shotType: null });
-  await loadTrendHistory(database, { ...options, metric: 'qualityScore', shotType: 'drive' });
+  await loadWeekSummary(database, { ...options, profileId: null });
+  await loadStreak(database, options);
+  await loadAchievements(database, OWNER_PROFILE_ID);
   await listOpponentRecords(database, OWNER_PROFILE_ID);
-  await loadHeadToHead(database, { ...options, opponentName: 'søren' });
+  await listSessionPage(database, { ...options, opponentName: 'søren' });
   await loadComparison(database, { ...options, sessionId: 'week-0' });
+  await isOwnBackup(database, []);
+  await countChangedSessions(database, 1);
+  await getDatabaseSizeBytes(database);
   await dumpDatabase(database);
 }
 
 /** Runs every query of the phone app on database, which must be empty. */
 export async function runWorkload(database) {
-  const connection = await connectDatabase(async () => database);
-  if (connection.kind !== 'ready') throw connection.error;
-  for (const writeData of [importSessions, editData, deleteAndRestore]) {
-    await writeData(database);
+  const steps = [
+    migrateReleasedData, importSessions, runSyncWorkload, runProgressWorkload, editData,
+    deleteAndRestore,
+  ];
+  for (const runStep of steps) {
+    await runStep(database);
     await readData(database);
   }
 }

@@ -1,5 +1,4 @@
 import { getNameKey, summarizeOpponents } from '@tinless/core';
-import { listSessionPage } from './sessions.js';
 
 /** Returns up to maxCount records against named opponents, most recently played first. */
 export async function listOpponentRecords(database, profileId, maxCount = Infinity) {
@@ -19,9 +18,4 @@ export async function getOpponentRecord(database, { profileId, opponentName }) {
   const records = await listOpponentRecords(database, profileId);
   const opponentKey = getNameKey(opponentName);
   return records.find((record) => record.opponentKey === opponentKey) ?? null;
-}
-
-export async function loadHeadToHead(database, filter) {
-  const record = await getOpponentRecord(database, filter);
-  return record && { record, sessions: (await listSessionPage(database, filter)).sessions };
 }

@@ -44,10 +44,14 @@ function getMeanReferenceSpeed(swings, shotType) {
 
 function createSessionRow(record, shotSummaries) {
   const { session, swings, editTimes } = record;
+  // A record has its own values of these three.
+  const {
+    qualityScore, avgSpeed, consistency, ...swingSummary
+  } = summarizeSwings(swings);
   return {
     ...Object.fromEntries(TIME_COLUMNS.map((column) => [column, 0])),
-    ...summarizeSwings(swings),
     ...session,
+    ...swingSummary,
     ...editTimes,
     ...createMatchColumns(record),
     ...createOpponentColumns(session.opponentName),

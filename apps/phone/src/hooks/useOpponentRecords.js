@@ -1,4 +1,4 @@
-import { getOpponentRecord, listOpponentRecords, loadHeadToHead } from '../database/opponentRecords.js';
+import { getOpponentRecord, listOpponentRecords } from '../database/opponentRecords.js';
 import { useDatabaseQuery } from './useDatabaseQuery.js';
 
 export function useOpponentRecords(profileId) {
@@ -11,9 +11,4 @@ export function useOpponentRecords(profileId) {
 /** filter is `{ profileId, opponentName }`. data is the result of getOpponentRecord. */
 export function useOpponentRecord(filter) {
   return useDatabaseQuery(['opponentRecord', filter], (database) => getOpponentRecord(database, filter));
-}
-
-/** filter is `{ profileId, opponentName }`. data is the result of loadHeadToHead. */
-export function useHeadToHead(filter) {
-  return useDatabaseQuery(['headToHead', filter], (database) => loadHeadToHead(database, filter));
 }

@@ -110,7 +110,7 @@ describe('restoring', () => {
 
   it('finishes when Pro unlocks and the navigator is replaced', async () => {
     const { navigation, services, resumeWrite } = await startBlockedRestore({ isPro: false });
-    await services.billing.purchase('yearly');
+    services.billing.grantPlan('yearly');
     await waitFor(() => expect(navigation.getCurrentRoute().name).not.toBe('YourData'));
 
     resumeWrite();

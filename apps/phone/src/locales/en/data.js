@@ -73,8 +73,8 @@ export default {
   deleteAll: {
     action: 'Delete all data',
     confirmTitle: 'Delete all data?',
-    confirmMessage_one: 'This deletes {{count, number}} session, every profile and all achievements from this phone. Only a backup can bring them back. Your health workouts and Pro are kept.',
-    confirmMessage_other: 'This deletes {{count, number}} sessions, every profile and all achievements from this phone. Only a backup can bring them back. Your health workouts and Pro are kept.',
+    confirmMessage_one: 'This deletes {{count, number}} session, every profile and all achievements from this phone, and your watch forgets the style it learned from them. Only a backup can bring them back. Your health workouts and Pro are kept.',
+    confirmMessage_other: 'This deletes {{count, number}} sessions, every profile and all achievements from this phone, and your watch forgets the style it learned from them. Only a backup can bring them back. Your health workouts and Pro are kept.',
     confirm: 'Delete all',
     done: 'All data deleted',
   },
