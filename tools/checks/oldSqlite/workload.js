@@ -5,6 +5,7 @@ import { loadComparison } from '../../../apps/phone/src/database/comparison.js';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
 import { MIGRATIONS } from '../../../apps/phone/src/database/migrations/index.js';
 import { listOpponentRecords } from '../../../apps/phone/src/database/opponentRecords.js';
+import { listPreviousMonthRows } from '../../../apps/phone/src/database/previousMonth.js';
 import {
   createProfile, deleteProfile, renameProfile, resetProfileStyle, updateSkillLevel,
 } from '../../../apps/phone/src/database/profiles.js';
@@ -87,6 +88,9 @@ async function readData(database) {
   await listOpponentRecords(database, OWNER_PROFILE_ID);
   await listSessionPage(database, { ...options, opponentName: 'søren' });
   await loadComparison(database, { ...options, sessionId: 'week-0' });
+  await listPreviousMonthRows(database, {
+    ...options, startedAt: NOW_MS, isDrill: false, shotType: 'drive',
+  });
   await isOwnBackup(database, []);
   await countChangedSessions(database, 1);
   await getDatabaseSizeBytes(database);

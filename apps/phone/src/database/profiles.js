@@ -4,9 +4,6 @@ import {
 import * as v from 'valibot';
 import { createStyleResetStatements } from './styles.js';
 
-/** The profile with this name holds late sessions of deleted profiles, until it is renamed. */
-export const UNASSIGNED_PROFILE_NAME = 'Unassigned';
-
 /** Returns every profile with its sessionCount: the owner, then the others by name. */
 export async function listProfiles(database) {
   // baselines and baselinesUpdatedAt are unused. SQLite before 3.35 cannot drop a column.

@@ -18,7 +18,7 @@ export function addSwingIds(swings, sessionId) {
 /** Returns the statements that assign a new session its sessionKey and insert its swings. */
 export function createSwingStatements(sessionId, swings) {
   const columns = ['position', ...SWING_COLUMNS];
-  const rows = swings.map((swing, position) => ({ ...swing, position }));
+  const rows = swings.map((swing, position) => ({ position, ...swing }));
   return [
     [
       'UPDATE sessions SET sessionKey = IFNULL((SELECT MAX(sessionKey) FROM sessions), 0) + 1 WHERE id = ?',

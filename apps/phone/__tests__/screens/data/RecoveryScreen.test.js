@@ -31,7 +31,7 @@ describe('RecoveryScreen', () => {
 
     await user.press(await screen.findByText('Try again'));
 
-    expect(await screen.findByText('Won 3–0')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/Won 3–0/)).toBeOnTheScreen();
   });
 
   it('logs the cause', async () => {

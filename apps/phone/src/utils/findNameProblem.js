@@ -1,1 +1,0 @@
-export { validateName as findNameProblem } from '@tinless/core';
