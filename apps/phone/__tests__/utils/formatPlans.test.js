@@ -13,6 +13,12 @@ describe('formatPlanSaving', () => {
     expect(formatPlanSaving(YEARLY_OFFER, [MONTHLY_OFFER], i18n.t)).toBe('Save\u00A049%');
   });
 
+  it('does not round an exact percentage down', () => {
+    const offer = { ...YEARLY_OFFER, priceAmount: 4800 };
+
+    expect(formatPlanSaving(offer, [MONTHLY_OFFER], i18n.t)).toBe('Save\u00A020%');
+  });
+
   it('returns null when the yearly plan costs as much as 12 months', () => {
     const offer = { ...YEARLY_OFFER, priceAmount: 6000 };
 

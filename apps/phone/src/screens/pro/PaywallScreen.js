@@ -8,7 +8,7 @@ import PurchaseActions from './paywall/PurchaseActions.js';
 import { usePaywall } from './paywall/usePaywall.js';
 
 /** Below this window height, divided by fontScale, a fixed footer would hide the content. */
-const MIN_HEIGHT_FOR_FOOTER = 600;
+const MIN_HEIGHT_FOR_FOOTER = 550;
 
 export default function PaywallScreen() {
   const { blockingPurchase } = useEntitlement();
