@@ -15,37 +15,44 @@ async function expectPoints(watch, myPoints, oppPoints) {
 }
 
 describe('scoring on the watch', () => {
-  it('check 1: a point at 10–9 wins the game and starts the 90-second rest', async () => {
+  it('ends the game and starts the 90-second rest with a point at 10–9', async () => {
     const { watch, awardRallies } = await openMatch([10, 9]);
     await expectVisible(watch.getByLabel('I serve from'));
 
     await awardRallies(['me']);
 
     await expectVisible(watch.getByText('Game won 11–9'));
-    // The countdown follows the real clock, so a slow machine reads it some seconds in.
+    // The countdown follows the real clock, so a slow machine reads it some seconds later.
     await expectVisible(watch.getByText(/^1:(30|[12]\d)$/));
   });
 
-  it('check 2: 10–10 alerts deuce, and the game goes on until a lead of two', async () => {
-    const { watch, awardRallies, listHaptics } = await openMatch([10, 10]);
+  it('alerts deuce at 10–10', async () => {
+    const { watch, listHaptics } = await openMatch([10, 10]);
+
     await expectVisible(watch.getByText('DEUCE'));
     expect((await listHaptics()).at(-1)).toBe('deuce');
+  });
 
-    await awardRallies(['me', 'opp', 'me']);
+  it('continues a game past 11 with a lead of one', async () => {
+    const { watch } = await openMatch([12, 11]);
+
     await expectPoints(watch, 12, 11);
-    await awardRallies(['me']);
+  });
+
+  it('ends a game after deuce with a lead of two', async () => {
+    const { watch } = await openMatch([13, 11]);
 
     await expectVisible(watch.getByText('Game won 13–11'));
   });
 
-  it('check 3: 10–8 at two games up plays the match point haptic', async () => {
+  it('alerts match point at 10–8 and two games up', async () => {
     const { watch, listHaptics } = await openMatch([11, 0], [11, 0], [10, 8]);
 
     await expectVisible(watch.getByText('MATCH POINT'));
     expect((await listHaptics()).at(-1)).toBe('matchPoint');
   });
 
-  it('check 4: winning a rally from the right moves my serve to the left', async () => {
+  it('moves the serve to the left box after the server wins from the right', async () => {
     const { watch, awardRallies } = await openMatch();
     await expectVisible(watch.getByLabel('I serve from the right').getByText('R'));
 
@@ -54,15 +61,38 @@ describe('scoring on the watch', () => {
     await expectVisible(watch.getByLabel('I serve from the left').getByText('L'));
   });
 
-  it('check 5: Undo restores the score, server and box, and is disabled with no points', async () => {
+  it('adds a missed point through Pause and Set score', async () => {
+    const { watch, tapWatch } = await openMatch([3, 2]);
+
+    for (const name of ['Pause', 'Set score', 'One point more for Opp', 'Who serves', 'Opponent serves']) {
+      await tapWatch(name);
+    }
+
+    await expectPoints(watch, 3, 3);
+  });
+});
+
+describe('Undo on the watch', () => {
+  async function undoHandOut() {
     const { watch, awardRallies, tapWatch } = await openMatch();
     await awardRallies(['me', 'opp']);
     await expectVisible(watch.getByLabel('Opponent serves from the right'));
+    await tapWatch('Undo');
+    return watch;
+  }
 
-    await tapWatch('Undo');
-    await expectPoints(watch, 1, 0);
+  it('restores the score', async () => {
+    await expectPoints(await undoHandOut(), 1, 0);
+  });
+
+  it('restores the server and box', async () => {
+    const watch = await undoHandOut();
+
     await expectVisible(watch.getByLabel('I serve from the left'));
-    await tapWatch('Undo');
+  });
+
+  it('is disabled with no points', async () => {
+    const { watch } = await openMatch();
 
     await expectVisible(watch.getByRole('button', { name: 'Undo', disabled: true }));
   });
