@@ -61,7 +61,7 @@ export function createModel(launchEvent, { effects, clock, t }) {
     sessionFlow,
     knockUp,
     homeFlow: createHomeFlow({ ...services, sessionFlow }),
-    matchEditor: createMatchEditor({ sessionFlow }),
+    matchEditor: createMatchEditor({ sessionFlow, settings }),
     runBackgroundWork,
   };
 }

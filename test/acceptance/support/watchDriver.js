@@ -12,7 +12,8 @@ export function createWatchDriver(page, watch) {
     return page.evaluate((ms) => window.devices.watch.host.advanceTime(ms), durationMs);
   }
 
-  const getButton = (name) => watch.getByRole('button', { name, exact: true });
+  const getButton = (name) => watch.getByRole('button', { name, exact: true })
+    .or(watch.getByRole('radio', { name, exact: true }));
 
   /** Taps the button `name`, through Pause for End in a match in progress. */
   async function tapWatch(name) {

@@ -57,7 +57,8 @@ export function createScoreboard({ format, firstServer, firstBox }) {
 /** Returns scoreboard after the point-log entry `point`. */
 export function applyPoint(scoreboard, point) {
   const { format, games: editedGames, service } = REDUCER_BY_KIND[point.kind](scoreboard, point);
-  const games = normalizeGames(editedGames, format);
+  const isMidGameRally = point.kind === 'rally' && !editedGames.at(-1).winner;
+  const games = isMidGameRally ? editedGames : normalizeGames(editedGames, format);
   if (games.length > scoreboard.games.length) {
     return {
       format, games, service: createNewService(games.at(-2).winner), gameEndingPoint: point,

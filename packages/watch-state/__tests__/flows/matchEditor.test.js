@@ -21,7 +21,7 @@ describe('Pause', () => {
     const watch = await pauseMatchAt([3, 2]);
 
     await watch.host.advanceTime(MINUTE_MS);
-    await watch.tapControls('openFormat', 'dismissPrompt');
+    await watch.tapControls('openSetScore', 'dismissPrompt');
 
     expect(watch.findBlock('title').text).toBe('Paused · 0:05');
   });
@@ -162,6 +162,14 @@ describe('Format', () => {
     expect((await watch.saveSession()).session.matchFormat.pointsToWin).toBe(15);
   });
 
+  it('is remembered for the next match', async () => {
+    const watch = await changeToFifteen();
+
+    await watch.tapControls('endSession', 'saveAndPlayAgain');
+
+    expect(watch.findControl('openScreen:format').label).toBe('Best of 5 · to 15 ›');
+  });
+
   it('disables a single game once game 2 has a point', async () => {
     const watch = await pauseMatchAt([11, 4], [1, 0]);
 
@@ -173,7 +181,7 @@ describe('Format', () => {
   it('adds no entry when nothing changed', async () => {
     const watch = await pauseMatchAt();
 
-    await watch.tapControls('openFormat', 'applyFormat');
+    await watch.tapControls('openFormat', 'applyFormat', 'resumeSession');
 
     expect(watch.findControl('undoPoint').action).toBeNull();
   });

@@ -13,6 +13,7 @@ describe('abbreviateNames', () => {
     [['Sam', 'Sam Jones', 'Sam Khan'], ['Sam', 'Sam J', 'Sam K']],
     [['Christopher Smith', 'Christopher Jones'], ['Chri… S', 'Chri… J']],
     [['Alexandra', 'Alexander'], ['Ale…dra', 'Ale…der']],
+    [['Alex Featherstone', 'Alex Featherington'], ['Ale…one', 'Ale…ton']],
     [['🎾🎾🎾🎾🎾🎾🎾🎾'], ['🎾🎾🎾🎾🎾🎾…']],
   ])('abbreviates %j as %j', (names, expectedTexts) => {
     expect(listAbbreviations(names)).toEqual(expectedTexts);

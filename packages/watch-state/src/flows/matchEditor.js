@@ -3,7 +3,7 @@ import isDeepEqual from 'fast-deep-equal';
 export const POINTS_FIELD_BY_PLAYER = { me: 'myPoints', opp: 'oppPoints' };
 
 /** Holds the drafts of Set score and Format in a paused match. Applying one resumes play. */
-export function createMatchEditor({ sessionFlow }) {
+export function createMatchEditor({ sessionFlow, settings }) {
   /** `{ gameIndex, myPoints, oppPoints }`. */
   let scoreDraft = null;
   let formatDraft = null;
@@ -38,11 +38,15 @@ export function createMatchEditor({ sessionFlow }) {
     sessionFlow.getSession().showPrompt('editFormat');
   }
 
+  /** A changed format is also remembered for the next match. */
   function applyFormat() {
-    sessionFlow.getSession().resumePlay();
-    if (!isDeepEqual(formatDraft, getMatchState().format)) {
-      sessionFlow.getRecording().scorer.setFormat(formatDraft);
+    if (isDeepEqual(formatDraft, getMatchState().format)) {
+      sessionFlow.getSession().showPrompt(null);
+      return;
     }
+    sessionFlow.getSession().resumePlay();
+    sessionFlow.getRecording().scorer.setFormat(formatDraft);
+    settings.updateMatchFormat(formatDraft);
   }
 
   return {

@@ -1,42 +1,46 @@
 const ELLIPSIS = '…';
 
-/** The number of characters that follow the ellipsis in "Ale…dra". */
-const EXCERPT_LENGTH = 3;
-
 function truncateText(text, maxLength) {
   const characters = [...text];
   if (characters.length <= maxLength) return text;
   return `${characters.slice(0, maxLength - 1).join('').trimEnd()}${ELLIPSIS}`;
 }
 
-/** Returns the abbreviations of name that fit maxLength, most readable first. */
+/**
+ * Returns the abbreviations of name, most readable first: its first word, that word with the last
+ * word's initial, and then its start with an excerpt, which moves from the end towards the start.
+ */
 function listAbbreviations(name, maxLength) {
   const characters = [...name];
-  const [firstWord, ...otherWords] = name.split(/\s+/);
-  const withInitials = otherWords.map((word) => `${truncateText(firstWord, maxLength - 2)} ${[...word][0]}`);
-  const withExcerpts = characters.slice(EXCERPT_LENGTH).map((_, offset) => {
-    const excerpt = characters.slice(-offset - EXCERPT_LENGTH).slice(0, EXCERPT_LENGTH).join('');
-    return `${truncateText(name, maxLength - EXCERPT_LENGTH)}${excerpt}`;
+  const words = name.split(/\s+/);
+  const excerptLength = Math.floor(maxLength / 2);
+  const firstWord = truncateText(words[0], maxLength);
+  const withInitial = `${truncateText(words[0], maxLength - 2)} ${[...words.at(-1)][0]}`;
+  const withExcerpts = characters.slice(excerptLength).map((_, offset) => {
+    const excerpt = characters.slice(-offset - excerptLength).slice(0, excerptLength).join('');
+    return `${truncateText(name, maxLength - excerptLength)}${excerpt.trim()}`;
   });
-  return [name, truncateText(firstWord, maxLength), ...withInitials, ...withExcerpts]
-    .filter((abbreviation) => [...abbreviation].length <= maxLength);
+  return [firstWord, words.length > 1 ? withInitial : firstWord, ...withExcerpts];
 }
 
 /**
- * Returns a Map from each of names to a text of at most maxLength characters that abbreviates no
- * other of names. A name with no such abbreviation gets its position in names as a suffix.
+ * Returns a Map from each of names to a different text of at most maxLength characters. A name
+ * that fits is kept. Any other gets its first abbreviation that no other name has in the same form,
+ * or else its position in names as a suffix.
  */
 export function abbreviateNames(names, maxLength) {
   const distinctNames = [...new Set(names)];
-  const candidateLists = distinctNames.map((name) => listAbbreviations(name, maxLength));
-  const nameCountByText = new Map();
-  for (const text of candidateLists.flatMap((candidates) => [...new Set(candidates)])) {
-    nameCountByText.set(text, (nameCountByText.get(text) ?? 0) + 1);
-  }
+  const abbreviationLists = distinctNames.map((name) => listAbbreviations(name, maxLength));
+  const usedTexts = new Set(distinctNames);
+  const isAvailable = (text, formIndex) => !usedTexts.has(text)
+    && abbreviationLists.filter((texts) => texts[formIndex] === text).length === 1;
+
   return new Map(distinctNames.map((name, index) => {
+    if ([...name].length <= maxLength) return [name, name];
     const suffix = ` ${index + 1}`;
-    const abbreviation = candidateLists[index]
-      .find((text) => text === name || nameCountByText.get(text) === 1);
-    return [name, abbreviation ?? `${truncateText(name, maxLength - suffix.length)}${suffix}`];
+    const text = abbreviationLists[index].find(isAvailable)
+      ?? `${truncateText(name, maxLength - suffix.length)}${suffix}`;
+    usedTexts.add(text);
+    return [name, text];
   }));
 }

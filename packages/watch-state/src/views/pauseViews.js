@@ -90,12 +90,12 @@ export function createSetServerView(model, t) {
   ], createBackControl('showPrompt:setScore', t));
 }
 
+/** Back applies the draft, as it does on the format screen of match setup. */
 export function createEditFormatView({ matchEditor, sessionFlow }, t) {
   const { matchState } = sessionFlow.getLog().data;
   const isAllowed = (format) => canSetFormat(matchState, format);
   return createListView([
     ...createFormatBlocks({ format: matchEditor.getFormatDraft(), actionName: 'editFormatOption', isAllowed }, t),
     matchState.games.length > 1 && createTextBlock('hint', 'body', t('format.finishedGamesStand'), 'textMuted'),
-    createPrimaryButtonBlock('applyFormat', t('format.apply')),
-  ], createBackControl('dismissPrompt', t));
+  ], createBackControl('applyFormat', t));
 }

@@ -62,7 +62,6 @@ export default {
       restSeconds: 'Rest for {{count}} seconds',
     },
     finishedGamesStand: 'Finished games stand.',
-    apply: 'Play On',
   },
   knockUp: {
     title: 'Knock-up',
