@@ -7,11 +7,11 @@ describe('getMirroring', () => {
     ['left', 'forehand', -1],
     ['left', 'backhand', 1],
   ])('gives a %s-handed %s a scaleX of %i', (racketHand, strokeSide, scaleX) => {
-    expect(getMirroring({ racketHand, strokeSide, isOverhead: false }))
+    expect(getMirroring({ racketHand, strokeSide, isHighContact: false }))
       .toEqual({ scaleX, scaleY: 1 });
   });
 
   it('puts an overhead contact above the shoulder', () => {
-    expect(getMirroring({ racketHand: 'right', strokeSide: 'forehand', isOverhead: true }).scaleY).toBe(-1);
+    expect(getMirroring({ racketHand: 'right', strokeSide: 'forehand', isHighContact: true }).scaleY).toBe(-1);
   });
 });

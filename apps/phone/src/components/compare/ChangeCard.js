@@ -17,7 +17,7 @@ export default function ChangeCard({ comparison, change }) {
   const body = t('compare:evidence', {
     context: pairing,
     shot: formatShotName(change, t),
-    measurement: t(`trends:shortMeasurement.${change.measurement}`),
+    measurement: t(`compare:measurementNoun.${change.measurement}`),
     earlierName: earlierSession.profileName,
     laterName: laterSession.profileName,
     earlierValue: formatValue(change.earlier.mean),

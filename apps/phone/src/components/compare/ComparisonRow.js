@@ -56,7 +56,8 @@ export default function ComparisonRow({ label, comparison, swingCounts = null })
         </AppText>
         <View style={styles.middle}>
           {!isLargeText && labelText}
-          {delta !== null && <Delta value={delta} isNeutral={isNeutral} />}
+          {delta === 0 && <AppText variant="label" color="textMuted">{t('compare:same')}</AppText>}
+          {Boolean(delta) && <Delta value={delta} isNeutral={isNeutral} />}
         </View>
         <AppText variant="figure" color={getColor(laterValue)} align="right" style={styles.side}>
           {formatNumber(laterValue)}

@@ -6,11 +6,13 @@ import { valueComparisonPropType } from './comparePropTypes.js';
 import ComparisonRow from './ComparisonRow.js';
 
 /** A row for each of comparisons. Renders nothing when there are none. */
-export default function MetricsCard({ title, accessory = null, comparisons }) {
+export default function MetricsCard({ title, swingCounts = null, comparisons }) {
   const { t } = useTranslation();
   const { speedUnitLabel } = useSpeedFormat();
   if (comparisons.length === 0) return null;
 
+  const accessory = swingCounts
+    && t('compare:sample', { earlierCount: swingCounts[0], laterCount: swingCounts[1] });
   return (
     <Card title={title} accessory={accessory}>
       {comparisons.map((comparison) => (
@@ -26,6 +28,6 @@ export default function MetricsCard({ title, accessory = null, comparisons }) {
 
 MetricsCard.propTypes = {
   title: PropTypes.string.isRequired,
-  accessory: PropTypes.string,
+  swingCounts: PropTypes.arrayOf(PropTypes.number),
   comparisons: PropTypes.arrayOf(valueComparisonPropType).isRequired,
 };

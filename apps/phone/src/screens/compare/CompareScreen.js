@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardPair from '../../components/common/CardPair.js';
 import ComparedSessionCard from '../../components/compare/ComparedSessionCard.js';
-import MeasurementsCard from '../../components/compare/MeasurementsCard.js';
 import MetricsCard from '../../components/compare/MetricsCard.js';
 import ReferenceNotice from '../../components/compare/ReferenceNotice.js';
 import ShotsCard from '../../components/compare/ShotsCard.js';
@@ -11,6 +10,7 @@ import VerdictCard from '../../components/compare/VerdictCard.js';
 import {
   EmptyState, QueryContent, Screen, TipCard,
 } from '../../design-system/index.js';
+import { formatShotName } from '../../utils/formatChanges.js';
 import { useComparison } from './useComparison.js';
 
 const SKELETON_HEIGHTS = [172, 92, 310];
@@ -36,8 +36,7 @@ export default function CompareScreen() {
     }
     const { earlierSession, laterSession, referenceChanges } = comparison;
     const hasSwings = earlierSession.swingCount > 0 && laterSession.swingCount > 0;
-    const counts = { earlierCount: earlierSession.swingCount, laterCount: laterSession.swingCount };
-    const sample = hasSwings ? t('compare:sample', counts) : null;
+    const swingCounts = hasSwings ? [earlierSession.swingCount, laterSession.swingCount] : null;
     return (
       <>
         <CardPair canStack={false}>
@@ -48,10 +47,17 @@ export default function CompareScreen() {
           ? <VerdictCard comparison={comparison} />
           : <TipCard icon="information-circle" title={t('compare:noSwings.title')} body={t('compare:noSwings.body')} />}
         {hasSwings && referenceChanges.length > 0 && <ReferenceNotice comparison={comparison} />}
-        <MetricsCard title={t('compare:form')} accessory={sample} comparisons={comparison.form} />
-        <MeasurementsCard changes={comparison.changes} />
+        <MetricsCard title={t('compare:form')} swingCounts={swingCounts} comparisons={comparison.form} />
+        {comparison.strokes.map((stroke) => (
+          <MetricsCard
+            key={stroke.shotType + stroke.strokeSide}
+            title={formatShotName(stroke, t)}
+            swingCounts={stroke.swingCounts}
+            comparisons={stroke.comparisons}
+          />
+        ))}
         {hasSwings && (
-          <MetricsCard title={t('session:shot.components')} accessory={sample} comparisons={comparison.technique} />
+          <MetricsCard title={t('session:shot.components')} swingCounts={swingCounts} comparisons={comparison.technique} />
         )}
         {hasSwings && <ShotsCard shots={comparison.shots} />}
         <MetricsCard title={t('compare:effort')} comparisons={comparison.effort} />

@@ -133,10 +133,11 @@ describe('isNeutral', () => {
   it.each([
     ['qualityScore', 'comparable sessions', false, {}],
     ['qualityScore', 'a moved reference', true, { referenceSpeed: 96 }],
-    ['avgSpeed', 'a moved reference', false, { referenceSpeed: 96 }],
-    ['avgSpeed', 'two players', true, { profileId: 'student' }],
-    ['avgSpeed', 'a drill against a practice', true, { drillType: 'drive' }],
-    ['avgSpeed', 'under 10 swings', true, { swings: createSwings(9) }],
+    ['consistency', 'a moved reference', false, { referenceSpeed: 96 }],
+    ['avgSpeed', 'all shots together', true, {}],
+    ['consistency', 'two players', true, { profileId: 'student' }],
+    ['consistency', 'a drill against a practice', true, { drillType: 'drive' }],
+    ['consistency', 'under 10 swings', true, { swings: createSwings(9) }],
   ])('of %s with %s is %s', (metric, _, isNeutral, options) => {
     expect(findMetric(compareOptions(options, {}).form, metric).isNeutral).toBe(isNeutral);
   });

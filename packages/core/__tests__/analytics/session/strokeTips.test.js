@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { groupByStroke, listStrokeTips } from '../../../src/index.js';
 import { createFaultlessSwings, createFaultySwings } from '../../coaching/support.js';
 
-const createTip = (shotType, strokeSide) => ({ shotType, code: 'smoothness', parameters: { strokeSide } });
+function createTip(code, { shotType = 'drive', strokeSide = null } = {}) {
+  return { shotType, code, parameters: { strokeSide, faultLimit: 60 } };
+}
 
 function listCodes(swings, tips) {
   const record = { session: { skillLevel: 'intermediate' }, tips };
@@ -10,14 +12,20 @@ function listCodes(swings, tips) {
 }
 
 describe('listStrokeTips for forehand drives', () => {
-  it.each(['forehand', null])('prefers the stored drive tip with strokeSide %s', (strokeSide) => {
+  it('prefers the fault of those swings to a stored tip', () => {
     const swings = createFaultySwings(10, 'followThrough');
 
-    expect(listCodes(swings, [createTip('drive', strokeSide)])).toEqual(['smoothness']);
+    expect(listCodes(swings, [createTip('tooSlow')])).toEqual(['followThrough']);
   });
 
-  it.each([['drive', 'backhand'], ['drop', null]])('ignores a tip for %s, %s', (shotType, strokeSide) => {
-    expect(listCodes(createFaultlessSwings(10), [createTip(shotType, strokeSide)])).toEqual([]);
+  it.each([
+    ['highQuality', ['highQuality']], ['tooSlow', ['tooSlow']], ['followThrough', []],
+  ])('reduces a stored %s tip to %j when the swings have no fault', (code, codes) => {
+    expect(listCodes(createFaultlessSwings(10), [createTip(code)])).toEqual(codes);
+  });
+
+  it.each([{ strokeSide: 'backhand' }, { shotType: 'drop' }])('ignores a stored tip for %j', (shot) => {
+    expect(listCodes(createFaultlessSwings(3), [createTip('smoothness', shot)])).toEqual([]);
   });
 
   it.each([[10, ['followThrough']], [9, []]])('reviews %i faulty swings as %j', (swingCount, codes) => {

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createSwing, createSwings } from '../../../../../test/factories/session.js';
-import { createSwingPattern, getTargetZone, groupByStroke } from '../../../src/index.js';
+import {
+  createSwingPattern, encodeWristPath, getTargetZone, groupByStroke,
+} from '../../../src/index.js';
 
 const ZONE = getTargetZone({ measurement: 'followThroughDegrees', shotType: 'drive', skillLevel: 'advanced' });
 const OVERHEAD = { type: 'volley', contactElevationDegrees: 70 };
@@ -38,6 +40,28 @@ describe('createSwingPattern', () => {
     expect(createPattern(swings).finishCounts).toEqual({ short: 30, inside: 1, long: 1 });
   });
 
+  it.each([
+    [3, ZONE.min - 1, 'short'], [3, ZONE.max + 1, 'long'], [4, ZONE.min - 1, null],
+  ])('with %i finishes in the zone and one at %i° has frequentMiss %s', (insideCount, degrees, kind) => {
+    const swings = createFinishes([...Array(insideCount).fill(ZONE.min), degrees]);
+
+    expect(createPattern(swings).frequentMiss).toBe(kind);
+  });
+
+  it('has no long finish in a zone without a maximum', () => {
+    const swings = createSwings(1, { type: 'serve', followThroughDegrees: 175 });
+
+    expect(createPattern(swings).usualFinish.kind).toBe('inside');
+  });
+
+  it('takes the contact height from wristPath without contactElevationDegrees', () => {
+    const wristPath = encodeWristPath(Array(16).fill({ forward: 0, sideways: 0, up: -0.3 }));
+
+    const pattern = createPattern(createSwings(1, { wristPath, contactElevationDegrees: null }));
+
+    expect(pattern.isHighContact).toBe(true);
+  });
+
   it('samples at most 16 swings', () => {
     expect(createPattern(createSwings(5000)).sampleSwings).toHaveLength(16);
   });
@@ -52,11 +76,11 @@ describe('createSwingPattern', () => {
     expect(createPattern(createSwings(7)).bestSwing).toBeNull();
   });
 
-  it.each([[3, true], [1, false]])('with %i overhead and 2 low volleys has isOverhead %s', (count, isOverhead) => {
+  it.each([[3, true], [1, false]])('with %i overhead and 2 low volleys has isHighContact %s', (count, isHighContact) => {
     const swings = [...createSwings(count, OVERHEAD), ...createSwings(2, { type: 'volley' })];
 
     expect(createPattern(swings))
-      .toMatchObject({ isOverhead, omittedSwingCount: Math.min(count, 2) });
+      .toMatchObject({ isHighContact, omittedSwingCount: Math.min(count, 2) });
   });
 
   it('is null when no swing has a follow-through', () => {

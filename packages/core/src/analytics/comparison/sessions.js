@@ -2,7 +2,7 @@ import { SCORE_COMPONENTS, SHOT_TYPES } from '../../constants.js';
 import { TOUCH_SHOT_TYPES } from '../../motion/index.js';
 import { assessChanges } from '../progress/change.js';
 import { getDurationMinutes } from '../progress/duration.js';
-import { MIN_CHANGE_SWING_COUNT } from '../progress/subjects.js';
+import { isSameShot, MIN_CHANGE_SWING_COUNT } from '../progress/subjects.js';
 import { listReferenceChanges } from './scoreReference.js';
 import { compareValues } from './values.js';
 
@@ -47,6 +47,8 @@ function compareMetric(summaries, metric, context) {
     ...compareValues(metric, summaries.map((summary) => readMetric(summary, metric)), speedUnit),
     isNeutral: pairing !== 'sameKind'
       || isNeutralMetric(metric, shotType)
+      // The mean speed of all shots follows the mix of shots.
+      || (metric === 'avgSpeed' && !shotType)
       || (hasFewSwings && metric !== 'ralliesWonPercent')
       || (referenceChanges.length > 0 && SCORE_METRICS.includes(metric)),
   };
@@ -77,6 +79,20 @@ function compareShots(sessions, context) {
   }).sort((first, second) => getSmallerCount(second) - getSmallerCount(first));
 }
 
+/** Groups changes by shot and side. Their deltas are neutral, because only a verdict rates one. */
+function compareStrokes(changes, speedUnit) {
+  const compareMeans = ({ measurement, earlier, later }) => ({
+    ...compareValues(measurement === 'peakSpeed' ? 'avgSpeed' : measurement, [earlier.mean, later.mean], speedUnit),
+    isNeutral: true,
+  });
+  return changes.filter((change) => change.measurement === 'peakSpeed').map((stroke) => ({
+    shotType: stroke.shotType,
+    strokeSide: stroke.strokeSide,
+    swingCounts: [stroke.earlier.swingCount, stroke.later.swingCount],
+    comparisons: changes.filter((change) => isSameShot(change, stroke)).map(compareMeans),
+  }));
+}
+
 /** Only 'sameKind', one player's two drills or two other sessions, can show a change. */
 function getPairing(earlierSession, laterSession) {
   if (earlierSession.profileId !== laterSession.profileId) return 'twoPlayers';
@@ -95,14 +111,16 @@ export function compareSessions(sessionPair, speedUnit) {
   const pairing = getPairing(earlierSession, laterSession);
   const referenceChanges = listReferenceChanges(earlierSession, laterSession);
   const context = { speedUnit, pairing, referenceChanges };
+  const changes = assessChanges({
+    earlierRows: earlierSession.measurementRows, laterRows: laterSession.measurementRows,
+  }).filter((change) => change.status !== 'insufficientData');
   return {
     earlierSession,
     laterSession,
     pairing,
     referenceChanges,
-    changes: assessChanges({
-      earlierRows: earlierSession.measurementRows, laterRows: laterSession.measurementRows,
-    }).filter((change) => change.status !== 'insufficientData'),
+    changes,
+    strokes: compareStrokes(changes, speedUnit),
     form: compareMetrics(sessions, FORM_METRICS, context),
     technique: compareMetrics(sessions, SCORE_COMPONENTS, context),
     effort: compareMetrics(sessions, EFFORT_METRICS, context),

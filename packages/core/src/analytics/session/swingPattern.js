@@ -1,7 +1,7 @@
 import { mean } from 'simple-statistics';
 import { SHOT_TYPES, STROKE_SIDES } from '../../constants.js';
 import { isConfidentSwing } from '../../grades.js';
-import { getTargetZone, isOverheadSwing } from '../../motion/index.js';
+import { decodeWristPath, getTargetZone, isOverheadSwing } from '../../motion/index.js';
 import { sampleEvenly } from './sampling.js';
 
 /** The measurements that the swing picture shows. */
@@ -9,10 +9,11 @@ export const PATTERN_MEASUREMENTS = ['backswingDegrees', 'peakSpeed', 'followThr
 
 export const FINISH_KINDS = ['short', 'inside', 'long'];
 
-const MAX_FOLLOW_THROUGH_DEGREES = 180;
 const MAX_SAMPLE_SWING_COUNT = 16;
 const BEST_SWING_SHARE = 0.25;
 const MIN_BEST_SWING_COUNT = 2;
+/** The share of swings from which coaching also treats a fault as a habit. */
+const MIN_FREQUENT_MISS_SHARE = 0.25;
 
 /** Returns `{ shotType, strokeSide, swings }` for the confident swings, most played first. */
 export function groupByStroke(swings) {
@@ -45,7 +46,27 @@ function getBestSwing(swings) {
 function classifyFinish({ followThroughDegrees }, { min, max }) {
   const degrees = Math.round(followThroughDegrees);
   if (degrees < min) return { kind: 'short', degrees: min - degrees };
-  return degrees > max ? { kind: 'long', degrees: degrees - max } : { kind: 'inside', degrees: 0 };
+  if (max !== null && degrees > max) return { kind: 'long', degrees: degrees - max };
+  return { kind: 'inside', degrees: 0 };
+}
+
+/** Returns 'short' or 'long' when MIN_FREQUENT_MISS_SHARE of swings finish so, otherwise null. */
+function findFrequentMiss(finishCounts, swingCount) {
+  const kind = finishCounts.long > finishCounts.short ? 'long' : 'short';
+  return finishCounts[kind] >= MIN_FREQUENT_MISS_SHARE * swingCount ? kind : null;
+}
+
+/**
+ * Returns whether the forearm points upwards at contact. Without contactElevationDegrees, as in
+ * grading version 1, it returns whether the wrist's path is mostly below the contact point.
+ */
+function hasHighContact({ contactElevationDegrees, wristPath }) {
+  if (contactElevationDegrees !== null) return contactElevationDegrees > 0;
+  return mean(decodeWristPath(wristPath).map((point) => point.up)) < 0;
+}
+
+function isMajority(swings, predicate) {
+  return swings.filter(predicate).length > swings.length / 2;
 }
 
 /**
@@ -57,24 +78,26 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
   const measuredSwings = strokeSwings
     .filter((swing) => PATTERN_MEASUREMENTS.every((field) => Number.isFinite(swing[field])));
   if (measuredSwings.length === 0) return null;
-  const isOverhead = measuredSwings.filter(isOverheadSwing).length > measuredSwings.length / 2;
+  const isOverhead = isMajority(measuredSwings, isOverheadSwing);
   const swings = measuredSwings.filter((swing) => isOverheadSwing(swing) === isOverhead);
-  const { min, max } = getTargetZone({
+  const finishZone = getTargetZone({
     measurement: 'followThroughDegrees', shotType, skillLevel, isOverhead,
   });
-  const finishZone = { min: min ?? 0, max: max ?? MAX_FOLLOW_THROUGH_DEGREES };
   const getFinishKind = (swing) => classifyFinish(swing, finishZone).kind;
-  const countFinishes = (kind) => swings.filter((swing) => getFinishKind(swing) === kind).length;
+  const finishCounts = Object.fromEntries(FINISH_KINDS.map((kind) => (
+    [kind, swings.filter((swing) => getFinishKind(swing) === kind).length]
+  )));
   const usualSwing = getMeanSwing(swings);
   return {
     shotType,
     strokeSide,
-    isOverhead,
+    isHighContact: isMajority(swings, hasHighContact),
     finishZone,
     usualSwing,
     usualFinish: classifyFinish(usualSwing, finishZone),
     bestSwing: getBestSwing(swings),
-    finishCounts: Object.fromEntries(FINISH_KINDS.map((kind) => [kind, countFinishes(kind)])),
+    finishCounts,
+    frequentMiss: findFrequentMiss(finishCounts, swings.length),
     sampleSwings: sampleEvenly(swings, MAX_SAMPLE_SWING_COUNT)
       .map((swing) => ({ ...swing, finishKind: getFinishKind(swing) })),
     omittedSwingCount: strokeSwings.length - swings.length,

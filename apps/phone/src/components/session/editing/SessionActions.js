@@ -3,6 +3,7 @@ import { getStoppedGameIndex } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../context/ToastContext.js';
 import { ListGroup, ListRow } from '../../../design-system/index.js';
+import { useCloseScreen } from '../../../hooks/useCloseScreen.js';
 import { useProfiles } from '../../../hooks/useProfiles.js';
 import { useSessionDeletion } from '../../../hooks/useSessionDeletion.js';
 import { recordPropType } from '../propTypes.js';
@@ -17,9 +18,7 @@ export default function SessionActions({ record }) {
   const { showToast } = useToast();
   const { data: profiles = [] } = useProfiles();
   const sendSession = useSendSession();
-  const { confirmDeletion, isDeleting } = useSessionDeletion(session, () => {
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const { confirmDeletion, isDeleting } = useSessionDeletion(session, useCloseScreen());
 
   const sendFile = () => sendSession.mutate(session.id, {
     onError: () => showToast(t('session:send.failed'), 'error'),
@@ -28,7 +27,7 @@ export default function SessionActions({ record }) {
   return (
     <ListGroup>
       {session.kind === 'match' && <OpponentRow session={session} />}
-      {getStoppedGameIndex(record) !== null && (
+      {session.matchResult !== 'unfinished' && getStoppedGameIndex(record) !== null && (
         <ListRow
           icon="create-outline"
           title={t('session:complete.edit')}

@@ -11,7 +11,7 @@ const styles = StyleSheet.create({ component: { gap: SPACING.xs } });
 export default function ScoreComponentsCard({ summary }) {
   const { t } = useTranslation();
   return (
-    <Card title={t('session:shot.components')}>
+    <Card title={t('session:shot.components')} accessory={t('session:shot.componentScale')}>
       {SCORE_COMPONENTS.map((component) => (
         <View key={component} style={styles.component}>
           <MeterRow

@@ -29,12 +29,10 @@ export default function ShotBreakdownCard({ session, swings }) {
         ))}
       </View>
       <GradeLegend counts={session} />
-      {unclearCount > 0 && (
-        <AppText variant="caption" color="textMuted">
-          {t('session:shots.unclear', { count: unclearCount })}
-        </AppText>
-      )}
-      <AppText variant="caption" color="textMuted">{t('session:shots.estimate')}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {t('session:shots.estimate')}
+        {unclearCount > 0 && ` ${t('session:shots.unclear', { count: unclearCount })}`}
+      </AppText>
     </Card>
   );
 }

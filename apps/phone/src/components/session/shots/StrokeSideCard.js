@@ -15,6 +15,9 @@ export default function StrokeSideCard({ swings }) {
   const createRow = (label, field, formatValue = formatNumber) => ({
     label, values: summaries.map((summary) => formatValue(summary[field])),
   });
+  const createScoreRow = (field) => (
+    createRow(t('session:shot.componentScore', { component: t(`terms:component.${field}`) }), field)
+  );
   return (
     <Card title={t('session:shot.sides')}>
       <FigureTable
@@ -24,8 +27,8 @@ export default function StrokeSideCard({ swings }) {
           createRow(t('quality'), 'qualityScore'),
           createRow(t('session:figure.speedInUnit', { unit: speedUnitLabel }), 'avgSpeed', formatSpeed),
           createRow(t('session:figure.consistency'), 'consistency'),
-          createRow(t('terms:component.smoothnessScore'), 'smoothnessScore'),
-          createRow(t('terms:component.followThroughScore'), 'followThroughScore'),
+          createScoreRow('smoothnessScore'),
+          createScoreRow('followThroughScore'),
         ]}
       />
     </Card>

@@ -15,10 +15,10 @@ const LUNGE = {
   ],
 };
 const UPRIGHT = {
-  head: { cx: 3, cy: -28 },
+  head: { cx: 1, cy: -28 },
   torso: 'M-11,0L11,0L8,54L-7,54Z',
   limbs: [
-    ['M1,-4L2,-18', 9],
+    ['M0,-4L1,-18', 9],
     ['M4,61L22,96M-4,61L-13,99', 18],
     ['M22,97L25,134M-14,100L-33,130', 13],
     ['M24,139H41M-37,132L-26,139', 9],
@@ -27,14 +27,14 @@ const UPRIGHT = {
 
 /** The racket shoulder is the rear one on a forehand, and the leading one on a backhand. */
 const SIDE_LAYOUTS = {
-  forehand: { offsetX: 11, freeArm: 'M12,3L30,23L54,21' },
-  backhand: { offsetX: -13, freeArm: 'M-10,0L-31,17L-54,13' },
+  forehand: { offsetX: 14, freeArm: 'M12,3L30,23L54,21' },
+  backhand: { offsetX: -15, freeArm: 'M-10,0L-31,17L-54,13' },
 };
 
 /** The player's silhouette, without the racket arm. */
-export default function PlayerFigure({ strokeSide, isOverhead }) {
+export default function PlayerFigure({ strokeSide, isHighContact }) {
   const { colors } = useTheme();
-  const { head, torso, limbs } = isOverhead ? UPRIGHT : LUNGE;
+  const { head, torso, limbs } = isHighContact ? UPRIGHT : LUNGE;
   const { offsetX, freeArm } = SIDE_LAYOUTS[strokeSide];
   return (
     <G
@@ -54,5 +54,5 @@ export default function PlayerFigure({ strokeSide, isOverhead }) {
 
 PlayerFigure.propTypes = {
   strokeSide: PropTypes.oneOf(STROKE_SIDES).isRequired,
-  isOverhead: PropTypes.bool.isRequired,
+  isHighContact: PropTypes.bool.isRequired,
 };

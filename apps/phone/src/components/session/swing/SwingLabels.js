@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { G, Text } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext.js';
 import {
-  FLOOR_Y, FRONT_WALL_X, getSwingPoint, RADIUS,
+  FLOOR_Y, FRONT_WALL_X, getSwingPoint, getZoneRange, RADIUS,
 } from './swingGeometry.js';
 import { mirroringPropType, patternPropType } from './swingPropTypes.js';
 
@@ -25,9 +25,10 @@ function getRingTransform(degrees, { scaleX, scaleY }) {
 export default function SwingLabels({ pattern, mirroring }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { usualSwing, finishZone, isOverhead } = pattern;
+  const { usualSwing, isHighContact } = pattern;
+  const [zoneStart, zoneEnd] = getZoneRange(pattern);
   const backswingDegrees = Math.max(MIN_LABEL_DEGREES, usualSwing.backswingDegrees);
-  const zoneDegrees = Math.max(MIN_LABEL_DEGREES, (finishZone.min + finishZone.max) / 2);
+  const zoneDegrees = Math.max(MIN_LABEL_DEGREES, (zoneStart + zoneEnd) / 2);
   const isWallOnRight = mirroring.scaleX > 0;
   return (
     <G fontFamily={FONT_FAMILIES.body} fontSize={FONT_SIZE} fill={colors.textMuted} textAnchor="middle">
@@ -42,7 +43,7 @@ export default function SwingLabels({ pattern, mirroring }) {
       >
         {t('session:swing.label.finishZone')}
       </Text>
-      <Text y={isOverhead ? BASELINE_OFFSET - RADIUS.label : FLOOR_LABEL_Y}>
+      <Text y={isHighContact ? BASELINE_OFFSET - RADIUS.label : FLOOR_LABEL_Y}>
         {t('session:swing.label.contact')}
       </Text>
       <Text x={FRONT_WALL_X * mirroring.scaleX} y={FLOOR_LABEL_Y} textAnchor={isWallOnRight ? 'end' : 'start'}>

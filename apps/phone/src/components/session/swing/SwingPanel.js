@@ -24,6 +24,17 @@ const useStyles = createThemedStyles(({ colors, outline }) => ({
   playButton: { ...outline, borderRadius: RADII.pill, backgroundColor: colors.surfaceRaised },
 }));
 
+/** A mean inside the zone can hide frequent misses, which then take the headline. */
+function formatHeadline(pattern, { profileKind }, t) {
+  const { usualFinish: { kind, degrees }, frequentMiss } = pattern;
+  if (kind === 'inside' && frequentMiss) {
+    return t(`session:swing.frequentMiss.${frequentMiss}`, {
+      count: pattern.finishCounts[frequentMiss], swingCount: pattern.usualSwing.swingCount,
+    });
+  }
+  return t(`session:swing.headline.${kind}`, { degrees, context: profileKind });
+}
+
 /** The content of a card about pattern: where it finishes, its picture and its measurements. */
 export default function SwingPanel({ session, pattern, overlaySwing = null }) {
   const { t } = useTranslation();
@@ -37,15 +48,17 @@ export default function SwingPanel({ session, pattern, overlaySwing = null }) {
   const backswing = formatAngle(usualSwing.backswingDegrees);
   const followThrough = formatAngle(usualSwing.followThroughDegrees);
   const description = t('session:swing.description', {
-    shot: formatShotName(pattern, t), backswing, followThrough, ...pattern.finishZone,
+    ...pattern.finishZone,
+    context: pattern.finishZone.max === null ? 'openZone' : undefined,
+    shot: formatShotName(pattern, t),
+    backswing,
+    followThrough,
   });
   return (
     <>
       <View style={styles.header}>
         <View style={styles.headline}>
-          <AppText variant="subtitle" role="heading">
-            {t(`session:swing.headline.${usualFinish.kind}`, { degrees: usualFinish.degrees, context: session.profileKind })}
-          </AppText>
+          <AppText variant="subtitle" role="heading">{formatHeadline(pattern, session, t)}</AppText>
           <AppText variant="caption" color="textMuted">
             {t('session:swing.caption', { count: usualSwing.swingCount })}
           </AppText>

@@ -9,7 +9,8 @@ import PlayerFigure from './PlayerFigure.js';
 import RacketArm from './RacketArm.js';
 import SampleSwings from './SampleSwings.js';
 import {
-  createArcPath, createBandPath, FLOOR_Y, FRONT_WALL_X, getMirroring, RADIUS, VIEW_BOX,
+  createArcPath, createBandPath, FLOOR_Y, FRONT_WALL_X, getMirroring, getZoneRange, RADIUS,
+  VIEW_BOX,
 } from './swingGeometry.js';
 import SwingLabels from './SwingLabels.js';
 import { meanSwingPropType, patternPropType } from './swingPropTypes.js';
@@ -27,8 +28,9 @@ export default function SwingPicture({
   pattern, overlaySwing = null, racketHand, racketDegrees,
 }) {
   const { colors } = useTheme();
-  const { strokeSide, isOverhead, finishZone: { min, max } } = pattern;
-  const mirroring = getMirroring({ strokeSide, racketHand, isOverhead });
+  const { strokeSide, isHighContact } = pattern;
+  const [min, max] = getZoneRange(pattern);
+  const mirroring = getMirroring({ strokeSide, racketHand, isHighContact });
   const { scaleX, scaleY } = mirroring;
   const rotate = racketDegrees.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '-1deg'] });
   const racketStyle = { transform: [{ scaleX }, { scaleY }, { rotate }] };
@@ -39,7 +41,7 @@ export default function SwingPicture({
         <G transform={`scale(${scaleX} 1)`}>
           <Path d={COURT_PATH} stroke={colors.textMuted} strokeOpacity={0.4} strokeWidth={1.5} />
           <Path d={TIN_PATH} fill={colors.textMuted} fillOpacity={0.4} />
-          <PlayerFigure strokeSide={strokeSide} isOverhead={isOverhead} />
+          <PlayerFigure strokeSide={strokeSide} isHighContact={isHighContact} />
         </G>
         <G transform={`scale(${scaleX} ${scaleY})`}>
           <Path d={createBandPath(ZONE_RADII, min, max)} fill={zoneColor} fillOpacity={0.2} />

@@ -21,7 +21,7 @@ export default function UsualSwing({ pattern: { usualSwing, usualFinish, finishZ
   const endDegrees = usualSwing.followThroughDegrees;
   const finishColor = colors.gradeFill[GRADE_BY_FINISH[usualFinish.kind]];
   const finishPoint = getSwingPoint(RADIUS.usualArc, endDegrees);
-  const nearestZoneDegrees = Math.min(Math.max(endDegrees, finishZone.min), finishZone.max);
+  const missedBound = { short: finishZone.min, long: finishZone.max }[usualFinish.kind];
   return (
     <G strokeLinecap="round">
       {[startDegrees, endDegrees].flatMap(listTrailAngles).map((degrees) => (
@@ -34,12 +34,14 @@ export default function UsualSwing({ pattern: { usualSwing, usualFinish, finishZ
         stroke={colors.accent}
         strokeWidth={4}
       />
-      <Path
-        d={createArcPath(RADIUS.usualArc, endDegrees, nearestZoneDegrees)}
-        stroke={finishColor}
-        strokeWidth={2}
-        strokeDasharray="1 5"
-      />
+      {usualFinish.kind !== 'inside' && (
+        <Path
+          d={createArcPath(RADIUS.usualArc, endDegrees, missedBound)}
+          stroke={finishColor}
+          strokeWidth={2}
+          strokeDasharray="1 5"
+        />
+      )}
       <Circle cx={finishPoint.x} cy={finishPoint.y} r={5.5} fill={finishColor} />
     </G>
   );

@@ -12,6 +12,9 @@ export const RADIUS = {
   racketHead: 93, usualArc: 115, firstSample: 122, lastSample: 139, zone: 143, label: 152,
 };
 
+const MAX_SWING_DEGREES = 180;
+const OPEN_ZONE_DEGREES = { minWidth: 60, margin: 8 };
+
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function getSwingPoint(radius, degrees) {
@@ -42,11 +45,19 @@ export function createBandPath([innerRadius, outerRadius], startDegrees, endDegr
   return `${outerArc}L${formatArc(innerRadius, endDegrees, startDegrees)}Z`;
 }
 
+/** Returns the angles between which the finish zone is drawn. An open zone ends past every dot. */
+export function getZoneRange({ finishZone: { min, max }, usualSwing, sampleSwings }) {
+  const finishes = [usualSwing, ...sampleSwings]
+    .map((swing) => swing.followThroughDegrees + OPEN_ZONE_DEGREES.margin);
+  const openEnd = Math.max(min + OPEN_ZONE_DEGREES.minWidth, ...finishes);
+  return [min, max ?? Math.min(openEnd, MAX_SWING_DEGREES)];
+}
+
 /**
  * Returns the scale factors, 1 or -1, that orient the picture. The viewer is at the side wall that
  * the player faces, so the front wall is on the right for a right-hander's forehand.
  */
-export function getMirroring({ strokeSide, racketHand, isOverhead }) {
+export function getMirroring({ strokeSide, racketHand, isHighContact }) {
   const facesRightWall = (strokeSide === 'forehand') === (racketHand === 'right');
-  return { scaleX: facesRightWall ? 1 : -1, scaleY: isOverhead ? -1 : 1 };
+  return { scaleX: facesRightWall ? 1 : -1, scaleY: isHighContact ? -1 : 1 };
 }

@@ -11,7 +11,7 @@ export const meanSwingPropType = PropTypes.shape({
 /** A result of createSwingPattern. */
 export const patternPropType = PropTypes.shape({
   strokeSide: PropTypes.oneOf(STROKE_SIDES).isRequired,
-  isOverhead: PropTypes.bool.isRequired,
+  isHighContact: PropTypes.bool.isRequired,
   usualSwing: meanSwingPropType.isRequired,
   finishZone: PropTypes.shape({ min: PropTypes.number, max: PropTypes.number }).isRequired,
 });
