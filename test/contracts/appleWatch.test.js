@@ -4,7 +4,7 @@ import {
 } from '@tinless/watch-state';
 import { describe, expect, it } from 'vitest';
 import { playInNode } from '../../tools/checks/apple/playInNode.js';
-import { createInterruptionSteps, createMatchSteps } from '../../tools/checks/apple/scenarios.js';
+import { createClubNightSteps, createInterruptionSteps, createMatchSteps } from '../../tools/checks/apple/scenarios.js';
 import { readSourceFile } from '../../tools/checks/sourceFiles.js';
 import { parseRecording } from '../../tools/recordings/parseRecording.js';
 import { readSwiftTarget } from './support/swiftSources.js';
@@ -40,9 +40,9 @@ describe('the Swift of the watch app', () => {
 
 describe('the scenarios that the Swift host plays', async () => {
   const samples = parseRecording(readSourceFile(RECORDING_PATH), RECORDING_PATH);
-  const results = await Promise.all(
-    [createMatchSteps(samples), createInterruptionSteps(samples)].map(playInNode),
-  );
+  const results = await Promise.all([
+    createMatchSteps(samples), createClubNightSteps(), createInterruptionSteps(samples),
+  ].map(playInNode));
   const viewModels = results.flatMap((result) => result.viewModels);
   const blocks = viewModels.flatMap((viewModel) => viewModel.blocks ?? []);
   const collectValues = (items, field) => new Set(items.flatMap((item) => item[field] ?? []));
@@ -57,8 +57,9 @@ describe('the scenarios that the Swift host plays', async () => {
 
   it('stop on every screen that waits for the player', () => {
     expect(collectValues(viewModels, 'screen')).toEqual(new Set([
-      'home', 'player', 'drill', 'matchSetup', 'permission', 'live', 'idle', 'workoutEnded',
-      'summary', 'confirmDiscard', 'saveFailed', 'resume',
+      'home', 'player', 'privacy', 'drill', 'drillSetup', 'matchSetup', 'format', 'opponent',
+      'knockUp', 'nextPlayer', 'permission', 'live', 'paused', 'setScore', 'setServer',
+      'editFormat', 'idle', 'workoutEnded', 'summary', 'confirmDiscard', 'saveFailed', 'resume',
     ]));
   });
 

@@ -51,10 +51,6 @@ export const WATCH_MESSAGES = {
   ambient: { isAmbient: true },
   workoutEnded: { sessionId: 'session-1' },
   runningWorkout: { sessionId: 'session-1' },
-  ack: {
-    sessionId: 'imported-session',
-    messageText: '{"schemaVersion":1,"kind":"ack","sessionIds":["imported-session"]}',
-  },
 };
 
 /** Returns a rejection as BridgeModule.kt makes it: the code is the exception's class name. */

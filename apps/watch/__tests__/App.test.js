@@ -6,13 +6,19 @@ import { Dimensions } from 'react-native';
 import { launchWatch } from '../../../test/factories/watch.js';
 import App from '../App.js';
 
-function renderApp(watch) {
-  return render(<App services={{ runtime: watch.host.getRuntime() }} />);
+function renderApp(watch, serviceOverrides) {
+  const services = {
+    runtime: watch.host.getRuntime(),
+    timeOfDay: { subscribe: () => () => {}, getText: () => '19:42' },
+    logError: jest.fn(),
+    ...serviceOverrides,
+  };
+  return render(<App services={services} />);
 }
 
-async function pressControl(watch, name, role = 'button') {
+async function pressControl(watch, name) {
   watch.host.skipTime(TAP_DEBOUNCE_MS);
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
   await act(watch.waitUntilIdle);
 }
 
@@ -22,7 +28,7 @@ describe('the wrist app', () => {
     renderApp(watch);
 
     await pressControl(watch, 'Start Match');
-    await pressControl(watch, 'Opponent serves first', 'radio');
+    await pressControl(watch, /^I serve first/);
     await pressControl(watch, 'Play');
 
     expect(screen.getByLabelText(/^Opponent serves from the right/)).toBeOnTheScreen();
@@ -78,16 +84,54 @@ describe('the wrist app', () => {
     expect(screen.getByText('1 session to sync')).toBeOnTheScreen();
   });
 
-  it('offers a redraw when a screen throws', async () => {
+  it('shows the time of day during a match', async () => {
     const watch = await launchWatch();
-    const brokenViewModel = { screen: 'home', layout: 'list', blocks: null };
-    const runtime = { ...watch.host.getRuntime(), getViewModel: () => brokenViewModel };
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await watch.startMatch();
 
-    render(<App services={{ runtime }} />);
+    renderApp(watch);
+
+    expect(screen.getByText('19:42')).toBeOnTheScreen();
+  });
+
+  it('sets a score through Pause and a stepper', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([3, 2]);
+    renderApp(watch);
+
+    await pressControl(watch, 'Pause');
+    await pressControl(watch, 'Set score');
+    await pressControl(watch, watch.findControl('stepPoints:opp:1').accessibilityLabel);
+    await act(() => watch.tapControls('showPrompt:setServer', 'applyScore:me'));
+
+    expect(screen.getByRole('button', { name: 'Point to opponent. They have 3' })).toBeOnTheScreen();
+  });
+});
+
+describe('when a screen throws', () => {
+  const error = new Error('The list failed to render');
+
+  async function renderThrowingScreen(logError = jest.fn()) {
+    const watch = await launchWatch();
+    const blocks = Object.assign([...watch.getViewModel().blocks], { map() { throw error; } });
+    const viewModel = { ...watch.getViewModel(), blocks };
+    const runtime = { ...watch.host.getRuntime(), getViewModel: () => viewModel };
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    renderApp(watch, { runtime, logError });
     consoleError.mockRestore();
+  }
+
+  it('offers a redraw', async () => {
+    await renderThrowingScreen();
 
     expect(screen.getByRole('button', { name: 'Try Again' })).toBeOnTheScreen();
+  });
+
+  it('logs the error', async () => {
+    const logError = jest.fn();
+
+    await renderThrowingScreen(logError);
+
+    expect(logError).toHaveBeenCalledWith('render', error);
   });
 });
 
@@ -96,8 +140,9 @@ describe('at twice the system text size', () => {
 
   it.each([
     ['a title keeps its size', 'Drill a shot', { fontSize: 20, lineHeight: 24 }],
-    ['a single line and its height grow by a tenth', 'Serve', { fontSize: 13 * 1.1, lineHeight: 17 * 1.1 }],
-    ['a paragraph doubles', /^Hit only that shot/, { fontSize: 22, lineHeight: 28 }],
+    ['a single line stops at the largest Wear OS size', '19:42', { fontSize: 13 * 1.24, lineHeight: 14 * 1.24 }],
+    ["a button's label doubles", 'Serve', { fontSize: 26, lineHeight: 30 }],
+    ['a paragraph doubles', /^Hit only that shot/, { fontSize: 24, lineHeight: 28 }],
   ])('%s', async (_, text, expectedStyle) => {
     const watch = await launchWatch();
     await watch.tapControls('openScreen:drill');
@@ -132,6 +177,7 @@ describe('with the screens unmounted mid-match', () => {
     const watch = await playWhileUnmounted();
 
     renderApp(watch);
+    await pressControl(watch, 'Pause');
     await pressControl(watch, 'End');
     await pressControl(watch, 'Save');
 

@@ -31,22 +31,28 @@ function findSmallTouchTargets({ controls }) {
     .map(({ name, size }) => `"${name}" has a touch target of ${size} dp`);
 }
 
-/**
- * Returns a description of each rule that layout, from measureWatchLayout, violates. Only a text
- * that includes one of truncatableNames may be truncated.
- */
-export function findWatchLayoutViolations(layout, truncatableNames) {
+/** Save counts as visible when a minimum touch target at its centre is inside the circle. */
+function findHiddenSave({ controls, diameter }) {
+  const saveControl = controls.find(({ name }) => name === 'Save');
+  if (!saveControl) return [];
+  const left = (diameter - MIN_TOUCH_TARGET_SIZE) / 2;
+  const target = { ...saveControl.box, left, right: left + MIN_TOUCH_TARGET_SIZE };
+  return isInsideCircle(target, diameter) ? [] : ['"Save" is not visible without scrolling'];
+}
+
+/** Returns a description of each rule that layout, from measureWatchLayout, violates. */
+export function findWatchLayoutViolations(layout) {
   const lines = layout.texts
     .flatMap(({ text, lineBoxes }) => lineBoxes.map((box) => ({ name: text, box })));
   return [
     ...findSmallTouchTargets(layout),
+    ...findHiddenSave(layout),
     ...findOverlaps(layout.controls),
     ...findOverlaps(lines),
     ...layout.texts
       .filter(({ fontSize }) => fontSize < MIN_FONT_SIZE)
       .map(({ text, fontSize }) => `"${text}" is ${fontSize} sp`),
     ...layout.texts
-      .filter(({ text }) => !truncatableNames.some((name) => text.includes(name)))
       .filter(({ isTruncated }) => isTruncated)
       .map(({ text }) => `"${text}" is truncated`),
     ...lines

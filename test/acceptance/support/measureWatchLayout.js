@@ -2,7 +2,9 @@
  * Runs in the browser. Returns the boxes of the controls and text lines in root, the watch's
  * screen, each `{ left, top, right, bottom }` in dp from the screen's top left corner.
  */
-export function measureWatchLayout(root) {
+export async function measureWatchLayout(root) {
+  // react-native-web calls onLayout, which can scroll a list, in a task after the next frame.
+  await new Promise((resolve) => { requestAnimationFrame(() => requestIdleCallback(resolve)); });
   const origin = root.getBoundingClientRect();
   const toBox = (rect) => ({
     left: rect.left - origin.left,

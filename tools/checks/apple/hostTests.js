@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { findDifferences } from './findDifferences.js';
 import { playInNode } from './playInNode.js';
-import { createInterruptionSteps, createMatchSteps } from './scenarios.js';
+import { createClubNightSteps, createInterruptionSteps, createMatchSteps } from './scenarios.js';
 
 const MAX_REPORTED_DIFFERENCE_COUNT = 10;
 
@@ -55,6 +55,10 @@ export function defineHostTests(recordingSamples, runDriver) {
       context.diagnostic(`${swings.length} swings, ${points.length} points`);
       assert.ok(swings.length > 0 && points.length > 0);
     });
+  });
+
+  describe('the Swift host, through a pause and a corrected score', async () => {
+    await defineComparisonTests(createClubNightSteps(), runDriver);
   });
 
   describe('the Swift host, through interruptions', async () => {

@@ -26,7 +26,24 @@ export function createMatchSteps(recordingSamples) {
   return watch.steps;
 }
 
-/** A drill that meets every prompt, a crash and full storage, then a discarded practice. */
+/** A single game against a named opponent, with a knock-up, a pause and a corrected score. */
+export function createClubNightSteps() {
+  const watch = createStepBuilder();
+  const profiles = [createPhoneProfile({ recentOpponentNames: ['Marcus'] })];
+
+  watch.launchApp();
+  watch.addStep('phoneMessage', { messageText: encodeSettingsMessage({ speedUnit: 'kmh', profiles }) });
+  watch.tapControls('openScreen:privacy', 'openScreen:home');
+  watch.tapControls('openScreen:matchSetup', 'openScreen:opponent', 'selectOpponent:Marcus');
+  watch.tapControls('openScreen:format', 'setFormatOption:bestOf:1', 'openScreen:matchSetup');
+  watch.tapControls('startKnockUp', 'endKnockUp', 'startMatch', 'awardPoint:me');
+  watch.tapControls('pauseSession', 'openFormat', 'applyFormat');
+  watch.tapControls('pauseSession', 'openSetScore', 'stepPoints:opp:1', 'showPrompt:setServer', 'applyScore:opp');
+  watch.tapControls('pauseSession', 'endSession', 'saveSession');
+  return watch.steps;
+}
+
+/** A drill through every prompt, a crash and full storage, then a handover and a discard. */
 export function createInterruptionSteps(recordingSamples) {
   const watch = createStepBuilder();
   const student = createPhoneProfile({ id: 'student-1', name: 'Zoë 🎾 "李"' });
@@ -36,7 +53,7 @@ export function createInterruptionSteps(recordingSamples) {
     messageText: encodeSettingsMessage({ speedUnit: 'mph', profiles: [createPhoneProfile(), student] }),
   });
   watch.tapControls('openScreen:player', 'selectProfile:student-1', 'openScreen:home');
-  watch.tapControls('openScreen:drill', 'startPractice:drive');
+  watch.tapControls('openScreen:drill', 'selectDrillShot:drive', 'startDrill:forehand');
   const sessionId = watch.steps.at(-1).uuid;
   watch.tapControls('skipPermission');
   watch.playRecording(recordingSamples, MINUTE_MS);
@@ -44,7 +61,7 @@ export function createInterruptionSteps(recordingSamples) {
 
   watch.addStep('battery', { batteryPercent: 9 });
   watch.addStep('workoutEnded', { sessionId });
-  watch.tapControls('dismissPrompt');
+  watch.tapControls('restartWorkout');
   watch.advanceTime(16 * MINUTE_MS);
 
   watch.launchApp();
@@ -56,8 +73,10 @@ export function createInterruptionSteps(recordingSamples) {
 
   watch.launchApp('denied');
   watch.addStep('link', { isReachable: true });
+  watch.addStep('transferFinished', { sessionId, isDelivered: true });
   watch.addStep('phoneMessage', { messageText: encodeAckMessage([sessionId]) });
   watch.addStep('permissions', { permissions: { motion: 'granted', health: 'granted' } });
-  watch.tapControls('startPractice', 'endSession', 'requestDiscard', 'discardSession');
+  watch.tapControls('startPractice', 'endSession', 'saveAndNextPlayer', 'startNextPlayer:owner');
+  watch.tapControls('endSession', 'requestDiscard', 'discardSession');
   return watch.steps;
 }

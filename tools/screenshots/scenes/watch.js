@@ -171,14 +171,12 @@ async function playFaultScene({
   await captureScreen('prompt-save-failed');
 }
 
-async function playStorageScene({ page, tapWatch, capturePages }) {
+async function playStorageScene({ page, capturePages }) {
   await page.evaluate(() => {
     window.devices.watch.host.files.set('journal-damaged.jsonl', 'not\na journal');
   });
   await restartApp(page);
   await capturePages('home-unreadable');
-  await tapWatch('Start Practice');
-  await callHost(page, 'setBatteryPercent', 4);
   await callHost(page, 'setStorageFull', true);
   await restartApp(page);
   await capturePages('home-storage-full');

@@ -1,5 +1,7 @@
 import { createWatchRuntime, EFFECT_TYPES } from '@tinless/watch-state';
-import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+import {
+  AppState, DeviceEventEmitter, Linking, PermissionsAndroid,
+} from 'react-native';
 import { generateRecording } from '../../../../dev/syntheticRecordings/index.js';
 import { createNativeError, WATCH_MESSAGES } from '../../../../test/factories/androidMessages.js';
 import {
@@ -108,7 +110,8 @@ describe('the wrist app on this host', () => {
   }
 
   async function saveSession() {
-    await tapControls('endSession', 'saveSession');
+    // A practice has no Pause, and ignores that tap.
+    await tapControls('pauseSession', 'endSession', 'saveSession');
     const [, payloadText] = TinlessPhoneLink.sendSession.mock.lastCall;
     return JSON.parse(payloadText);
   }
@@ -135,6 +138,24 @@ describe('the wrist app on this host', () => {
 
     expect(swings).toHaveLength(3);
     expect(session).toMatchObject({ calories: 212, healthState: 'pending' });
+  });
+
+  it('leaves the workout to the phone when heart rate is denied', async () => {
+    PermissionsAndroid.check.mockResolvedValue(false);
+    await launchApp();
+    await tapControls('startPractice', 'skipPermission');
+
+    expect((await saveSession()).session.healthState).toBe('pending');
+  });
+
+  it("keeps the metrics of the exercise's last update, which follows End", async () => {
+    await launchApp();
+    await tapControls('startPractice', 'endSession');
+
+    DeviceEventEmitter.emit('heartRate', WATCH_MESSAGES.heartRate);
+    DeviceEventEmitter.emit('calories', WATCH_MESSAGES.calories);
+
+    expect((await saveSession()).session).toMatchObject({ avgHeartRate: 151, calories: 212 });
   });
 
   it('vibrates for a point', async () => {
@@ -172,9 +193,9 @@ describe('the wrist app on this host', () => {
 
   it('deletes, and does not resend, a session acknowledged while the app was closed', async () => {
     textByFileName.set('outbox-imported-session.json', '{}');
-    TinlessPhoneLink.readAcks.mockImplementation(async () => {
+    TinlessPhoneLink.listAcks.mockImplementation(async () => {
       await flushPromises();
-      return [WATCH_MESSAGES.ack];
+      return ['imported-session'];
     });
 
     await launchApp();

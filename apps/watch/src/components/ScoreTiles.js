@@ -7,12 +7,13 @@ import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
   row: { flexDirection: 'row', gap: 6 },
-  touchArea: { justifyContent: 'flex-end', paddingVertical: 3 },
+  growingRow: { flexGrow: 1 },
+  touchArea: { justifyContent: 'flex-end', paddingTop: 4, paddingBottom: 2 },
   tile: {
-    width: 77, height: 68, borderRadius: 20, marginTop: 2, paddingTop: 4, alignItems: 'stretch',
+    flexGrow: 1, width: 77, borderRadius: 20, paddingTop: 4, alignItems: 'stretch',
   },
   // Digits have no descenders, so the label can overlap their line box.
-  points: { marginBottom: -4 },
+  points: { marginBottom: -5 },
   pill: {
     width: 76, height: 32, borderRadius: 16, alignItems: 'stretch',
   },
@@ -20,12 +21,12 @@ const useStyles = createStylesHook({
 
 function ScoreTiles({ tiles }) {
   const styles = useStyles();
+  const hasValue = tiles[0].value !== null;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasValue && styles.growingRow]}>
       {tiles.map((tile) => {
         const { label, value, textColor: color } = tile;
-        const hasValue = value !== null;
         return (
           <ControlSurface
             key={tile.id}

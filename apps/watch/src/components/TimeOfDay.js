@@ -3,7 +3,7 @@ import { TimeOfDayContext } from '../context/TimeOfDayContext.js';
 import { createStylesHook } from '../design-system/scale.js';
 import WatchText from '../design-system/WatchText.js';
 
-const useStyles = createStylesHook({ time: { marginTop: 7 } });
+const useStyles = createStylesHook({ time: { marginTop: 7, marginBottom: -1 } });
 
 function TimeOfDay() {
   const styles = useStyles();

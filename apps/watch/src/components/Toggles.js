@@ -7,9 +7,11 @@ import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
   row: { flexDirection: 'row', width: 168, gap: 4 },
-  touchArea: { flexGrow: 1, flexShrink: 1, paddingVertical: 1.5 },
+  touchArea: {
+    flexGrow: 1, flexShrink: 1, minWidth: 66, paddingVertical: 1.5,
+  },
   toggle: {
-    minHeight: 43, borderRadius: 22, paddingHorizontal: 5, alignItems: 'stretch',
+    flexGrow: 1, minHeight: 43, borderRadius: 22, paddingHorizontal: 5, alignItems: 'stretch',
   },
 });
 
@@ -25,8 +27,8 @@ function Toggles({ controls }) {
           style={styles.toggle}
           touchAreaStyle={styles.touchArea}
         >
-          <WatchText content={{ text: control.caption, color: control.captionColor }} variant="body" />
-          <WatchText content={{ text: control.label, color: control.textColor }} variant="button" />
+          <WatchText content={{ text: control.caption, color: control.captionColor }} variant="body" maxLineCount={0} />
+          <WatchText content={{ text: control.label, color: control.textColor }} variant="button" maxLineCount={0} />
         </ControlSurface>
       ))}
     </View>

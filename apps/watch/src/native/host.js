@@ -35,7 +35,7 @@ function subscribeToEvents(listener) {
 
   function handleAppStateChange(appState) {
     if (appState !== 'active') return;
-    reportPhoneLink(listener);
+    reportPhoneLink();
     getPermissions().then(
       (permissions) => listener({ type: 'permissions', permissions }),
       (error) => logError('permissions.read', error),
@@ -53,7 +53,7 @@ function subscribeToEvents(listener) {
     AppState.addEventListener('change', handleAppStateChange),
     ...addPhoneLinkListeners(listener),
   ];
-  reportPhoneLink(listener);
+  reportPhoneLink();
   reportRecoveredWorkout(listener);
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }

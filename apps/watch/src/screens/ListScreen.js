@@ -16,7 +16,7 @@ const useStyles = createStylesHook({
   blocks: { flexGrow: 1, justifyContent: 'center' },
   block: { alignItems: 'center' },
   // A small button is mostly touch area, which can cover the time of day.
-  leadingSmallButton: { marginTop: -14 },
+  leadingSmallButton: { marginTop: -18 },
 });
 
 function ListScreen({ viewModel }) {

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AlertBadge from '../components/AlertBadge.js';
 import LiveFrame from '../components/LiveFrame.js';
 import ScoreTiles from '../components/ScoreTiles.js';
@@ -7,12 +7,14 @@ import StatusLine from '../components/StatusLine.js';
 import { controlPropType, statusItemPropType, textPropType } from '../design-system/propTypes.js';
 import WatchText from '../design-system/WatchText.js';
 
+const styles = StyleSheet.create({ tileArea: { flexGrow: 1 } });
+
 function ScoreScreen({ viewModel }) {
   return (
     <LiveFrame viewModel={viewModel}>
       <WatchText content={viewModel.headline} variant="subtitle" />
       <StatusLine items={viewModel.statusItems} />
-      <View>
+      <View style={styles.tileArea}>
         <ScoreTiles tiles={viewModel.tiles} />
         {viewModel.alert && <AlertBadge alert={viewModel.alert} />}
       </View>

@@ -2,6 +2,7 @@ import {
   describe, expect, it, vi,
 } from 'vitest';
 import { launchWatch } from '../../../../test/factories/watch.js';
+import { TAP_DEBOUNCE_MS } from '../../src/index.js';
 
 describe('the runtime', () => {
   it('does not notify listeners of motion and ticks that leave the view model unchanged', async () => {
@@ -39,6 +40,7 @@ describe('the back gesture', () => {
   it('returns home from match setup', async () => {
     const watch = await launchWatch();
     await watch.tapControls('openScreen:matchSetup');
+    watch.host.skipTime(TAP_DEBOUNCE_MS);
 
     expect(watch.host.getRuntime().goBack()).toBe(true);
     expect(watch.getViewModel().screen).toBe('home');

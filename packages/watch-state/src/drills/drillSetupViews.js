@@ -40,12 +40,12 @@ export function createDrillSetupView({ settings }, t) {
   const vibration = t(vibrationGrade ? `terms:grade.${vibrationGrade}` : 'drill:vibration.none');
   return createListView([
     createTextBlock('title', 'subtitle', t('terms:sessionKind.drill', { shot: t(`terms:shotType.${shotType}`) })),
-    ...STROKE_SIDES.map((strokeSide) => createButtonBlock(`startDrill:${strokeSide}`, {
-      label: t(`terms:strokeSide.${strokeSide}`), icon: 'play', variant: 'primary', size: 'large',
-    })),
     createTogglesBlock('options', [
       createToggle('switchDrillSets', t('drill:sets.caption'), formatSetPlan(drillSettings, t), t),
       createToggle('switchDrillVibration', t('drill:vibration.caption'), vibration, t),
     ]),
+    ...STROKE_SIDES.map((strokeSide) => createButtonBlock(`startDrill:${strokeSide}`, {
+      label: t(`terms:strokeSide.${strokeSide}`), icon: 'play', variant: 'primary',
+    })),
   ], createBackControl('openScreen:drill', t));
 }
