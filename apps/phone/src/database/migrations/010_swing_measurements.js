@@ -40,6 +40,6 @@ export default [
     swingCount INTEGER NOT NULL,
     mean REAL NOT NULL,
     standardDeviation REAL NOT NULL,
-    PRIMARY KEY (sessionId, shotType, strokeSide, measurement)
+    PRIMARY KEY (sessionId, measurement, shotType, strokeSide)
   ) WITHOUT ROWID`,
 ];

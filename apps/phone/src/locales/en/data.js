@@ -24,7 +24,7 @@ export default {
     question: 'Whose backup is this?',
     ownerHint: 'Joins your own history, name, level and style',
     savedBy: 'Saved by {{name}} on {{date}}.',
-    savedOn: 'Saved on {{date}}, under the name Me.',
+    savedOn: 'Saved on {{date}}, with no player name.',
     noSessions: 'It holds no sessions.',
     sessionsOnDate_one: 'It holds {{count, number}} session, from {{firstDate}}.',
     sessionsOnDate_other: 'It holds {{count, number}} sessions, from {{firstDate}}.',
