@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import clubNightScenes from '../../tools/screenshots/scenes/clubNight.js';
 import watchScenes from '../../tools/screenshots/scenes/watch.js';
 import { findWatchLayoutViolations } from './support/findWatchLayoutViolations.js';
 import { measureWatchLayout } from './support/measureWatchLayout.js';
@@ -20,7 +21,7 @@ async function findSceneViolations({ options, playScene }, watchFontScale) {
 }
 
 describe.each(['1', '1.24'])('a 192 dp watch at font scale %s', (watchFontScale) => {
-  it.each(watchScenes)('meets the rules for touch targets and text in the scene $name', async (scene) => {
+  it.each([...watchScenes, ...clubNightScenes])('meets the rules for touch targets and text in the scene $name', async (scene) => {
     expect(await findSceneViolations(scene, watchFontScale)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
-import { createPhoneProfile } from '../../../test/factories/watch.js';
 import { LONG_NAME } from '../longName.js';
+import { sendWatchProfiles } from '../sendWatchProfiles.js';
 
 const FOCUS_DRILL = {
   shotType: 'crossCourt', strokeSide: 'backhand', measurement: 'followThroughDegrees', setCount: 3, setSize: 20,
@@ -20,15 +20,6 @@ function restartApp(page) {
   return page.evaluate(() => window.devices.watch.restartApp());
 }
 
-function pushStudentProfiles(page, names, profileOverrides) {
-  const profiles = names
-    .map((name, index) => createPhoneProfile({ id: `student-${index}`, name, ...profileOverrides }));
-  return page.evaluate(
-    (settings) => window.devices.phone.services.watchLink.pushSettings(settings),
-    { speedUnit: 'kmh', profiles },
-  );
-}
-
 async function playHomeScene({
   page, tapWatch, playShots, selectSetting, captureScreen, capturePages,
 }) {
@@ -38,16 +29,20 @@ async function playHomeScene({
   await tapWatch('Back');
   await tapWatch(/Change$/);
   await captureScreen('home-levels');
-  await pushStudentProfiles(page, ['Amira', LONG_NAME]);
+  await sendWatchProfiles({ page, selectSetting }, [{ id: 'amira', name: 'Amira' }, { id: 'alexandra', name: LONG_NAME }]);
   await captureScreen('home-players');
   await tapWatch(LONG_NAME);
-  await selectSetting('link', 'unreachable');
   await tapWatch('Start Practice');
   await playShots(repeatShot(12, { type: 'drive', quality: 0.7 }));
+  await captureScreen('practice-student');
   await tapWatch('End');
   await captureScreen('summary-student');
   await tapWatch('Save');
   await captureScreen('home-pending');
+  await tapWatch(/Top tip/);
+  await captureScreen('drill-student');
+  await selectSetting('motionPermission', 'denied');
+  await captureScreen('drill-motion-off');
 }
 
 async function playMatchScene({
@@ -62,7 +57,7 @@ async function playMatchScene({
   await selectSetting('wrist', 'lowered');
   await captureScreen('match-dimmed');
   await selectSetting('wrist', 'raised');
-  await playShots(repeatShot(4, { type: 'crossCourt', strokeSide: 'backhand', quality: 0.45 }));
+  await playShots(repeatShot(12, { type: 'crossCourt', strokeSide: 'backhand', quality: 0.3 }));
   await awardRallies(['me']);
   await captureScreen('match-game-point');
   await scoreGame(0, 3);
@@ -72,8 +67,9 @@ async function playMatchScene({
   await captureScreen('match-low-battery');
   await selectSetting('batteryPercent', '4');
   await captureScreen('match-autosaved');
-  await selectSetting('batteryPercent', '80');
   await scoreGame(2, 0);
+  await captureScreen('match-rest-autosaved');
+  await selectSetting('batteryPercent', '80');
   await advanceWatchTime(25000);
   await captureScreen('match-rest');
   await scoreGame(11, 0);
@@ -127,12 +123,12 @@ async function playDrillScene({
 }
 
 async function playFocusDrillScene({
-  page, tapWatch, playShots, advanceWatchTime, captureScreen, capturePages,
+  page, tapWatch, playShots, advanceWatchTime, selectSetting, captureScreen, capturePages,
 }) {
   const playSwings = (swingCount, quality) => (
     playShots(repeatShot(swingCount, { type: 'crossCourt', strokeSide: 'backhand', quality }))
   );
-  await pushStudentProfiles(page, ['Amira'], { focusDrill: FOCUS_DRILL });
+  await sendWatchProfiles({ page, selectSetting }, [{ id: 'amira', name: 'Amira', focusDrill: FOCUS_DRILL }]);
   await tapWatch(/Change$/);
   await tapWatch('Amira');
   await capturePages('home-focus');

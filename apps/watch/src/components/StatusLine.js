@@ -8,28 +8,32 @@ import WatchText from '../design-system/WatchText.js';
 const MAX_UNCONDENSED_ITEM_COUNT = 2;
 
 const useStyles = createStylesHook({
-  row: {
-    flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6,
-  },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
 
-function StatusLine({ items }) {
+/** With isStacked, the first item has a row of its own. */
+function StatusLine({ items, isStacked = false }) {
   const styles = useStyles();
   const variant = items.length > MAX_UNCONDENSED_ITEM_COUNT ? 'statusCondensed' : 'status';
+  const itemViews = items.map((item) => (
+    <View key={item.id} style={styles.item} accessible aria-label={item.accessibilityLabel}>
+      {item.icon && <WatchIcon icon={item.icon} color={item.iconColor} size={11} />}
+      <WatchText content={{ text: item.text, color: item.color }} variant={variant} />
+    </View>
+  ));
 
   return (
-    <View style={styles.row}>
-      {items.map((item) => (
-        <View key={item.id} style={styles.item} accessible aria-label={item.accessibilityLabel}>
-          {item.icon && <WatchIcon icon={item.icon} color={item.iconColor} size={11} />}
-          <WatchText content={{ text: item.text, color: item.color }} variant={variant} />
-        </View>
-      ))}
+    <View>
+      {isStacked && <View style={styles.row}>{itemViews[0]}</View>}
+      <View style={styles.row}>{isStacked ? itemViews.slice(1) : itemViews}</View>
     </View>
   );
 }
 
-StatusLine.propTypes = { items: PropTypes.arrayOf(statusItemPropType).isRequired };
+StatusLine.propTypes = {
+  items: PropTypes.arrayOf(statusItemPropType).isRequired,
+  isStacked: PropTypes.bool,
+};
 
 export default StatusLine;

@@ -9,7 +9,7 @@ import WatchText from '../design-system/WatchText.js';
 const useStyles = createStylesHook({
   // The top of the End control's touch area is empty, and overlaps the column.
   column: { alignItems: 'center', marginBottom: -10 },
-  caption: { maxWidth: 124 },
+  caption: { maxWidth: 136 },
   headlineRow: {
     flexDirection: 'row', alignItems: 'baseline', gap: 4, marginTop: -3,
   },

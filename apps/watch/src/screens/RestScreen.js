@@ -10,9 +10,8 @@ import WatchText from '../design-system/WatchText.js';
 const useStyles = createStylesHook({
   // Digits have no descenders, so the countdown needs less than its line height.
   timerRow: {
-    flexDirection: 'row', alignItems: 'center', gap: 4, marginVertical: -2,
+    flexDirection: 'row', alignItems: 'center', gap: 7, marginVertical: -2,
   },
-  status: { width: 84 },
   // The top of the tiles' touch areas is empty, and overlaps the cue.
   cueArea: {
     flex: 1, maxWidth: 172, justifyContent: 'center', marginBottom: -11,
@@ -27,7 +26,7 @@ function RestScreen({ viewModel }) {
       <WatchText content={viewModel.headline} variant="status" />
       <View style={styles.timerRow}>
         <WatchText content={viewModel.countdown} variant="shot" />
-        <View style={styles.status}><StatusLine items={viewModel.statusItems} /></View>
+        <StatusLine items={viewModel.statusItems} isStacked />
       </View>
       <View style={styles.cueArea}>
         <WatchText content={viewModel.cue} variant="body" maxLineCount={2} />

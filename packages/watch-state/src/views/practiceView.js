@@ -2,7 +2,7 @@ import { formatFocus, formatTipCue, isConfidentSwing } from '@tinless/core';
 import { createDrillRestView } from '../drills/drillRestView.js';
 import { isOnDrillSide } from '../drills/drillSets.js';
 import { formatDrillName } from '../drills/formatDrill.js';
-import { formatPracticeKind, formatSpeed, joinPhrases } from './format.js';
+import { formatSpeed, joinPhrases } from './format.js';
 import {
   createEndControl, createFullRing, createProgressRing, createStatusItems, createWarningItem,
   formatSwingName, getLastSwing,
@@ -42,7 +42,7 @@ function formatLastSwingCue({ sessionFlow }, t) {
 
 function createNoticeView(model, { headlineKey, cueKey }, t) {
   return createPracticeLayout(model, {
-    captionPhrases: [formatPracticeKind(model.sessionFlow.getLog().data.setup, t)],
+    captionPhrases: [t('terms:sessionKind.practice')],
     headline: createText(t(headlineKey)),
     cue: t(cueKey),
   }, t);
