@@ -1,4 +1,5 @@
-import { updatePlayerStyle } from '@tinless/core';
+import { createStyleContribution, GRADING_VERSION, sessionPayloadSchema } from '@tinless/core';
+import * as v from 'valibot';
 import { createPayload } from '../../packages/watch-state/src/session/payload.js';
 import { createSessionReport } from '../../packages/watch-state/src/session/report.js';
 import { createTranslator } from '../../packages/watch-state/src/locales/translator.js';
@@ -23,31 +24,38 @@ function simulateHeartRate(chance, { startedAt, endedAt, swings }) {
   return samples;
 }
 
-/** Plays plan. Returns the watch's payload, with the phone's edits, and the style after it. */
-export function playDemoSession(generators, plan, previousStyle) {
+/** Returns the record of a simulated session of plan, as the watch would send it, with notes. */
+export function playDemoSession(generators, plan, playerStyle) {
   const {
-    profileId, skillLevel, startedAt, utcOffsetMinutes, drillType = null,
+    profileId, skillLevel, startedAt, utcOffsetMinutes, drillType = null, drill = null,
     opponentName = null, notes = '',
   } = plan;
   const play = (plan.kind === 'match' ? simulateMatch : simulatePractice)(generators, plan);
   const minuteCount = (play.endedAt - startedAt) / 60000;
+  const setup = {
+    sessionId: `demo-${startedAt}`,
+    profileId,
+    skillLevel,
+    gradingVersion: GRADING_VERSION,
+    utcOffsetMinutes,
+    drillType,
+    drill,
+    opponentName,
+  };
   const data = {
     ...play,
     startedAt,
-    setup: {
-      sessionId: `demo-${startedAt}`, profileId, skillLevel, utcOffsetMinutes, drillType,
-    },
+    setup,
+    playIntervals: [[startedAt, play.endedAt]],
     heartRateSamples: simulateHeartRate(generators.chance, { ...play, startedAt }),
     calorieSamples: [[play.endedAt, Math.round(minuteCount * KILOCALORIES_PER_MINUTE[plan.kind])]],
   };
-  const playerStyle = updatePlayerStyle(previousStyle, { swings: play.swings, drillType });
   const payload = createPayload({
     data,
-    report: createSessionReport(data, previousStyle),
+    report: createSessionReport(data, playerStyle),
     profile: { skillLevel, skillLevelUpdatedAt: 0, styleResetAt: 0 },
-    baselines: playerStyle.baselines,
+    styleContribution: createStyleContribution({ ...setup, swings: play.swings }),
     tipFormat: TIP_FORMAT,
   });
-  const session = { ...payload.session, opponentName, notes };
-  return { payload: { ...payload, session }, playerStyle };
+  return v.parse(sessionPayloadSchema, { ...payload, session: { ...payload.session, notes } });
 }

@@ -1,50 +1,89 @@
-import { OWNER_PROFILE_ID } from '@tinless/core';
+import { DEFAULT_MATCH_FORMAT, FOCUS_DRILL_SETS } from '@tinless/core';
 import moment from 'moment';
+import { DEMO_OWNER, DEMO_STUDENTS } from './players.js';
 
-export const DEMO_STUDENT = { id: 'demo-student', name: 'Amira', skillLevel: 'beginner' };
-
-const OPPONENT_NAMES = ['Jonas', 'Priya', 'Marcus', null];
-const DRILL_TYPES = ['drive', 'drive', 'volley', 'crossCourt'];
+const OPPONENT_NAMES = ['Jonas', 'Priya', 'Marcus'];
+const DRILL_TYPES = ['drive', 'volley', 'crossCourt'];
 const NOTES = ['', '', 'Cold court. Volleyed more in the last game.', 'Better length on the backhand.'];
-const HOLIDAY_WEEKS_AGO = [6, 17];
-const STUDENT_WEEK_COUNT = 7;
+const HOLIDAY_WEEKS_AGO = [9, 17];
+const SINGLE_GAME = { kind: 'match', format: { ...DEFAULT_MATCH_FORMAT, bestOf: 1 } };
 
-function planWeek(chance, weeksAgo, weekCount) {
-  const meanQuality = 0.64 - 0.2 * (weeksAgo / weekCount) + chance.normal({ dev: 0.015 });
-  const owner = { profileId: OWNER_PROFILE_ID, skillLevel: 'intermediate', meanQuality };
-  const planMatch = (weekday) => ({
-    ...owner,
-    weekday,
-    hour: 18.5,
+/** A drill's follow-through is this much fuller than that of a match in the same week. */
+const DRILL_FINISH_GAIN_DEGREES = 10;
+
+function hasActiveFocus({ focusWeekCount = 0 }, weeksAgo) {
+  return weeksAgo < focusWeekCount;
+}
+
+function getFinishMargin({ focusWeekCount, finishMargins: [first, last] }, weeksAgo) {
+  return first + (last - first) * Math.max(0, 1 - weeksAgo / focusWeekCount);
+}
+
+function planPlayer(player, weeksAgo, meanQuality) {
+  return {
+    profileId: player.id,
+    skillLevel: player.skillLevel,
+    meanQuality,
+    focus: player.focus,
+    hasActiveFocus: hasActiveFocus(player, weeksAgo),
+    focusFinishMargin: player.focus && getFinishMargin(player, weeksAgo),
+  };
+}
+
+function planDrill(playerPlan, { shotType, strokeSide, measurement = null }) {
+  return {
+    kind: 'practice',
+    drillType: shotType,
+    drill: { strokeSide, measurement, ...FOCUS_DRILL_SETS },
+    focusFinishMargin: playerPlan.focusFinishMargin + DRILL_FINISH_GAIN_DEGREES,
+  };
+}
+
+function planOwnerWeek(chance, weeksAgo, weekCount) {
+  const meanQuality = 0.66 - 0.1 * (weeksAgo / weekCount) + chance.normal({ dev: 0.015 });
+  const owner = planPlayer(DEMO_OWNER, weeksAgo, meanQuality);
+  const planMatch = () => ({
     kind: 'match',
-    opponentName: chance.pickone(OPPONENT_NAMES),
+    opponentName: chance.pickone([...OPPONENT_NAMES, null]),
     notes: chance.pickone(NOTES),
   });
-  const practice = {
-    ...owner,
-    weekday: 2,
-    hour: 7.25,
-    kind: 'practice',
-    drillType: weeksAgo % 2 === 0 ? chance.pickone(DRILL_TYPES) : null,
-  };
-  const lesson = {
-    profileId: DEMO_STUDENT.id,
-    skillLevel: DEMO_STUDENT.skillLevel,
-    meanQuality: 0.36 - 0.02 * weeksAgo,
-    weekday: 5,
-    hour: 10,
-    kind: 'practice',
-  };
-  return [planMatch(0), practice, planMatch(4), ...(weeksAgo < STUDENT_WEEK_COUNT ? [lesson] : [])];
+  const practice = weeksAgo % 2 === 0
+    ? planDrill(owner, { shotType: chance.pickone(DRILL_TYPES), strokeSide: 'forehand' })
+    : { kind: 'practice' };
+  const clubNight = OPPONENT_NAMES.map((opponentName, index) => (
+    [3, 19 + index / 2, { ...SINGLE_GAME, opponentName }]
+  ));
+  return [
+    [0, 18.5, planMatch()],
+    ...(owner.hasActiveFocus ? [[1, 12.5, planDrill(owner, owner.focus)]] : []),
+    [2, 7.25, practice],
+    ...(weeksAgo % 4 === 1 ? clubNight : []),
+    [4, 18.5, planMatch()],
+  ].map(([weekday, hour, plan]) => ({ weekday, hour, plan: { ...owner, ...plan } }));
+}
+
+/** A Saturday lesson is the focus drill, or else a practice, and then a single game. */
+function planLesson(student, index, weeksAgo) {
+  if (weeksAgo > student.firstWeeksAgo || weeksAgo < student.lastWeeksAgo) return [];
+  const playerPlan = planPlayer(student, weeksAgo, 0.45);
+  const practice = playerPlan.hasActiveFocus
+    ? planDrill(playerPlan, student.focus)
+    : { kind: 'practice', swingCount: 150 };
+  return [practice, { ...SINGLE_GAME, opponentName: 'Coach' }].map((plan, partIndex) => (
+    { weekday: 5, hour: 9 + index + partIndex / 2, plan: { ...playerPlan, ...plan } }
+  ));
 }
 
 /** Returns the plan of each session in the weekCount weeks before nowMs, oldest first. */
 export function planSeason(chance, { weekCount, nowMs }) {
   return Array.from({ length: weekCount }, (_, index) => weekCount - 1 - index)
     .filter((weeksAgo) => !HOLIDAY_WEEKS_AGO.includes(weeksAgo))
-    .flatMap((weeksAgo) => planWeek(chance, weeksAgo, weekCount).map((plan) => {
+    .flatMap((weeksAgo) => [
+      ...planOwnerWeek(chance, weeksAgo, weekCount),
+      ...DEMO_STUDENTS.flatMap((student, index) => planLesson(student, index, weeksAgo)),
+    ].map(({ weekday, hour, plan }) => {
       const start = moment(nowMs).startOf('isoWeek').subtract(weeksAgo, 'weeks')
-        .add({ days: plan.weekday, hours: plan.hour });
+        .add({ days: weekday, hours: hour });
       return { ...plan, startedAt: start.valueOf(), utcOffsetMinutes: start.utcOffset() };
     }))
     .filter((plan) => plan.startedAt < nowMs);

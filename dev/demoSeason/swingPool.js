@@ -1,48 +1,80 @@
 import {
-  createPlayerStyle, createSwingAnalyzer, SHOT_TYPES, STROKE_SIDES,
+  createPlayerStyle, createSwingAnalyzer, getTargetZone, SHOT_TYPES, STROKE_SIDES,
 } from '@tinless/core';
 import { generateRecording } from '../syntheticRecordings/index.js';
 
-const QUALITY_STEP_COUNT = 80;
-const QUALITY_DEVIATION = 0.17;
+/** Drives are the majority, as in real play, because naming depends on the usual stroke. */
+const DRIVE_COUNT_PER_SIDE = 140;
+const OTHER_COUNT_PER_SIDE = 24;
+const DRILL_SHOT_COUNT = 60;
 
-function createShot(chance, type, quality) {
-  return {
-    type,
-    quality,
-    strokeSide: type === 'serve' ? 'forehand' : chance.pickone(STROKE_SIDES),
-    speedFactor: chance.normal({ mean: 1, dev: 0.05 }),
-  };
+const MAX_CONTACT_ERROR_MS = 400;
+const QUALITY_DEVIATION = 0.17;
+const FINISH_DEVIATION_DEGREES = 20;
+/** Added to the distance of a swing that the analyzer named as another type. */
+const MISNAMED_PENALTY = 1;
+
+function createShots(chance, type, strokeSide, shotCount) {
+  return Array.from({ length: shotCount }, () => {
+    const quality = chance.floating({ min: 0.2, max: 1 });
+    return {
+      type,
+      strokeSide,
+      quality,
+      speedFactor: chance.normal({ mean: 0.8 + 0.3 * quality, dev: 0.06 }),
+      backswingFactor: chance.normal({ mean: 0.85 + 0.25 * quality, dev: 0.06 }),
+      followThroughFactor: chance.floating({ min: 0.15, max: 1.1 }),
+    };
+  });
+}
+
+function createMixedShots(chance) {
+  return chance.shuffle(SHOT_TYPES.flatMap((type) => STROKE_SIDES.flatMap((strokeSide) => (
+    createShots(chance, type, strokeSide, type === 'drive' ? DRIVE_COUNT_PER_SIDE : OTHER_COUNT_PER_SIDE)
+  ))));
+}
+
+/** Returns each of shots that the analyzer detects, with its swing. */
+function analyzeShots(chance, shots, { skillLevel, drillType }) {
+  const analyzer = createSwingAnalyzer({ skillLevel, drillType, playerStyle: createPlayerStyle() });
+  const { samples, contactTimesMs } = generateRecording({ seed: chance.natural(), shots });
+  const swings = [...analyzer.pushSamples(samples), ...analyzer.flushSamples()];
+  return swings.flatMap(({ timeMs, ...swing }) => {
+    const shot = shots
+      .find((_, index) => Math.abs(timeMs - contactTimesMs[index]) < MAX_CONTACT_ERROR_MS);
+    return shot ? { ...shot, swing } : [];
+  });
 }
 
 /**
- * Grades synthetic shots of every type and quality with the real analyzer. Returns
- * drawSwing(type, meanQuality), which picks one of them: analysing a whole season takes minutes.
+ * Returns drawSwing(plan, { type, strokeSide, quality, finishMargin }). It picks a similar swing
+ * from synthetic shots graded by the real analyzer, because analysing a season takes minutes.
+ * finishMargin is the mean follow-through in degrees, relative to the minimum of its target zone.
  */
-export function createSwingPool(chance, skillLevel) {
-  const analyzer = createSwingAnalyzer({ skillLevel, playerStyle: createPlayerStyle() });
-  const qualitySteps = chance.shuffle([...Array(QUALITY_STEP_COUNT).keys()]);
-  const shots = qualitySteps.flatMap((step) => (
-    SHOT_TYPES.map((type) => createShot(chance, type, step / QUALITY_STEP_COUNT))
-  ));
-  const { samples, contactTimesMs } = generateRecording({ seed: chance.natural(), shots });
-  const swings = [...analyzer.pushSamples(samples), ...analyzer.flushSamples()];
-  const gradedShots = shots
-    .map((shot, index) => ({
-      ...shot, swing: swings.find(({ timeMs }) => Math.abs(timeMs - contactTimesMs[index]) < 400),
-    }))
-    // A drill's swings must all have its type, so misnamed shots are left out.
-    .filter((shot) => shot.swing?.type === shot.type)
-    .sort((first, second) => first.quality - second.quality);
-  const shotsByType = Object.fromEntries(
-    SHOT_TYPES.map((type) => [type, gradedShots.filter((shot) => shot.type === type)]),
-  );
+export function createSwingPool(chance) {
+  const shotsByPoolKey = new Map();
 
-  return function drawSwing(type, meanQuality) {
-    const candidates = shotsByType[type];
-    const quality = chance.normal({ mean: meanQuality, dev: QUALITY_DEVIATION });
-    const index = Math.round(Math.min(1, Math.max(0, quality)) * (candidates.length - 1));
-    const { timeMs, ...swing } = candidates[index].swing;
-    return swing;
+  function getShots({ skillLevel, drillType, drill }) {
+    const poolKey = [skillLevel, drillType, drill?.strokeSide].join();
+    if (!shotsByPoolKey.has(poolKey)) {
+      const shots = drillType
+        ? createShots(chance, drillType, drill.strokeSide, DRILL_SHOT_COUNT)
+        : createMixedShots(chance);
+      shotsByPoolKey.set(poolKey, analyzeShots(chance, shots, { skillLevel, drillType }));
+    }
+    return shotsByPoolKey.get(poolKey);
+  }
+
+  return function drawSwing(plan, target) {
+    const { min } = getTargetZone({ measurement: 'followThroughDegrees', shotType: target.type, skillLevel: plan.skillLevel });
+    const finish = min + target.finishMargin + chance.normal({ dev: FINISH_DEVIATION_DEGREES });
+    const quality = chance.normal({ mean: target.quality, dev: QUALITY_DEVIATION });
+    const candidates = getShots(plan)
+      .filter(({ type, strokeSide }) => type === target.type && strokeSide === target.strokeSide);
+    const distances = candidates.map((shot) => Math.hypot(
+      (shot.quality - quality) / QUALITY_DEVIATION,
+      (shot.swing.followThroughDegrees - finish) / FINISH_DEVIATION_DEGREES,
+    ) + (shot.swing.type === target.type ? 0 : MISNAMED_PENALTY));
+    return candidates[distances.indexOf(Math.min(...distances))].swing;
   };
 }

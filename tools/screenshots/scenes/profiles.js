@@ -1,4 +1,5 @@
 import { goBack } from '../../../test/acceptance/support/sessionActions.js';
+import { FIXED_NOW_MS } from '../../../test/factories/time.js';
 import { LONG_NAME } from '../longName.js';
 
 async function openWatchAndData({ page, phone }, healthStatus) {
@@ -24,14 +25,14 @@ export default [
   {
     name: 'profiles-players',
     device: 'phone',
-    options: { demoWeekCount: 30 },
+    options: { demoWeekCount: 30, nowMs: FIXED_NOW_MS },
     async playScene({
       phone, captureScreen, capturePages, selectSetting,
     }) {
       const clickButton = (name) => phone.getByRole('button', { name }).click();
       await phone.getByRole('tab', { name: 'Profiles' }).click();
       await capturePages('profiles');
-      await clickButton('Amira');
+      await clickButton(/^Amira/);
       await capturePages('profiles-edit');
       await clickButton('Delete player');
       await captureScreen('profiles-delete-confirmation');
@@ -42,9 +43,10 @@ export default [
       await captureScreen('profiles-invalid-name');
       await phone.getByLabel('Name').fill(LONG_NAME);
       await clickButton('Add player');
-      await phone.getByRole('button', { name: LONG_NAME }).scrollIntoViewIfNeeded();
+      const longName = phone.getByText(LONG_NAME, { exact: true });
+      await longName.scrollIntoViewIfNeeded();
       await captureScreen('profiles-long-name');
-      await clickButton(LONG_NAME);
+      await longName.click();
       await phone.getByRole('radio', { name: 'Advanced' }).click();
       await selectSetting('database', 'failing');
       await clickButton('Save');
@@ -75,7 +77,7 @@ export default [
       await clickButton('Close');
       await clickButton(/^Watch/);
       await capturePages('watch-and-data');
-      await clickButton('Allow workouts');
+      await clickButton('Continue');
       await selectSetting('link', 'unreachable');
       await captureScreen('watch-and-data-out-of-reach');
       await goBack(phone);

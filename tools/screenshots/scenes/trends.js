@@ -1,7 +1,26 @@
+import moment from 'moment';
 import { createSessionOn, FIXED_NOW_MS } from '../../../test/factories/time.js';
 import { LONG_NAME } from '../longName.js';
 
 const OPPONENT_NAMES = ['Ali', 'Bo', 'Cat', 'Dev', LONG_NAME];
+
+function createSessionsEvery(dayCount, scores, getOverrides = () => ({})) {
+  return scores.map((score, index) => {
+    const date = moment.utc(FIXED_NOW_MS).subtract(dayCount * (scores.length - 1 - index), 'days');
+    return createSessionOn(date.format('YYYY-MM-DD'), score, getOverrides(index));
+  });
+}
+
+const SESSIONS_BY_CHART = {
+  'trends-first-fortnight': createSessionsEvery(3, [61, 66, 63, 68]),
+  'trends-fortnightly': createSessionsEvery(14, [64, 61, 67, 70, 68, 73, 72]),
+  'trends-level-change': createSessionsEvery(7, [80, 84, 83, 70, 72], (index) => (
+    { skillLevel: index < 3 ? 'beginner' : 'intermediate' }
+  )),
+  'trends-grading-change': createSessionsEvery(5, [80, 84, 83, 70, 72, 71, 74, 73, 76], (index) => (
+    { gradingVersion: index < 3 ? 1 : 2 }
+  )),
+};
 
 function createScene(name, options, playSteps) {
   return {
@@ -26,16 +45,16 @@ export default [
     await pressControl('button', 'Close');
     await capturePages('trends');
     await pressControl('radio', '4 weeks');
+    await captureScreen('trends-four-weeks');
     await pressControl('img', /^Quality over/);
-    await captureScreen('trends-touched');
+    await captureScreen('trends-week');
+    await goBack();
 
     await pressControl('button', /^Average quality/);
     await pressControl('radio', '3 months');
     await capturePages('trends-history');
     await goBack();
-    await pressControl('button', /^Swing speed/);
-    await pressControl('button', 'Shot: All shots');
-    await pressControl('radio', 'Drive');
+    await pressControl('button', /^Backhand drive/);
     await captureScreen('trends-history-one-shot');
 
     await goBack();
@@ -44,12 +63,16 @@ export default [
     await goBack();
     await pressControl('button', /: won \d+, lost/);
     await captureScreen('trends-head-to-head');
+    await goBack();
+    await pressControl('button', 'Player: Me');
+    await pressControl('radio', 'Amira');
+    await capturePages('trends-student');
   }),
 
-  createScene('trends-years', { demoWeekCount: 110 }, async ({ pressControl, captureScreen }) => {
+  createScene('trends-years', { demoWeekCount: 110 }, async ({ pressControl, captureScreen, capturePages }) => {
     await pressControl('button', 'Close');
     await pressControl('radio', '1 year');
-    await captureScreen('trends-year');
+    await capturePages('trends-year');
     await pressControl('button', /^Average quality/);
     await captureScreen('trends-year-history');
   }),
@@ -62,12 +85,13 @@ export default [
     await captureScreen('trends-first-session-history');
   }),
 
-  createScene('trends-level-change', {
-    sessions: [createSessionOn('2026-12-30', 84, { skillLevel: 'beginner' }), createSessionOn('2027-01-06')],
-  }, async ({ pressControl, captureScreen }) => {
-    await pressControl('button', 'Close');
-    await captureScreen('trends-level-change');
-  }),
+  ...Object.entries(SESSIONS_BY_CHART).map(([name, sessions]) => (
+    createScene(name, { sessions }, async ({ phone, pressControl, captureScreen }) => {
+      await pressControl('button', 'Close');
+      await phone.getByRole('button', { name: /^Consistency/ }).scrollIntoViewIfNeeded();
+      await captureScreen(name);
+    })
+  )),
 
   createScene('trends-after-a-break', {
     sessions: OPPONENT_NAMES.map((opponentName, index) => (

@@ -10,6 +10,7 @@ import TermsScreen from '../screens/pro/TermsScreen.js';
 import CreateProfileScreen from '../screens/profiles/CreateProfileScreen.js';
 import EditProfileScreen from '../screens/profiles/EditProfileScreen.js';
 import ProfilesScreen from '../screens/profiles/ProfilesScreen.js';
+import CompleteMatchScreen from '../screens/session/CompleteMatchScreen.js';
 import RallyListScreen from '../screens/session/RallyListScreen.js';
 import SessionDetailScreen from '../screens/session/SessionDetailScreen.js';
 import ShareCardScreen from '../screens/session/ShareCardScreen.js';
@@ -78,6 +79,7 @@ export const FULL_SCREEN_ROUTES = [
   createRoute('SessionDetail', SessionDetailScreen, 'session:title', CHART_OPTIONS),
   createRoute('ShotDetail', ShotDetailScreen, 'session:shot.title'),
   createRoute('RallyList', RallyListScreen, 'session:rallies.title'),
+  createRoute('CompleteMatch', CompleteMatchScreen, 'session:complete.title', PREVENT_REMOVE_OPTIONS),
   createRoute('ShareCard', ShareCardScreen, 'share:title'),
   createRoute('Compare', CompareScreen, 'compare:title'),
   createRoute('Focus', FocusScreen, 'focus:title', CHART_OPTIONS),

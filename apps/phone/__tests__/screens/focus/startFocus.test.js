@@ -8,7 +8,7 @@ import { listActiveFocuses } from '../../../src/database/focus.js';
 import { failStatements } from '../../support/failStatements.js';
 import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { suspendStatements } from '../../support/suspendStatements.js';
+import { blockStatements } from '../../support/blockStatements.js';
 
 const SESSIONS = createFinishSessions(1, '2027-01-06', 'short', { tips: [FINISH_TIP] });
 
@@ -90,11 +90,11 @@ describe('ChooseFocusScreen', () => {
 
   it('does not open the focus when the screen was left during a slow save', async () => {
     const { user, database, navigation } = await renderChoices();
-    const resumeStatements = suspendStatements(database, /INTO focuses/);
+    const unblockStatements = blockStatements(database, /INTO focuses/);
     await submitChoice(user);
     await act(async () => navigation.navigate('Tabs', { screen: 'TrendsTab' }, { pop: true }));
 
-    resumeStatements();
+    unblockStatements();
 
     await screen.findByText('Your focus');
     await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Trends'));

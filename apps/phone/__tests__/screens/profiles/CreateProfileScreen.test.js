@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { listProfiles } from '../../../src/database/profiles.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { suspendStatements } from '../../support/suspendStatements.js';
+import { blockStatements } from '../../support/blockStatements.js';
 
 async function typeName(name) {
   const result = await renderRoute('CreateProfile');
@@ -58,9 +58,9 @@ it('keeps the typed name when saving fails', async () => {
 describe('on slow storage', () => {
   async function submitSlowly() {
     const result = await typeName('Amira');
-    const resumeStatements = suspendStatements(result.database, /INSERT INTO profiles/);
+    const unblockStatements = blockStatements(result.database, /INSERT INTO profiles/);
     await submitForm(result.user);
-    return { ...result, resumeStatements };
+    return { ...result, unblockStatements };
   }
 
   it('shows that the save is pending', async () => {
@@ -78,11 +78,11 @@ describe('on slow storage', () => {
   });
 
   it('does not close a screen that was opened during the save', async () => {
-    const { navigation, resumeStatements } = await submitSlowly();
+    const { navigation, unblockStatements } = await submitSlowly();
     await act(async () => navigation.goBack());
     await act(async () => navigation.navigate('Terms'));
 
-    resumeStatements();
+    unblockStatements();
 
     await screen.findByRole('alert', { name: /Amira added/ });
     expect(navigation.getCurrentRoute().name).toBe('Terms');

@@ -5,7 +5,7 @@ import {
 import { createSessionOn } from '../../../../../test/factories/time.js';
 import { fixClock } from '../../support/fixClock.js';
 import { renderRoute } from '../../support/renderApp.js';
-import { suspendStatements } from '../../support/suspendStatements.js';
+import { blockStatements } from '../../support/blockStatements.js';
 
 const STUDENT_MATCH = { ...MATCH, profileId: STUDENT.id, opponentName: 'Sam' };
 const SESSIONS = [
@@ -55,7 +55,7 @@ it('offers no focus for unassigned sessions', async () => {
 
 it('replaces the last player\'s figures with a skeleton while storage is slow', async () => {
   const { user, database } = await renderOwnerTrends();
-  suspendStatements(database, /measurementSummaries/);
+  blockStatements(database, /measurementSummaries/);
 
   await selectPlayer(user, /Amira/);
 
