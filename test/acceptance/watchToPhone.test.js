@@ -18,7 +18,7 @@ async function finishPractice({ playShots, saveSession }) {
 }
 
 describe('from the watch to the phone', () => {
-  it('check 6: ten replayed drives become ten graded drive rows', async () => {
+  it('stores ten replayed drives as ten graded drive rows', async () => {
     const preview = await openTestPreview({ parameters: { replaySpeed: '10' } });
     await preview.tapWatch('Start Practice');
 
@@ -32,7 +32,7 @@ describe('from the watch to the phone', () => {
       .toEqual(Array(10).fill({ type: 'drive', grade: expect.stringMatching(/^(green|yellow|red)$/) }));
   });
 
-  it('check 7: with health access denied a session saves, and no workout is written', async () => {
+  it('saves a session and writes no workout when health access is denied', async () => {
     const preview = await openTestPreview({ parameters: { healthPermission: 'denied' } });
     await preview.tapWatch('Start Practice');
     await preview.tapWatch('Play without it');
@@ -45,7 +45,7 @@ describe('from the watch to the phone', () => {
     expect(await countWorkouts(preview.page)).toBe(0);
   });
 
-  it('check 8: two sessions saved out of reach arrive on reconnection, marked synced', async () => {
+  it('shows two sessions saved while unreachable as synced after reconnection', async () => {
     const preview = await openTestPreview({ parameters: { link: 'unreachable' } });
     for (let sessionCount = 0; sessionCount < 2; sessionCount += 1) {
       await preview.tapWatch('Start Practice');

@@ -1,8 +1,16 @@
-import { createTestDatabase } from '../../test/factories/database.js';
+import { connectDatabase } from '../../apps/phone/src/database/connection.js';
+import { createTestDatabase, openTestDatabase } from '../../test/factories/database.js';
 import { createTestSyncService } from '../../test/factories/syncService.js';
 import { createFakeHealth } from '../../test/health.fake.js';
 
 const FAILING_STATEMENT = ['INSERT INTO tombstones (sessionId) VALUES (NULL)', []];
+
+/** Opening these bytes is faster than running the migrations again. */
+const EMPTY_DATABASE_BYTES = (await createTestDatabase()).exportBytes();
+
+async function openEmptyDatabase() {
+  return (await connectDatabase(() => openTestDatabase(EMPTY_DATABASE_BYTES.slice()))).database;
+}
 
 /** Returns the named methods of service, each preceded by beforeCall(). */
 function interceptCalls(service, methodNames, beforeCall) {
@@ -17,7 +25,7 @@ export async function createSimulatedPhone({ chance, watchLink }) {
   const health = createFakeHealth();
   /** Workout writes of which the database has no record, and which it may therefore repeat. */
   const unrecordedWorkoutIds = [];
-  let database = await createTestDatabase();
+  let database = await openEmptyDatabase();
   let isStorageFull = false;
 
   /** Full storage fails a batch part-way, after some of its statements have run. */
@@ -57,7 +65,7 @@ export async function createSimulatedPhone({ chance, watchLink }) {
 
   async function reinstallApp() {
     database.close();
-    database = await createTestDatabase();
+    database = await openEmptyDatabase();
   }
 
   return {

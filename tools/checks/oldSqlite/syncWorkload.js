@@ -29,10 +29,10 @@ export async function runSyncWorkload(database) {
   watchEndpoint.sendSession('invalid', '{}');
   watchEndpoint.sendSession('newer', '{"schemaVersion":99}');
 
+  await getPlayerStyle(database, OWNER_PROFILE_ID);
   await Promise.all([syncService.syncNow(), syncService.pushChanges('kmh')]);
   if (syncService.getState().status === 'failed') throw new AggregateError(errors, 'The sync failed');
   await syncService.dismissRefusedSessions('invalid');
   clearInbox();
   await syncService.syncNow();
-  await getPlayerStyle(database, OWNER_PROFILE_ID);
 }

@@ -7,7 +7,7 @@ it("lists the inbox's sessions", async () => {
   expect(await watchLink.pullPending()).toMatchObject([{ sessionId: 'session-1' }, { sessionId: 'session-2' }]);
 });
 
-it('reads only the payload that is asked for', async () => {
+it('reads only the payload that is requested', async () => {
   const [, secondSession] = await watchLink.pullPending();
 
   expect(await secondSession.readPayloadText()).toBe('{"schemaVersion":1}');
@@ -33,6 +33,13 @@ it('sends the settings as a message', async () => {
 
   const [messageText] = TinlessWatchLink.sendSettings.mock.lastCall;
   expect(JSON.parse(messageText)).toMatchObject({ kind: 'settings', speedUnit: 'mph' });
+});
+
+it('sends a style as a message under its profile id', async () => {
+  await watchLink.pushStyle({ profileId: 'amy' });
+
+  const [profileId, messageText] = TinlessWatchLink.sendStyle.mock.lastCall;
+  expect(JSON.parse(messageText)).toMatchObject({ kind: 'style', profileId });
 });
 
 it('rejects when the settings cannot be queued', async () => {

@@ -35,6 +35,7 @@ beforeEach(() => {
     readInboxSession: resolveTo('{"schemaVersion":1}'),
     sendAck: resolveTo(null),
     sendSettings: resolveTo(null),
+    sendStyle: resolveTo(null),
     getLinkState: resolveTo(PHONE_MESSAGES.linkState),
   });
 });

@@ -64,6 +64,12 @@ export async function deriveStyle(database, profile, parts) {
 
 /** Returns the style that follows from a profile's sessions. It is empty for an unknown profile. */
 export async function getPlayerStyle(database, profileId) {
+  const [snapshot] = await database.executeSql(
+    `SELECT playerStyle FROM styleSnapshots, styleRevision
+      WHERE profileId = ? AND checkedRevision = revision`,
+    [profileId],
+  );
+  if (snapshot) return JSON.parse(snapshot.playerStyle);
   const [profile] = await database.executeSql(
     'SELECT id, styleResetAt FROM profiles WHERE id = ?',
     [profileId],
@@ -90,7 +96,20 @@ export function createStyleResendStatement(profileId) {
   return ['UPDATE styleSnapshots SET isSent = 0 WHERE profileId = ?', [profileId]];
 }
 
-/** Returns `{ profileId, checksum, isSent }` of each stored snapshot. */
-export function listStyleSnapshots(database) {
-  return database.executeSql('SELECT profileId, checksum, isSent FROM styleSnapshots');
+/** Records that every stored snapshot was valid at revision. */
+export async function markStylesChecked(database, revision) {
+  await database.executeSql('UPDATE styleRevision SET checkedRevision = ?', [revision]);
+}
+
+/**
+ * Returns `{ id, styleResetAt, revision, checksum, isSent, isChecked }` of each profile that a
+ * watch can use. The last three describe its snapshot, and are null or 0 when it has none.
+ */
+export function listSnapshotStates(database) {
+  return database.executeSql(
+    `SELECT id, styleResetAt, revision, checksum, isSent,
+        checksum IS NOT NULL AND checkedRevision = revision AS isChecked
+      FROM styleRevision, profiles LEFT JOIN styleSnapshots ON profileId = id
+      WHERE kind <> 'unassigned' ORDER BY id`,
+  );
 }

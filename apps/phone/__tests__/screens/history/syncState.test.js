@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSessionPayload } from '../../../../../test/factories/session.js';
 import { createFakeWatchLink } from '../../../../../test/watchLink.fake.js';
 import { failStatements } from '../../support/failStatements.js';
@@ -21,7 +21,7 @@ it('shows that a sync is running', async () => {
   expect(await screen.findByText('Syncing…')).toBeVisible();
 });
 
-it('shows that the watch is out of reach', async () => {
+it('shows that the watch is unreachable', async () => {
   const { link } = await renderSyncedHistory();
 
   link.setReachable(false);
@@ -52,6 +52,23 @@ it('reports an unreadable session', async () => {
   link.watchEndpoint.sendSession('truncated', DRILL_TEXT.slice(0, 100));
 
   expect(await screen.findByText('1 session couldn’t be read')).toBeVisible();
+});
+
+it('hides the notice of an unreadable session when it is dismissed', async () => {
+  const { link, user } = await renderSyncedHistory();
+  link.watchEndpoint.sendSession('truncated', DRILL_TEXT.slice(0, 100));
+
+  await user.press(await screen.findByRole('button', { name: /couldn’t be read/ }));
+
+  await waitFor(() => expect(screen.queryByText('1 session couldn’t be read')).toBeNull());
+});
+
+it('asks for a watch update when a session is from version 1', async () => {
+  const { link } = await renderSyncedHistory();
+
+  link.watchEndpoint.sendSession('drill', JSON.stringify({ ...JSON.parse(DRILL_TEXT), schemaVersion: 1 }));
+
+  expect(await screen.findByText('Update Tinless on your watch')).toBeVisible();
 });
 
 it('asks for an update when a session is from a newer version', async () => {

@@ -23,6 +23,19 @@ export default [
     partCount INTEGER NOT NULL,
     playerStyle TEXT NOT NULL
   )`,
+  // One row. While the two are equal, every snapshot is known to be valid without its checksum.
+  'CREATE TABLE styleRevision (revision INTEGER NOT NULL, checkedRevision INTEGER NOT NULL)',
+  'INSERT INTO styleRevision (revision, checkedRevision) VALUES (0, 0)',
+  `CREATE TRIGGER sessionStyleInserted AFTER INSERT ON sessionStyles
+    BEGIN UPDATE styleRevision SET revision = revision + 1; END`,
+  `CREATE TRIGGER sessionStyleDeleted AFTER DELETE ON sessionStyles
+    BEGIN UPDATE styleRevision SET revision = revision + 1; END`,
+  `CREATE TRIGGER sessionStyleMoved AFTER UPDATE OF profileId ON sessions
+    BEGIN UPDATE styleRevision SET revision = revision + 1; END`,
+  `CREATE TRIGGER inheritedStyleInserted AFTER INSERT ON inheritedStyles
+    BEGIN UPDATE styleRevision SET revision = revision + 1; END`,
+  `CREATE TRIGGER styleReset AFTER UPDATE OF styleResetAt ON profiles
+    BEGIN UPDATE styleRevision SET revision = revision + 1; END`,
 
   // Lets the watch tell a deleted profile from one that a reinstalled phone has never had.
   'CREATE TABLE profileTombstones (profileId TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID',

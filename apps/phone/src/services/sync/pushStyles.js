@@ -1,8 +1,7 @@
 import { getLearnedAt, selectProfileParts } from '@tinless/core';
-import { listProfiles } from '../../database/profiles.js';
 import {
-  deriveStyle, getStyleChecksum, listStyleSnapshots, loadStyleIndex, markStyleSent,
-  saveStyleSnapshot,
+  deriveStyle, getStyleChecksum, listSnapshotStates, loadStyleIndex, markStylesChecked,
+  markStyleSent, saveStyleSnapshot,
 } from '../../database/styleSnapshots.js';
 
 const listKeys = (parts) => parts.flatMap((part) => part.sessionKeys);
@@ -31,14 +30,14 @@ function createStyleMessage(styleIndex, profile, { parts, playerStyle }) {
  * each snapshot that is not yet sent, and then calls onSent(profileId).
  */
 export async function pushStyles({ database, watchLink }, { canSend, onSent }) {
+  const profiles = await listSnapshotStates(database);
+  const isSendDue = (profile) => canSend && !profile.isSent;
+  if (profiles.every((profile) => profile.isChecked && !isSendDue(profile))) return;
+
   const styleIndex = await loadStyleIndex(database);
-  const snapshots = await listStyleSnapshots(database);
-  const profiles = await listProfiles(database);
-  for (const profile of profiles.filter(({ kind }) => kind !== 'unassigned')) {
+  for (const profile of profiles) {
     const parts = selectProfileParts(styleIndex, profile, Date.now());
-    const snapshot = snapshots.find(({ profileId }) => profileId === profile.id);
-    const isCurrent = snapshot?.checksum === getStyleChecksum(profile, parts);
-    if (!isCurrent || (canSend && !snapshot.isSent)) {
+    if (profile.checksum !== getStyleChecksum(profile, parts) || isSendDue(profile)) {
       const style = await deriveStyle(database, profile, parts);
       await saveStyleSnapshot(database, profile, style);
       if (canSend) {
@@ -48,4 +47,6 @@ export async function pushStyles({ database, watchLink }, { canSend, onSent }) {
       }
     }
   }
+  // revision was read before styleIndex, so a concurrent write leaves the snapshots unchecked.
+  await markStylesChecked(database, profiles[0].revision);
 }

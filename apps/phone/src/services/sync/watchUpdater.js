@@ -1,5 +1,5 @@
 import { TRANSFER_SCHEMA_VERSION } from '@tinless/core';
-import { listStyleSnapshots } from '../../database/styleSnapshots.js';
+import { listSnapshotStates } from '../../database/styleSnapshots.js';
 import {
   getWatchVersion, listDeletedProfileIds, listRefusedSessions,
 } from '../../database/syncState.js';
@@ -18,8 +18,8 @@ export function createWatchUpdater(services) {
   let pushedSettingsText = null;
 
   async function renewSyncRequest() {
-    const sentSnapshots = (await listStyleSnapshots(database)).filter(({ isSent }) => isSent);
-    checksumByProfileId = new Map(sentSnapshots.map((row) => [row.profileId, row.checksum]));
+    const sentStates = (await listSnapshotStates(database)).filter(({ isSent }) => isSent);
+    checksumByProfileId = new Map(sentStates.map(({ id, checksum }) => [id, checksum]));
     requestId = Math.max(Date.now(), requestId + 1);
   }
 
