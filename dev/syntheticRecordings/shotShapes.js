@@ -49,7 +49,7 @@ const MID_QUALITY_FOLLOW_THROUGH_VARIATION = 0.24;
  * whereas a lob must rise and a kill must descend.
  */
 const MAX_TILT_DEGREES = {
-  serve: 20, drive: 70, crossCourt: 60, boast: 70, drop: 25, lob: 20, volley: 45, kill: 15,
+  serve: 20, drive: 70, crossCourt: 60, boast: 70, drop: 25, lob: 20, volley: 15, kill: 15,
 };
 /** The quality at which the plane never tilts, then the quality at which it tilts the most. */
 const TILT_QUALITY_RAMP = [0.95, 0.65];

@@ -27,6 +27,10 @@ export function flipCrown(samples) {
   return scaleColumns(samples, [1, -1, -1, 1, -1, -1, 1]);
 }
 
+export function moveInsideWrist(samples) {
+  return scaleColumns(samples, [1, 1, -1, -1, 1, -1, -1]);
+}
+
 export function halveSampleRate(samples) {
   return samples.filter((_, offset) => Math.floor(offset / VALUES_PER_SAMPLE) % 2 === 0);
 }

@@ -30,17 +30,17 @@ it('ignores backward timestamps', () => {
   expect(analyzeRows([rows[0], ...faultyRows])).toEqual(cleanSwings);
 });
 
-it('counts no swing twice when a stretch is delivered again', () => {
+it('counts no swing twice when samples are delivered again', () => {
   expect(analyzeRows([...rows, ...rows])).toEqual(cleanSwings);
 });
 
-it('carries on after the sensor clock restarts', () => {
+it('detects swings after the sensor clock restarts', () => {
   const earlierRows = rows.map(([timeMs, ...values]) => [timeMs + 1e6, ...values]);
 
   expect(analyzeRows([...earlierRows, ...rows])).toHaveLength(6);
 });
 
-it('carries on after one timestamp far in the future', () => {
+it('detects swings after one timestamp far in the future', () => {
   expect(analyzeRows([[1e12, 0, 0, 9.81, 0, 0, 0], ...rows])).toEqual(cleanSwings);
 });
 
@@ -54,7 +54,7 @@ it.each([NaN, null, 0])('finds no swing when the gyroscope always reads %s', (ra
   expect(analyzeRows(rows.map((row) => [...row.slice(0, 4), rate, rate, rate]))).toEqual([]);
 });
 
-it('finds no swing when the sensors stick on a fast reading', () => {
+it('finds no swing when the sensors repeat one fast reading', () => {
   expect(analyzeRows(rows.map(([timeMs]) => [timeMs, 60, 0, 0, 20, -15, -10]))).toEqual([]);
 });
 

@@ -28,7 +28,7 @@ it('stops reading at a clock reset', () => {
 it('reports only the samples that rotate fast', () => {
   const onFastSample = vi.fn();
 
-  createSampleBuffer(onFastSample).appendBatch([...createStillSample(0), 10, 0, 0, 0, 6, 8, 0]);
+  createSampleBuffer(onFastSample).appendBatch([...createStillSample(0), 10, 0, 0, 0, 0, 6, 8]);
 
   expect(onFastSample.mock.calls).toEqual([[10, 100]]);
 });

@@ -1,15 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { generateRecording } from '../../../../dev/syntheticRecordings/index.js';
 import {
-  createPlayerStyle, createSwingAnalyzer, isConfidentSwing, SHOT_TYPES, updatePlayerStyle,
+  createSwingAnalyzer, isConfidentSwing, listTaughtShots, SHOT_TYPES,
 } from '../../src/index.js';
-import { analyzeShots, DRIVE, repeatShot } from './support.js';
+import {
+  analyzeShots, DRIVE, learnShots, repeatShot,
+} from './support.js';
 
 const getTypes = (swings) => swings.map((swing) => swing.type);
+const driveStyle = learnShots(repeatShot(DRIVE, 20));
 
-function learnDrill(drillType, shot, playerStyle = createPlayerStyle()) {
-  const swings = analyzeShots(repeatShot(shot, 20), { seed: 7, drillType });
-  return updatePlayerStyle(playerStyle, { swings, drillType });
+function learnDrill(drillType, shot, playerStyle = driveStyle) {
+  return learnShots(repeatShot(shot, 20), { playerStyle, drillType });
 }
 
 function playRally(shots, rallyContext, playerStyle) {
@@ -52,12 +54,66 @@ describe('in a match', () => {
 });
 
 it("judges speed against the player's own drives", () => {
-  const hardDrives = analyzeShots(repeatShot({ ...DRIVE, speedFactor: 1.5 }, 40));
-  const playerStyle = updatePlayerStyle(createPlayerStyle(), { swings: hardDrives });
+  const playerStyle = learnShots(repeatShot({ ...DRIVE, speedFactor: 1.5 }, 40));
 
   const [swing] = analyzeShots([{ type: 'kill', quality: 1 }], { playerStyle });
 
   expect(swing.type).not.toBe('kill');
+});
+
+it('does not name a repeated stroke with little rotation a boast', () => {
+  expect(getTypes(analyzeShots(repeatShot({ type: 'boast' }, 10)))).toEqual(Array(10).fill('drive'));
+});
+
+it('names the usual stroke of a slow player a drive', () => {
+  expect(analyzeShots(repeatShot({ ...DRIVE, speedFactor: 0.4 }, 10)).at(-1).type).toBe('drive');
+});
+
+it('keeps naming drops through a practice of 50 drops by a known player', () => {
+  const playerStyle = learnShots(repeatShot(DRIVE, 100));
+
+  expect(analyzeShots(repeatShot({ type: 'drop' }, 50), { playerStyle }).at(-1).type).toBe('drop');
+});
+
+describe('a type that only the arm suggests', () => {
+  const SLIGHT_BOAST = { type: 'drive', quality: 1, rollFactor: 0.25 };
+
+  it('is below 0.5 confidence when it differs little from the usual stroke', () => {
+    const [swing] = analyzeShots([SLIGHT_BOAST], { playerStyle: driveStyle });
+
+    expect([swing.type, isConfidentSwing(swing)]).toEqual(['boast', false]);
+  });
+
+  it('is confident after a drill has taught it', () => {
+    const playerStyle = learnDrill('boast', SLIGHT_BOAST, learnDrill('drive', DRIVE));
+
+    const [swing] = analyzeShots([SLIGHT_BOAST], { playerStyle });
+
+    expect(swing.confidence).toBeGreaterThan(0.7);
+  });
+});
+
+describe('unaidedCount', () => {
+  const getUnaidedCount = (playerStyle) => listTaughtShots(playerStyle)[0].unaidedCount;
+
+  it('counts the swings that the rules name as the drill does', () => {
+    expect(getUnaidedCount(learnDrill('drop', { type: 'drop' }))).toBe(20);
+  });
+
+  it('is 0 for a first drill that the rules name otherwise', () => {
+    expect(getUnaidedCount(learnDrill('kill', { type: 'drop' }))).toBe(0);
+  });
+
+  it('counts the swings that earlier drills name as the drill does', () => {
+    const playerStyle = learnDrill('kill', { type: 'drop' });
+
+    expect(getUnaidedCount(learnDrill('kill', { type: 'drop' }, playerStyle))).toBe(20);
+  });
+
+  it('excludes swings below 0.5 confidence', () => {
+    expect(getUnaidedCount(learnDrill('boast', { ...DRIVE, quality: 1, rollFactor: 0.3 })))
+      .toBeLessThan(5);
+  });
 });
 
 describe('a drill', () => {
@@ -85,8 +141,7 @@ describe('a drill', () => {
 
   it('of drops does not attract the drives that fed them', () => {
     const shots = [...repeatShot({ type: 'drop' }, 12), ...repeatShot(DRIVE, 8)];
-    const swings = analyzeShots(shots, { drillType: 'drop' });
-    const playerStyle = updatePlayerStyle(createPlayerStyle(), { swings, drillType: 'drop' });
+    const playerStyle = learnShots(shots, { drillType: 'drop' });
 
     expect(getTypes(analyzeShots([DRIVE], { playerStyle }))).toEqual(['drive']);
   });
@@ -112,8 +167,8 @@ describe('a drill', () => {
   });
 
   it('of two types decides between them for an unfamiliar swing', () => {
-    const driveStyle = learnDrill('drive', { ...DRIVE, speedFactor: 0.8 });
-    const playerStyle = learnDrill('kill', { ...DRIVE, speedFactor: 1.15 }, driveStyle);
+    const slowDriveStyle = learnDrill('drive', { ...DRIVE, speedFactor: 0.8 });
+    const playerStyle = learnDrill('kill', { ...DRIVE, speedFactor: 1.15 }, slowDriveStyle);
 
     const swings = analyzeShots([{ ...DRIVE, speedFactor: 1.4 }], { playerStyle });
 

@@ -3,14 +3,20 @@ import { describe, expect, it } from 'vitest';
 import { getMostProbableLabel } from '../../src/index.js';
 import { getRuleProbabilities } from '../../src/motion/shotRules.js';
 
-const DRIVE_REFERENCE = { peakSpeed: 80, backswingDegrees: 115, faceRotationDegrees: 160 };
+const USUAL_STROKE = {
+  swingCount: 50,
+  peakSpeed: 80,
+  backswingDegrees: 115,
+  faceRotationDegrees: 160,
+  contactElevationDegrees: -30,
+};
 
 function getProbabilities(features, rally) {
   return getRuleProbabilities(
     {
-      ...DRIVE_REFERENCE, contactElevationDegrees: -30, liftDegrees: 10, ...features,
+      ...USUAL_STROKE, approachElevationDegrees: 30, liftDegrees: 10, ...features,
     },
-    DRIVE_REFERENCE,
+    USUAL_STROKE,
     {
       isMyServe: null, isFirstOfRally: false, pauseMs: 3000, ...rally,
     },
@@ -23,13 +29,17 @@ it.each([
   ['the usual swing', 'drive', {}],
   ['a longer turn', 'crossCourt', { backswingDegrees: 135, faceRotationDegrees: 195 }],
   ['an open face', 'boast', { faceRotationDegrees: 70 }],
+  ['an open face with a short backswing', 'drive', { faceRotationDegrees: 70, backswingDegrees: 60 }],
+  ['an open face at waist height', 'drive', { faceRotationDegrees: 70, contactElevationDegrees: 0 }],
+  ['a swing that rises to a high contact', 'drive', { approachElevationDegrees: -20, contactElevationDegrees: 30 }],
+  ['an overhead from behind the back', 'volley', { approachElevationDegrees: -20, contactElevationDegrees: 70 }],
   ['a slow swing', 'drop', { peakSpeed: 30 }],
   ['a slow, lifted swing', 'lob', { peakSpeed: 35, liftDegrees: 50 }],
   ['a high contact', 'volley', { contactElevationDegrees: 30 }],
   ['a hard, downward swing', 'kill', { peakSpeed: 100, liftDegrees: -40 }],
   ['a high, hard, downward swing', 'volley', { contactElevationDegrees: 30, peakSpeed: 100, liftDegrees: -40 }],
   ['a slow swing with an open face', 'drop', { peakSpeed: 30, faceRotationDegrees: 70 }],
-])('calls %s a %s', (_, expectedType, features) => {
+])('names %s a %s', (_, expectedType, features) => {
   expect(getType(features)).toBe(expectedType);
 });
 
@@ -48,11 +58,11 @@ describe('where three types overlap', () => {
 });
 
 describe('after a long pause in a practice', () => {
-  it('calls a high, full swing a serve', () => {
+  it('names a high, full swing a serve', () => {
     expect(getType({ contactElevationDegrees: 30 }, { pauseMs: 9000 })).toBe('serve');
   });
 
-  it('still calls a low swing a drive', () => {
+  it('names a low swing a drive', () => {
     expect(getType({}, { pauseMs: 9000 })).toBe('drive');
   });
 });

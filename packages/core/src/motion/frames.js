@@ -26,6 +26,13 @@ export const FRAME_OFFSETS_MS = [
 ];
 export const FRAME_COUNT = FRAME_OFFSETS_MS.length;
 
+/** The interval that each frame represents in an integral over time. */
+export const FRAME_DURATIONS_SECONDS = FRAME_OFFSETS_MS.map((offsetMs, index) => {
+  const previousMs = FRAME_OFFSETS_MS[index - 1] ?? offsetMs;
+  const nextMs = FRAME_OFFSETS_MS[index + 1] ?? offsetMs;
+  return (nextMs - previousMs) / 2 / 1000;
+});
+
 /** Returns the index of the first frame at least offsetMs after contact. */
 export function getFrameIndex(offsetMs) {
   return FRAME_OFFSETS_MS.findIndex((frameOffsetMs) => frameOffsetMs >= offsetMs);
@@ -33,6 +40,8 @@ export function getFrameIndex(offsetMs) {
 
 export const SWING_START_INDEX = getFrameIndex(-SWING_LEAD_MS);
 export const CONTACT_INDEX = getFrameIndex(0);
+/** The 200 ms with the highest rotation rate in recorded swings. */
+export const ROTATION_RANGE = [getFrameIndex(-110), getFrameIndex(90)];
 
 const ZERO_FRAME_VALUES = FRAME_OFFSETS_MS.map(() => 0);
 

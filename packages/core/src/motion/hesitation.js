@@ -29,12 +29,12 @@ function findLocalMinimumIndex(values, startIndex) {
 }
 
 /**
- * Returns the sweep rate lost and then regained before contact, as a share of peakSweepRate.
+ * Returns the sweep rate lost and then regained before contact, as a share of peakRate.
  * Slowing around topIndex, the top of the backswing, is part of every swing and does not count.
  */
-export function getHesitation(sweepRates, { topIndex, peakSweepRate }) {
+export function getHesitation({ rates: sweepRates, peakRate }, topIndex) {
   const slowestIndex = findLocalMinimumIndex(sweepRates, topIndex);
   const regainedRate = getRegainedRate(sweepRates, SWING_START_INDEX, slowestIndex)
     + getRegainedRate(sweepRates, slowestIndex, END_INDEX);
-  return regainedRate / Math.max(peakSweepRate, MIN_REFERENCE_RATE);
+  return regainedRate / Math.max(peakRate, MIN_REFERENCE_RATE);
 }

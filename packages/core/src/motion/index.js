@@ -1,13 +1,13 @@
 export { addExamples, trainPersonalClassifier } from './personalClassifier.js';
 export {
-  createPlayerStyle, derivePlayerStyle, getRacketHand, listTaughtShots, updatePlayerStyle,
+  createPlayerStyle, derivePlayerStyle, getRacketHand, listTaughtShots,
 } from './playerStyle.js';
 export { getMostProbableLabel } from './probabilities.js';
 export { VALUES_PER_SAMPLE } from './sampleBuffer.js';
 export { createSignature, PHASE_EDGES_MS } from './signature.js';
 export { createSwingAnalyzer } from './swingAnalyzer.js';
 export { decodeWristPath, encodeWristPath, WRIST_PATH_CONTACT_INDEX } from './wristPath.js';
-export { getReferenceSpeed, getTargetZone, TOUCH_SHOT_TYPES } from './grading.js';
+export { getReferenceSpeed, getTargetZone, TOUCH_SHOT_TYPES } from './targetZones.js';
 export {
   convertVersion1Baselines, convertVersion1Style, createStyleContribution,
 } from './styleContribution.js';

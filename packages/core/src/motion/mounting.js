@@ -1,67 +1,108 @@
-import { getFrameIndex } from './frames.js';
-import { GRAVITY } from './orientation.js';
-import { clamp, getRangeDotProduct, getRangeMean } from './signal.js';
+import { getElbowEvidence, getScreenEvidence, getThumbEvidence } from './mountingEvidence.js';
+import { getPeakElevationDegrees, trackOrientation } from './orientation.js';
+import { clamp } from './signal.js';
+import { negateVector } from './vectors.js';
 
-/** The phases of a recorded swing. */
-const PREPARATION_RANGE = [getFrameIndex(-1000), getFrameIndex(-300)];
-const DOWNSWING_RANGE = [getFrameIndex(-150), getFrameIndex(-20)];
-const CONTACT_RANGE = [getFrameIndex(-100), getFrameIndex(100)];
-const SWING_RANGE = [getFrameIndex(-200), getFrameIndex(100)];
+/*
+ * Three running votes locate the watch. Each is positive for the reference mounting, on top of a
+ * right wrist: +x points to the elbow, -y to the thumb, and +z out of the back of the wrist.
+ */
 
-/** Half a full swing's evidence, so one full swing shows that the watch was turned round. */
+/** One swing adds at most 1 to a vote, so one full swing reverses elbowVote. */
 const MAX_ELBOW_VOTE = 0.5;
-/** About eight swings' evidence: a player does not change hands, but some shots mislead. */
-const MAX_WRIST_VOTE = 5;
+/** About 15 consecutive contrary swings reverse a thumbVote or screenVote at this limit. */
+const MAX_VOTE = 12;
+/** Most players wear the watch on top of the wrist. */
+const INITIAL_SCREEN_VOTE = 2.5;
+/** Under MAX_VOTE, so that sustained evidence in a session overrides the player's known hand. */
+const MAX_HAND_PRIOR = 8;
+/** Converts a style's wristVote, which counts swings, to handPrior. */
+const HAND_PRIOR_PER_SWING = 0.2;
 
-/** In order of how rarely each cue misleads on recorded strokes. */
-const WRIST_CUE_WEIGHTS = { rollCoupling: 0.5, thumbUp: 0.35, edgeLeading: 0.15 };
-
-/** Running votes. Positive means +x towards the elbow, and the right wrist. */
-export const UNKNOWN_MOUNTING = { elbowVote: 0, wristVote: 0 };
+/** 1 is the right hand and the top of the wrist. On equal scores the earlier entry is selected. */
+const MOUNTINGS = [
+  { handSign: 1, screenSign: 1 },
+  { handSign: -1, screenSign: 1 },
+  { handSign: 1, screenSign: -1 },
+  { handSign: -1, screenSign: -1 },
+];
 
 function negateChannels(motionWindow, channels) {
   const entries = channels.map((name) => [name, motionWindow[name].map((value) => -value)]);
   return { ...motionWindow, ...Object.fromEntries(entries) };
 }
 
-/** Centripetal acceleration points to the elbow. */
-function getElbowEvidence({ ax }) {
-  return clamp(getRangeMean(ax, ...SWING_RANGE) / (2 * GRAVITY), -1, 1);
-}
-
-/** Weighs three cues, each from -1 for a left wrist to 1 for a right wrist. */
-function getWristEvidence({
-  ay, gx, gy, gz,
-}) {
-  const getNorm = (rates) => Math.sqrt(getRangeDotProduct(rates, rates, ...CONTACT_RANGE));
-  // A racket is carried with the thumb side of the wrist upwards.
-  const thumbUp = clamp(-getRangeMean(ay, ...PREPARATION_RANGE) / GRAVITY, -1, 1);
-  // The little-finger side leads the downswing.
-  const downswingGy = getRangeMean(gy, ...DOWNSWING_RANGE);
-  const downswingGz = getRangeMean(gz, ...DOWNSWING_RANGE);
-  const edgeLeading = -downswingGz / (Math.hypot(downswingGy, downswingGz) || 1);
-  // The forearm pronates while the palm leads, and supinates while the back of the hand leads.
-  const rollCoupling = -getRangeDotProduct(gx, gy, ...CONTACT_RANGE)
-    / (getNorm(gx) * Math.hypot(getNorm(gy), getNorm(gz)) || 1);
-  return WRIST_CUE_WEIGHTS.thumbUp * thumbUp
-    + WRIST_CUE_WEIGHTS.edgeLeading * edgeLeading
-    + WRIST_CUE_WEIGHTS.rollCoupling * rollCoupling;
-}
-
-/**
- * Returns motionWindow as a right wrist with +x towards the elbow would have measured it, and
- * mounting with this window's votes added.
- */
-export function normalizeMounting(motionWindow, mounting) {
-  const elbowVote = clamp(mounting.elbowVote, -MAX_ELBOW_VOTE, MAX_ELBOW_VOTE)
-    + getElbowEvidence(motionWindow);
-  const alignedWindow = elbowVote < 0
-    ? negateChannels(motionWindow, ['ax', 'ay', 'gx', 'gy'])
-    : motionWindow;
-  const wristVote = clamp(mounting.wristVote, -MAX_WRIST_VOTE, MAX_WRIST_VOTE)
-    + getWristEvidence(alignedWindow);
+/** Rotates motion by 180° about z, as turning the crown to the other side does. */
+function reverseElbowDirection({ motionWindow, orientation }) {
   return {
-    motionWindow: wristVote < 0 ? negateChannels(alignedWindow, ['ay', 'gx', 'gz']) : alignedWindow,
-    mounting: { elbowVote, wristVote },
+    motionWindow: negateChannels(motionWindow, ['ax', 'ay', 'gx', 'gy']),
+    orientation: {
+      ...orientation,
+      forearmDirections: orientation.forearmDirections.map(negateVector),
+      centripetalAcceleration: -orientation.centripetalAcceleration,
+    },
   };
+}
+
+/** Rotates motion by 180° about x, as moving the watch to the inside of the wrist does. */
+function reverseScreenDirection({ motionWindow, orientation }) {
+  return { motionWindow: negateChannels(motionWindow, ['ay', 'az', 'gy', 'gz']), orientation };
+}
+
+/** Reflects motion to the other arm. */
+function reverseHand({ motionWindow, orientation }) {
+  return {
+    motionWindow: negateChannels(motionWindow, ['ay', 'gx', 'gz']),
+    orientation: { ...orientation, horizontalSweepRate: -orientation.horizontalSweepRate },
+  };
+}
+
+function addEvidence(vote, evidence, maxVote) {
+  return clamp(vote, -maxVote, maxVote) + clamp(evidence, -1, 1);
+}
+
+/** The thumb's direction reverses with either sign, so thumbVote supports their product. */
+function selectMounting({ thumbVote, screenVote, handPrior }) {
+  const getScore = ({ handSign, screenSign }) => (
+    handSign * screenSign * thumbVote + screenSign * screenVote + handSign * handPrior
+  );
+  return MOUNTINGS.reduce((best, next) => (getScore(next) > getScore(best) ? next : best));
+}
+
+/** Returns a tracker of the watch's mounting in one session. wristVote is the player's style's. */
+export function createMountingTracker(wristVote) {
+  const handPrior = clamp(HAND_PRIOR_PER_SWING * wristVote, -MAX_HAND_PRIOR, MAX_HAND_PRIOR);
+  let elbowVote = 0;
+  let thumbVote = 0;
+  let screenVote = INITIAL_SCREEN_VOTE;
+
+  /** Returns `{ motionWindow, orientation }` with +x towards the elbow. It changes no vote. */
+  function alignToElbow(sensorWindow) {
+    const motion = { motionWindow: sensorWindow, orientation: trackOrientation(sensorWindow) };
+    const isReversed = addEvidence(elbowVote, getElbowEvidence(motion), MAX_ELBOW_VOTE) < 0;
+    const { motionWindow, orientation } = isReversed ? reverseElbowDirection(motion) : motion;
+    return {
+      motionWindow,
+      orientation: { ...orientation, peakElevationDegrees: getPeakElevationDegrees(orientation) },
+      elbowEvidence: getElbowEvidence(motion),
+    };
+  }
+
+  /**
+   * Adds the votes of a result of alignToElbow, and returns it in the reference mounting.
+   * wristEvidence is 1 when this session's votes alone indicate the right hand, else -1.
+   */
+  function addSwing(motion) {
+    elbowVote = addEvidence(elbowVote, motion.elbowEvidence, MAX_ELBOW_VOTE);
+    thumbVote = addEvidence(thumbVote, getThumbEvidence(motion), MAX_VOTE);
+    const motionIfOnTop = thumbVote < 0 ? reverseHand(motion) : motion;
+    screenVote = addEvidence(screenVote, getScreenEvidence(motionIfOnTop), MAX_VOTE);
+
+    const { handSign, screenSign } = selectMounting({ thumbVote, screenVote, handPrior });
+    const topMotion = screenSign < 0 ? reverseScreenDirection(motion) : motion;
+    const { motionWindow, orientation } = handSign < 0 ? reverseHand(topMotion) : topMotion;
+    return { motionWindow, orientation, wristEvidence: thumbVote * screenVote < 0 ? -1 : 1 };
+  }
+
+  return { alignToElbow, addSwing };
 }

@@ -1,20 +1,19 @@
 import {
-  FRAME_COUNT, FRAME_OFFSETS_MS, FRAME_SECONDS, getFrameIndex, SWING_START_INDEX,
+  FRAME_COUNT, FRAME_DURATIONS_SECONDS, FRAME_OFFSETS_MS, FRAME_SECONDS, getFrameIndex,
+  ROTATION_RANGE, SWING_START_INDEX,
 } from './frames.js';
-import { getTripleProduct, normalizeVector } from './vectors.js';
+import { DEGREES_PER_RADIAN } from './signal.js';
+import {
+  getAngleDegrees, getDotProduct, getTripleProduct, normalizeVector,
+} from './vectors.js';
 
 export const GRAVITY = 9.81;
 
-/** Gravity is averaged up to here. The downswing's own acceleration is ten times as large. */
+/** Gravity is averaged over the frames before this index, where the downswing reaches 10 g. */
 export const GRAVITY_END_INDEX = getFrameIndex(-200);
 
-/** Half the time that each frame stands for, since a quaternion turns by half an angle. */
-const HALF_STEPS_SECONDS = FRAME_OFFSETS_MS.map((offsetMs, index) => {
-  const previousMs = FRAME_OFFSETS_MS[index - 1] ?? offsetMs;
-  const nextMs = FRAME_OFFSETS_MS[index + 1] ?? offsetMs;
-  const stepMs = (nextMs - previousMs) / 2;
-  return stepMs / 2 / 1000;
-});
+/** A quaternion is integrated over half the rotation angle. */
+const HALF_STEPS_SECONDS = FRAME_DURATIONS_SECONDS.map((seconds) => seconds / 2);
 
 /** A weight that tapers to zero at both ends cancels the arm's velocity at those ends. */
 const GRAVITY_WEIGHTS = FRAME_OFFSETS_MS.slice(0, GRAVITY_END_INDEX).map((offsetMs, index) => (
@@ -22,8 +21,8 @@ const GRAVITY_WEIGHTS = FRAME_OFFSETS_MS.slice(0, GRAVITY_END_INDEX).map((offset
     * (offsetMs - FRAME_OFFSETS_MS[0]) * (FRAME_OFFSETS_MS[GRAVITY_END_INDEX] - offsetMs)
 ));
 
-/** Where rotation is strongest in recorded swings. */
-export const ROTATION_RANGE = [getFrameIndex(-110), getFrameIndex(90)];
+/** A recorded overhead passes the top of its arc within these frames. */
+const PEAK_ELEVATION_RANGE = [getFrameIndex(-110), getFrameIndex(30)];
 
 /** Returns the mean rate in rad/s at which the forearm sweeps anticlockwise, seen from above. */
 function getHorizontalSweepRate(forearmDirections, up) {
@@ -35,10 +34,35 @@ function getHorizontalSweepRate(forearmDirections, up) {
   return angle / ((endIndex - startIndex) * FRAME_SECONDS);
 }
 
+/** Returns the mean of ax over ROTATION_RANGE in m/s², without gravity. */
+function getCentripetalAcceleration(ax, forearmDirections, up) {
+  const [startIndex, endIndex] = ROTATION_RANGE;
+  let sum = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    sum += ax[index] + GRAVITY * getDotProduct(forearmDirections[index], up);
+  }
+  return sum / (endIndex - startIndex);
+}
+
+/** Returns the forearm's angle above the horizontal at frame index. */
+export function getElevationDegrees({ forearmDirections, up }, index) {
+  return 90 - getAngleDegrees(forearmDirections[index], up);
+}
+
+/** Returns the forearm's highest angle above the horizontal in PEAK_ELEVATION_RANGE. */
+export function getPeakElevationDegrees({ forearmDirections, up }) {
+  let peakSine = -1;
+  for (let index = PEAK_ELEVATION_RANGE[0]; index <= PEAK_ELEVATION_RANGE[1]; index += 1) {
+    const sine = getDotProduct(forearmDirections[index], up);
+    if (sine > peakSine) peakSine = sine;
+  }
+  return Math.asin(Math.min(1, peakSine)) * DEGREES_PER_RADIAN;
+}
+
 /**
- * Integrates the gyroscope over a motion window. Returns horizontalSweepRate around contact and, in
- * the axes of the window's first frame, `up` and `forearmDirections`: for each frame from
- * SWING_START_INDEX, the unit vector from the elbow to the hand.
+ * Integrates the gyroscope over a motion window, assuming that +x points to the elbow. Returns
+ * horizontalSweepRate, centripetalAcceleration and, in the axes of the first frame, `up` and
+ * `forearmDirections`: for each frame from SWING_START_INDEX, the unit vector from elbow to hand.
  */
 export function trackOrientation({
   ax, ay, az, gx, gy, gz, startIndex,
@@ -90,6 +114,10 @@ export function trackOrientation({
     }
   }
   const up = normalizeVector({ x: upX, y: upY, z: upZ });
-  const horizontalSweepRate = getHorizontalSweepRate(forearmDirections, up);
-  return { forearmDirections, up, horizontalSweepRate };
+  return {
+    forearmDirections,
+    up,
+    horizontalSweepRate: getHorizontalSweepRate(forearmDirections, up),
+    centripetalAcceleration: getCentripetalAcceleration(ax, forearmDirections, up),
+  };
 }

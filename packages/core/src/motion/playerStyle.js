@@ -1,7 +1,10 @@
-import { GRADING_VERSION } from '../grades.js';
-import { mergeDriveMeans } from './driveReference.js';
 import { MAX_EXAMPLE_COUNT, MIN_EXAMPLE_COUNT } from './personalClassifier.js';
-import { createStyleContribution } from './styleContribution.js';
+import { clamp } from './signal.js';
+import { createStyleContribution, MAX_SESSION_WRIST_VOTE } from './styleContribution.js';
+import { mergeStrokes } from './usualStroke.js';
+
+/** An established hand changes only in the third consecutive session with the other hand. */
+const MAX_WRIST_VOTE = 2.5 * MAX_SESSION_WRIST_VOTE;
 
 /** Returns the style of a player with no sessions. */
 export function createPlayerStyle() {
@@ -56,11 +59,11 @@ function mergeStyles(earlier, later) {
   return {
     baselines: mergeByKey(earlier.baselines, later.baselines, getBaselineKey, mergeBaselines),
     usualStrokes: {
-      forehand: mergeDriveMeans(earlier.usualStrokes.forehand, later.usualStrokes.forehand),
-      backhand: mergeDriveMeans(earlier.usualStrokes.backhand, later.usualStrokes.backhand),
+      forehand: mergeStrokes(earlier.usualStrokes.forehand, later.usualStrokes.forehand),
+      backhand: mergeStrokes(earlier.usualStrokes.backhand, later.usualStrokes.backhand),
     },
     drills: mergeByKey(earlier.drills, later.drills, getDrillKey, mergeDrills),
-    wristVote: earlier.wristVote + later.wristVote,
+    wristVote: clamp(earlier.wristVote + later.wristVote, -MAX_WRIST_VOTE, MAX_WRIST_VOTE),
   };
 }
 
@@ -82,10 +85,4 @@ export function listTaughtShots({ drills }) {
 /** Returns 'left' or 'right'; 'right' when there is no evidence. */
 export function getRacketHand({ wristVote }) {
   return wristVote < 0 ? 'left' : 'right';
-}
-
-/** Deprecated: use derivePlayerStyle. */
-export function updatePlayerStyle(playerStyle, session) {
-  const contribution = createStyleContribution({ ...session, gradingVersion: GRADING_VERSION });
-  return derivePlayerStyle([contribution], playerStyle);
 }

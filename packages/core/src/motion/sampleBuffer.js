@@ -14,12 +14,15 @@ const MAX_TIME_MS = Number.MAX_SAFE_INTEGER;
 /** In (rad/s)². 7 rad/s is just under the peak of the softest recorded shots. */
 const MIN_FAST_SQUARED_RATE = 7 ** 2;
 
+/** Reduces the weight of gx² in a peak, so that a fast roll in the backswing is not the peak. */
+const ROLL_DISCOUNT = 0.5;
+
 /** A timestamp further back than the longest host batch is a new clock, not a repeated sample. */
 const MIN_CLOCK_RESET_MS = 1000;
 
 /**
  * Returns a fixed-size buffer of recent samples, all complete and in strictly increasing time.
- * It calls onFastSample(timeMs, squaredRate) for each one that rotates fast enough for a swing.
+ * It calls onFastSample(timeMs, squaredRate) for each one above MIN_FAST_SQUARED_RATE.
  */
 export function createSampleBuffer(onFastSample) {
   const values = new Float64Array(CAPACITY);
@@ -60,7 +63,9 @@ export function createSampleBuffer(onFastSample) {
         if (length < offset) values.copyWithin(length, offset, offset + VALUES_PER_SAMPLE);
         length += VALUES_PER_SAMPLE;
         lastTimeMs = timeMs;
-        if (squaredRate > MIN_FAST_SQUARED_RATE) onFastSample(timeMs, squaredRate);
+        if (squaredRate > MIN_FAST_SQUARED_RATE) {
+          onFastSample(timeMs, squaredRate - ROLL_DISCOUNT * gx * gx);
+        }
       } else if (lastTimeMs - timeMs > MIN_CLOCK_RESET_MS) {
         break;
       }

@@ -1,27 +1,36 @@
+import { isConfidentSwing } from '../grades.js';
+import { roundTo } from '../statistics.js';
 import { createDrillCorrector } from './drillCorrection.js';
-import { getDriveReference, includesUsualDrives, updateDriveMean } from './driveReference.js';
-import { getMostProbableLabel, moveProbability } from './probabilities.js';
+import { listTaughtShots } from './playerStyle.js';
+import { getMostProbableLabel } from './probabilities.js';
 import { getRuleProbabilities, getServeOpportunity } from './shotRules.js';
+import { createDefaultStroke, isUsualStrokeSample, mergeStrokes } from './usualStroke.js';
 
-/** Above one half, so that a drill's swings are always confident swings of its type. */
-const DRILL_WEIGHT = 0.6;
+/** Above 0.5, so that every swing of a drill is a confident swing of its type. */
+const MIN_DRILL_CONFIDENCE = 0.6;
+
+/** The ball's path defines these types, and the arm only suggests it. */
+const INDIRECT_SHOT_TYPES = ['boast', 'crossCourt', 'lob'];
+/** Scales the confidence of an indirect type until a drill has taught it. */
+const INDIRECT_CONFIDENCE_FACTOR = 0.55;
 
 /**
- * Returns a function that names one session's swings on the side that sideStyle describes. Beside
- * type and confidence, it returns ruleType: the type that the rules alone would give.
+ * Returns a function that names one session's swings on strokeSide. Beside type and confidence, it
+ * returns ruleType, the result of the rules alone, and isNamedUnaided: whether the swing would
+ * have been a confident drillType outside a drill.
  */
 export function createShotClassifier({
   playerStyle, strokeSide, skillLevel, drillType,
 }) {
-  const drills = playerStyle.drills.filter((drill) => drill.strokeSide === strokeSide);
-  const correctProbabilities = drillType ? null : createDrillCorrector(drills);
-  let driveMean = playerStyle.usualStrokes[strokeSide];
+  const isOnSide = (drill) => drill.strokeSide === strokeSide;
+  const correctProbabilities = createDrillCorrector(playerStyle.drills.filter(isOnSide));
+  const taughtTypes = listTaughtShots(playerStyle).filter(isOnSide).map((shot) => shot.shotType);
+  const uncertainTypes = INDIRECT_SHOT_TYPES.filter((type) => !taughtTypes.includes(type));
+  const learnedStroke = playerStyle.usualStrokes[strokeSide];
+  let usualStroke = mergeStrokes(createDefaultStroke(skillLevel), learnedStroke);
 
   function applyDrills(ruleProbabilities, ruleType, { getSignature, rally }) {
-    if (drillType) {
-      return moveProbability(ruleProbabilities, { [drillType]: 1 }, () => DRILL_WEIGHT);
-    }
-    // The score and the pause say when a serve is due, and no resemblance to a drill overrules it.
+    // The score and the pause determine a serve, so drill examples do not override one.
     if (!correctProbabilities || ruleType === 'serve') return ruleProbabilities;
     const probabilities = correctProbabilities(ruleProbabilities, getSignature());
     const isImpossibleServe = getMostProbableLabel(probabilities) === 'serve'
@@ -30,12 +39,22 @@ export function createShotClassifier({
   }
 
   return (swing) => {
-    const driveReference = getDriveReference(driveMean, skillLevel);
-    const ruleProbabilities = getRuleProbabilities(swing.features, driveReference, swing.rally);
+    const ruleProbabilities = getRuleProbabilities(swing.features, usualStroke, swing.rally);
     const ruleType = getMostProbableLabel(ruleProbabilities);
     const probabilities = applyDrills(ruleProbabilities, ruleType, swing);
     const type = getMostProbableLabel(probabilities);
-    if (includesUsualDrives(drillType)) driveMean = updateDriveMean(driveMean, swing.features);
-    return { type, ruleType, confidence: probabilities[type] };
+    const confidenceFactor = uncertainTypes.includes(type) ? INDIRECT_CONFIDENCE_FACTOR : 1;
+    const confidence = roundTo(confidenceFactor * probabilities[type], 2);
+    const { backswingDegrees } = swing.features;
+    if (isUsualStrokeSample({ type, backswingDegrees }, drillType)) {
+      usualStroke = mergeStrokes(usualStroke, swing.features);
+    }
+    if (!drillType) return { type, confidence };
+    return {
+      type: drillType,
+      confidence: Math.max(MIN_DRILL_CONFIDENCE, roundTo(probabilities[drillType], 2)),
+      ruleType,
+      isNamedUnaided: type === drillType && isConfidentSwing({ confidence }),
+    };
   };
 }

@@ -28,3 +28,11 @@ export function getRangeDotProduct(firstValues, secondValues, startIndex, endInd
   }
   return sum;
 }
+
+export function getRangeMaximum(values, startIndex, endIndex) {
+  let maximum = -Infinity;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    if (values[index] > maximum) maximum = values[index];
+  }
+  return maximum;
+}

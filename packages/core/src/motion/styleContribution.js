@@ -1,9 +1,13 @@
 import { mean, modeFast, sum } from 'simple-statistics';
 import { SHOT_TYPES, STROKE_SIDES } from '../constants.js';
 import { isConfidentSwing } from '../grades.js';
-import { EMPTY_DRIVE_MEAN, includesUsualDrives, updateDriveMean } from './driveReference.js';
 import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
 import { addExamples } from './personalClassifier.js';
+import { clamp } from './signal.js';
+import { EMPTY_USUAL_STROKE, isUsualStrokeSample, mergeStrokes } from './usualStroke.js';
+
+/** wristVote counts swings: positive for the right hand, and negative for the left. */
+export const MAX_SESSION_WRIST_VOTE = 40;
 
 function listBaselines(swings, gradingVersion) {
   return SHOT_TYPES.flatMap((shotType) => {
@@ -48,15 +52,18 @@ function listDrills(swings, drillType) {
  * without learningData contribute no drill examples and no wrist evidence.
  */
 export function createStyleContribution({ swings, drillType, gradingVersion }) {
-  const strokes = includesUsualDrives(drillType) ? swings : [];
+  const strokes = swings.filter((swing) => (
+    Number.isFinite(swing.faceRotationDegrees) && isUsualStrokeSample(swing, drillType)
+  ));
   const getUsualStroke = (strokeSide) => (
-    filterBySide(strokes, strokeSide).reduce(updateDriveMean, EMPTY_DRIVE_MEAN)
+    filterBySide(strokes, strokeSide).reduce(mergeStrokes, EMPTY_USUAL_STROKE)
   );
+  const wristVote = sum(swings.map((swing) => swing.learningData?.wristEvidence ?? 0));
   return {
     baselines: listBaselines(swings, gradingVersion),
     usualStrokes: { forehand: getUsualStroke('forehand'), backhand: getUsualStroke('backhand') },
     drills: drillType ? listDrills(swings, drillType) : [],
-    wristVote: sum(swings.map((swing) => swing.learningData?.wristEvidence ?? 0)),
+    wristVote: clamp(wristVote, -MAX_SESSION_WRIST_VOTE, MAX_SESSION_WRIST_VOTE),
   };
 }
 
@@ -86,6 +93,9 @@ export function convertVersion1Baselines({ baselines, forehand, backhand }) {
     baselines: baselines
       .filter((baseline) => baseline.n > 0)
       .map((baseline) => ({ ...baseline, scoreCount: baseline.n, gradingVersion: 1 })),
-    usualStrokes: { forehand: forehand.driveMean, backhand: backhand.driveMean },
+    usualStrokes: {
+      forehand: { ...EMPTY_USUAL_STROKE, ...forehand.driveMean },
+      backhand: { ...EMPTY_USUAL_STROKE, ...backhand.driveMean },
+    },
   };
 }

@@ -43,6 +43,7 @@ const usualStrokeSchema = v.object({
   peakSpeed: speedSchema,
   backswingDegrees: finiteSchema,
   faceRotationDegrees: finiteSchema,
+  contactElevationDegrees: finiteSchema,
 });
 
 const drillSchema = v.object({

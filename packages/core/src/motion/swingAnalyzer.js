@@ -1,6 +1,4 @@
 import { DEFAULT_SKILL_LEVEL, STROKE_SIDES } from '../constants.js';
-import { SWING_MEASUREMENTS } from './measurements.js';
-import { roundTo } from '../statistics.js';
 import { extractFeatures } from './features.js';
 import { getFrameIndex } from './frames.js';
 import { gradeSwing } from './grading.js';
@@ -14,7 +12,7 @@ import { encodeWristPath, traceWristPath } from './wristPath.js';
 const PHASE_EDGE_INDEXES = PHASE_EDGES_MS.map(getFrameIndex);
 const PRACTICE_CONTEXT = { isMyServe: null, rallyEndedAtMs: null };
 
-function describeRally({ isMyServe, rallyEndedAtMs }, previousSwingMs, timeMs) {
+function getRallyState({ isMyServe, rallyEndedAtMs }, previousSwingMs, timeMs) {
   return {
     isMyServe,
     isFirstOfRally: rallyEndedAtMs !== null
@@ -40,27 +38,33 @@ export function createSwingAnalyzer({
   ]));
   let rallyContext = PRACTICE_CONTEXT;
 
-  function describeSwing({
-    timeMs, previousSwingMs, motionWindow, orientation,
-  }) {
-    const features = extractFeatures(motionWindow, orientation);
+  function createSwing(detectedSwing) {
+    const {
+      timeMs, previousSwingMs, motionWindow, orientation, wristEvidence,
+    } = detectedSwing;
+    const features = extractFeatures(detectedSwing);
     const getSignature = () => createSignature(motionWindow, PHASE_EDGE_INDEXES);
-    const rally = describeRally(rallyContext, previousSwingMs, timeMs);
-    const classifyShot = classifierBySide[features.strokeSide];
-    const { type, ruleType, confidence } = classifyShot({ features, getSignature, rally });
-    const example = drillType && {
-      signature: encodeInt8Base64(getSignature()), ruleType, isNamedUnaided: ruleType === drillType,
-    };
+    const rally = getRallyState(rallyContext, previousSwingMs, timeMs);
+    const {
+      type, confidence, ruleType, isNamedUnaided,
+    } = classifierBySide[features.strokeSide]({ features, getSignature, rally });
+    const example = drillType
+      && { signature: encodeInt8Base64(getSignature()), ruleType, isNamedUnaided };
     const baseline = playerStyle.baselines.find(({ shotType }) => shotType === type);
     return {
       timeMs: Math.round(timeMs),
       type,
       strokeSide: features.strokeSide,
-      confidence: roundTo(confidence, 2),
-      peakSpeed: roundTo(features.peakSpeed, 1),
+      confidence,
+      peakSpeed: features.peakSpeed,
+      backswingDegrees: features.backswingDegrees,
+      downswingDegrees: features.downswingDegrees,
+      followThroughDegrees: features.followThroughDegrees,
+      faceRotationDegrees: features.faceRotationDegrees,
+      contactElevationDegrees: features.contactElevationDegrees,
+      hesitationPercent: features.hesitationPercent,
       wristPath: encodeWristPath(traceWristPath(orientation, features)),
-      ...Object.fromEntries(SWING_MEASUREMENTS.map((name) => [name, features[name]])),
-      learningData: { example, wristEvidence: 0 },
+      learningData: { example, wristEvidence },
       ...gradeSwing(features, { baseline, shotType: type, skillLevel }),
     };
   }
@@ -68,7 +72,8 @@ export function createSwingAnalyzer({
   let completedSwings = [];
   const detector = createSwingDetector({
     isDrill: drillType !== null,
-    onSwing: (swing) => completedSwings.push(describeSwing(swing)),
+    wristVote: playerStyle.wristVote,
+    onSwing: (swing) => completedSwings.push(createSwing(swing)),
   });
 
   return {

@@ -1,39 +1,37 @@
 import { estimateContactTime } from './contactTime.js';
 import { declipWindow } from './declip.js';
-import { normalizeMounting, UNKNOWN_MOUNTING } from './mounting.js';
-import { trackOrientation } from './orientation.js';
+import { createMountingTracker } from './mounting.js';
 import { createPeakFinder } from './peakFinder.js';
 import { resampleWindow } from './resample.js';
 import { createSampleBuffer, MAX_BATCH_LENGTH, VALUES_PER_SAMPLE } from './sampleBuffer.js';
+import { measureSweep } from './sweep.js';
 import { getSwingKind } from './swingGate.js';
 import { createSwingHistory } from './swingHistory.js';
 
 /**
- * Returns a detector that finds swings in a stream of samples, and passes each to onSwing as
- * { timeMs, previousSwingMs, motionWindow, orientation }.
+ * Returns a detector that finds swings in a stream of samples. It passes each to onSwing as
+ * `{ timeMs, previousSwingMs, motionWindow, orientation, sweep, wristEvidence }`, in the axes of a
+ * watch on top of a right wrist. wristVote is that of the player's style.
  */
-export function createSwingDetector({ isDrill, onSwing }) {
+export function createSwingDetector({ isDrill, wristVote, onSwing }) {
   const peakFinder = createPeakFinder();
   const buffer = createSampleBuffer(peakFinder.addSample);
   const history = createSwingHistory(isDrill);
-  let mounting = UNKNOWN_MOUNTING;
+  const mounting = createMountingTracker(wristVote);
 
   function examinePeak(peakTimeMs) {
     const timeMs = estimateContactTime(buffer, peakTimeMs);
-    if (timeMs === null || !history.allowsFullSwing(timeMs)) return;
+    if (timeMs === null || history.isRecovering(timeMs)) return;
 
-    const normalized = normalizeMounting(declipWindow(resampleWindow(buffer, timeMs)), mounting);
-    const { motionWindow } = normalized;
-    const orientation = trackOrientation(motionWindow);
-    const kind = getSwingKind(motionWindow, orientation);
-    const isSwing = kind === 'full' || (kind === 'soft' && history.allowsSoftSwing(timeMs));
-    if (!isSwing) return;
+    const motion = mounting.alignToElbow(declipWindow(resampleWindow(buffer, timeMs)));
+    const sweep = measureSweep(motion.motionWindow);
+    const kind = getSwingKind(motion, sweep);
+    const previousSwingMs = history.getPreviousSwingMs();
+    if (kind === 'none' || !history.addCandidate({ timeMs, kind })) return;
 
     onSwing({
-      timeMs, previousSwingMs: history.getPreviousSwingMs(), motionWindow, orientation,
+      timeMs, previousSwingMs, sweep, ...mounting.addSwing(motion),
     });
-    history.addSwing({ timeMs, kind });
-    mounting = normalized.mounting;
   }
 
   function examineFinalPeaks(nowMs) {

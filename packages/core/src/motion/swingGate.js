@@ -1,52 +1,54 @@
-import { CONTACT_INDEX, getFrameIndex } from './frames.js';
-import { GRAVITY, GRAVITY_END_INDEX, ROTATION_RANGE } from './orientation.js';
-import { clamp, getRangeMean } from './signal.js';
-import { getDotProduct } from './vectors.js';
+import { CONTACT_INDEX, getFrameIndex, ROTATION_RANGE } from './frames.js';
+import { getOverheadWeight } from './measurements.js';
+import { GRAVITY, GRAVITY_END_INDEX } from './orientation.js';
+import { clamp, getRamp, getRangeMean } from './signal.js';
 
-/** Where each signal is strongest in recorded swings. */
-const CENTRIPETAL_RANGE = [getFrameIndex(-130), getFrameIndex(70)];
+/**
+ * Running, jumping and hammering flex the elbow in a vertical plane, so that rotation has no
+ * weight. Horizontal and overhead sweep have a weight of 1.
+ */
+const ROLL_WEIGHT = 0.8;
+const PALM_SWEEP_WEIGHT = 0.5;
+
+/** peakRate / backswingRate for a factor of 0 and of 1. Cyclic arm motion has a ratio near 1. */
+const PEAK_RATIO_RAMP = [0.8, 1.9];
+/** In rad/s. An arm that is raised from rest has a lower backswingRate than any stroke. */
+const MIN_BACKSWING_RATE = 1.5;
+/** Lets a fast stroke pass with no backswing, such as a volley from a racket held ready. */
+const NO_BACKSWING_FACTOR = 0.25;
+
+/** Recorded daily activity reaches this once an hour; 99% of labelled squash strokes do. */
+const MIN_FULL_STRENGTH = 45;
+/** Recorded daily activity reaches this about ten times an hour, in isolated movements. */
+const MIN_SOFT_STRENGTH = 22;
+/** In m/s². A block passes when strength * (1 + impact / this) reaches MIN_SOFT_STRENGTH. */
+const DOUBLING_IMPACT = 50;
+
 const IMPACT_RANGE = [getFrameIndex(-60), getFrameIndex(100)];
+/** Impact is measured at 50 Hz and within 4 g, the lowest rate and range of any watch. */
+const IMPACT_FRAME_STRIDE = 2;
+const MAX_IMPACT_ACCELERATION = 4 * GRAVITY;
 
-/** Gentle motion this soon after a gap may be the recovery from a swing lost in it. */
+/** After a gap that ends later than this frame, weak motion may be a lost swing's recovery. */
 const RECOVERY_START_INDEX = getFrameIndex(-600);
+const MIN_STRENGTH_AFTER_GAP = 70;
 
 /** In rad/s, the resolution of a watch gyroscope. */
 const STUCK_RATE_TOLERANCE = 0.001;
 
-/** Running and jumping swing the arm in a vertical plane; a stroke also sweeps round or rolls. */
-const VERTICAL_SWEEP_WEIGHT = 1 / 3;
-
-/** Impact is measured at 50 Hz and within 4 g, so that every watch measures it alike. */
-const IMPACT_FRAME_STRIDE = 2;
-const MAX_IMPACT_ACCELERATION = 4 * GRAVITY;
-
-/**
- * A gate passes when strength * (1 + impact / doublingImpact) reaches minStrength. The full gate
- * lies between recorded daily movement (nearly all under 45) and the weakest tennis strokes (54).
- * The soft gate applies only in a rally, where an impact is very likely the ball, and lies above
- * most recorded turns of the body between shots.
- */
-const FULL_SWING_GATE = { minStrength: 50, doublingImpact: 50 };
-const SOFT_SWING_GATE = { minStrength: 38, doublingImpact: 20 };
-
-/** Returns the mean acceleration towards the elbow in m/s², without gravity. */
-function getCentripetalAcceleration({ ax }, { forearmDirections, up }) {
-  const [startIndex, endIndex] = CENTRIPETAL_RANGE;
-  let sum = 0;
-  for (let index = startIndex; index < endIndex; index += 1) {
-    sum += ax[index] + GRAVITY * getDotProduct(forearmDirections[index], up);
-  }
-  return Math.max(0, sum / (endIndex - startIndex));
+/** Returns the weighted sum, in rad/s, of the rotations that are typical of a racket stroke. */
+function getStrokeRate({ motionWindow, orientation }, { meanGy, meanGz }) {
+  return Math.abs(orientation.horizontalSweepRate)
+    + getOverheadWeight(orientation.peakElevationDegrees) * Math.hypot(meanGy, meanGz)
+    + ROLL_WEIGHT * Math.abs(getRangeMean(motionWindow.gx, ...ROTATION_RANGE))
+    + PALM_SWEEP_WEIGHT * Math.abs(meanGy);
 }
 
-/** Returns the forearm's roll and sweep rates times the root of its centripetal acceleration. */
-function getStrength(motionWindow, orientation) {
-  const [rollRate, ...sweepRates] = [motionWindow.gx, motionWindow.gy, motionWindow.gz]
-    .map((rates) => getRangeMean(rates, ...ROTATION_RANGE));
-  const sweepRate = VERTICAL_SWEEP_WEIGHT * Math.hypot(...sweepRates)
-    + (1 - VERTICAL_SWEEP_WEIGHT) * Math.abs(orientation.horizontalSweepRate);
-  return (Math.abs(rollRate) + sweepRate)
-    * Math.sqrt(getCentripetalAcceleration(motionWindow, orientation));
+/** Returns 1 for a backswing followed by a faster forward swing, and less for other motion. */
+function getBackswingFactor({ peakRate, backswingRate }) {
+  return backswingRate < MIN_BACKSWING_RATE
+    ? Math.max(NO_BACKSWING_FACTOR, backswingRate / MIN_BACKSWING_RATE)
+    : getRamp(peakRate / backswingRate, ...PEAK_RATIO_RAMP);
 }
 
 function getSecondDifference(accelerations, index) {
@@ -56,7 +58,7 @@ function getSecondDifference(accelerations, index) {
     + clamp(accelerations[index + IMPACT_FRAME_STRIDE], -limit, limit);
 }
 
-/** Returns how hard the accelerometer rings around contact: its mean second difference in m/s². */
+/** Returns the accelerometer's ringing around contact: its mean second difference in m/s². */
 function getImpact({
   ax, ay, az, endIndex,
 }) {
@@ -72,7 +74,7 @@ function getImpact({
   return sum / (IMPACT_RANGE[1] - IMPACT_RANGE[0]);
 }
 
-/** Returns false when the downswing falls in a gap, or the gyroscope is stuck on one reading. */
+/** Returns false when the downswing falls in a gap, or the gyroscope repeats one reading. */
 function isDownswingMeasured({
   gx, gy, gz, startIndex, endIndex,
 }) {
@@ -82,15 +84,17 @@ function isDownswingMeasured({
   return startIndex < GRAVITY_END_INDEX && endIndex > CONTACT_INDEX && !isStuck;
 }
 
-/** Returns 'full', 'soft' (a swing only during a rally) or 'none'. */
-export function getSwingKind(motionWindow, orientation) {
+/** Returns 'full', 'soft', 'block' (little swing, but the impact of a ball) or 'none'. */
+export function getSwingKind({ motionWindow, orientation }, sweep) {
   if (!isDownswingMeasured(motionWindow)) return 'none';
 
-  const strength = getStrength(motionWindow, orientation);
-  if (strength >= FULL_SWING_GATE.minStrength) return 'full';
-  const impact = getImpact(motionWindow);
-  const passesGate = (gate) => strength * (1 + impact / gate.doublingImpact) >= gate.minStrength;
-  if (passesGate(FULL_SWING_GATE)) return 'full';
+  const strength = getStrokeRate({ motionWindow, orientation }, sweep)
+    * Math.sqrt(Math.max(0, orientation.centripetalAcceleration))
+    * getBackswingFactor(sweep);
   const followsGap = motionWindow.startIndex > RECOVERY_START_INDEX;
-  return passesGate(SOFT_SWING_GATE) && !followsGap ? 'soft' : 'none';
+  if (followsGap && strength < MIN_STRENGTH_AFTER_GAP) return 'none';
+  if (strength >= MIN_FULL_STRENGTH) return 'full';
+  if (strength >= MIN_SOFT_STRENGTH) return 'soft';
+  const impactFactor = 1 + getImpact(motionWindow) / DOUBLING_IMPACT;
+  return strength * impactFactor >= MIN_SOFT_STRENGTH ? 'block' : 'none';
 }

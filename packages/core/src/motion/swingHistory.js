@@ -1,37 +1,44 @@
-/** A player's shots are about 3 s apart, so a rally survives two soft shots in a row. */
+/** A player's shots are about 3 s apart, so a rally continues across two undetected shots. */
 const RALLY_TIMEOUT_MS = 10000;
-/** Labelled strokes are at least 1 s apart. A peak sooner than this is the arm recovering. */
+/** Labelled strokes are at least 850 ms apart. An earlier peak is the arm's recovery. */
 const MIN_SWING_INTERVAL_MS = 700;
-/** About a minute of play. Samples delivered a second time within it count no swing twice. */
-const RECENT_SWING_COUNT = 20;
+/** About a minute of play. Samples delivered twice within it produce no duplicate swing. */
+const RECENT_CANDIDATE_COUNT = 20;
 
 /**
- * Returns a record of recent swings, which decides whether another is plausible. A drill counts
- * as one long rally, because a drill of drops has no full swing to start one.
+ * Returns a record of the recent peaks that passed the gate. A full one is always a swing, and a
+ * weaker one only during a rally.
  */
 export function createSwingHistory(isDrill) {
   /** Each is { timeMs, kind }, newest first. */
-  let swings = [];
+  let candidates = [];
+  let previousSwingMs = -Infinity;
 
   // The interval is absolute because the sensor clock can go back.
-  const listSwingsWithin = (intervalMs, timeMs) => (
-    swings.filter((swing) => Math.abs(timeMs - swing.timeMs) < intervalMs)
-  );
-  const isFull = (swing) => swing.kind === 'full';
+  const hasCandidateWithin = (intervalMs, timeMs, isMatch) => candidates.some((candidate) => (
+    Math.abs(timeMs - candidate.timeMs) < intervalMs && isMatch(candidate)
+  ));
+  const isFull = ({ kind }) => kind === 'full';
+  // Clapping and knocking also pass as blocks, but a drill of drops may consist of nothing else.
+  const startsRally = ({ kind }) => isDrill || kind !== 'block';
 
   return {
-    getPreviousSwingMs: () => swings[0]?.timeMs ?? -Infinity,
+    getPreviousSwingMs: () => previousSwingMs,
 
-    /** A soft swing does not rule out a full one, whose slow backswing it may have been. */
-    allowsFullSwing: (timeMs) => !listSwingsWithin(MIN_SWING_INTERVAL_MS, timeMs).some(isFull),
+    /** Only a full swing counts, since a weaker one may be the backswing of the peak at timeMs. */
+    isRecovering: (timeMs) => hasCandidateWithin(MIN_SWING_INTERVAL_MS, timeMs, isFull),
 
-    allowsSoftSwing(timeMs) {
-      const isInRally = isDrill || listSwingsWithin(RALLY_TIMEOUT_MS, timeMs).some(isFull);
-      return isInRally && listSwingsWithin(MIN_SWING_INTERVAL_MS, timeMs).length === 0;
-    },
-
-    addSwing(swing) {
-      swings = [swing, ...swings].slice(0, RECENT_SWING_COUNT);
+    /** Records candidate, and returns whether it is a swing. */
+    addCandidate(candidate) {
+      const { timeMs } = candidate;
+      if (!isFull(candidate) && hasCandidateWithin(MIN_SWING_INTERVAL_MS, timeMs, Boolean)) {
+        return false;
+      }
+      const isSwing = isFull(candidate)
+        || hasCandidateWithin(RALLY_TIMEOUT_MS, timeMs, startsRally);
+      candidates = [candidate, ...candidates].slice(0, RECENT_CANDIDATE_COUNT);
+      if (isSwing) previousSwingMs = timeMs;
+      return isSwing;
     },
   };
 }

@@ -1,7 +1,14 @@
-/** Three-dimensional vectors, as { x, y, z }. */
+import { clamp, DEGREES_PER_RADIAN } from './signal.js';
+
+/* Three-dimensional vectors, as { x, y, z }. */
 
 export function getDotProduct(first, second) {
   return first.x * second.x + first.y * second.y + first.z * second.z;
+}
+
+export function getAngleDegrees(firstUnitVector, secondUnitVector) {
+  const cosine = getDotProduct(firstUnitVector, secondUnitVector);
+  return Math.acos(clamp(cosine, -1, 1)) * DEGREES_PER_RADIAN;
 }
 
 export function getCrossProduct(first, second) {
@@ -17,6 +24,10 @@ export function getTripleProduct(first, second, axis) {
   return axis.x * (first.y * second.z - first.z * second.y)
     + axis.y * (first.z * second.x - first.x * second.z)
     + axis.z * (first.x * second.y - first.y * second.x);
+}
+
+export function negateVector({ x, y, z }) {
+  return { x: -x, y: -y, z: -z };
 }
 
 export function subtractVectors(first, second) {

@@ -6,6 +6,7 @@ import {
 } from './vectors.js';
 
 const POINT_COUNT = 16;
+const CHARACTERS_PER_POINT = 4;
 export const WRIST_PATH_CONTACT_INDEX = 8;
 
 const CENTIMETERS_PER_METER = 100;
@@ -32,18 +33,18 @@ export function decodeWristPath(wristPath) {
   });
 }
 
-/** Returns the forearm's angle from contact at a path point, whose distance is the chord. */
-function getArcDegrees({ forward, sideways, up }) {
-  const halfChordRatio = Math.min(1, Math.hypot(forward, sideways, up) / (2 * ARM_RADIUS_METERS));
-  return Math.round(2 * Math.asin(halfChordRatio) * DEGREES_PER_RADIAN);
+/** Returns the angle from contact of one encoded point, whose length is the chord of the arc. */
+function getArcDegrees(pointText) {
+  const chordMeters = Math.hypot(...decodeInt8Base64(pointText)) / CENTIMETERS_PER_METER;
+  const halfAngle = Math.asin(Math.min(1, chordMeters / (2 * ARM_RADIUS_METERS)));
+  return Math.round(2 * halfAngle * DEGREES_PER_RADIAN);
 }
 
 /** Returns the backswingDegrees and followThroughDegrees of an encoded wristPath. */
 export function measureWristPath(wristPath) {
-  const points = decodeWristPath(wristPath);
   return {
-    backswingDegrees: getArcDegrees(points[0]),
-    followThroughDegrees: getArcDegrees(points[POINT_COUNT - 1]),
+    backswingDegrees: getArcDegrees(wristPath.slice(0, CHARACTERS_PER_POINT)),
+    followThroughDegrees: getArcDegrees(wristPath.slice(-CHARACTERS_PER_POINT)),
   };
 }
 

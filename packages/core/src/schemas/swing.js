@@ -1,12 +1,9 @@
 import * as v from 'valibot';
 import { GRADES, SHOT_TYPES, STROKE_SIDES } from '../constants.js';
-import { SWING_MEASUREMENTS } from '../motion/measurements.js';
 import { measureWristPath } from '../motion/wristPath.js';
 import {
   createIntegerSchema, createNumberSchema, epochMsSchema, idSchema, scoreSchema, speedSchema,
 } from './fields.js';
-
-const UNKNOWN_MEASUREMENTS = Object.fromEntries(SWING_MEASUREMENTS.map((name) => [name, null]));
 
 function createMeasurementSchema(minimum, maximum) {
   return v.nullish(createIntegerSchema(minimum, maximum), null);
@@ -43,12 +40,17 @@ function recoverReferenceSpeed({ type, peakSpeed, speedScore }) {
   return isInvertible ? Math.round(peakSpeed / (0.2 + speedScore / 100)) : null;
 }
 
-/** Returns a version 1 swing with SWING_MEASUREMENTS, which are null unless recoverable. */
+/** Returns a version 1 swing with its measurements, which are null unless recoverable. */
 export function upgradeSwingToVersion2(swing) {
+  const { backswingDegrees, followThroughDegrees } = measureWristPath(swing.wristPath);
   return {
-    ...swing,
-    ...UNKNOWN_MEASUREMENTS,
-    ...measureWristPath(swing.wristPath),
+    backswingDegrees,
+    downswingDegrees: null,
+    followThroughDegrees,
+    faceRotationDegrees: null,
+    contactElevationDegrees: null,
+    hesitationPercent: null,
     referenceSpeed: recoverReferenceSpeed(swing),
+    ...swing,
   };
 }

@@ -4,6 +4,7 @@ import { isConfidentSwing } from '../../grades.js';
 import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
 
 const MIN_TOP_SHOT_SWING_COUNT = 5;
+const SUMMARIZED_FIELDS = ['score', ...COACHED_MEASUREMENTS];
 
 /** Returns 100 minus speedDeviation as a percentage of meanSpeed, or null when meanSpeed is 0. */
 export function getConsistency(meanSpeed, speedDeviation) {
@@ -85,7 +86,7 @@ export function summarizeMeasurements(swings) {
   return SHOT_TYPES.flatMap((shotType) => STROKE_SIDES.flatMap((strokeSide) => {
     const shotSwings = confidentSwings
       .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide);
-    return ['score', ...COACHED_MEASUREMENTS]
+    return SUMMARIZED_FIELDS
       .flatMap((measurement) => summarizeMeasurement(shotSwings, measurement) ?? [])
       .map((summary) => ({ shotType, strokeSide, ...summary }));
   }));
