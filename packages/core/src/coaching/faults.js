@@ -1,5 +1,5 @@
-import { getTargetZone, MIN_BASELINE_SWING_COUNT } from '../motion/grading.js';
 import { isOverheadSwing } from '../motion/measurements.js';
+import { getTargetZone, MIN_BASELINE_SWING_COUNT } from '../motion/targetZones.js';
 
 /** Each fault, by tip code: its measurement, and the bound of the target zone that it violates. */
 export const FAULT_BY_CODE = {
