@@ -55,6 +55,14 @@ describe('a correction', () => {
     expect(getTips(swings)[0].parameters.strokeSide).toBeNull();
   });
 
+  it('cites no limit when the faulty swings have different ones', () => {
+    const swings = [0, 80].flatMap((contactElevationDegrees) => (
+      createFaultySwings(5, 'backswing', { type: 'volley', contactElevationDegrees })
+    ));
+
+    expect(getTips(swings)[0].parameters).toMatchObject({ faultCount: 10, faultLimit: null });
+  });
+
   it('covers every shot with the same fault', () => {
     const swings = [
       ...createFaultySwings(10, 'followThrough', { type: 'drop' }),
@@ -74,7 +82,7 @@ describe('no correction is given', () => {
     expect(listCodes(createFaultySwings(10, 'backswing', { score: 85 }))).toEqual(['highQuality']);
   });
 
-  it('for a fault in a fifth of the swings', () => {
+  it('for a fault in 4 of 20 swings', () => {
     const swings = [...createFaultySwings(4, 'backswing'), ...createFaultlessSwings(16)];
 
     expect(listCodes(swings)).toEqual(['highQuality']);

@@ -1,13 +1,12 @@
-import { mode, modeFast } from 'simple-statistics';
+import { modeFast } from 'simple-statistics';
 import { STROKE_SIDES } from '../constants.js';
 import { getRoundedMean } from '../statistics.js';
 import {
   countPenalizedSwings, FAULT_BY_CODE, FAULT_CODES, getFaultLimit, hasFault, isSpeedFault,
 } from './faults.js';
 
-/** A fault is a habit when it is in this many swings below green, and this share of a shot's. */
-const MIN_PENALIZED_COUNT = 2;
-const MIN_PENALIZED_SHARE = 0.25;
+/** A fault is a habit from this priority: 2 penalized swings of 3, 4 of 10, or 10 of 100. */
+const MIN_HABIT_PRIORITY = 1;
 /** A player varies the pace on purpose, so a speed fault must be in most swings. */
 const MIN_PENALIZED_SPEED_SHARE = 0.6;
 /** One side of a shot is reviewed alone from this many swings. */
@@ -21,15 +20,11 @@ function listSwingGroups(shotSwings) {
   return [shotSwings, ...sideGroups];
 }
 
-/**
- * Returns 0 unless the fault is a habit in swings. The square root lets a constant fault in a rare
- * shot, or on one side, outrank an occasional fault in a common shot.
- */
+/** The square root ranks a constant fault in a rare shot above a rare fault in a common shot. */
 function getPriority(swings, code, player) {
   const penalizedCount = countPenalizedSwings(swings, code, player);
-  const minShare = isSpeedFault(code) ? MIN_PENALIZED_SPEED_SHARE : MIN_PENALIZED_SHARE;
-  const isHabit = penalizedCount >= Math.max(MIN_PENALIZED_COUNT, minShare * swings.length);
-  return isHabit ? penalizedCount / Math.sqrt(swings.length) : 0;
+  if (isSpeedFault(code) && penalizedCount < MIN_PENALIZED_SPEED_SHARE * swings.length) return 0;
+  return penalizedCount / Math.sqrt(swings.length);
 }
 
 function createParameters(swings, code, player) {
@@ -38,6 +33,7 @@ function createParameters(swings, code, player) {
   const faultySwings = swings.filter((swing) => hasFault(swing, code, player));
   const focusStrokeSide = modeFast(faultySwings.map((swing) => swing.strokeSide));
   const isOneSide = swings.every((swing) => swing.strokeSide === focusStrokeSide);
+  const limits = faultySwings.map((swing) => getFaultLimit(swing, code, player));
   return {
     strokeSide: isOneSide ? focusStrokeSide : null,
     focusStrokeSide,
@@ -45,7 +41,8 @@ function createParameters(swings, code, player) {
     faultCount: faultySwings.length,
     successCount: measuredSwings.length - faultySwings.length,
     faultMean: getRoundedMean(faultySwings, measurement),
-    faultLimit: mode(faultySwings.map((swing) => getFaultLimit(swing, code, player))),
+    // An overhead volley or serve has another limit than a lower one.
+    faultLimit: new Set(limits).size === 1 ? limits[0] : null,
   };
 }
 
@@ -59,6 +56,6 @@ export function createCorrectionTip(shotSwings, player) {
       { swings: group, code: faultCode, priority: getPriority(group, faultCode, player) }
     )))
     .sort((first, second) => second.priority - first.priority);
-  if (priority === 0) return null;
+  if (priority < MIN_HABIT_PRIORITY) return null;
   return { code, parameters: createParameters(swings, code, player), priority };
 }

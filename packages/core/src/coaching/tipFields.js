@@ -14,7 +14,7 @@ export function isCorrection({ code }) {
 
 /** Returns whether a correction cites a target zone, which none of grading version 1 does. */
 export function hasFaultLimit({ parameters }) {
-  return parameters.faultLimit !== undefined;
+  return Number.isFinite(parameters.faultLimit);
 }
 
 /** Returns the shot types that tip covers, starting with tip.shotType. */
