@@ -128,6 +128,12 @@ describe('a session whose commit fails', () => {
     expect(phone.syncService.getState().status).toBe('failed');
   });
 
+  it('is excluded from the sync request', async () => {
+    await phone.syncService.pushChanges('kmh');
+
+    expect(phone.listMessages('settings').at(-1).syncRequest.inboxSessionIds).toEqual(['a']);
+  });
+
   it('has its error logged', () => {
     expect(callbacks.logError.mock.calls).toEqual([['sync.importSessions', error]]);
   });
@@ -162,7 +168,7 @@ describe.each([
   it('is excluded from the sync request', async () => {
     await phone.syncService.pushChanges('kmh');
 
-    expect(phone.listMessages('settings').at(-1).syncRequest.refusedSessionIds).toEqual(['bad']);
+    expect(phone.listMessages('settings').at(-1).syncRequest.inboxSessionIds).toEqual(['bad']);
   });
 
   it('stays dismissed after a restart', async () => {

@@ -47,12 +47,12 @@ export const watchProfileSchema = v.object({
 export const styleSnapshotSchema = v.object({ ...stylePartSchema.entries, checksum: v.number() });
 
 /**
- * Asks the watch, once for each id, to send its unacknowledged sessions again and to report the
- * profiles that differ. With isReportRequired it sends a report even when none differs.
+ * Asks the watch, once for each id, to resend its files other than inboxSessionIds and to report
+ * the profiles that differ. With isReportRequired it sends a report even when none differs.
  */
 const syncRequestSchema = v.object({
   id: v.number(),
-  refusedSessionIds: v.array(idSchema),
+  inboxSessionIds: v.array(idSchema),
   styleChecksumByProfileId: v.record(idSchema, v.number()),
   isReportRequired: v.boolean(),
 });

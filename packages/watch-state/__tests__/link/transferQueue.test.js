@@ -24,7 +24,7 @@ async function deliverSessions(sessionCount) {
 
 function requestSync(watch, overrides) {
   const syncRequest = {
-    id: 1, refusedSessionIds: [], styleChecksumByProfileId: {}, isReportRequired: false,
+    id: 1, inboxSessionIds: [], styleChecksumByProfileId: {}, isReportRequired: false,
   };
   return watch.pushSettings({ syncRequest: { ...syncRequest, ...overrides } });
 }
@@ -54,10 +54,10 @@ describe('a delivered session', () => {
     expect(listSentIds(watch)).toEqual([]);
   });
 
-  it('is sent again at a sync request, unless the phone refused it', async () => {
+  it('is sent again at a sync request, unless it is in the phone’s inbox', async () => {
     const watch = await deliverSessions(2);
 
-    await requestSync(watch, { refusedSessionIds: ['session-1'] });
+    await requestSync(watch, { inboxSessionIds: ['session-1'] });
 
     expect(listSentIds(watch)).toEqual(['session-2']);
   });

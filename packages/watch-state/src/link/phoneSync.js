@@ -57,7 +57,7 @@ export function createPhoneSync({
   }
 
   function handleSyncRequest({ profiles, syncRequest }) {
-    outbox.requestResend(syncRequest.refusedSessionIds);
+    outbox.requestResend(syncRequest.inboxSessionIds);
     profiles.forEach(checkSkillLevel);
     Object.entries(syncRequest.styleChecksumByProfileId)
       .forEach(([profileId, checksum]) => checkStyle(profileId, checksum));

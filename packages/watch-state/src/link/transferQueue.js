@@ -106,10 +106,10 @@ export function createTransferQueue(files, outboxIds, { effects, clock }) {
     if (statusById.size === 0) backoff = null;
   }
 
-  function requestResend(refusedIds) {
+  function requestResend(excludedIds) {
     startMsById.clear();
     listIds('queued', 'delivered')
-      .filter((id) => !refusedIds.includes(id))
+      .filter((id) => !excludedIds.includes(id))
       .forEach((id) => setStatus(id, 'due'));
   }
 

@@ -55,8 +55,8 @@ function canRetry({ schemaVersion }, shouldRetryInvalid) {
 /**
  * Imports the delivered sessions, then the watch reports, and acknowledges what is committed. A
  * refused session is not read again until this app supports its version or, if it was invalid,
- * shouldRetryInvalid is true. Returns `{ sessionId, kind }` for each item read, where kind is
- * the result of importSessionRecord, 'report', 'refused', or 'failed' with an error.
+ * shouldRetryInvalid is true. Returns the remainingIds of the inbox, and results: for each item
+ * read, that of importSessionRecord or the kind 'report', 'refused' or 'failed' (with an error).
  */
 export async function importInbox(services, { shouldRetryInvalid }) {
   const { database, watchLink } = services;
@@ -84,5 +84,5 @@ export async function importInbox(services, { shouldRetryInvalid }) {
   acknowledgedIds.forEach((sessionId) => remainingIds.delete(sessionId));
   const refusedIds = refusals.map((refusal) => refusal.sessionId);
   await deleteRefusedSessions(database, refusedIds.filter((id) => !remainingIds.has(id)));
-  return results;
+  return { results, remainingIds: [...remainingIds] };
 }

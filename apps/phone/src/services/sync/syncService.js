@@ -50,8 +50,8 @@ export function createSyncService({ onDatabaseChange, onStudentSessions, ...serv
   }
 
   async function importSessions() {
-    const shouldRetryInvalid = isFirstImport;
-    const results = await importInbox(services, { shouldRetryInvalid }).catch((error) => {
+    const options = { shouldRetryInvalid: isFirstImport };
+    const { results, remainingIds } = await importInbox(services, options).catch((error) => {
       // The acknowledgement can fail after sessions were committed.
       onDatabaseChange();
       throw error;
@@ -61,7 +61,7 @@ export function createSyncService({ onDatabaseChange, onStudentSessions, ...serv
       await reportStudentSessions(results);
     }
     // While files are arriving, a new request would make the watch repeat those in transit.
-    if (isFirstImport || results.length === 0) await watchUpdater.renewSyncRequest();
+    if (isFirstImport || results.length === 0) await watchUpdater.renewSyncRequest(remainingIds);
     isFirstImport = false;
     const failure = results.find((result) => result.kind === 'failed');
     if (failure) throw failure.error;
