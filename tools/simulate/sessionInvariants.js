@@ -40,7 +40,9 @@ async function findSessionViolation(simulation, expected) {
   if (!stored) {
     if (expected.mayBeAbsent) return null;
     if (expected.isSaved) return 'it was saved but is not on the phone';
-    return checkpointedEntries.length > 0 && 'it had a checkpointed entry but is not on the phone';
+    // The watch drops an unattended session whose points were all undone.
+    const rallyCount = checkpointedEntries.filter(({ kind }) => kind === 'rally').length;
+    return rallyCount > expected.undoCount && 'it had a checkpointed point but is not on the phone';
   }
 
   if (!isSubsequence(checkpointedEntries, stored.points)) return 'a checkpointed entry was lost';

@@ -16,7 +16,11 @@ export function createSessionObserver(sessionRecords) {
   let formatEditCount = 0;
 
   function getRecord(id) {
-    if (!sessionRecords.has(id)) sessionRecords.set(id, { id, entries: [], isScoreCertain: true });
+    if (!sessionRecords.has(id)) {
+      sessionRecords.set(id, {
+        id, entries: [], undoCount: 0, isScoreCertain: true,
+      });
+    }
     ownRecords.add(sessionRecords.get(id));
     return sessionRecords.get(id);
   }
@@ -48,6 +52,7 @@ export function createSessionObserver(sessionRecords) {
       const winner = kind === 'rally' ? argument : null;
       journaledRecord.entries.push({ kind, winner, isCheckpointed: isCheckpointed && isAdded });
     }
+    if (name === 'undoPoint') journaledRecord.undoCount += 1;
     if (kind || name === 'undoPoint') {
       journaledRecord.shownPoints = readShownPoints(viewModel);
       journaledRecord.isScoreCertain &&= isCheckpointed;
