@@ -21,7 +21,7 @@ describe('battery', () => {
     expect(watch.listEffects('setDimmed')).toMatchObject([{ isDimmed: true }, { isDimmed: false }]);
   });
 
-  it('writes waiting swings at once below 5 percent', async () => {
+  it('writes buffered swings at once below 5 percent', async () => {
     const watch = await launchWatch();
     await watch.tapControls('startPractice');
     await watch.playSwings(1);
@@ -30,10 +30,10 @@ describe('battery', () => {
     await watch.waitUntilIdle();
     await watch.host.launchApp();
 
-    expect(watch.findBlock('body').text).toMatch(/^1 swing/);
+    expect(watch.findBlock('body').text).toMatch(/^1\sswing/);
   });
 
-  it('saves later points too when the watch dies after the autosave', async () => {
+  it('saves points scored below 5 percent, at a launch two hours later', async () => {
     const watch = await launchWatch();
     await watch.startMatch([3, 2]);
     watch.host.setBatteryPercent(4);

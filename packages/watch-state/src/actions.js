@@ -50,11 +50,6 @@ const SCORE_ACTION_HANDLERS = {
   applyFormat: ({ matchEditor }) => matchEditor.applyFormat(),
 };
 
-function saveAndPlayAgain({ sessionFlow, homeFlow }, _, tap) {
-  const { setup } = sessionFlow.getLog().data;
-  sessionFlow.getSession().saveSession({ onSaved: () => homeFlow.repeatSession(setup, tap) });
-}
-
 const SESSION_ACTION_HANDLERS = {
   pauseSession({ sessionFlow, effects }) {
     sessionFlow.getSession().pausePlay();
@@ -65,14 +60,18 @@ const SESSION_ACTION_HANDLERS = {
     effects.playHaptic('stop');
   },
   /** An expired session is still on screen when the app was suspended until this tap. */
-  resumeSession(model, _, tap) {
-    const session = model.sessionFlow.getSession();
-    if (session.isExpired()) saveAndPlayAgain(model, _, tap);
+  resumeSession({ sessionFlow, homeFlow }, _, tap) {
+    const session = sessionFlow.getSession();
+    const { setup } = session.log.data;
+    if (session.isExpired()) session.closeExpiredSession(() => homeFlow.repeatSession(setup, tap));
     else session.resumePlay();
   },
   restartWorkout: ({ sessionFlow }) => sessionFlow.getSession().restartWorkout(),
   saveSession: ({ sessionFlow }) => sessionFlow.getSession().saveSession(),
-  saveAndPlayAgain,
+  saveAndPlayAgain({ sessionFlow, homeFlow }, _, tap) {
+    const { setup } = sessionFlow.getLog().data;
+    sessionFlow.getSession().saveSession({ onSaved: () => homeFlow.repeatSession(setup, tap) });
+  },
   saveAndNextPlayer({ sessionFlow, homeFlow }) {
     const { setup } = sessionFlow.getLog().data;
     sessionFlow.getSession().saveSession({ onSaved: () => homeFlow.openNextPlayer(setup) });

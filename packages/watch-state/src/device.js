@@ -5,7 +5,7 @@ const LOW_BATTERY_SAMPLE_RATE_HZ = 50;
 export const BATCH_INTERVAL_MS = 100;
 const TICK_INTERVAL_MS = 1000;
 
-/** Holds what the host has reported about the watch, and applies the battery policy to it. */
+/** Holds the device status that the host reports, and applies the low-battery rules. */
 export function createDevice({ permissions, batteryPercent, capabilities }, effects) {
   let status = {
     permissions, batteryPercent, capabilities, isAmbient: false,

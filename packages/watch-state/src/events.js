@@ -24,7 +24,7 @@ function handleLink({ outbox, finalizer }, { isReachable }) {
   finalizer.retryFailedSessions();
 }
 
-/** These arrive many times a minute, so each returns whether it changed anything visible. */
+/** High-frequency events. Each handler returns whether the view model may have changed. */
 const STREAM_HANDLERS = {
   motion: ({ sessionFlow }, { samples }) => sessionFlow.handleMotion(samples),
   tick: ({ knockUp, sessionFlow }) => knockUp.checkDeadlines() || sessionFlow.handleTick(),

@@ -13,7 +13,7 @@ import { createSettingsStore } from './storage/settingsStore.js';
 import { createStorageCheck } from './storage/storageCheck.js';
 import { createStyleStore } from './storage/styleStore.js';
 
-/** Builds the parts of the app from the launch event. clock holds the time of the current event. */
+/** Creates the app's components from launchEvent. clock holds the time of the current event. */
 export function createModel(launchEvent, { effects, clock, t }) {
   const { files } = launchEvent;
   const device = createDevice(launchEvent, effects);

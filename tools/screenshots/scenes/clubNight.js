@@ -1,25 +1,19 @@
-import { createPhoneProfile } from '../../../test/factories/watch.js';
+import { sendWatchProfiles } from '../sendWatchProfiles.js';
 
 const OPPONENT_NAMES = ['Marcus Webb', 'Priya', 'Christopher Montgomery', 'Christopher Montague'];
 const STUDENT_NAMES = ['Amira Khan', 'Sam J', 'Sam K', 'Alexandria Featherstone', 'Alexandria Featherington'];
 const DRIVES = Array(12).fill({ type: 'drive', quality: 0.7 });
-
-function pushProfiles(page, profiles) {
-  return page.evaluate(
-    (settings) => window.devices.phone.services.watchLink.pushSettings(settings),
-    { speedUnit: 'kmh', profiles: profiles.map(createPhoneProfile) },
-  );
-}
 
 async function tapEach(tapWatch, ...names) {
   for (const name of names) await tapWatch(name);
 }
 
 async function playSingleGameScene({
-  page, tapWatch, advanceWatchTime, playShots, scoreGame, captureScreen, capturePages,
+  page, tapWatch, advanceWatchTime, playShots, scoreGame, selectSetting, captureScreen,
+  capturePages,
 }) {
   await tapWatch('Start Match');
-  await pushProfiles(page, [{ recentOpponentNames: OPPONENT_NAMES }]);
+  await sendWatchProfiles({ page, selectSetting }, [{ recentOpponentNames: OPPONENT_NAMES }]);
   await tapEach(tapWatch, /Change format$/, 'One game');
   await capturePages('club-format');
   await tapEach(tapWatch, 'Back', 'Opponent');
@@ -65,10 +59,10 @@ async function playPauseScene({
 }
 
 async function playLessonScene({
-  page, tapWatch, startMatch, playShots, captureScreen, capturePages,
+  page, tapWatch, startMatch, playShots, selectSetting, captureScreen, capturePages,
 }) {
   await tapWatch(/Change$/);
-  await pushProfiles(page, [{}, ...STUDENT_NAMES.map((name, index) => ({ id: `student-${index}`, name }))]);
+  await sendWatchProfiles({ page, selectSetting }, [{}, ...STUDENT_NAMES.map((name, index) => ({ id: `student-${index}`, name }))]);
   await capturePages('lesson-players');
   await tapEach(tapWatch, 'Amira Khan', 'Start Practice');
   await playShots(DRIVES);

@@ -75,11 +75,11 @@ describe('setScore', () => {
   });
 
   it('rejects an impossible score', () => {
-    expect(() => setGame(playMatch([]), 1, [13, 5])).toThrow('received 13 and 5');
+    expect(() => setGame(playMatch([]), 1, [13, 5])).toThrow('received 1 and 13–5');
   });
 
   it('rejects a game that has not started', () => {
-    expect(() => setGame(playMatch([]), 2, [1, 0])).toThrow('gameIndex must be 1, received 2');
+    expect(() => setGame(playMatch([]), 2, [1, 0])).toThrow('received 2 and 1–0');
   });
 });
 

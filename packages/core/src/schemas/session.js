@@ -37,7 +37,7 @@ export const sessionSchema = v.object({
   kind: v.picklist(['practice', 'match']),
   startedAt: epochMsSchema,
   endedAt: epochMsSchema,
-  playIntervals: v.optional(playIntervalsSchema),
+  playIntervals: playIntervalsSchema,
   utcOffsetMinutes: createIntegerSchema(-18 * 60, 18 * 60),
   skillLevel: v.picklist(SKILL_LEVELS),
   gradingVersion: v.optional(createIntegerSchema(1, 1000), 1),

@@ -40,6 +40,11 @@ export function awardPoint(match, winner, timeMs) {
   });
 }
 
+/** Returns whether game gameIndex has started, and a game in the current format can reach score. */
+export function canSetScore({ games, format }, { gameIndex, ...score }) {
+  return games[gameIndex - 1] !== undefined && isPossibleScore(score, format);
+}
+
 /**
  * Returns match with game gameIndex (from 1) set to myPoints–oppPoints, as one entry. A score that
  * leaves that game unfinished, or decides the match, removes the later games. server defaults to
@@ -50,9 +55,8 @@ export function setScore(match, {
 }, timeMs) {
   const state = getMatchState(match);
   const score = { myPoints, oppPoints };
-  assertOneOf('gameIndex', gameIndex, state.games.map((_, offset) => offset + 1));
-  if (!isPossibleScore(score, state.format)) {
-    throw new RangeError(`myPoints and oppPoints must be a score of a game to ${state.format.pointsToWin}, received ${myPoints} and ${oppPoints}`);
+  if (!canSetScore(state, { gameIndex, ...score })) {
+    throw new RangeError(`gameIndex must be 1 to ${state.games.length}, and myPoints–oppPoints a score of a game to ${state.format.pointsToWin}, received ${gameIndex} and ${myPoints}–${oppPoints}`);
   }
   const hasLaterPoints = state.games.slice(gameIndex).some(hasPoints);
   const gameWinner = hasLaterPoints ? null : createGame(score, state.format).winner;

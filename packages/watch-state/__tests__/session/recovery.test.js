@@ -24,7 +24,7 @@ describe('after a crash', () => {
 
     await restartAndResume(watch);
 
-    expect(watch.findStatusItem('progress').text).toBe('3 swings');
+    expect(watch.findStatusItem('progress').text).toBe('3\u00a0swings');
   });
 
   it('saves with the time of the last checkpoint as the end', async () => {
@@ -137,6 +137,18 @@ describe('a practice that was interrupted eight days ago', () => {
     const [{ session: oldSession }, { session: newSession }] = await watch.pullPayloads();
     expect(newSession.startedAt).toBeGreaterThan(oldSession.endedAt + EIGHT_DAYS_MS);
   });
+});
+
+it('drops an empty session whose Resume is tapped a day later', async () => {
+  const watch = await launchWatch();
+  await watch.tapControls('startPractice');
+  await watch.host.launchApp();
+  watch.host.skipTime(24 * 60 * MINUTE_MS);
+
+  await watch.tapControls('resumeSession');
+  await watch.saveSession();
+
+  expect(await watch.pullPayloads()).toMatchObject([{ session: { id: 'session-2' } }]);
 });
 
 describe('a discarded session whose delete fails', () => {

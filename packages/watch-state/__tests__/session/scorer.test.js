@@ -104,7 +104,7 @@ describe('rest', () => {
     expect(watch.listHaptics()).toEqual(expectedHaptics);
   });
 
-  it('plays only the final haptic when the app slept through both deadlines', async () => {
+  it('plays only the final haptic when the app was suspended past both deadlines', async () => {
     const watch = await launchWatch();
     await watch.startMatch([11, 7]);
     watch.clearEffects();

@@ -29,7 +29,7 @@ describe('a journal', () => {
     expect(watch.getPoints()).toEqual([2, 1]);
   });
 
-  it('keeps the points appended after a line that a crash tore', async () => {
+  it('keeps the points appended after a partial line and a crash', async () => {
     const watch = await launchWatch();
     await watch.startMatch([1, 0]);
     watch.host.tearNextAppend(0.1);
@@ -42,7 +42,7 @@ describe('a journal', () => {
     expect(watch.getPoints()).toEqual([1, 1]);
   });
 
-  it('catches up once full storage has space', async () => {
+  it('writes its queued entries once storage has space', async () => {
     const watch = await launchWatch();
     watch.host.setStorageFull(true);
     await watch.startMatch([3, 2]);
@@ -111,6 +111,17 @@ describe('a damaged journal', () => {
 
       expect(listGameScores(payload), lines[index]).toEqual(GAME_SCORES);
     }
+  });
+
+  it('opens when the lost lines started the game of a later set-score entry', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([11, 0], [1, 0]);
+    await watch.tapControls('pauseSession', 'openSetScore', 'showPrompt:setServer', 'applyScore:opp');
+    const lines = watch.host.files.get(JOURNAL_NAME).split('\n');
+
+    const payload = await saveRecoveredSession(await launchWithDamage(lines, 5, lines.length - 7));
+
+    expect(listGameScores(payload)).toEqual([[11, 0], [1, 0]]);
   });
 
   it.each([

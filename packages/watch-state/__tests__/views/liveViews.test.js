@@ -115,7 +115,7 @@ describe('the summary', () => {
 
     await watch.tapControls('openScreen:player', 'selectProfile:amira', 'startPractice', 'endSession');
 
-    expect(watch.findBlock('size').text).toMatch(/^Amira · 0 swings/);
+    expect(watch.findBlock('size').text).toMatch(/^Amira · 0\sswings/);
   });
 
   it('counts every swing under a grade', async () => {

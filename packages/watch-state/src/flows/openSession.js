@@ -123,24 +123,27 @@ export function createOpenSession(log, services, onClosed) {
     return prompt !== 'saving' && getUnattendedMs() >= UNATTENDED_TIMEOUT_MS;
   }
 
-  function closeAutomatically() {
+  /** Saves an expired session, or drops an empty one, and then calls onDone. */
+  function closeExpiredSession(onDone = null) {
     if (isInProgress()) endPlay();
     // isSaved is true after a tap on Save whose write failed.
     if (isEmptySession(data) && !data.isSaved) {
       discardSession();
+      onDone?.();
     } else if (phase === 'interrupted') {
       // The journal already holds all of the play, so a failed append loses nothing.
       commitSaveEntry(log, device);
       closeAsSaved(true);
+      onDone?.();
     } else {
-      saveSession({ isAutomatic: true });
+      saveSession({ isAutomatic: true, onSaved: onDone });
     }
   }
 
   /** Applies the idle and unattended timeouts. Returns whether the screen changed. */
   function checkTimeouts() {
     if (isExpired()) {
-      closeAutomatically();
+      closeExpiredSession();
       return true;
     }
     if (phase !== 'playing' || prompt === 'idle' || log.getIdleMs() < IDLE_TIMEOUT_MS) return false;
@@ -172,6 +175,7 @@ export function createOpenSession(log, services, onClosed) {
     restartWorkout,
     saveSession,
     discardSession,
+    closeExpiredSession,
     checkDeadlines: () => isInProgress() && recording.checkDeadlines(),
     checkTimeouts,
     handleMotion,

@@ -10,7 +10,7 @@ export function createSessionFlow(files, services) {
   } = services;
   const { savedLogs, interruptedLogs, unreadableCount } = recoverStoredSessions(files, services);
   const sessions = [];
-  /** What home says about the last closed session: 'scoreUncertain', 'autosaved' or null. */
+  /** The home notice about the last closed session: 'scoreUncertain', 'autosaved' or null. */
   let notice = savedLogs.some((log) => log.data.isScoreUncertain) ? 'scoreUncertain' : null;
 
   const getSession = () => sessions[0] ?? null;
@@ -18,7 +18,7 @@ export function createSessionFlow(files, services) {
 
   function closeSession(log, { report, isAutomatic }) {
     sessions.splice(sessions.indexOf(findSession(log.sessionId)), 1);
-    if (log.journal.hasFailed()) storageCheck.checkFreeSpace();
+    if (log.journal.hasFailed() || storageCheck.isFull()) storageCheck.checkFreeSpace();
     if (!report) return;
     finalizer.addSession(log, report);
     storeTipDrill(settings, log.data.setup.profileId, report.tips);

@@ -50,7 +50,7 @@ export function createFinalizer({
     });
   }
 
-  /** A workout that the host does not write is left pending, for the phone. */
+  /** Saves or discards the workout. If the host does not write it, healthState stays pending. */
   function closeWorkout({ sessionId, data, commitEntry }, onClosed) {
     if (data.writtenWorkout) {
       onClosed();
@@ -66,7 +66,7 @@ export function createFinalizer({
     }
   }
 
-  /** Takes over a session whose log has a save entry. shownReport is its summary's, if any. */
+  /** Queues a session whose log has a save entry. A null shownReport is computed from log. */
   function addSession(log, shownReport = null) {
     const playerStyle = styles.getPlayerStyle(log.data.setup.profileId);
     const report = shownReport ?? createSessionReport(log.data, playerStyle);

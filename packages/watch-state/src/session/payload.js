@@ -67,7 +67,7 @@ function createSessionRow(data, summary, t) {
   };
 }
 
-/** Returns what the phone receives for a saved session, in the shape of sessionPayloadSchema. */
+/** Returns the transfer payload of a saved session, as defined by sessionPayloadSchema. */
 export function createPayload({
   data, report, profile, styleContribution, tipFormat,
 }) {

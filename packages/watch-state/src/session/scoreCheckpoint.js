@@ -1,5 +1,5 @@
 import {
-  getMatchState, isPossibleScore, setFormat, setScore, setServiceBox, undoPoint,
+  canSetScore, getMatchState, setFormat, setScore, setServiceBox, undoPoint,
 } from '@tinless/core';
 import isDeepEqual from 'fast-deep-equal';
 
@@ -16,8 +16,8 @@ export function createScoreCheckpoint({
 
 function restoreGame(match, { gameIndex, score, server }, timeMs) {
   const state = getMatchState(match);
+  if (!canSetScore(state, { gameIndex, ...score })) return match;
   const game = state.games[gameIndex - 1];
-  if (!game || !isPossibleScore(score, state.format)) return match;
   const hasWrongServer = !game.winner && state.server !== server;
   if (isDeepEqual(getGameScore(game), score) && !hasWrongServer) return match;
   return setScore(match, { gameIndex, ...score, server }, timeMs);

@@ -1,5 +1,6 @@
 import {
-  awardPoint, createMatch, getMatchState, setFormat, setScore, setServiceBox, undoPoint,
+  awardPoint, canSetScore, createMatch, getMatchState, setFormat, setScore, setServiceBox,
+  undoPoint,
 } from '@tinless/core';
 import isDeepEqual from 'fast-deep-equal';
 import { getActivityChanges, getEndChanges } from './playTime.js';
@@ -9,7 +10,7 @@ function createInitialData() {
   return {
     setup: null,
     startedAt: 0,
-    /** null during play. */
+    /** null during play, so the start entry finds it set and opens the first interval. */
     endedAt: 0,
     playIntervals: [],
     lastEntryAt: 0,
@@ -59,6 +60,8 @@ export function createSessionData() {
     undo: ({ timeMs }) => setMatch(undoPoint(data.match, timeMs), timeMs),
     box: ({ box, timeMs }) => setMatch(setServiceBox(data.match, box), timeMs),
     setScore({ timeMs, ...score }) {
+      // False only after lost lines. The checkpoint that follows then restores the score.
+      if (!canSetScore(data.matchState, score)) return;
       setMatch(setScore(data.match, score, timeMs), timeMs);
       data.isScoreUncertain = false;
     },

@@ -1,6 +1,6 @@
 import { MAX_KILOCALORIES } from '../storage/journalFormat.js';
 
-/** Optical sensors report 0, or a wild value, when they lose contact with the skin. */
+/** Optical sensors report 0 or an out-of-range bpm when they lose skin contact. */
 const MIN_BPM = 25;
 const MAX_BPM = 250;
 const SAMPLE_INTERVAL_MS = 5000;

@@ -10,10 +10,10 @@ import {
   createTextBlock,
 } from './parts.js';
 
-/** Longer results use the smaller title style, to fit the top of a round screen. */
+/** A result with more characters uses the smaller title style, to fit a round screen. */
 const MAX_HEADLINE_LENGTH = 9;
 
-/** A match that did not go past game 1 is headlined by its points, and any other by its games. */
+/** Formats the result with the points of game 1 if it is the only game, else the games won. */
 function formatMatchResult(matchState, t) {
   const { games, myGames, oppGames } = matchState;
   const score = games.length === 1 ? formatGameScore(games[0]) : `${myGames}–${oppGames}`;

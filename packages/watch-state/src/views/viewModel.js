@@ -58,7 +58,7 @@ function getScreen({
   return knockUp.isRunning() ? 'knockUp' : homeFlow.getScreen();
 }
 
-/** Returns everything that a host draws. model is null before launch. */
+/** Returns the view model of the current screen. model is null before launch. */
 export function createViewModel(model, t) {
   const screen = model ? getScreen(model) : 'loading';
   const isDimmed = model?.device.isDimmed() ?? false;

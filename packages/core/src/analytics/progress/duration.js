@@ -6,6 +6,6 @@ export function getDurationMinutes(durationMs) {
 }
 
 /** Returns the total length of a session's playIntervals in milliseconds. */
-export function getPlayedMs({ startedAt, endedAt, playIntervals = [[startedAt, endedAt]] }) {
+export function getPlayedMs({ playIntervals }) {
   return playIntervals.reduce((totalMs, [startMs, endMs]) => totalMs + endMs - startMs, 0);
 }

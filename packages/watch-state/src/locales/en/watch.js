@@ -3,9 +3,9 @@ export default {
   back: 'Back',
   tryAgain: 'Try Again',
   speed: '{{speed}} {{unit}}',
-  swingCount_one: '{{count}} swing',
-  swingCount_other: '{{count}} swings',
-  minuteCount: '{{minutes}} min',
+  swingCount_one: '{{count}}\u00a0swing',
+  swingCount_other: '{{count}}\u00a0swings',
+  minuteCount: '{{minutes}}\u00a0min',
   home: {
     startMatch: 'Start Match',
     startPractice: 'Start Practice',
@@ -72,7 +72,7 @@ export default {
   permission: {
     motion: {
       title: 'Allow motion',
-      body: 'Motion is off, so swings can’t be counted or graded.',
+      body: 'Swings can’t be counted with motion off.',
       directions: 'Turn it on in Settings › Privacy & Security › Motion & Fitness.',
       skip_match: 'Just keep score',
       skip_practice: 'Just time it',
