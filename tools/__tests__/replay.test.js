@@ -1,3 +1,4 @@
+import { SCORE_COMPONENTS, SWING_MEASUREMENTS } from '@tinless/core';
 import { expect, it } from 'vitest';
 import { generateRecording } from '../../dev/syntheticRecordings/index.js';
 import { formatRecording } from '../recordings/formatRecording.js';
@@ -18,6 +19,9 @@ it('prints a line of JSON with the documented fields', () => {
       score: expect.any(Number),
       peakSpeed: expect.any(Number),
       confidence: expect.any(Number),
+      ...Object.fromEntries(
+        [...SCORE_COMPONENTS, ...SWING_MEASUREMENTS].map((field) => [field, expect.any(Number)]),
+      ),
     }],
   });
 });

@@ -13,6 +13,7 @@ const labelsSchema = v.object({
     strokeSide: v.nullish(v.picklist(STROKE_SIDES)),
   })),
   idleIntervals: v.array(v.tuple([v.number(), v.number()])),
+  coachScores: v.nullish(v.record(v.string(), v.number())),
 });
 
 const matchSchema = v.object({
@@ -54,6 +55,8 @@ export function readDataset(directory) {
   const dataset = {
     squash: listFiles('squash', '.csv').map(readLabelledRecording),
     tennis: listFiles('tennis', '.csv').map(readLabelledRecording),
+    badminton: listFiles('badminton', '.csv').map(readLabelledRecording),
+    'table-tennis': listFiles('table-tennis', '.csv').map(readLabelledRecording),
     daily: listFiles('daily', '.csv').map(readLabelledRecording),
     windows: listFiles('windows', '.csv').map((path) => parseWindows(readTextFile(path), path)),
     matches: listFiles('matches', '.json').map((path) => readJsonFile(path, matchSchema)),

@@ -8,12 +8,18 @@ function getFigure(figures, { path }) {
   return path.split('.').reduce((value, key) => value[key], figures);
 }
 
-function isRegression(figure, { bound, limit }) {
-  if (figure === null || !bound) return false;
-  return !(bound === 'minimum' ? figure >= limit : figure <= limit);
+function isBeyond(figure, threshold, { bound }) {
+  if (figure === null || threshold === undefined) return false;
+  return !(bound === 'minimum' ? figure >= threshold : figure <= threshold);
+}
+
+function formatStatus(figure, measure) {
+  if (isBeyond(figure, measure.limit, measure)) return 'REGRESSION';
+  return isBeyond(figure, measure.target, measure) ? 'target missed' : '';
 }
 
 function formatValue(value, { unit }) {
+  if (value === null) return 'no data';
   return `${unit === '%' ? roundTo(value * 100, 1) : roundTo(value, 2)}${unit}`;
 }
 
@@ -24,26 +30,45 @@ function formatBound(value, measure) {
 /** Returns a sentence for each figure that is beyond its measure's limit. */
 export function listRegressions(figures) {
   return MEASURES
-    .filter((measure) => isRegression(getFigure(figures, measure), measure))
+    .filter((measure) => isBeyond(getFigure(figures, measure), measure.limit, measure))
     .map((measure) => {
       const figure = formatValue(getFigure(figures, measure), measure);
       return `${measure.name} must be ${formatBound(measure.limit, measure)}, measured ${figure}`;
     });
 }
 
-export function formatReport(figures) {
+function formatMeasureTable(figures) {
   const rows = MEASURES.map((measure) => {
     const figure = getFigure(figures, measure);
     return [
       measure.name,
-      figure === null ? 'no data' : formatValue(figure, measure),
+      formatValue(figure, measure),
       formatBound(measure.target, measure),
       formatBound(measure.limit, measure),
-      isRegression(figure, measure) ? 'REGRESSION' : '',
+      formatStatus(figure, measure),
     ];
   });
   return formatTable(
     [['Measure', 'Figure', 'Target', 'Limit', ''], ...rows],
     { align: ['l', 'r', 'r', 'r', 'l'] },
   );
+}
+
+function formatSequenceTable(sequences) {
+  const rows = Object.entries(sequences).map(([name, sequence]) => [
+    name,
+    sequence.swingCount,
+    formatValue(sequence.meanConfidence, { unit: '' }),
+    sequence.returnCount,
+    formatValue(sequence.sideChangeShare, { unit: '%' }),
+    formatValue(sequence.medianReturnSeconds, { unit: ' s' }),
+  ]);
+  return formatTable(
+    [['Squash shot', 'Swings', 'Confidence', 'Returned', 'Side changed', 'Median return'], ...rows],
+    { align: ['l', 'r', 'r', 'r', 'r', 'r'] },
+  );
+}
+
+export function formatReport(figures) {
+  return `${formatMeasureTable(figures)}\n\n${formatSequenceTable(figures.sequences)}`;
 }

@@ -1,5 +1,4 @@
-// This build of csv-parse brings its own Buffer, so it runs in the preview as well as in Node.
-import { CsvError, parse } from 'csv-parse/browser/esm/sync';
+import Papa from 'papaparse';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const MAX_QUOTED_LENGTH = 60;
@@ -36,35 +35,30 @@ function findColumnIndexes(header, columnNames) {
 export function parseTable(text, { fileName, columnNames, onRow }) {
   let header = null;
   let columnIndexes = null;
-  let lineNumber = 1;
+  let lineNumber = 0;
 
-  function readRecord(record, { lines }) {
-    lineNumber = lines;
+  function readRow({ data, errors }) {
+    lineNumber += 1;
+    const quoteError = errors.find((error) => error.type === 'Quotes');
+    if (quoteError) throw new Error(quoteError.message);
+    const fields = data.map((field) => field.trim());
+    if (fields.every((field) => field === '')) return;
     if (!header) {
-      header = record;
+      header = fields;
       columnIndexes = findColumnIndexes(header, columnNames);
-    } else if (record.length === header.length) {
-      onRow(columnIndexes.map((index) => record[index]), lineNumber);
+    } else if (fields.length === header.length) {
+      onRow(columnIndexes.map((index) => fields[index]), lineNumber);
     } else {
-      const hint = record.length > header.length ? ' (decimals take a point, not a comma)' : '';
-      throw new Error(`expected ${header.length} fields, received ${record.length}${hint}`);
+      const hint = fields.length > header.length ? ' (decimals take a point, not a comma)' : '';
+      throw new Error(`expected ${header.length} fields, received ${fields.length}${hint}`);
     }
-    return null;
   }
 
   try {
-    parse(text, {
-      bom: true,
-      trim: true,
-      delimiter: [',', ';', '\t'],
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      skip_records_with_empty_values: true,
-      on_record: readRecord,
+    Papa.parse(text.replace(/\r\n?/g, '\n'), {
+      delimiter: text.match(/[,;\t]/)?.[0] ?? ',', newline: '\n', step: readRow,
     });
   } catch (error) {
-    // A syntax error, such as an unclosed quote, begins after the last record that was read.
-    if (error instanceof CsvError && header) lineNumber += 1;
     throw new Error(`${fileName}:${lineNumber}: ${error.message}`, { cause: error });
   }
   if (!header) throw new Error(`${fileName}: the file is empty`);

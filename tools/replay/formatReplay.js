@@ -1,7 +1,12 @@
-import { isConfidentSwing, summarizeShots, summarizeSwings } from '@tinless/core';
+import {
+  isConfidentSwing, SCORE_COMPONENTS, summarizeShots, summarizeSwings, SWING_MEASUREMENTS,
+} from '@tinless/core';
 import formatTable from 'text-table';
 
-const JSON_FIELDS = ['timeMs', 'type', 'strokeSide', 'grade', 'score', 'peakSpeed', 'confidence'];
+const JSON_FIELDS = [
+  'timeMs', 'type', 'strokeSide', 'grade', 'score', 'peakSpeed', 'confidence',
+  ...SCORE_COMPONENTS, ...SWING_MEASUREMENTS,
+];
 
 /** A longer list would push the summary off the terminal. */
 const MAX_LISTED_SWING_COUNT = 30;
