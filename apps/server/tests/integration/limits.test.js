@@ -7,7 +7,7 @@ import { DEFAULT_RATE_LIMITS } from '../../middleware/rateLimit.middleware.js';
 import { createStubVerifier, createTestApp, registerUser } from '../support/testApp.js';
 
 describe('the body limit', () => {
-  it('admits the longest receipt', async () => {
+  it('accepts the longest receipt', async () => {
     const app = createTestApp({ purchaseVerifiers: { apple: createStubVerifier() } });
     const user = await registerUser(app);
 
@@ -16,7 +16,7 @@ describe('the body limit', () => {
     expect(status).toBe(200);
   });
 
-  it.each(['/anon', '/entitlement'])('answers a larger body at %s with 413', async (path) => {
+  it.each(['/anon', '/entitlement'])('responds 413 to a larger body at %s', async (path) => {
     const response = await request(createTestApp()).post(path).type('text').send('a'.repeat(16385));
 
     expect(response).toMatchObject({ status: 413, body: { message: 'The body must be at most 16384 bytes' } });
@@ -29,10 +29,10 @@ describe('the rate limit', () => {
 
   it.each([
     ['post', '/anon', 20, 201], ['post', '/entitlement', 20, 401], ['get', '/entitlement', 120, 401],
-  ])('answers %s %s with 429 after %i requests', async (method, path, limit, admittedStatus) => {
+  ])('responds 429 to %s %s after %i requests', async (method, path, limit, acceptedStatus) => {
     const app = createTestApp();
     for (let index = 0; index < limit; index += 1) {
-      await request(app)[method](path).expect(admittedStatus);
+      await request(app)[method](path).expect(acceptedStatus);
     }
 
     expect(await request(app)[method](path)).toMatchObject({
@@ -42,7 +42,7 @@ describe('the rate limit', () => {
     });
   });
 
-  it('counts each client behind a trusted proxy on its own', async () => {
+  it('counts each client behind a trusted proxy separately', async () => {
     const app = createTestApp({ rateLimits, trustedProxyCount: 1 });
     await registerFrom(app, '192.0.2.1');
 
@@ -66,6 +66,6 @@ describe('the rate limit', () => {
   });
 });
 
-it.each(['/sessions', '/entitlement/%'])('answers the unknown path %s with a JSON 404', async (path) => {
+it.each(['/sessions', '/entitlement/%'])('responds 404 in JSON to the unknown path %s', async (path) => {
   expect(await request(createTestApp()).get(path)).toMatchObject({ status: 404, body: { code: 'notFound' } });
 });

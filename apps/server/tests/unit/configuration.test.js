@@ -20,6 +20,6 @@ it.each([
   [{ DATABASE_URL, PORT: '70000' }, 'PORT must be an integer from 0 to 65535, received 70000'],
   [{ DATABASE_URL, TRUSTED_PROXY_COUNT: 'true' }, 'TRUSTED_PROXY_COUNT must be an integer from 0 to 10, received "true"'],
   [{ DATABASE_URL, APPLE_APP_ID: '1' }, 'APPLE_ISSUER_ID, APPLE_KEY_ID, APPLE_KEY_FILE, APPLE_ROOT_CERTIFICATE_FILES must be set'],
-])('refuses %o', (environment, expectedMessage) => {
+])('rejects %o', (environment, expectedMessage) => {
   expect(() => parseConfiguration(environment)).toThrow(expectedMessage);
 });

@@ -35,6 +35,10 @@ function isPaid({ storeState }) {
   return storeState === 'purchased' || storeState === 'unlisted';
 }
 
+function isUnverified(purchase) {
+  return isPaid(purchase) && purchase.verificationStatus === 'pending';
+}
+
 function isCurrent(serverEntitlement, nowMs) {
   if (!serverEntitlement?.active) return false;
   const { expiresAt, receivedAt } = serverEntitlement;
@@ -49,7 +53,7 @@ function mapVerificationStatuses(record, getStatus) {
 }
 
 export function listUnverifiedPurchases(record) {
-  return record.purchases.filter((purchase) => isPaid(purchase) && purchase.verificationStatus === 'pending');
+  return record.purchases.filter(isUnverified);
 }
 
 /** Returns the purchases that the store lists as paid and the server has refused. */
@@ -75,14 +79,17 @@ export function addStorePurchase(record, storePurchase, nowMs) {
 
 /**
  * Applies the store's complete list. Of the purchases that it omits, a pending one is kept until
- * it is verified, and an invalid one so that listing it again grants nothing.
+ * provisionalExpiresAt, and an invalid one so that listing it again grants nothing.
  */
 export function setStorePurchases(record, storePurchases, nowMs) {
   const listedReceipts = storePurchases.map(({ receipt }) => receipt);
   const listedPlans = storePurchases.map(({ plan }) => plan);
-  const shouldKeepUnlisted = (purchase) => isPaid(purchase)
-    && ['pending', 'invalid'].includes(purchase.verificationStatus)
-    && !listedPlans.includes(purchase.plan);
+  function shouldKeepUnlisted(purchase) {
+    if (listedPlans.includes(purchase.plan)) return false;
+    if (purchase.verificationStatus === 'invalid') return true;
+    return isUnverified(purchase) && nowMs < purchase.provisionalExpiresAt;
+  }
+
   const purchases = record.purchases
     .filter((purchase) => listedReceipts.includes(purchase.receipt) || shouldKeepUnlisted(purchase))
     .map((purchase) => ({ ...purchase, storeState: 'unlisted' }));

@@ -17,7 +17,8 @@ export default function PurchaseActions({ paywall }) {
   if (isLoadingError) {
     return (
       <>
-        <PurchaseNotice outcome={paywall.outcome ?? 'storeUnavailable'} />
+        <PurchaseNotice outcome={paywall.outcome} />
+        <PurchaseNotice outcome="storeUnavailable" />
         <Button icon="refresh" label={t('action.retry')} onPress={refetch} />
       </>
     );
