@@ -148,6 +148,21 @@ describe('a subscriber', () => {
     expect((await scenario.launchApp()).statuses).toEqual(['active']);
   });
 
+  it('waits for the server past the cached expiry when the store lists nothing', async () => {
+    jest.setSystemTime(Date.now() + 31 * DAY_MS);
+    const expiresAt = new Date(Date.now() + 29 * DAY_MS).toISOString();
+    scenario.server.setFault(() => createResponse(200, { active: true, plan: 'monthly', expiresAt }));
+
+    expect((await scenario.launchApp()).statuses).toEqual(['active']);
+  });
+
+  it('has nothing to restore on a store account without a purchase', async () => {
+    scenario.billing.restore = async () => [];
+    const app = await scenario.launchApp();
+
+    expect(await app.restorePurchases()).toBe('nothingToRestore');
+  });
+
   it('gains a lifetime plan that was bought on another phone', async () => {
     await scenario.billing.purchase('lifetime');
 
@@ -156,6 +171,7 @@ describe('a subscriber', () => {
   });
 
   it('stays active when the phone clock is past the expiresAt of an active response', async () => {
+    scenario.billing.clearDevicePurchases();
     const expiresAt = new Date(Date.now() - DAY_MS).toISOString();
     scenario.server.setFault(() => createResponse(200, { active: true, plan: 'monthly', expiresAt }));
 
