@@ -37,7 +37,7 @@ it('gives the students different focus statuses', async () => {
   const [, ...students] = await listProfileSummaries(database);
 
   expect(Object.fromEntries(students.map(({ name, assessment }) => [name, assessment?.status])))
-    .toEqual({ Amira: 'betterInMatches', 'Sam J': 'steady', 'Sam K': 'tooEarly' });
+    .toEqual({ Amira: 'reached', 'Sam J': 'steady', 'Sam K': 'tooEarly' });
 });
 
 it('includes single games', async () => {

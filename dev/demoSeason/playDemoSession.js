@@ -53,7 +53,7 @@ export function playDemoSession(generators, plan, playerStyle) {
   const payload = createPayload({
     data,
     report: createSessionReport(data, playerStyle),
-    profile: { skillLevel, skillLevelUpdatedAt: 0, styleResetAt: 0 },
+    profile: { skillLevel, skillLevelUpdatedAt: 1, styleResetAt: 0 },
     styleContribution: createStyleContribution({ ...setup, swings: play.swings }),
     tipFormat: TIP_FORMAT,
   });

@@ -8,10 +8,10 @@ const createFocus = (strokeSide, shotType, measurement) => ({ shotType, strokeSi
  */
 export const DEMO_OWNER = {
   id: OWNER_PROFILE_ID,
-  skillLevel: 'intermediate',
+  skillLevel: 'advanced',
   focus: createFocus('backhand', 'drive', 'followThroughDegrees'),
   focusWeekCount: 8,
-  finishMargins: [-32, 10],
+  finishMargins: [-30, 10],
 };
 
 /** A student has a lesson in each week from firstWeeksAgo to lastWeeksAgo. */
@@ -24,7 +24,7 @@ export const DEMO_STUDENTS = [
     lastWeeksAgo: 0,
     focus: createFocus('forehand', 'drive', 'followThroughDegrees'),
     focusWeekCount: 5,
-    finishMargins: [-34, 30],
+    finishMargins: [-10, 50],
   },
   {
     id: 'demo-sam-j',

@@ -22,7 +22,7 @@ function createShots(chance, type, strokeSide, shotCount) {
       strokeSide,
       quality,
       speedFactor: chance.normal({ mean: 0.8 + 0.3 * quality, dev: 0.06 }),
-      backswingFactor: chance.normal({ mean: 0.85 + 0.25 * quality, dev: 0.06 }),
+      backswingFactor: chance.normal({ mean: 0.95 + 0.3 * quality, dev: 0.06 }),
       followThroughFactor: chance.floating({ min: 0.15, max: 1.1 }),
     };
   });

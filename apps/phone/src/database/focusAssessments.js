@@ -28,7 +28,7 @@ export async function listFocusAssessments(database, profileFilter) {
     ON focuses.profileId = profiles.id AND focuses.endedAt IS NULL AND profiles.${column} = ?`;
   const focusRows = await database.executeSql(`SELECT focuses.*, skillLevel FROM ${activeFocuses}`, [value]);
   const rowsByProfileId = groupBy(await database.executeSql(
-    `SELECT profileId, sessionId, sessions.startedAt AS startedAt, utcOffsetMinutes,
+    `SELECT profileId, sessionId, sessions.startedAt AS startedAt, utcOffsetMinutes, gradingVersion,
         sessions.kind AS kind, drillType, summary.swingCount AS swingCount, mean, standardDeviation
       FROM ${activeFocuses} CROSS JOIN sessions USING (profileId)
         CROSS JOIN measurementSummaries AS summary USING (shotType, strokeSide, measurement)

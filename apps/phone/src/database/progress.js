@@ -1,29 +1,35 @@
 import { assessProgress, getTrendRange, selectSubjects } from '@tinless/core';
 import { createSessionCondition } from './trends.js';
 
-// CROSS JOIN fixes the join order, so that the index on weekIndex bounds the query.
-const SESSIONS_WITH_SUMMARIES = 'sessions CROSS JOIN measurementSummaries AS summary ON sessionId = id';
+/** Limits on the latest sessions of a period, which bound the cost of a long range. */
+const MAX_COUNTED_SESSION_COUNT = 20;
+const MAX_TESTED_SESSION_COUNT = 40;
+
+const NEWEST_FIRST = 'ORDER BY weekIndex DESC, startedAt DESC';
 
 function countSwingsByShot(database, filter, period) {
   const [condition, parameters] = createSessionCondition(filter, period);
   return database.executeSql(
-    `SELECT shotType, strokeSide, measurement, SUM(summary.swingCount) AS swingCount
-      FROM ${SESSIONS_WITH_SUMMARIES} WHERE ${condition} AND measurement = 'peakSpeed'
-      GROUP BY shotType, strokeSide`,
+    `SELECT shotType, strokeSide, measurement, SUM(swingCount) AS swingCount
+      FROM measurementSummaries WHERE measurement = 'peakSpeed' AND sessionId IN (
+        SELECT id FROM sessions WHERE ${condition} AND sessions.swingCount > 0
+        ${NEWEST_FIRST} LIMIT ${MAX_COUNTED_SESSION_COUNT}
+      ) GROUP BY shotType, strokeSide`,
     parameters,
   );
 }
 
 async function listSubjectRows(database, filter, period, subject) {
   const [condition, parameters] = createSessionCondition(filter, period);
+  // CROSS JOIN fixes the join order, so that the index on weekIndex bounds the query.
   const rows = await database.executeSql(
-    `SELECT summary.swingCount AS swingCount, mean, standardDeviation
-      FROM ${SESSIONS_WITH_SUMMARIES}
+    `SELECT gradingVersion, summary.swingCount AS swingCount, mean, standardDeviation
+      FROM sessions CROSS JOIN measurementSummaries AS summary ON sessionId = id
       WHERE ${condition} AND shotType = ? AND strokeSide = ? AND measurement = ?
-      ORDER BY weekIndex, startedAt`,
+      ${NEWEST_FIRST} LIMIT ${MAX_TESTED_SESSION_COUNT}`,
     [...parameters, subject.shotType, subject.strokeSide, subject.measurement],
   );
-  return rows.map((row) => Object.assign(row, subject));
+  return rows.reverse().map((row) => Object.assign(row, subject));
 }
 
 async function assessSessions(database, filter) {

@@ -38,9 +38,9 @@ function listSessions(database, filter, period, columns) {
 
 /**
  * Returns mean and swingCount of filter.metric over the swings of filter.shotType and
- * filter.strokeSide (null for any): one row a session, or a session and shot with isByShot.
+ * filter.strokeSide (null for any), with columns, for each group of the SQL terms groupBy.
  */
-async function listPooledRows(database, filter, period, { columns, isByShot = false }) {
+async function listPooledRows(database, filter, period, { columns, groupBy }) {
   const { metric, shotType, strokeSide } = filter;
   const isConsistency = metric === 'consistency';
   const [condition, parameters] = createSessionCondition(filter, period);
@@ -55,7 +55,7 @@ async function listPooledRows(database, filter, period, { columns, isByShot = fa
           + summary.swingCount * mean * mean) / SUM(summary.swingCount) AS meanSquare
       FROM sessions CROSS JOIN measurementSummaries AS summary ON sessionId = id
       WHERE ${condition} ${rowFilters.map(([column]) => `AND ${column} = ?`).join(' ')}
-      GROUP BY ${CALENDAR_ORDER}, id ${isByShot ? ', shotType' : ''} ORDER BY ${CALENDAR_ORDER}`,
+      GROUP BY ${groupBy} ORDER BY ${groupBy}`,
     [...parameters, ...rowFilters.map(([, value]) => value)],
   );
   if (!isConsistency) return rows;
@@ -71,7 +71,7 @@ async function listMetricRows(database, filter, period, columns) {
   const sessionColumn = SESSION_COLUMN_BY_METRIC[filter.metric];
   const rows = sessionColumn && !filter.shotType && !filter.strokeSide
     ? await listSessions(database, filter, period, `${columns}, swingCount, ${sessionColumn} AS mean`)
-    : await listPooledRows(database, filter, period, { columns });
+    : await listPooledRows(database, filter, period, { columns, groupBy: `${CALENDAR_ORDER}, id` });
   return rows.filter(hasMean);
 }
 
@@ -96,8 +96,9 @@ export async function loadTrendHistory(database, filter) {
   const range = getTrendRange(filter);
   const rows = await listMetricRows(database, filter, range, POINT_COLUMNS);
   const previousRows = await listMetricRows(database, filter, range.previousPeriod, 'weekIndex');
+  // Consistency is defined within a session, so it cannot be pooled across sessions in SQL.
   const shotRows = await listPooledRows(database, { ...filter, shotType: null }, range, {
-    columns: 'shotType', isByShot: true,
+    columns: 'shotType', groupBy: filter.metric === 'consistency' ? 'id, shotType' : 'shotType',
   });
   return {
     trend: { metric: filter.metric, ...summarizeTrend(rows, filter.dayIndex) },

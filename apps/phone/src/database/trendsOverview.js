@@ -6,21 +6,27 @@ import { loadProgress } from './progress.js';
 import { loadTrends } from './trends.js';
 import { loadStreak } from './weeks.js';
 
-/** Returns the data of the Trends screen, or `{ isEmpty: true }`. filter is that of loadTrends. */
+/**
+ * Returns `{ focusOverview, progress, trends }` for the filter of loadTrends, or
+ * `{ isEmpty: true }` for a profile without sessions. Its cost does not grow with the history.
+ */
 export async function loadTrendsOverview(database, filter) {
-  const { profileId, dayIndex } = filter;
-  const focusOverview = await loadFocusOverview(database, profileId);
+  const focusOverview = await loadFocusOverview(database, filter.profileId);
   const { profile } = focusOverview;
   if (!profile?.sessionCount) return { isEmpty: true };
-
-  const [progress, trends, streak, achievements, opponentRecords] = await Promise.all([
-    loadProgress(database, { ...filter, skillLevel: profile.skillLevel }),
-    loadTrends(database, filter),
-    loadStreak(database, { profileId, weekIndex: Math.floor(dayIndex / DAYS_PER_WEEK) }),
-    loadAchievements(database, profileId),
-    listOpponentRecords(database, profileId),
-  ]);
   return {
-    isEmpty: false, profile, focusOverview, progress, trends, streak, achievements, opponentRecords,
+    focusOverview,
+    progress: await loadProgress(database, { ...filter, skillLevel: profile.skillLevel }),
+    trends: await loadTrends(database, filter),
+  };
+}
+
+/** Returns the data of the lower cards of Trends, which cover all of the profile's sessions. */
+export async function loadCareerRecords(database, { profileId, dayIndex }) {
+  const weekIndex = Math.floor(dayIndex / DAYS_PER_WEEK);
+  return {
+    streak: await loadStreak(database, { profileId, weekIndex }),
+    achievements: await loadAchievements(database, profileId),
+    opponentRecords: await listOpponentRecords(database, profileId),
   };
 }

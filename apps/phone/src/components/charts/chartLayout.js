@@ -8,19 +8,18 @@ const CHARACTER_WIDTH_RATIO = 0.62;
 const LABEL_GAP = 8;
 /** Room for a marker drawn on the top or right edge of the plot. */
 const MARKER_MARGIN = 8;
-const TICK_STEPS = [5, 10, 20, 25, 40, 50, 100, 200, 500];
+const TICK_STEPS = [5, 10, 20, 25, 30, 40, 50, 75, 100, 200, 500];
 const MIN_INTERVAL_COUNT = 2;
 const MAX_INTERVAL_COUNT = 3;
 
-/** Returns evenly spaced round tick values that enclose values, which span at most 1,000. */
+/** Returns evenly spaced round tick values that enclose values, which are from 0 to 1,000. */
 function getRoundTicks(values) {
   const minimum = Math.min(...values);
   const maximum = Math.max(...values);
   const countIntervals = (step) => Math.ceil(maximum / step) - Math.floor(minimum / step);
   const step = TICK_STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT);
   const intervalCount = Math.max(MIN_INTERVAL_COUNT, countIntervals(step));
-  const lowestIndex = minimum < 0 ? -Infinity : 0;
-  const firstIndex = Math.max(lowestIndex, Math.ceil(maximum / step) - intervalCount);
+  const firstIndex = Math.max(0, Math.ceil(maximum / step) - intervalCount);
   return Array.from({ length: intervalCount + 1 }, (_, index) => (firstIndex + index) * step);
 }
 
@@ -48,7 +47,7 @@ export function createChartLayout({
   const yTicks = getRoundTicks(yValues);
   const yDomain = [yTicks[0], yTicks[yTicks.length - 1]];
   const padding = {
-    left: Math.max(...yDomain.map(measureLabel)) + LABEL_GAP + 1,
+    left: measureLabel(yDomain[1]) + LABEL_GAP + 1,
     right: MARKER_MARGIN,
     top: MARKER_MARGIN + (yUnit ? labelRowHeight : 0),
     bottom: labelRowHeight + LABEL_GAP / 2,

@@ -26,10 +26,10 @@ export function countDrills({ rows }) {
   return rows.filter((row) => row.group === 'practice' && row.drillType !== null).length;
 }
 
-/** Returns the i18next options that replace "drills" when the group holds other practices too. */
+/** Returns the i18next options that replace "drills" when the group holds other practices. */
 export function getPracticeOptions({ rows }) {
-  const isMixed = rows.some((row) => row.group === 'practice' && row.drillType === null);
-  return isMixed ? { context: 'mixed' } : {};
+  const hasPractices = rows.some((row) => row.group === 'practice' && row.drillType === null);
+  return hasPractices ? { context: 'practices' } : {};
 }
 
 /** Returns `{ label, title, advice, color, icon, isComplete }` for assessment.status. */

@@ -7,12 +7,11 @@ import {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1 },
-  figure: { alignItems: 'flex-end' },
 });
 
 /** A pressable row of a Card. Unlike ListRow, it keeps figure in its column and wraps title. */
 export default function FigureRow({
-  title, subtitle, figure, unit = null, spokenLabel = undefined, onPress,
+  title, subtitle, figure, spokenLabel = undefined, onPress,
 }) {
   return (
     <Touchable aria-label={spokenLabel} onPress={onPress} style={styles.row}>
@@ -20,10 +19,7 @@ export default function FigureRow({
         <AppText>{title}</AppText>
         <AppText variant="caption" color="textMuted">{subtitle}</AppText>
       </View>
-      <View style={styles.figure}>
-        <AppText variant="figureSmall">{figure}</AppText>
-        {unit && <AppText variant="footnote" color="textMuted">{unit}</AppText>}
-      </View>
+      <AppText variant="figureSmall">{figure}</AppText>
       <Icon name="chevron-forward" size={16} color="textMuted" />
     </Touchable>
   );
@@ -33,7 +29,6 @@ FigureRow.propTypes = {
   title: PropTypes.string.isRequired,
   subtitle: PropTypes.string.isRequired,
   figure: PropTypes.string.isRequired,
-  unit: PropTypes.string,
   spokenLabel: PropTypes.string,
   onPress: PropTypes.func.isRequired,
 };

@@ -19,7 +19,7 @@ export default function ShotAveragesCard({ shotMeans, metric }) {
           label={t(`terms:shotType.${shotType}`)}
           labelNote={t('swingCount', { count: swingCount })}
           value={formatValue(mean)}
-          fraction={Math.max(0, mean / fullBarValue)}
+          fraction={mean / fullBarValue}
         />
       ))}
     </Card>

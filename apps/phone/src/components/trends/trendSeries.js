@@ -30,10 +30,9 @@ export function insertGaps(bucketPoints) {
 /** Returns the lowest and highest values that the y axis must cover for points of metric. */
 export function getYExtent(points, metric) {
   const values = points.map((point) => point.y);
-  const lowest = Math.min(...values);
   const top = Math.max(...values) + Y_MARGIN;
   return [
-    lowest < 0 ? lowest : Math.max(0, lowest - Y_MARGIN),
+    Math.max(0, Math.min(...values) - Y_MARGIN),
     SCORE_METRICS.includes(metric) ? Math.min(top, MAX_SCORE) : top,
   ];
 }

@@ -30,7 +30,7 @@ export default {
   },
   replace: {
     title: 'Replace the current focus?',
-    message: 'One thing at a time works best. This ends the focus on {{subject}}. Its sessions are kept.',
+    message: 'One thing at a time works best. This ends “{{subject}}”. Its sessions are kept.',
     confirm: 'Replace',
   },
   end: {
@@ -42,7 +42,7 @@ export default {
   group: {
     before: 'Before',
     practice: 'In drills',
-    practice_mixed: 'In practice',
+    practice_practices: 'In practice',
     matches: 'In matches',
   },
   chart: {
@@ -85,9 +85,9 @@ export default {
     },
     betterInPractice: {
       label: 'Better in drills',
-      label_mixed: 'Better in practice',
+      label_practices: 'Better in practice',
       title: 'It is working in drills',
-      title_mixed: 'It is working in practice',
+      title_practices: 'It is working in practice',
       advice: 'Keep going. It hasn’t clearly shown in matches yet.',
     },
     betterInMatches: {
@@ -98,7 +98,7 @@ export default {
     worseInPractice: {
       label: 'Slipping',
       title: 'Going the wrong way in drills',
-      title_mixed: 'Going the wrong way in practice',
+      title_practices: 'Going the wrong way in practice',
       advice: 'Keep going, but slow the drill down and think only of its cue.',
     },
     worseInMatches: {
@@ -109,7 +109,7 @@ export default {
     overshotInPractice: {
       label: 'Past the target',
       title: 'Past the target in drills',
-      title_mixed: 'Past the target in practice',
+      title_practices: 'Past the target in practice',
       advice: 'Keep going, with a smaller correction.',
     },
     overshotInMatches: {
@@ -120,7 +120,7 @@ export default {
     reached: {
       label: 'Reached',
       title: 'Target reached in matches',
-      advice: 'The change holds under pressure. Move on to a new focus.',
+      advice: 'The change has carried into matches. Move on to a new focus.',
     },
     onTarget: {
       label: 'On target',

@@ -14,12 +14,15 @@ import { formatSessionKind, joinWithDots } from '../../utils/formatSessions.js';
 
 const MAX_LARGE_DOT_COUNT = 24;
 /** Room for the labels of the zone and the start, as a fraction of the values' range. */
-const Y_MARGIN_RATIO = 0.15;
+const Y_MARGIN_RATIO = 0.2;
 
-function getYExtent(values) {
-  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+/** Returns an extent that covers points and reaches into the zone from min to max. */
+function getYExtent(points, min, max) {
+  const values = points.map((point) => point.y);
+  const lowest = Math.min(...values, max ?? Infinity);
+  const highest = Math.max(...values, min ?? -Infinity);
   const margin = Math.max(1, Y_MARGIN_RATIO * (highest - lowest));
-  return [lowest < 0 ? lowest - margin : Math.max(0, lowest - margin), highest + margin];
+  return [Math.max(0, lowest - margin), highest + margin];
 }
 
 /** One point for each session of assessment, evenly spaced, against the target zone. */
@@ -54,7 +57,7 @@ export default function FocusChart({ assessment }) {
       })}
       xDomain={[-1, points.length]}
       xTicks={[...new Set(dates)].map((label) => ({ value: dates.indexOf(label), label }))}
-      yValues={getYExtent([...points.map(({ y }) => y), min, max].filter((y) => y !== null))}
+      yValues={getYExtent(points, min, max)}
       yUnit={axisUnit}
       touchPoints={points}
     >

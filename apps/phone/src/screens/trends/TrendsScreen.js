@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AchievementsCard from '../../components/achievements/AchievementsCard.js';
 import CelebrationCard from '../../components/achievements/CelebrationCard.js';
@@ -15,7 +15,7 @@ import SessionFilterChip from '../../components/trends/SessionFilterChip.js';
 import StreakCard from '../../components/trends/StreakCard.js';
 import TrendTile from '../../components/trends/TrendTile.js';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import { loadTrendsOverview } from '../../database/trendsOverview.js';
+import { loadCareerRecords, loadTrendsOverview } from '../../database/trendsOverview.js';
 import { EmptyState, QueryContent, Screen } from '../../design-system/index.js';
 import { useNewAchievementCodes } from '../../hooks/useAchievements.js';
 import { useSelectedPlayerName } from '../../hooks/useProfile.js';
@@ -23,6 +23,7 @@ import { getPlayerOptions } from '../../utils/formatChanges.js';
 import { useTrendQuery } from './useTrendQuery.js';
 
 const SKELETON_HEIGHTS = [44, 290, 88, 254, 124];
+const CAREER_SKELETON_HEIGHTS = [62, 150, 120];
 const NO_ACHIEVEMENTS = [];
 
 export default function TrendsScreen() {
@@ -33,19 +34,30 @@ export default function TrendsScreen() {
   const [rangeName, setRangeName] = useState('threeMonths');
   const [sessionFilter, setSessionFilter] = useState('all');
   const query = useTrendQuery('trends', loadTrendsOverview, { rangeName, sessionFilter });
-  const unlocked = query.data?.achievements?.unlocked ?? NO_ACHIEVEMENTS;
+  // This query reads the whole history, so it starts after the first screenful has its data.
+  const careerQuery = useTrendQuery('careerRecords', loadCareerRecords, {}, { enabled: query.isSuccess });
+  const unlocked = careerQuery.data?.achievements.unlocked ?? NO_ACHIEVEMENTS;
   const { newCodes, clearNewCodes } = useNewAchievementCodes(profileId, unlocked);
   useEffect(() => clearNewCodes, [clearNewCodes, profileId]);
   const newAchievements = unlocked.filter(({ code }) => newCodes.includes(code));
-  // The cards below the main chart render after the first screenful is shown.
-  const hasLowerCards = useDeferredValue(query.data !== undefined);
 
   const openAchievements = () => navigation.navigate('Achievements', { profileId, newCodes });
   const openHistory = (choices) => navigation.navigate('TrendHistory', { rangeName, sessionFilter, ...choices });
 
+  const renderCareerRecords = ({ streak, achievements, opponentRecords }) => (
+    <>
+      <StreakCard streak={streak} />
+      <AchievementsCard
+        achievements={achievements}
+        newCodes={newCodes}
+        onSeeAll={openAchievements}
+      />
+      <OpponentsCard records={opponentRecords} />
+    </>
+  );
+
   function renderOverview({
-    isEmpty, profile, focusOverview, progress, trends, streak, achievements, opponentRecords,
-    filter,
+    isEmpty, focusOverview, progress, trends, filter,
   }) {
     if (isEmpty) {
       const options = getPlayerOptions(playerName);
@@ -53,7 +65,7 @@ export default function TrendsScreen() {
     }
     const [qualityTrend, ...otherTrends] = trends;
     // Unassigned sessions can be of several people, so they show no change and get no focus.
-    const isOnePlayer = profile.kind !== 'unassigned';
+    const isOnePlayer = focusOverview.profile.kind !== 'unassigned';
     return (
       <>
         {newAchievements.length > 0 && (
@@ -82,26 +94,18 @@ export default function TrendsScreen() {
           onOpenWeek={(weekIndex) => navigation.navigate('Week', { weekIndex, sessionFilter })}
         />
         <ScoreBreakNotices trend={qualityTrend} />
-        {hasLowerCards && (
-          <>
-            <CardPair>
-              {otherTrends.map((trend) => (
-                <TrendTile
-                  key={trend.metric}
-                  trend={trend}
-                  onPress={() => openHistory({ metric: trend.metric })}
-                />
-              ))}
-            </CardPair>
-            <StreakCard streak={streak} />
-            <AchievementsCard
-              achievements={achievements}
-              newCodes={newCodes}
-              onSeeAll={openAchievements}
+        <CardPair>
+          {otherTrends.map((trend) => (
+            <TrendTile
+              key={trend.metric}
+              trend={trend}
+              onPress={() => openHistory({ metric: trend.metric })}
             />
-            <OpponentsCard records={opponentRecords} />
-          </>
-        )}
+          ))}
+        </CardPair>
+        <QueryContent query={careerQuery} skeletonHeights={CAREER_SKELETON_HEIGHTS}>
+          {renderCareerRecords}
+        </QueryContent>
       </>
     );
   }

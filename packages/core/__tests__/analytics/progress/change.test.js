@@ -56,6 +56,13 @@ describe('assessChanges', () => {
     expect(getStatus(Array(100).fill(50), Array(100).fill(57))).toBe('steady');
   });
 
+  it.each([[62, 'steady'], [80, 'increased']])('for %i after 50 in grading version 1 returns %s', (laterMean, status) => {
+    const earlierRows = createMeasurementRows(Array(40).fill(50), { gradingVersion: 1 });
+    const laterRows = createMeasurementRows(Array(40).fill(laterMean));
+
+    expect(assessFinish(earlierRows, laterRows).status).toBe(status);
+  });
+
   it('gives a session of two swings little weight in the mean', () => {
     const laterRows = [
       ...createMeasurementRows([60, 60, 60]), createMeasurementRow({ mean: 120, swingCount: 2 }),

@@ -92,6 +92,14 @@ describe('assessFocus', () => {
     expect(assessRows(createEarlier(3, FULL, DRILL), createMatches(3, SHORT)).status).toBe('noReference');
   });
 
+  it.each([[0, 2], [1, 1]])('with %i drills and two other practices counts %i practice sessions', (drillCount, sessionCount) => {
+    const practices = createRows(2, SHORT, { startedAt: 100, kind: 'practice', drillType: null });
+
+    const { practice } = assessRows(practices, createDrills(drillCount, FULL));
+
+    expect(practice.sessionCount).toBe(sessionCount);
+  });
+
   it('summarizes the latest eight matches', () => {
     expect(assessRows(createMatches(5, 20), createMatches(8, 60)).matches.mean).toBeCloseTo(60);
   });

@@ -1,4 +1,5 @@
 import { errorFunction, sum, weightedMean } from 'simple-statistics';
+import { GRADING_VERSION } from '../../grades.js';
 import {
   countSwings, filterBySubject, MIN_CHANGE_SWING_COUNT, selectSubjects,
 } from './subjects.js';
@@ -18,6 +19,12 @@ const MIN_DEGREES_OF_FREEDOM = 3;
 const SESSION_DEVIATIONS = { peakSpeed: 4, hesitationPercent: 2 };
 const ANGLE_SESSION_DEVIATION = 8;
 
+/**
+ * Each gradingVersion assigns swings to shot types differently. On the squash recordings that moves
+ * a shot's mean by up to this many session deviations, which a difference must exceed.
+ */
+const VERSION_BIAS_DEVIATIONS = 1.5;
+
 export function getSessionDeviation(measurement) {
   return SESSION_DEVIATIONS[measurement] ?? ANGLE_SESSION_DEVIATION;
 }
@@ -31,9 +38,11 @@ function getSwingVariance(rows) {
 /** Returns the inverse-variance weighted mean of rows, with its variance and weighted residuals. */
 function fitPeriod(rows, getWeight) {
   const weights = rows.map(getWeight);
-  const mean = rows.length === 0 ? null : weightedMean(rows.map((row) => row.mean), weights);
+  const getMean = (values) => (rows.length === 0 ? null : weightedMean(values, weights));
+  const mean = getMean(rows.map((row) => row.mean));
   return {
     summary: { mean, swingCount: countSwings(rows), sessionCount: rows.length },
+    meanVersion: getMean(rows.map((row) => row.gradingVersion ?? GRADING_VERSION)),
     meanVariance: 1 / sum(weights),
     residualSum: sum(rows.map((row, index) => weights[index] * (row.mean - mean) ** 2)),
     degreesOfFreedom: Math.max(0, rows.length - 1),
@@ -57,23 +66,27 @@ function getPValue(tStatistic, degreesOfFreedom) {
   return 1 - errorFunction(zScore / Math.SQRT2);
 }
 
-/** Returns the p-value of the difference between two periods, at pooledPeriods' dispersion. */
-function testDifference([earlier, later], pooledPeriods) {
+/** Returns the absolute difference of two periods' means, less the possible version bias. */
+function getEffectSize({ subject, periods: [earlier, later] }) {
+  const maxBias = VERSION_BIAS_DEVIATIONS * getSessionDeviation(subject.measurement)
+    * Math.abs(later.meanVersion - earlier.meanVersion);
+  return Math.abs(later.summary.mean - earlier.summary.mean) - maxBias;
+}
+
+/** Returns the p-value of effectSize between two periods, at the dispersion of pooledPeriods. */
+function testEffect(effectSize, [earlier, later], pooledPeriods) {
   const degreesOfFreedom = sum(pooledPeriods.map((period) => period.degreesOfFreedom));
   const residualSum = sum(pooledPeriods.map((period) => period.residualSum));
   const dispersion = Math.max(MIN_DISPERSION, residualSum / Math.max(1, degreesOfFreedom));
   const standardError = Math.sqrt(dispersion * (earlier.meanVariance + later.meanVariance));
-  return getPValue(
-    (later.summary.mean - earlier.summary.mean) / standardError,
-    Math.max(MIN_DEGREES_OF_FREEDOM, degreesOfFreedom),
-  );
+  return getPValue(effectSize / standardError, Math.max(MIN_DEGREES_OF_FREEDOM, degreesOfFreedom));
 }
 
 /**
  * Tests each of subjects, { shotType, strokeSide, measurement }, for a change between two periods.
- * earlierRows and laterRows hold the summarizeMeasurements rows of each period's sessions, and a
- * period may be one session. The session is the unit, and the tests share one error rate.
- * familyCount is the number of calls whose results are shown together, and share that rate too.
+ * earlierRows and laterRows hold the summarizeMeasurements rows of each period's sessions, with
+ * the session's gradingVersion unless it is the current one. A period may be one session.
+ * The session is the unit, and the tests share one error rate with those of familyCount calls.
  *
  * Returns each subject with earlier and later, { mean, swingCount, sessionCount }, the pooled
  * swingDeviation, and a status: 'increased', 'decreased', 'steady', or 'insufficientData' when a
@@ -96,11 +109,11 @@ export function assessChanges({
     const pooledPeriods = testableFits
       .filter((fit) => fit.subject.measurement === subject.measurement)
       .flatMap((fit) => fit.periods);
-    const difference = periods[1].summary.mean - periods[0].summary.mean;
+    const effectSize = getEffectSize({ subject, periods });
     // A player cannot notice less than the variation between two ordinary sessions.
-    const isNoticeable = Math.abs(difference) >= getSessionDeviation(subject.measurement);
-    if (!isNoticeable || testDifference(periods, pooledPeriods) > maxPValue) return 'steady';
-    return difference > 0 ? 'increased' : 'decreased';
+    const isNoticeable = effectSize >= getSessionDeviation(subject.measurement);
+    if (!isNoticeable || testEffect(effectSize, periods, pooledPeriods) > maxPValue) return 'steady';
+    return periods[1].summary.mean > periods[0].summary.mean ? 'increased' : 'decreased';
   }
 
   return fits.map((fit) => ({

@@ -1,6 +1,6 @@
 import { DEFAULT_SKILL_LEVEL } from '../../constants.js';
-import { getTargetZone } from '../../motion/grading.js';
 import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
+import { getTargetZone } from '../../motion/targetZones.js';
 import { assessChanges, getZoneDistance, hasChanged } from './change.js';
 import { MIN_CHANGE_SWING_COUNT } from './subjects.js';
 
@@ -30,6 +30,11 @@ function selectReferenceRows(rows) {
   const matchRows = rows.filter(isMatch);
   if (matchRows.length >= MIN_SETTLED_SESSION_COUNT) return takeLatest(matchRows);
   return takeLatest(rows.every(isDrill) ? rows : rows.filter((row) => !isDrill(row)));
+}
+
+/** Keeps matches and drills. Other practices stand in for drills until there is one. */
+function selectLaterRows(rows) {
+  return rows.some(isDrill) ? rows.filter((row) => isMatch(row) || isDrill(row)) : rows;
 }
 
 /** Returns 'better', 'worse' or 'overshot' for a change against zone, or null for no change. */
@@ -74,8 +79,8 @@ function getFocusStatus({ practiceChange, matchChange, zone }) {
  * first, with the session's sessionId, startedAt, kind and drillType. The source session is left
  * out of the test, because it was selected for being poor.
  *
- * Returns zone, the summaries `before`, `practice` (drills included) and `matches`, their rows,
- * each with that name as its group, and a status:
+ * Returns zone, the summaries `before`, `practice` and `matches`, their rows, each with that name
+ * as its group, and a status:
  * - tooEarly, steady, or noReference when nothing earlier can be compared.
  * - better, worse or overshot, with the suffix InPractice or InMatches.
  * - reached (better) or onTarget (no change found), once matches are well inside zone.
@@ -83,7 +88,7 @@ function getFocusStatus({ practiceChange, matchChange, zone }) {
 export function assessFocus({ focus, rows, skillLevel }) {
   const isSource = (row) => row.sessionId === focus.sourceSessionId;
   const otherRows = rows.filter((row) => !isSource(row));
-  const laterRows = otherRows.filter((row) => row.startedAt >= focus.startedAt);
+  const laterRows = selectLaterRows(otherRows.filter((row) => row.startedAt >= focus.startedAt));
   const practiceRows = laterRows.filter((row) => !isMatch(row));
   const matchRows = laterRows.filter(isMatch);
   const referenceRows = selectReferenceRows(

@@ -1,4 +1,4 @@
-import { getTargetZone } from '../../motion/grading.js';
+import { getTargetZone } from '../../motion/targetZones.js';
 import { assessChanges, rateChange } from './change.js';
 import { filterBySubject } from './subjects.js';
 
