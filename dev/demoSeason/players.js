@@ -10,8 +10,8 @@ export const DEMO_OWNER = {
   id: OWNER_PROFILE_ID,
   skillLevel: 'advanced',
   focus: createFocus('backhand', 'drive', 'followThroughDegrees'),
-  focusWeekCount: 8,
-  finishMargins: [-30, 10],
+  focusWeekCount: 9,
+  finishMargins: [-28, 11],
 };
 
 /** A student has a lesson in each week from firstWeeksAgo to lastWeeksAgo. */
@@ -20,11 +20,11 @@ export const DEMO_STUDENTS = [
     id: 'demo-amira',
     name: 'Amira',
     skillLevel: 'beginner',
-    firstWeeksAgo: 8,
+    firstWeeksAgo: 14,
     lastWeeksAgo: 0,
     focus: createFocus('forehand', 'drive', 'followThroughDegrees'),
     focusWeekCount: 5,
-    finishMargins: [-10, 50],
+    finishMargins: [-4, 60],
   },
   {
     id: 'demo-sam-j',

@@ -5,7 +5,7 @@ import { DEMO_OWNER, DEMO_STUDENTS } from './players.js';
 const OPPONENT_NAMES = ['Jonas', 'Priya', 'Marcus'];
 const DRILL_TYPES = ['drive', 'volley', 'crossCourt'];
 const NOTES = ['', '', 'Cold court. Volleyed more in the last game.', 'Better length on the backhand.'];
-const HOLIDAY_WEEKS_AGO = [9, 17];
+const HOLIDAY_WEEKS_AGO = [10, 17];
 const SINGLE_GAME = { kind: 'match', format: { ...DEFAULT_MATCH_FORMAT, bestOf: 1 } };
 
 /** A drill's follow-through is this much fuller than that of a match in the same week. */

@@ -3,7 +3,7 @@ import { createSessionOn, FIXED_NOW_MS } from '../factories/time.js';
 import { expectVisible, openTestPreview } from './support/openTestPreview.js';
 
 describe('progress', () => {
-  it('check 10: three consecutive weeks show a streak of 3 and unlock its achievement', async () => {
+  it('three consecutive weeks show a streak of 3 and unlock its achievement', async () => {
     const sessions = ['2026-12-23', '2026-12-30', '2027-01-06'].map((date) => createSessionOn(date));
     const { phone } = await openTestPreview({ nowMs: FIXED_NOW_MS, sessions });
 
@@ -13,7 +13,7 @@ describe('progress', () => {
     await expectVisible(phone.getByRole('heading', { name: '3-week streak' }));
   });
 
-  it('check 12: the quality delta is the difference of the two quality scores', async () => {
+  it('the quality delta is the difference of the two quality scores', async () => {
     const sessions = [createSessionOn('2027-01-04', 71), createSessionOn('2027-01-08', 78)];
     const { phone } = await openTestPreview({ nowMs: FIXED_NOW_MS, sessions });
     await phone.getByRole('button', { name: /^Practice/ }).first().click();

@@ -8,7 +8,7 @@ import { listProfileSummaries } from '../../../apps/phone/src/database/profileSu
 import {
   listWeekSessions, loadTrendHistory, SESSION_FILTERS,
 } from '../../../apps/phone/src/database/trends.js';
-import { loadTrendsOverview } from '../../../apps/phone/src/database/trendsOverview.js';
+import { loadCareerRecords, loadTrendsOverview } from '../../../apps/phone/src/database/trendsOverview.js';
 import { importTestSession } from '../../../test/factories/database.js';
 import {
   createFinishSessions, DRILL, FINISH_TIP, MATCH, startFinishFocus,
@@ -22,6 +22,7 @@ async function readTrends(database, sessionFilter) {
     profileId, sessionFilter, rangeName: 'fourWeeks', dayIndex: getDayIndex(FIXED_NOW_MS, 0),
   };
   await loadTrendsOverview(database, filter);
+  await loadCareerRecords(database, filter);
   await loadTrendHistory(database, { ...filter, metric: 'score' });
   await loadTrendHistory(database, {
     ...filter, metric: 'consistency', shotType: 'drive', strokeSide: 'backhand',
