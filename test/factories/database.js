@@ -1,10 +1,13 @@
+import { parseDocument, sessionPayloadFormat } from '@tinless/core';
 import initSqlJs from 'sql.js';
 import { loadAchievements, markAchievementsSeen } from '../../apps/phone/src/database/achievements.js';
 import { connectDatabase } from '../../apps/phone/src/database/connection.js';
-import { importWatchPayload } from '../../apps/phone/src/database/importer.js';
+import { importSessionRecord } from '../../apps/phone/src/database/importer.js';
 import { listProfiles } from '../../apps/phone/src/database/profiles.js';
 import { createSqlJsDatabase } from '../../dev/sqlJsDatabase.js';
 import { createSessionPayload } from './session.js';
+
+const LOCAL_TABLE_NAMES = ['profileTombstones', 'refusedSessions', 'styleRevision', 'styleSnapshots', 'watchVersion'];
 
 /** Returns an SQLite database with no migration applied, or the one stored in bytes. */
 export async function openTestDatabase(bytes) {
@@ -18,11 +21,15 @@ export async function createTestDatabase() {
   return connection.database;
 }
 
-/** Imports createSessionPayload(options) as the watch would send it, and returns the result. */
-export async function importTestSession(database, options) {
-  const result = await importWatchPayload(database, JSON.stringify(createSessionPayload(options)));
-  if (result.kind === 'invalid') throw new Error(`options give an invalid payload: ${result.reason}`);
-  return result;
+/** Validates and imports a watch's payloadText. Returns the result of importSessionRecord. */
+export async function importPayloadText(database, payloadText) {
+  const document = parseDocument(payloadText, sessionPayloadFormat);
+  if (document.kind !== 'valid') throw new Error(`payloadText is ${document.kind}: ${document.reason}`);
+  return importSessionRecord(database, document.value, 'watch');
+}
+
+export function importTestSession(database, options) {
+  return importPayloadText(database, JSON.stringify(createSessionPayload(options)));
 }
 
 export async function markAllAchievementsSeen(database) {
@@ -32,10 +39,11 @@ export async function markAllAchievementsSeen(database) {
   }
 }
 
-/** Returns every row of every table as sorted JSON, without the columns local to one phone. */
+/** Returns the rows of each table as sorted JSON, without tables and columns local to one phone. */
 export async function dumpDatabase(database) {
+  const tables = await database.executeSql("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name");
   const dump = {};
-  for (const { name } of await database.executeSql("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name")) {
+  for (const { name } of tables.filter((table) => !LOCAL_TABLE_NAMES.includes(table.name))) {
     const rows = await database.executeSql(`SELECT * FROM ${name}`);
     dump[name] = rows
       .map(({

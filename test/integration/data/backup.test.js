@@ -14,6 +14,7 @@ import { createFakeFiles } from '../../../dev/files.fake.js';
 import { createCoachDatabase } from '../../factories/coachDatabase.js';
 import { createTestDatabase, dumpDatabase, importTestSession } from '../../factories/database.js';
 import { createBackupBytes, openFileBytes } from '../../factories/dataFiles.js';
+import { createFullDatabase } from '../../factories/fullDatabase.js';
 
 let sourceDatabase;
 let targetDatabase;
@@ -27,7 +28,9 @@ beforeEach(async () => {
 
 describe('restoring a backup', () => {
   it('reproduces every table on another phone', async () => {
-    await openFileBytes(targetDatabase, backupBytes);
+    sourceDatabase = await createFullDatabase();
+
+    await openFileBytes(targetDatabase, await createBackupBytes(sourceDatabase));
 
     expect(await dumpDatabase(targetDatabase)).toEqual(await dumpDatabase(sourceDatabase));
   });
@@ -43,12 +46,12 @@ describe('restoring a backup', () => {
   });
 
   it('reverses deleting all data', async () => {
-    const { profileTombstones, ...expectedDump } = await dumpDatabase(sourceDatabase);
+    const expectedDump = await dumpDatabase(sourceDatabase);
     await deleteAllData(sourceDatabase);
 
     await openFileBytes(sourceDatabase, backupBytes);
 
-    expect(await dumpDatabase(sourceDatabase)).toMatchObject(expectedDump);
+    expect(await dumpDatabase(sourceDatabase)).toEqual(expectedDump);
   });
 
   it('keeps edits made after the backup', async () => {
@@ -162,13 +165,13 @@ describe('a new export', () => {
 });
 
 describe('deleting all data', () => {
-  it('keeps only the owner, tombstones and the watch’s version', async () => {
+  it('empties every table but profiles and tombstones', async () => {
+    sourceDatabase = await createFullDatabase();
     await deleteAllData(sourceDatabase);
 
     const dump = await dumpDatabase(sourceDatabase);
 
-    expect(Object.keys(dump).filter((name) => dump[name].length > 0))
-      .toEqual(['profileTombstones', 'profiles', 'tombstones', 'watchVersion']);
+    expect(Object.keys(dump).filter((name) => dump[name].length > 0)).toEqual(['profiles', 'tombstones']);
   });
 
   it('leaves only an owner with the default name', async () => {

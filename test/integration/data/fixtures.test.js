@@ -2,9 +2,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
-import { importWatchPayload } from '../../../apps/phone/src/database/importer.js';
 import { getSessionRecord } from '../../../apps/phone/src/database/sessionRecords.js';
-import { createTestDatabase, openTestDatabase } from '../../factories/database.js';
+import { createTestDatabase, importPayloadText, openTestDatabase } from '../../factories/database.js';
 import { openFileBytes } from '../../factories/dataFiles.js';
 import { readFixture } from '../../fixtures/readFixture.js';
 
@@ -39,7 +38,7 @@ describe('every released format still opens', () => {
   it.each(listFixtures('payload'))('%s', async (fileName) => {
     const database = await createTestDatabase();
 
-    await importWatchPayload(database, readFixture(fileName).toString());
+    await importPayloadText(database, readFixture(fileName).toString());
 
     expectFixtureMatch(await getSessionRecord(database, 'match'));
   });

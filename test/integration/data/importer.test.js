@@ -3,11 +3,10 @@ import {
   beforeEach, describe, expect, it,
 } from 'vitest';
 import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
-import { importWatchPayload } from '../../../apps/phone/src/database/importer.js';
 import { createProfile, deleteProfile, renameProfile } from '../../../apps/phone/src/database/profiles.js';
 import { getSessionRecord } from '../../../apps/phone/src/database/sessionRecords.js';
 import { deleteSession, getSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
-import { createTestDatabase, importTestSession } from '../../factories/database.js';
+import { createTestDatabase, importPayloadText, importTestSession } from '../../factories/database.js';
 import { createSessionPayload, createSessionRecord, createSwings } from '../../factories/session.js';
 
 const TIP = {
@@ -17,7 +16,7 @@ const TIP = {
 let database;
 beforeEach(async () => { database = await createTestDatabase(); });
 
-describe('importWatchPayload', () => {
+describe('importSessionRecord', () => {
   it('stores a session with all of its children', async () => {
     const options = { gameScores: [[11, 7], [3, 2]], tips: [TIP] };
 
@@ -118,9 +117,7 @@ describe('importWatchPayload', () => {
   it('names the invalid field of a payload', async () => {
     const payload = createSessionPayload({ swings: createSwings(1, { confidence: 2 }) });
 
-    const result = await importWatchPayload(database, JSON.stringify(payload));
-
-    expect(result).toEqual({ kind: 'invalid', reason: expect.stringContaining('swings.0.confidence') });
+    await expect(importPayloadText(database, JSON.stringify(payload))).rejects.toThrow('swings.0.confidence');
   });
 });
 

@@ -14,6 +14,7 @@ import { createTestDatabase, importTestSession } from '../../factories/database.
 import {
   createBackupBytes, createSessionFileBytes, inspectFileBytes, openFileBytes,
 } from '../../factories/dataFiles.js';
+import { startFinishFocus } from '../../factories/focus.js';
 
 let coachDatabase;
 let studentDatabase;
@@ -26,6 +27,7 @@ beforeEach(async () => {
   await renameProfile(studentDatabase, { profileId: 'owner', name: 'Asha K' });
   await updateSkillLevel(studentDatabase, { profileId: 'owner', skillLevel: 'intermediate', nowMs: Date.now() });
   await importTestSession(studentDatabase, { id: 'sent', healthState: 'written', healthWorkoutId: 'private' });
+  await startFinishFocus(studentDatabase);
 });
 afterEach(() => { vi.useRealTimers(); });
 

@@ -1,10 +1,16 @@
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import { createDataDriver } from '../../../test/acceptance/support/dataDriver.js';
 import { createCoachDatabase } from '../../../test/factories/coachDatabase.js';
+import { importTestSession } from '../../../test/factories/database.js';
 import { createBackupBytes, createSessionFileBytes } from '../../../test/factories/dataFiles.js';
 import { LONG_NAME } from '../longName.js';
 
 const STUDENT = { id: 'long-name', name: LONG_NAME, nowMs: 0 };
+
+async function addUnconvertedSession(database) {
+  await importTestSession(database, { swings: [] });
+  await database.executeSql('UPDATE sessions SET sessionKey = NULL');
+}
 
 /** Returns a scene that starts on the Your data screen. */
 function createScene(name, options, playSteps) {
@@ -90,6 +96,16 @@ export default [
       await capturePages('data-recovery');
       await copyButton.click();
       await captureScreen('data-recovery-copy-failed');
+    },
+  },
+
+  {
+    name: 'data-upgrade',
+    device: 'phone',
+    options: { prepareDatabase: addUnconvertedSession, parameters: { database: 'slow' } },
+    async playScene({ phone, captureScreen }) {
+      await phone.getByText('Updating your history').waitFor();
+      await captureScreen('data-upgrade');
     },
   },
 

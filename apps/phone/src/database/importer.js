@@ -1,4 +1,4 @@
-import { OWNER_PROFILE_ID, parseDocument, sessionPayloadFormat } from '@tinless/core';
+import { OWNER_PROFILE_ID } from '@tinless/core';
 import { createProfileMergeStatements, findDistinctName } from './profiles.js';
 import { createRecordStatements } from './sessionRecords.js';
 
@@ -64,14 +64,4 @@ export async function importSessionRecord(database, record, source) {
   }
   await database.sqlBatch(statements);
   return { kind: 'imported', profileId };
-}
-
-/**
- * Validates and stores one session sent by the watch. Returns the result of importSessionRecord,
- * or the 'invalid' or 'newerVersion' result of parseDocument.
- */
-export async function importWatchPayload(database, payloadText) {
-  const document = parseDocument(payloadText, sessionPayloadFormat);
-  if (document.kind !== 'valid') return document;
-  return importSessionRecord(database, document.value, 'watch');
 }

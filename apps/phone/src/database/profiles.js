@@ -34,11 +34,12 @@ export async function createProfile(database, {
   return id;
 }
 
-/** Renaming an unassigned profile makes it a student. */
+/** An unassigned profile becomes a student. An unchanged name is not an edit. */
 export async function renameProfile(database, { profileId, name }) {
   await database.executeSql(
-    `UPDATE profiles SET name = ?, nameUpdatedAt = MAX(?, nameUpdatedAt + 1),
-      kind = CASE kind WHEN 'unassigned' THEN 'student' ELSE kind END WHERE id = ?`,
+    `UPDATE profiles SET name = ?1, nameUpdatedAt = MAX(?2, nameUpdatedAt + 1),
+      kind = CASE kind WHEN 'unassigned' THEN 'student' ELSE kind END
+      WHERE id = ?3 AND name <> ?1`,
     [v.parse(nameSchema, cleanName(name)), Date.now(), profileId],
   );
 }

@@ -6,6 +6,7 @@ import { createBackupBytes, createSessionFileBytes } from '../../../../../test/f
 import { createSessionPayload } from '../../../../../test/factories/session.js';
 import { getSession } from '../../../src/database/sessions.js';
 import { loadSettings } from '../../../src/services/settings/settingsStore.js';
+import { blockStatements } from '../../support/blockStatements.js';
 import { failStatements } from '../../support/failStatements.js';
 import { renderRoute } from '../../support/renderApp.js';
 
@@ -27,9 +28,7 @@ async function restoreCoachBackup({ settings, ...options } = {}) {
 /** Starts a restore whose first write waits until resumeWrite() is called. */
 async function startBlockedRestore(options) {
   const database = await createTestDatabase();
-  let resumeWrite;
-  const blockedWrite = new Promise((resolve) => { resumeWrite = resolve; });
-  jest.spyOn(database, 'sqlBatch').mockReturnValueOnce(blockedWrite);
+  const resumeWrite = blockStatements(database, /INTO profiles/);
   const result = await restoreCoachBackup({ ...options, database });
   await screen.findByRole('progressbar', { name: 'Restoring' });
   return { ...result, resumeWrite };
@@ -80,6 +79,18 @@ describe('backing up', () => {
     expect(JSON.stringify(await services.readErrorLog())).toMatch(/data\.backup.*ENOSPC/);
   });
 
+  it('finishes when Pro unlocks and the navigator is replaced', async () => {
+    const database = await createCoachDatabase();
+    const resumeRead = blockStatements(database, /FROM seenAchievements/);
+    const { navigation, services } = await pressOnScreen('Back up now', { database, isPro: false });
+    services.billing.grantPlan('yearly');
+    await waitFor(() => expect(navigation.getCurrentRoute().name).not.toBe('YourData'));
+
+    resumeRead();
+
+    expect(await screen.findByText('Backup saved')).toBeOnTheScreen();
+  });
+
   it('works without Pro', async () => {
     await pressOnScreen('Back up now', { isPro: false });
 
@@ -99,7 +110,7 @@ describe('restoring', () => {
 
     await screen.findByText('Backup restored');
     expect(services.dialogs.requests[0].message)
-      .toMatch(/^Saved by Zoë .* 2 sessions, from 5 Jan 2027 to 6 Jan 2027\./);
+      .toMatch(/^Zoë, saved .*\n2 sessions, 5 Jan 2027 to 6 Jan 2027\n/);
   });
 
   it('shows the restored backup as the last backup', async () => {

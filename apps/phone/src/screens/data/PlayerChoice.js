@@ -1,13 +1,16 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
-  AppText, ListGroup, ListRow, QueryContent,
+  AppText, ListRow, QueryContent, SPACING,
 } from '../../design-system/index.js';
 import { useProfiles } from '../../hooks/useProfiles.js';
 import NewPlayerForm from './NewPlayerForm.js';
 
 const SKELETON_HEIGHTS = [120];
+
+const styles = StyleSheet.create({ summary: { marginBottom: SPACING.sm } });
 
 /** Asks whose a file is. Calls onChoose with `{ id, name }`, where id is null for a new player. */
 export default function PlayerChoice({ question, onChoose }) {
@@ -28,7 +31,8 @@ export default function PlayerChoice({ question, onChoose }) {
     }
     const [owner] = profiles;
     return (
-      <ListGroup>
+      <View>
+        <AppText color="textMuted" style={styles.summary}>{question.summary}</AppText>
         <ListRow
           icon="phone-portrait-outline"
           title={t('data:playerChoice.owner')}
@@ -50,17 +54,14 @@ export default function PlayerChoice({ question, onChoose }) {
             onPress={() => onChoose(profile)}
           />
         ))}
-      </ListGroup>
+      </View>
     );
   }
 
   return (
-    <>
-      <AppText color="textMuted">{question.summary}</AppText>
-      <QueryContent query={profilesQuery} skeletonHeights={SKELETON_HEIGHTS}>
-        {renderChoices}
-      </QueryContent>
-    </>
+    <QueryContent query={profilesQuery} skeletonHeights={SKELETON_HEIGHTS}>
+      {renderChoices}
+    </QueryContent>
   );
 }
 

@@ -20,13 +20,13 @@ export function getBackupOwner({ profiles }) {
 /** Returns the owner's name, creation date, session count and date range of a backup's contents. */
 export function describeBackup(contents, t) {
   const name = getBackupOwner(contents)?.name;
-  const date = formatDate(contents.createdAt, 'longDate');
+  const date = formatDate(contents.createdAt, 'dayMonthYear');
   const studentCount = contents.profiles.filter(({ kind }) => kind === 'student').length;
   return [
     name ? t('data:restore.savedBy', { name, date }) : t('data:restore.savedOn', { date }),
     describeSessionRange(contents.sessions, t),
     studentCount > 0 && t('data:restore.otherPlayers', { count: studentCount }),
-  ].filter(Boolean).join(' ');
+  ].filter(Boolean).join('\n');
 }
 
 export function describeSharedSession({ session, swings }, t) {
