@@ -1,9 +1,24 @@
-import { parseDocument, phoneMessageFormat } from '@tinless/core';
+import {
+  createStyleContribution, createStylePart, encodeDocument, GRADING_VERSION, OWNER_PROFILE_ID,
+  parseDocument, phoneMessageFormat, TRANSFER_SCHEMA_VERSION, watchReportFormat,
+} from '@tinless/core';
 import { createSyncService } from '../../apps/phone/src/services/sync/syncService.js';
 import { createFakeHealth } from '../health.fake.js';
 import { createFakeWatchLink } from '../watchLink.fake.js';
 import { createTestDatabase } from './database.js';
-import { createSessionPayload } from './session.js';
+import { createSessionPayload, createSwings } from './session.js';
+
+/** Returns the text of a watch report that uploads the owner's part, of 1 swing, for sessionId. */
+export function createReportText(sessionId) {
+  const swings = createSwings(1);
+  const contribution = createStyleContribution({ swings, gradingVersion: GRADING_VERSION });
+  const profiles = [{
+    id: OWNER_PROFILE_ID,
+    ...createSessionPayload().profileState,
+    styleParts: [createStylePart(sessionId, 1, contribution)],
+  }];
+  return encodeDocument({ transferVersion: TRANSFER_SCHEMA_VERSION, profiles }, watchReportFormat);
+}
 
 /** Returns a sync service on the database and watchLink of options, with defaults for the rest. */
 export function createTestSyncService(options) {
@@ -16,7 +31,7 @@ export function createTestSyncService(options) {
   });
 }
 
-/** Returns a phone with an empty database, and the means to act as its watch. */
+/** Returns a phone with an empty database, and functions that act as its watch. */
 export async function createSyncingPhone(overrides) {
   const database = await createTestDatabase();
   const link = createFakeWatchLink();

@@ -3,8 +3,10 @@ import {
 } from 'vitest';
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import { deleteSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
-import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
-import { createSyncingPhone } from '../../factories/syncService.js';
+import {
+  createInheritedStyleStatements, getPlayerStyle, listInheritedStyles,
+} from '../../../apps/phone/src/database/styles.js';
+import { createReportText, createSyncingPhone } from '../../factories/syncService.js';
 import { countBaselineSwings } from '../../factories/watchStyle.js';
 
 let phone;
@@ -83,7 +85,26 @@ describe('style snapshots', () => {
   });
 });
 
+describe('an uploaded style part', () => {
+  it('is not stored when its session arrives in the same sync', async () => {
+    phone.link.watchEndpoint.sendSession('report-1', createReportText('second'));
+    phone.sendSession('second');
+
+    await phone.syncService.syncNow();
+
+    expect(await listInheritedStyles(phone.database, 'owner')).toEqual([]);
+  });
+});
+
 describe('getPlayerStyle', () => {
+  it('includes an inherited part before the stored snapshot is updated', async () => {
+    const [{ styleParts }] = JSON.parse(createReportText('lost')).profiles;
+
+    await phone.database.sqlBatch(createInheritedStyleStatements('owner', styleParts));
+
+    expect(countBaselineSwings(await getPlayerStyle(phone.database, 'owner'))).toBe(4);
+  });
+
   it('omits a deleted session before the stored snapshot is updated', async () => {
     await deleteSession(phone.database, 'first');
 

@@ -5,6 +5,7 @@ import {
 import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { resetProfileStyle } from '../../../apps/phone/src/database/profiles.js';
 import { deleteSession, moveSession } from '../../../apps/phone/src/database/sessions.js';
+import { importTestSession } from '../../factories/database.js';
 import { createBackupBytes, openFileBytes } from '../../factories/dataFiles.js';
 import { createDevices } from '../../factories/devices.js';
 import { LAUNCH_EPOCH_MS } from '../../factories/watch.js';
@@ -170,6 +171,16 @@ describe('a session saved with the watch’s clock ten years ahead', () => {
     await devices.syncDevices();
 
     expect(listTaughtShots(await devices.getPhoneStyle())).toMatchObject([{ swingCount: 6 }]);
+  });
+
+  it('does not make a reset exclude sessions that are moved in later', async () => {
+    await resetOwnerStyle();
+    vi.setSystemTime(LAUNCH_EPOCH_MS + 4 * DAY_MS);
+    await importTestSession(database, { id: 'lesson', profileId: 'junior', startedAt: Date.now() });
+
+    await moveAndSync('lesson', 'owner');
+
+    expect(watch.countSwings()).toBe(3);
   });
 
   it('is removed by a reset', async () => {

@@ -1,5 +1,5 @@
 import {
-  beforeEach, describe, expect, it,
+  afterEach, beforeEach, describe, expect, it, vi,
 } from 'vitest';
 import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { resetProfileStyle } from '../../../apps/phone/src/database/profiles.js';
@@ -10,11 +10,14 @@ import { createDevices } from '../../factories/devices.js';
 import { createSyncingPhone } from '../../factories/syncService.js';
 import { readVersion1WatchFiles } from '../../factories/version1WatchFiles.js';
 
+const DAY_MS = 24 * 3600000;
 const VERSION_1_PAYLOAD_TEXT = readVersion1WatchFiles().get('outbox-session-1.json');
 
 function countExamples(watch) {
   return watch.getStyle().drills.flatMap((drill) => drill.signatures).length;
 }
+
+afterEach(() => vi.useRealTimers());
 
 describe('a version 1 watch', () => {
   let phone;
@@ -41,6 +44,17 @@ describe('a version 1 watch', () => {
 
     expect(phone.syncService.getState())
       .toMatchObject({ isWatchOutdated: false, areSettingsSent: true });
+  });
+
+  it('is not outdated again by a session from before its update', async () => {
+    const { endedAt } = JSON.parse(VERSION_1_PAYLOAD_TEXT).session;
+    vi.setSystemTime(endedAt + DAY_MS);
+    phone.sendSession('new', { startedAt: endedAt });
+    phone.link.watchEndpoint.sendSession('session-1', VERSION_1_PAYLOAD_TEXT);
+
+    await phone.syncService.syncNow();
+
+    expect(phone.syncService.getState().isWatchOutdated).toBe(false);
   });
 });
 

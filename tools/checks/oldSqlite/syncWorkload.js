@@ -1,22 +1,8 @@
-import {
-  createPlayerStyle, createStylePart, encodeDocument, OWNER_PROFILE_ID, TRANSFER_SCHEMA_VERSION,
-  watchReportFormat,
-} from '@tinless/core';
+import { OWNER_PROFILE_ID } from '@tinless/core';
 import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
 import { createSessionPayload } from '../../../test/factories/session.js';
-import { createTestSyncService } from '../../../test/factories/syncService.js';
+import { createReportText, createTestSyncService } from '../../../test/factories/syncService.js';
 import { createFakeWatchLink } from '../../../test/watchLink.fake.js';
-
-const REPORT = {
-  transferVersion: TRANSFER_SCHEMA_VERSION,
-  profiles: [{
-    id: OWNER_PROFILE_ID,
-    skillLevel: 'advanced',
-    skillLevelUpdatedAt: 1,
-    styleResetAt: 0,
-    styleParts: [createStylePart('lost', 1, createPlayerStyle())],
-  }],
-};
 
 /** Runs the queries of a sync that imports a session and a report, and refuses two sessions. */
 export async function runSyncWorkload(database) {
@@ -25,7 +11,7 @@ export async function runSyncWorkload(database) {
   const logError = (_, error) => errors.push(error);
   const syncService = createTestSyncService({ database, watchLink, logError });
   watchEndpoint.sendSession('synced', JSON.stringify(createSessionPayload({ id: 'synced' })));
-  watchEndpoint.sendSession('report-1', encodeDocument(REPORT, watchReportFormat));
+  watchEndpoint.sendSession('report-1', createReportText('lost'));
   watchEndpoint.sendSession('invalid', '{}');
   watchEndpoint.sendSession('newer', '{"schemaVersion":99}');
 

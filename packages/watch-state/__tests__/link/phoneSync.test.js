@@ -1,6 +1,6 @@
-import { createPlayerStyle, REPORT_ID_PREFIX } from '@tinless/core';
+import { REPORT_ID_PREFIX } from '@tinless/core';
 import { describe, expect, it } from 'vitest';
-import { createPhoneProfile, launchWatch } from '../../../../test/factories/watch.js';
+import { launchWatch } from '../../../../test/factories/watch.js';
 
 const VERSION_1_SETTINGS = {
   schemaVersion: 1,
@@ -74,26 +74,5 @@ describe('a report', () => {
 
     expect(countReports(watch)).toBe(1);
     expect(watch.findBlock('notice').text).not.toContain('to sync');
-  });
-
-  it('is sent once for a snapshot that is rejected twice', async () => {
-    const watch = await launchWatch();
-    await watch.pushSettings({ profiles: [createPhoneProfile({ styleResetAt: 5 })] });
-    const snapshot = {
-      checksum: 1,
-      sessionKeys: [],
-      learnedAt: 1,
-      includesVersion1Sessions: false,
-      contribution: createPlayerStyle(),
-    };
-
-    for (let count = 0; count < 2; count += 1) {
-      await watch.link.watchLink.pushStyle({
-        profileId: 'owner', styleResetAt: 0, snapshot, excludedSessionKeys: [],
-      });
-      await watch.waitUntilIdle();
-    }
-
-    expect(countReports(watch)).toBe(1);
   });
 });

@@ -98,6 +98,17 @@ describe('a delivered session', () => {
     expect(listSentIds(watch)).toEqual([]);
   });
 
+  it('starts a new delay when the outbox was empty', async () => {
+    const watch = await deliverSessions(1);
+    await launchAfter(watch, FIRST_RESEND_DELAY_MS);
+    await watch.acknowledgeSessions('session-1');
+    await saveSessions(watch, 1);
+
+    await launchAfter(watch, FIRST_RESEND_DELAY_MS);
+
+    expect(listSentIds(watch)).toEqual(['session-2']);
+  });
+
   it('is resent before those of the previous resend', async () => {
     const watch = await deliverSessions(5);
     await launchAfter(watch, FIRST_RESEND_DELAY_MS);
