@@ -138,6 +138,10 @@ describe('retirePlayer', () => {
     expect(getMatchState(createMatchFromRows({ session, games, points })).winner).toBe('opp');
   });
 
+  it('clears the alert', () => {
+    expect(getMatchState(retirePlayer(playMatch([[10, 4]]), 'me')).alert).toBeNull();
+  });
+
   it('does not change a finished match', () => {
     const match = playMatch([[11, 0], [11, 0], [11, 0]]);
 

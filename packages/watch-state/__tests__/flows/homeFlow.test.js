@@ -8,7 +8,7 @@ describe('home', () => {
     expect(watch.findBlock('notice').text).toBe('Wear on your racket wrist');
   });
 
-  it('drops that line after the first session', async () => {
+  it('hides the wrist hint after the first session', async () => {
     const watch = await launchWatch();
     await watch.tapControls('startPractice', 'endSession', 'requestDiscard', 'discardSession');
 
@@ -64,6 +64,15 @@ describe('full storage', () => {
 
     watch.host.setPermission('motion', 'granted');
     await watch.waitUntilIdle();
+
+    expect(watch.findBlock('storageFullAdvice')).toBeUndefined();
+  });
+
+  it('is checked again after a session is saved', async () => {
+    const watch = await launchWithFullStorage();
+    watch.host.setStorageFull(false);
+
+    await watch.tapControls('startPractice', 'endSession', 'saveSession');
 
     expect(watch.findBlock('storageFullAdvice')).toBeUndefined();
   });
@@ -199,7 +208,7 @@ describe('permissions', () => {
     expect(watch.findBlock('directions').text).toContain('Settings › Health');
   });
 
-  it('says so when the watch has no gyroscope', async () => {
+  it('reports a missing gyroscope', async () => {
     const watch = await launchWatch();
     watch.host.setPermission('motion', 'unavailable');
 

@@ -107,7 +107,17 @@ describe('the selected student', () => {
     expect((await watch.saveSession()).session.profileId).toBe('owner');
   });
 
-  it('is told apart on home from one with the same first name', async () => {
+  it('stays selected for Save and play again after a session that ends on the next date', async () => {
+    const watch = await selectStudent();
+    await watch.tapControls('startPractice');
+    watch.host.shiftWallClock(24 * HOUR_MS);
+
+    await watch.tapControls('endSession', 'saveAndPlayAgain');
+
+    expect((await watch.saveSession()).session.profileId).toBe('amira');
+  });
+
+  it('is distinguished on home from a student with the same first name', async () => {
     expect(openAppAfter(await selectStudent('sam-k'), 0)).toBe('Sam K · Beginner ›');
   });
 });

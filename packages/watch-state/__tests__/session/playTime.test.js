@@ -197,6 +197,26 @@ it('counts the 30 minutes of a practice that follow the revoking of motion', asy
   expect(getPlayedMinutes((await watch.saveSession()).session)).toBe(40);
 });
 
+it('excludes the 30 idle minutes that precede the revoking of motion', async () => {
+  const watch = await startPractice();
+  await playMinutes(watch, 10);
+  await watch.host.advanceTime(30 * MINUTE_MS);
+
+  watch.host.setPermission('motion', 'denied');
+
+  expect(getPlayedMinutes((await watch.saveSession()).session)).toBe(10);
+});
+
+it('excludes the idle time after the last point of a match with motion denied', async () => {
+  const watch = await launchWatch();
+  watch.host.setPermission('motion', 'denied');
+  await watch.tapControls('openScreen:matchSetup', 'startMatch', 'skipPermission', 'awardPoint:me');
+
+  await watch.host.advanceTime(30 * MINUTE_MS);
+
+  expect(getPlayedMinutes((await watch.saveSession()).session)).toBe(0);
+});
+
 it('keeps a 20-minute heart-rate gap through downsampling', async () => {
   const watch = await startPractice();
   await playMinutes(watch, 31);

@@ -80,6 +80,10 @@ describe('the resume screen', () => {
     expect(watch.host.writtenWorkouts[0].playIntervals.at(-1)[1]).toBe(points.at(-1).scoredAt);
   });
 
+  it('pauses a workout that outlived the crash', async () => {
+    expect((await crashMidMatch()).host.getWorkoutState()).toBe('paused');
+  });
+
   it('runs no ticks once that workout has ended', async () => {
     const watch = await crashMidMatch();
 
@@ -126,6 +130,14 @@ describe('a practice that was interrupted eight days ago', () => {
     await watch.host.launchApp();
 
     expect(watch.getViewModel().screen).toBe('home');
+  });
+
+  it('is queued once when Save is still on screen', async () => {
+    const watch = await interruptPractice();
+
+    await watch.tapControls('saveSession');
+
+    expect(watch.listEffects('saveWorkout')).toHaveLength(1);
   });
 
   it('is followed by a new session when Resume is still on screen', async () => {

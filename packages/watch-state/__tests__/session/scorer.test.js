@@ -125,7 +125,18 @@ describe('rest', () => {
     expect(watch.listHaptics()).toEqual([]);
   });
 
-  it('keeps its deadline when that point is undone', async () => {
+  it('plays no haptic on the summary', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([11, 7]);
+    await watch.tapControls('endSession');
+    watch.clearEffects();
+
+    await watch.host.advanceTime(2 * MINUTE_MS);
+
+    expect(watch.listHaptics()).toEqual([]);
+  });
+
+  it('keeps its deadline when the first point of the next game is undone', async () => {
     const watch = await launchWatch();
     await watch.startMatch([11, 7], [0, 1]);
     await watch.host.advanceTime(29000);

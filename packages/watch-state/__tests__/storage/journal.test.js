@@ -113,6 +113,16 @@ describe('a damaged journal', () => {
     }
   });
 
+  it('is not reported when a checkpoint restores its score', async () => {
+    const watch = await launchWatch();
+    await watch.startMatch([3, 0]);
+    const lines = watch.host.files.get(JOURNAL_NAME).split('\n');
+
+    const restartedWatch = await launchWithDamage(lines, lines.length - 2);
+
+    expect(restartedWatch.findBlock('body').text).toBe('Games 0–0 · 3–0');
+  });
+
   it('opens when the lost lines started the game of a later set-score entry', async () => {
     const watch = await launchWatch();
     await watch.startMatch([11, 0], [1, 0]);
