@@ -11,7 +11,7 @@ export const DEMO_OWNER = {
   skillLevel: 'advanced',
   focus: createFocus('backhand', 'drive', 'followThroughDegrees'),
   focusWeekCount: 9,
-  finishMargins: [-28, 11],
+  finishMargins: [-30, 7],
 };
 
 /** A student has a lesson in each week from firstWeeksAgo to lastWeeksAgo. */
