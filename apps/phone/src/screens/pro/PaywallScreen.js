@@ -29,8 +29,9 @@ export default function PaywallScreen() {
     </>
   );
 
+  // A new key resets the scroll position, which brings the headline's explanation into view.
   return (
-    <Screen footer={hasFooter ? actions : null}>
+    <Screen key={blockingPurchase?.reason} footer={hasFooter ? actions : null}>
       <PaywallPitch />
       {!hasFooter && actions}
     </Screen>
