@@ -22,6 +22,13 @@ describe('loadComparison', () => {
     expect(await listComparedIds(ENTRIES.slice(0, 2), { sessionId: 'session-0' })).toEqual(['session-0', 'session-1']);
   });
 
+  it('defaults to a session with swings behind 40 without', async () => {
+    const scoreOnlyMatches = Array(40).fill({ ...ENTRIES[0], localTime: '2027-01-05T19:00Z', swings: [] });
+    const entries = [ENTRIES[1], ENTRIES[2], ...scoreOnlyMatches];
+
+    expect(await listComparedIds(entries, { sessionId: 'session-1' })).toEqual(['session-0', 'session-1']);
+  });
+
   it('uses the chosen session', async () => {
     const options = { sessionId: 'session-2', otherSessionId: 'session-1' };
 

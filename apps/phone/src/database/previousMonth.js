@@ -8,7 +8,7 @@ export function listPreviousMonthRows(database, {
   profileId, startedAt, isDrill, shotType,
 }) {
   return database.executeSql(
-    `SELECT measurementSummaries.*
+    `SELECT measurementSummaries.*, gradingVersion
       FROM sessions CROSS JOIN measurementSummaries ON sessionId = sessions.id
       WHERE profileId = ? AND startedAt >= ? AND startedAt < ? AND shotType = ?
         AND drillType ${isDrill ? 'IS NOT NULL' : 'IS NULL'}`,

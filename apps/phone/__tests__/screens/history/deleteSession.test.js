@@ -8,7 +8,9 @@ const OPTIONS = { sessions: [{ id: 'practice' }] };
 
 async function requestDeletion() {
   const row = await screen.findByRole('button', { name: /^Practice/ });
-  await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
+  await act(async () => {
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  });
 }
 
 it('deletes a session through the screen reader action', async () => {

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { createTestDatabase } from '../../../../../test/factories/database.js';
+import { createTestDatabase, importPayloadText } from '../../../../../test/factories/database.js';
 import { createSessionPayload, createSwing, createSwings } from '../../../../../test/factories/session.js';
-import { importWatchPayload } from '../../../src/database/importer.js';
 import { joinScores } from '../../../src/utils/formatSessions.js';
 import { blockStatements } from '../../support/blockStatements.js';
 import { failStatements } from '../../support/failStatements.js';
@@ -130,7 +129,7 @@ describe('match insights', () => {
     });
     points.at(-1).scoredAt = gameEndMs + 120000;
     const database = await createTestDatabase();
-    await importWatchPayload(database, JSON.stringify({ ...payload, points }));
+    await importPayloadText(database, JSON.stringify({ ...payload, points }));
 
     await renderRoute('SessionDetail', { sessionId: SESSION_ID }, { database });
 

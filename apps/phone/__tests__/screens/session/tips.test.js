@@ -9,8 +9,8 @@ const swings = [
   ...createFaultySwings(40, 'tooSlow', { peakSpeed: 48 }),
   ...createFaultySwings(10, 'followThrough', { type: 'drop' }),
 ];
-const tips = createSessionTips({ swings, skillLevel: 'advanced', baselines: BASELINES })
-  .map((tip) => ({ ...tip, text: 'Worded on the watch' }));
+const tips = createSessionTips({ swings, skillLevel: 'intermediate', baselines: BASELINES })
+  .map((tip) => ({ ...tip, level: 'advanced', text: 'Worded on the watch' }));
 
 describe('session tips', () => {
   it('are worded in the current speed unit', async () => {

@@ -111,8 +111,11 @@ export function compareSessions(sessionPair, speedUnit) {
   const pairing = getPairing(earlierSession, laterSession);
   const referenceChanges = listReferenceChanges(earlierSession, laterSession);
   const context = { speedUnit, pairing, referenceChanges };
+  const listRows = ({ measurementRows, gradingVersion }) => (
+    measurementRows.map((row) => ({ ...row, gradingVersion }))
+  );
   const changes = assessChanges({
-    earlierRows: earlierSession.measurementRows, laterRows: laterSession.measurementRows,
+    earlierRows: listRows(earlierSession), laterRows: listRows(laterSession),
   }).filter((change) => change.status !== 'insufficientData');
   return {
     earlierSession,

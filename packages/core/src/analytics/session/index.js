@@ -1,3 +1,4 @@
+export * from './strokes.js';
 export * from './strokeTips.js';
 export * from './swingPattern.js';
 export * from './swingSummary.js';

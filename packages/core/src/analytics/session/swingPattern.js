@@ -1,6 +1,4 @@
 import { mean } from 'simple-statistics';
-import { SHOT_TYPES, STROKE_SIDES } from '../../constants.js';
-import { isConfidentSwing } from '../../grades.js';
 import { decodeWristPath, getTargetZone, isOverheadSwing } from '../../motion/index.js';
 import { sampleEvenly } from './sampling.js';
 
@@ -12,22 +10,7 @@ export const FINISH_KINDS = ['short', 'inside', 'long'];
 const MAX_SAMPLE_SWING_COUNT = 16;
 const BEST_SWING_SHARE = 0.25;
 const MIN_BEST_SWING_COUNT = 2;
-/** The share of swings from which coaching also treats a fault as a habit. */
 const MIN_FREQUENT_MISS_SHARE = 0.25;
-
-/** Returns `{ shotType, strokeSide, swings }` for the confident swings, most played first. */
-export function groupByStroke(swings) {
-  const confidentSwings = swings.filter(isConfidentSwing);
-  return SHOT_TYPES
-    .flatMap((shotType) => STROKE_SIDES.map((strokeSide) => ({
-      shotType,
-      strokeSide,
-      swings: confidentSwings
-        .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide),
-    })))
-    .filter((stroke) => stroke.swings.length > 0)
-    .sort((first, second) => second.swings.length - first.swings.length);
-}
 
 function getMeanSwing(swings) {
   const means = PATTERN_MEASUREMENTS
