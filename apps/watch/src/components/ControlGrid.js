@@ -11,9 +11,9 @@ const useStyles = createStylesHook({
     flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', width: 140,
   },
   touchArea: {
-    width: 68, alignItems: 'center', gap: 2, paddingBottom: 4,
+    width: 62, alignItems: 'center', gap: 1, paddingVertical: 2,
   },
-  button: { width: 61, height: 40, borderRadius: 20 },
+  button: { width: 57, height: 36, borderRadius: 18 },
 });
 
 function ControlGrid({ controls }) {

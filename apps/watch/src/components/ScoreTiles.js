@@ -15,7 +15,7 @@ const useStyles = createStylesHook({
   // Digits have no descenders, so the label can overlap their line box.
   points: { marginBottom: -5 },
   pill: {
-    width: 76, height: 32, borderRadius: 16, alignItems: 'stretch',
+    width: 76, height: 30, borderRadius: 15, alignItems: 'stretch',
   },
 });
 

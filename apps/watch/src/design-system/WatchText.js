@@ -31,6 +31,7 @@ const FONT_BY_VARIANT = {
   status: { ...createFont(bodyStrong, 12, 14), ...TABULAR_DIGITS },
   statusCondensed: { ...createFont(display, 13, 14), ...TABULAR_DIGITS },
   body: createFont(body, 12, 14),
+  cue: createFont(body, 12, 14),
   label: createFont(bodyStrong, 12, 14, 0.6),
   badge: createFont(displayStrong, 12, 13, 0.8),
 };
@@ -43,7 +44,9 @@ const MAX_SCALED_DISPLAY_FONT_SIZE = 20;
 /** Wear OS's largest font setting. Text with a maxLineCount is laid out for it. */
 const LARGEST_SYSTEM_FONT_SCALE = 1.24;
 
-/** Above this font scale, status text fits the circle only in the condensed face. */
+const CONDENSABLE_VARIANTS = ['status', 'cue'];
+
+/** Above this font scale, CONDENSABLE_VARIANTS fit the circle only in the condensed face. */
 const MAX_UNCONDENSED_FONT_SCALE = 1.06;
 
 function getMaxFontScale({ fontFamily, fontSize }, maxLineCount) {
@@ -55,7 +58,8 @@ function getMaxFontScale({ fontFamily, fontSize }, maxLineCount) {
 /** Replaces maxFontSizeMultiplier, which on Android limits fontSize but not lineHeight. */
 function useScaledFont(variant, maxLineCount) {
   const { fontScale } = useWindowDimensions();
-  const isCondensed = variant === 'status' && fontScale > MAX_UNCONDENSED_FONT_SCALE;
+  const isCondensed = CONDENSABLE_VARIANTS.includes(variant)
+    && fontScale > MAX_UNCONDENSED_FONT_SCALE;
   const font = FONT_BY_VARIANT[isCondensed ? 'statusCondensed' : variant];
   const scale = useContext(ScaleContext) * Math.min(fontScale, getMaxFontScale(font, maxLineCount));
   return { ...font, fontSize: font.fontSize * scale, lineHeight: font.lineHeight * scale };

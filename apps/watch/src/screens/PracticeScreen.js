@@ -30,7 +30,7 @@ function PracticeScreen({ viewModel }) {
           {headlineSuffix && <WatchText content={headlineSuffix} variant="figure" />}
         </View>
         {grade.text !== '' && <WatchText content={grade} variant="subtitle" />}
-        <WatchText content={viewModel.cue} variant="body" maxLineCount={2} style={styles.cue} />
+        <WatchText content={viewModel.cue} variant="cue" maxLineCount={2} style={styles.cue} />
         <StatusLine items={viewModel.statusItems} />
       </View>
     </LiveFrame>

@@ -10,11 +10,11 @@ import WatchText from '../design-system/WatchText.js';
 const useStyles = createStylesHook({
   // Digits have no descenders, so the countdown needs less than its line height.
   timerRow: {
-    flexDirection: 'row', alignItems: 'center', gap: 7, marginVertical: -2,
+    flexDirection: 'row', alignItems: 'center', gap: 7, marginVertical: -3,
   },
   // The top of the tiles' touch areas is empty, and overlaps the cue.
   cueArea: {
-    flex: 1, maxWidth: 172, justifyContent: 'center', marginBottom: -11,
+    flex: 1, maxWidth: 172, justifyContent: 'center', marginBottom: -15,
   },
 });
 
@@ -29,7 +29,7 @@ function RestScreen({ viewModel }) {
         <StatusLine items={viewModel.statusItems} isStacked />
       </View>
       <View style={styles.cueArea}>
-        <WatchText content={viewModel.cue} variant="body" maxLineCount={2} />
+        <WatchText content={viewModel.cue} variant="cue" maxLineCount={2} />
       </View>
       <ScoreTiles tiles={viewModel.tiles} />
     </LiveFrame>

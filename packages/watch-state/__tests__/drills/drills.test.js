@@ -92,7 +92,7 @@ describe('a drill', () => {
     await watch.host.launchApp();
     await watch.tapControls('openScreen:drill', 'selectDrillShot:drop');
 
-    expect(watch.findControl('switchDrillSets').label).toBe('3 × 10');
+    expect(watch.findControl('switchDrillSets').label).toBe('3\u00A0×\u00A010');
   });
 
   it('resumes in the same set after a restart', async () => {
@@ -234,7 +234,7 @@ describe('the drill on the home screen', () => {
     await watch.tapControls('startPractice');
     await watch.saveSession();
 
-    expect(watch.findControl('startSuggestedDrill').caption).toBe('Top tip · 3 × 20');
+    expect(watch.findControl('startSuggestedDrill').caption).toBe('Top tip · 3\u00A0×\u00A020');
   });
 
   it("is the phone's focus in preference to a tip", async () => {
@@ -243,7 +243,7 @@ describe('the drill on the home screen', () => {
     await saveFaultyPractice(watch);
 
     expect(watch.findControl('startSuggestedDrill'))
-      .toMatchObject({ label: 'Backhand drive', caption: 'Your focus · 2 × 3' });
+      .toMatchObject({ label: 'Backhand drive', caption: 'Your focus · 2\u00A0×\u00A03' });
   });
 
   it("is not another profile's tip", async () => {
