@@ -86,9 +86,9 @@ async function playPracticeScene({
 }) {
   await tapWatch('Start Practice');
   await captureScreen('practice-before-first-swing');
-  await playShots(repeatShot(5, { type: 'crossCourt', quality: 1 }));
+  await playShots(repeatShot(5, { type: 'volley', quality: 1 }));
   await captureScreen('practice-green');
-  await playShots(repeatShot(5, { type: 'drop', strokeSide: 'backhand', quality: 0.5 }));
+  await playShots(repeatShot(5, { type: 'drop', strokeSide: 'backhand', quality: 0.3 }));
   await captureScreen('practice-yellow');
   await playShots(repeatShot(5, { type: 'drive', quality: 0 }));
   await captureScreen('practice-red');

@@ -9,7 +9,7 @@ import WatchText from '../design-system/WatchText.js';
 const useStyles = createStylesHook({
   badge: {
     position: 'absolute',
-    top: -2,
+    top: 0,
     alignSelf: 'center',
     paddingHorizontal: 7,
     borderRadius: 8,

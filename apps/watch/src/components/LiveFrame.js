@@ -7,7 +7,7 @@ import TimeOfDay from './TimeOfDay.js';
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'space-between' },
 });
 
 /** Draws the ring, the time of day and the bottom controls of a live layout around children. */

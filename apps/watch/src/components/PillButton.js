@@ -15,7 +15,7 @@ const useStyles = createStylesHook({
   regular: {
     minWidth: 98, maxWidth: 150, minHeight: 43, paddingHorizontal: 12,
   },
-  small: { maxWidth: 146, paddingHorizontal: 0, marginTop: 18 },
+  small: { maxWidth: 146, paddingHorizontal: 0, marginTop: 26 },
   texts: { flexShrink: 1 },
 });
 

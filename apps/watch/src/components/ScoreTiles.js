@@ -8,12 +8,12 @@ import WatchText from '../design-system/WatchText.js';
 const useStyles = createStylesHook({
   row: { flexDirection: 'row', gap: 6 },
   growingRow: { flexGrow: 1 },
-  touchArea: { justifyContent: 'flex-end', paddingTop: 4, paddingBottom: 2 },
+  touchArea: { justifyContent: 'flex-end', paddingTop: 4, paddingBottom: 1 },
   tile: {
-    flexGrow: 1, width: 77, borderRadius: 20, paddingTop: 4, alignItems: 'stretch',
+    flexGrow: 1, width: 77, borderRadius: 20, paddingTop: 6, alignItems: 'stretch',
   },
   // Digits have no descenders, so the label can overlap their line box.
-  points: { marginBottom: -5 },
+  points: { marginBottom: -6 },
   pill: {
     width: 76, height: 30, borderRadius: 15, alignItems: 'stretch',
   },

@@ -8,7 +8,9 @@ import WatchText from '../design-system/WatchText.js';
 
 const useStyles = createStylesHook({
   // The top of the End control's touch area is empty, and overlaps the column.
-  column: { alignItems: 'center', marginBottom: -10 },
+  column: {
+    flexGrow: 1, alignItems: 'center', justifyContent: 'center', marginBottom: -10,
+  },
   caption: { maxWidth: 136 },
   headlineRow: {
     flexDirection: 'row', alignItems: 'baseline', gap: 4, marginTop: -3,

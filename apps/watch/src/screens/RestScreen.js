@@ -12,9 +12,9 @@ const useStyles = createStylesHook({
   timerRow: {
     flexDirection: 'row', alignItems: 'center', gap: 7, marginVertical: -3,
   },
-  // The top of the tiles' touch areas is empty, and overlaps the cue.
-  cueArea: {
-    flex: 1, maxWidth: 172, justifyContent: 'center', marginBottom: -15,
+  // The top of the tiles' touch areas is empty, and overlaps the column.
+  column: {
+    flex: 1, alignItems: 'center', justifyContent: 'space-evenly', maxWidth: 172, marginBottom: -15,
   },
 });
 
@@ -23,12 +23,12 @@ function RestScreen({ viewModel }) {
 
   return (
     <LiveFrame viewModel={viewModel}>
-      <WatchText content={viewModel.headline} variant="status" />
-      <View style={styles.timerRow}>
-        <WatchText content={viewModel.countdown} variant="shot" />
-        <StatusLine items={viewModel.statusItems} isStacked />
-      </View>
-      <View style={styles.cueArea}>
+      <View style={styles.column}>
+        <WatchText content={viewModel.headline} variant="status" />
+        <View style={styles.timerRow}>
+          <WatchText content={viewModel.countdown} variant="shot" />
+          <StatusLine items={viewModel.statusItems} isStacked />
+        </View>
         <WatchText content={viewModel.cue} variant="cue" maxLineCount={2} />
       </View>
       <ScoreTiles tiles={viewModel.tiles} />

@@ -7,7 +7,7 @@ import { createTranslator } from '../../src/locales/translator.js';
 
 const BEST = { strokeSide: 'backhand', quality: 1 };
 const NEEDS_WORK = { strokeSide: 'backhand', quality: 0 };
-const SHORT_FINISH = { ...BEST, followThroughFactor: 0.4 };
+const SHORT_FINISH = { ...BEST, followThroughFactor: 0.2 };
 const FOCUS_DRILL = {
   shotType: 'drive', strokeSide: 'backhand', measurement: 'followThroughDegrees', setCount: 2, setSize: 3,
 };

@@ -2,11 +2,6 @@ import { getTargetZone, isOverheadSwing } from '@tinless/core';
 
 export const SET_REST_MS = 30000;
 
-/** A null drill.strokeSide accepts both sides. */
-export function isOnDrillSide(swing, drill) {
-  return drill.strokeSide === null || swing.strokeSide === drill.strokeSide;
-}
-
 /**
  * Splits the swings of a drill's session data into finishedSets, each a list of swings, and the
  * currentSwings that follow. Swings on the other side or during a rest are in neither. restEndsAt
@@ -17,7 +12,7 @@ export function splitIntoSets({ setup: { drill }, swings, nextSetTimesMs }) {
   let currentSwings = [];
   let restEndsAt = 0;
   for (const swing of swings) {
-    if (isOnDrillSide(swing, drill) && swing.t >= restEndsAt) currentSwings.push(swing);
+    if (swing.strokeSide === drill.strokeSide && swing.t >= restEndsAt) currentSwings.push(swing);
     if (currentSwings.length === drill.setSize) {
       const isLastSet = finishedSets.length + 1 >= drill.setCount;
       const nextSetAt = nextSetTimesMs.find((timeMs) => timeMs > swing.t) ?? Infinity;

@@ -1,5 +1,5 @@
 import {
-  FOCUS_DRILL_SETS, GRADES, idSchema, SHOT_TYPES, STROKE_SIDES,
+  COACHED_MEASUREMENTS, FOCUS_DRILL_SETS, GRADES, idSchema, SHOT_TYPES, STROKE_SIDES,
 } from '@tinless/core';
 import * as v from 'valibot';
 
@@ -22,8 +22,8 @@ export const drillSettingsSchema = v.object({
   vibrationGrade: v.nullable(v.picklist(GRADES)),
   tipFocusByProfileId: v.record(idSchema, v.object({
     shotType: v.picklist(SHOT_TYPES),
-    strokeSide: v.nullable(v.picklist(STROKE_SIDES)),
-    measurement: v.string(),
+    strokeSide: v.picklist(STROKE_SIDES),
+    measurement: v.picklist(COACHED_MEASUREMENTS),
   })),
 });
 

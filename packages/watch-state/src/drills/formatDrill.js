@@ -1,6 +1,5 @@
-/** Returns, for example, "Backhand drive", or "Drive" when strokeSide is null. */
+/** Returns, for example, "Backhand drive". */
 export function formatDrillName({ shotType, strokeSide }, t) {
-  if (strokeSide === null) return t(`terms:shotType.${shotType}`);
   return t('drill:name', {
     side: t(`terms:strokeSide.${strokeSide}`), shot: t(`terms:shotNoun.${shotType}`, { count: 1 }),
   });

@@ -1,6 +1,5 @@
 import { formatFocus, formatTipCue, isConfidentSwing } from '@tinless/core';
 import { createDrillRestView } from '../drills/drillRestView.js';
-import { isOnDrillSide } from '../drills/drillSets.js';
 import { formatDrillName } from '../drills/formatDrill.js';
 import { formatSpeed, joinPhrases } from './format.js';
 import {
@@ -10,7 +9,7 @@ import {
 import { formatStudentName } from './names.js';
 import { createText } from './parts.js';
 
-/** What fits between the ring's sides. A student's name is the first phrase. */
+/** The phrases that fit in the caption, counting a student's name. */
 const MAX_CAPTION_PHRASE_COUNT = 2;
 
 /** captionPhrases and cue hold strings. overrides are fields of the layout. */
@@ -60,7 +59,7 @@ function createSwingView(model, swing, t) {
   }, t);
 }
 
-/** Returns `{ grade, cue }`. cue is the focus's, unless swing is in its zone and below green. */
+/** Returns `{ grade, cue }`. cue is the focus's, unless swing is in its zone with another fault. */
 function createDrillFeedback(model, swing, t) {
   const { drill, drillType } = model.sessionFlow.getLog().data.setup;
   const focus = { ...drill, shotType: drillType };
@@ -72,13 +71,15 @@ function createDrillFeedback(model, swing, t) {
       cue: focusCue ?? t(vibrationGrade ? `drill:vibrationHint.${vibrationGrade}` : 'live.firstSwingHint'),
     };
   }
-  if (!isOnDrillSide(swing, drill)) {
+  if (swing.strokeSide !== drill.strokeSide) {
     return { grade: createText(t('drill:notCounted'), 'textMuted'), cue: t(`drill:sideOnly.${drill.strokeSide}`) };
   }
-  const hasOtherFault = swing.grade !== 'green' && model.sessionFlow.getRecording().drill.isSuccess(swing);
+  const swingCue = formatLastSwingCue(model, t);
+  const hasOtherFault = swing.grade !== 'green' && swingCue !== ''
+    && model.sessionFlow.getRecording().drill.isSuccess(swing);
   return {
     grade: createGradeText(swing, t),
-    cue: focusCue && !hasOtherFault ? focusCue : formatLastSwingCue(model, t),
+    cue: focusCue && !hasOtherFault ? focusCue : swingCue,
   };
 }
 
