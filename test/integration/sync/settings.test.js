@@ -111,6 +111,16 @@ describe('settings for the watch', () => {
     expect(phone.link.watchLink.pushSettings).not.toHaveBeenCalled();
   });
 
+  it('do not count as sent after a push that failed', async () => {
+    phone.sendSession('a');
+    await phone.syncService.syncNow();
+    vi.spyOn(phone.link.watchLink, 'pushSettings').mockRejectedValueOnce(new Error('link is inactive'));
+
+    await phone.syncService.pushChanges('kmh');
+
+    expect(phone.syncService.getState().areSettingsSent).toBe(false);
+  });
+
   it('are retried by the next sync after a failure', async () => {
     vi.spyOn(phone.link.watchLink, 'pushSettings').mockRejectedValueOnce(new Error('link is inactive'));
     await phone.syncService.pushChanges('kmh');

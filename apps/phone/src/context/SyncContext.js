@@ -14,7 +14,7 @@ import { useToast } from './ToastContext.js';
 
 const [SyncContext, useSyncService] = createRequiredContext('SyncProvider');
 
-/** Syncs on launch, on foreground and on arrival. It sits above the paywall, for free players. */
+/** Syncs on launch, on foreground and on arrival. It is mounted outside the entitlement gate. */
 export function SyncProvider({ children }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
@@ -31,7 +31,7 @@ export function SyncProvider({ children }) {
     health,
     logError,
     onDatabaseChange: () => invalidateDatabaseQueries(queryClient),
-    // History shows one profile, so a student's session would otherwise arrive unseen.
+    // History shows one profile, so an imported student session may not be visible.
     onStudentSessions: (names) => showToast(t('sync.arrivedFor', { names: names.join(', ') }), 'info'),
   }), [database, watchLink, health, logError, queryClient, showToast, t]);
 

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { listActiveFocuses } from './focus.js';
 import { listProfiles } from './profiles.js';
 
-export const RECENT_OPPONENT_COUNT = 8;
+const RECENT_OPPONENT_COUNT = 8;
 
 /** Returns the profiles that the watch offers, in the shape of watchProfileSchema. */
 export async function listWatchProfiles(database) {

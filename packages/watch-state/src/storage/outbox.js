@@ -25,7 +25,7 @@ export function createOutbox(files, { effects, clock }) {
     });
   }
 
-  /** The journal goes first: without its outbox file, the next launch would save it again. */
+  /** Deletes the journal first: a journal with no outbox file is saved again at launch. */
   function deleteFiles(id, onResult) {
     deleteJournal(id, (result) => {
       if (result.isSuccess) effects.requestEffect('deleteFile', { name: getOutboxName(id) }, onResult);

@@ -44,7 +44,8 @@ async function importItem(services, item) {
       ? await importReport(services, text)
       : await importSession(services, item.sessionId, text);
   } catch (error) {
-    return { kind: 'failed', error };
+    services.logError('sync.importItem', error);
+    return { kind: 'failed' };
   }
 }
 
@@ -56,7 +57,7 @@ function canRetry({ schemaVersion }, shouldRetryInvalid) {
  * Imports the delivered sessions, then the watch reports, and acknowledges what is committed. A
  * refused session is not read again until this app supports its version or, if it was invalid,
  * shouldRetryInvalid is true. Returns the remainingIds of the inbox, and results: for each item
- * read, that of importSessionRecord or the kind 'report', 'refused' or 'failed' (with an error).
+ * read, that of importSessionRecord or the kind 'report', 'refused' or 'failed'.
  */
 export async function importInbox(services, { shouldRetryInvalid }) {
   const { database, watchLink } = services;

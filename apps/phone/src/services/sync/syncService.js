@@ -63,36 +63,31 @@ export function createSyncService({ onDatabaseChange, onStudentSessions, ...serv
     // While files are arriving, a new request would make the watch repeat those in transit.
     if (isFirstImport || results.length === 0) await watchUpdater.renewSyncRequest(remainingIds);
     isFirstImport = false;
-    const failure = results.find((result) => result.kind === 'failed');
-    if (failure) throw failure.error;
+    const failedCount = results.filter((result) => result.kind === 'failed').length;
+    if (failedCount > 0) throw new Error(`${failedCount} of ${results.length} inbox files failed to import`);
   }
 
   async function readWatchStatus() {
     updateState({ watchStatus: await watchLink.getStatus() });
   }
 
-  async function readNotices() {
-    const refusals = (await listRefusedSessions(database)).filter((row) => !row.isDismissed);
-    const watchVersion = await getWatchVersion(database);
-    updateState({
-      unreadableCount: refusals.filter((row) => row.schemaVersion === null).length,
-      newerVersionCount: refusals.filter((row) => row.schemaVersion !== null).length,
-      isWatchOutdated: hasWatchApp() && (watchVersion ?? Infinity) < TRANSFER_SCHEMA_VERSION,
-    });
-  }
-
   const pushStyles = () => watchUpdater.pushChangedStyles(hasWatchApp());
 
   async function pushSettings() {
-    let areSettingsSent = false;
-    try {
-      if (speedUnit === null || !hasWatchApp()) return;
-      await watchUpdater.pushChangedSettings(speedUnit);
-      areSettingsSent = getState().watchStatus === 'connected'
-        && await getWatchVersion(database) === TRANSFER_SCHEMA_VERSION;
-    } finally {
-      if (areSettingsSent !== getState().areSettingsSent) updateState({ areSettingsSent });
-    }
+    if (speedUnit !== null && hasWatchApp()) await watchUpdater.pushChangedSettings(speedUnit);
+  }
+
+  async function refreshState() {
+    const refusals = (await listRefusedSessions(database)).filter((row) => !row.isDismissed);
+    const watchVersion = await getWatchVersion(database);
+    const canWatchRead = getState().watchStatus === 'connected' && watchVersion === TRANSFER_SCHEMA_VERSION;
+    const fields = {
+      unreadableCount: refusals.filter((row) => row.schemaVersion === null).length,
+      newerVersionCount: refusals.filter((row) => row.schemaVersion !== null).length,
+      isWatchOutdated: hasWatchApp() && (watchVersion ?? Infinity) < TRANSFER_SCHEMA_VERSION,
+      areSettingsSent: canWatchRead && watchUpdater.hasPushedSettings(),
+    };
+    if (Object.keys(fields).some((name) => fields[name] !== getState()[name])) updateState(fields);
   }
 
   async function writeWorkouts() {
@@ -114,12 +109,14 @@ export function createSyncService({ onDatabaseChange, onStudentSessions, ...serv
     return isSuccess;
   }
 
-  const runPush = () => runSteps({ pushStyles, pushSettings, writeWorkouts });
+  const runPush = () => runSteps({
+    pushStyles, pushSettings, refreshState, writeWorkouts,
+  });
 
   async function runSync() {
     updateState({ status: 'syncing' });
     const isSuccess = await runSteps({
-      importSessions, readWatchStatus, readNotices, pushStyles, pushSettings, writeWorkouts,
+      importSessions, readWatchStatus, pushStyles, pushSettings, refreshState, writeWorkouts,
     });
     if (isSuccess) updateState({ status: 'synced', lastSyncedAt: Date.now() });
   }
@@ -148,7 +145,7 @@ export function createSyncService({ onDatabaseChange, onStudentSessions, ...serv
     /** Hides the notice for the sessions refused so far. kind is 'invalid' or 'newerVersion'. */
     async dismissRefusedSessions(kind) {
       await markRefusedSessionsDismissed(database, kind);
-      await readNotices();
+      await refreshState();
     },
   };
 }

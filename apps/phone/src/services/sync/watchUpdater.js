@@ -34,6 +34,7 @@ export function createWatchUpdater(services) {
     };
     const settingsText = JSON.stringify(settings);
     if (settingsText === pushedSettingsText) return;
+    pushedSettingsText = null;
     await watchLink.pushSettings(settings);
     pushedSettingsText = settingsText;
   }
@@ -48,6 +49,8 @@ export function createWatchUpdater(services) {
   return {
     renewSyncRequest,
     pushChangedSettings,
+    /** False before the first push, and after one that failed. */
+    hasPushedSettings: () => pushedSettingsText !== null,
     pushChangedStyles: (canSend) => pushStyles(services, { canSend, onSent: omitChecksum }),
   };
 }
