@@ -62,7 +62,7 @@ describe('isSuccessfulSwing', () => {
   const measurement = 'followThroughDegrees';
   const { min, max } = getTargetZone({ measurement, shotType: 'drive', skillLevel: 'intermediate' });
 
-  it.each([['green', true], ['yellow', false]])('is, without a measurement, for a %s swing %s', (grade, expected) => {
+  it.each([[true, 'green'], [false, 'yellow']])('is %s for a %s swing when the drill has no measurement', (expected, grade) => {
     expect(isSuccessfulSwing({ grade }, setup, [])).toBe(expected);
   });
 
@@ -76,5 +76,19 @@ describe('isSuccessfulSwing', () => {
     const drill = { ...DRILL, measurement };
 
     expect(isSuccessfulSwing(swing, { ...setup, drill }, [])).toBe(expected);
+  });
+
+  it.each([[true, 60], [false, 120]])('is %s for 60 km/h against a baseline of %i km/h', (expected, meanSpeed) => {
+    const drill = { ...DRILL, measurement: 'peakSpeed' };
+    const baselines = [{ shotType: 'drive', n: 100, meanSpeed }];
+
+    expect(isSuccessfulSwing({ peakSpeed: 60 }, { ...setup, drill }, baselines)).toBe(expected);
+  });
+
+  it.each([[true, 0], [false, 80]])('is %s for a compact volley with contact at %i degrees', (expected, contactElevationDegrees) => {
+    const drill = { ...DRILL, measurement: 'backswingDegrees' };
+    const swing = { backswingDegrees: 50, contactElevationDegrees };
+
+    expect(isSuccessfulSwing(swing, { ...setup, drill, drillType: 'volley' }, [])).toBe(expected);
   });
 });

@@ -111,6 +111,7 @@ describe("a drill's vibration", () => {
     ['each Best swing by default', 0, 2],
     ['each Needs work swing after one switch', 1, 1],
     ['no swing after two switches', 2, 0],
+    ['each Best swing again after three switches', 3, 2],
   ])('marks %s', async (_, switchCount, expectedHapticCount) => {
     const watch = await startDrill(...Array(switchCount).fill('switchDrillVibration'));
 
@@ -118,6 +119,14 @@ describe("a drill's vibration", () => {
     await watch.playSwings(1, NEEDS_WORK);
 
     expect(watch.listHaptics()).toEqual(Array(expectedHapticCount).fill('drillSwing'));
+  });
+
+  it('confirms a tap on Next set', async () => {
+    const watch = await playFocusSets(BEST);
+
+    await watch.tapControls('skipDrillRest');
+
+    expect(watch.listHaptics().at(-1)).toBe('restOver');
   });
 
   it('marks the end of a set, of a rest and of the drill', async () => {
@@ -166,7 +175,7 @@ describe("a drill's rest", () => {
   it.each([
     ['▲ 3 on set 1', SHORT_FINISH, BEST],
     ['▼ 3 on set 1', BEST, SHORT_FINISH],
-    ['Same as set 1', BEST, BEST],
+    ['Same as set 2', SHORT_FINISH, BEST, BEST],
   ])('compares with the previous set as "%s"', async (expectedText, ...shots) => {
     expect((await playFocusSets(...shots)).findBlock('comparison').text).toBe(expectedText);
   });
@@ -244,6 +253,18 @@ describe('the drill on the home screen', () => {
 
     expect(watch.findControl('startSuggestedDrill'))
       .toMatchObject({ label: 'Backhand drive', caption: 'Your focus · 2\u00A0×\u00A03' });
+  });
+
+  it("stays after another profile's session", async () => {
+    const watch = await launchWatch();
+    await saveFaultyPractice(watch);
+    await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amira', name: 'Amira' })] });
+    await watch.tapControls('openScreen:player', 'selectProfile:amira');
+    await saveFaultyPractice(watch);
+
+    await watch.tapControls('openScreen:player', 'selectProfile:owner');
+
+    expect(watch.findControl('startSuggestedDrill')).toBeDefined();
   });
 
   it("is not another profile's tip", async () => {

@@ -2,7 +2,7 @@ import {
   describe, expect, it, vi,
 } from 'vitest';
 import { launchWatch } from '../../../../test/factories/watch.js';
-import { TAP_DEBOUNCE_MS } from '../../src/index.js';
+import { createWatchRuntime, TAP_DEBOUNCE_MS } from '../../src/index.js';
 
 describe('the runtime', () => {
   it('does not notify listeners of motion and ticks that leave the view model unchanged', async () => {
@@ -15,6 +15,23 @@ describe('the runtime', () => {
     await watch.host.advanceTime(20000);
 
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('starts no file effect while an earlier one is running', async () => {
+    const startedEffects = [];
+    const runtime = createWatchRuntime({
+      getLaunchState: async () => ({ files: [], permissions: { motion: 'granted', health: 'granted' }, capabilities: {} }),
+      readClock: () => ({ epochMs: 0, monotonicMs: 0, utcOffsetMinutes: 0 }),
+      createUuid: () => 'session-1',
+      subscribeToEvents() {},
+      runEffect: (effect) => new Promise(() => { startedEffects.push(effect); }),
+    });
+    await runtime.startApp();
+
+    runtime.sendTap('startPractice');
+    await new Promise((resolve) => { setImmediate(resolve); });
+
+    expect(startedEffects.filter(({ queue }) => queue === 'file')).toHaveLength(1);
   });
 
   it("logs a failed effect's type and error", async () => {
