@@ -10,6 +10,7 @@ import {
   FileSizeError, writeBackupFile, writeExportFile, writeSessionFile,
 } from '../../../apps/phone/src/services/backup/exportFiles.js';
 import { MAX_FILE_SIZE_BYTES } from '../../../apps/phone/src/services/backup/fileFormat.js';
+import { LINE_LIMITS } from '../../../apps/phone/src/services/backup/lineReader.js';
 import { createFakeFiles } from '../../../dev/files.fake.js';
 import { createCoachDatabase } from '../../factories/coachDatabase.js';
 import { createTestDatabase, dumpDatabase, importTestSession } from '../../factories/database.js';
@@ -90,6 +91,16 @@ describe('restoring a backup', () => {
     expect(profiles.filter(({ name }) => name === 'Unassigned')).toMatchObject([{ sessionCount: 2 }]);
   });
 
+  it('makes the unassigned profile a student when the backup has renamed it', async () => {
+    await importTestSession(sourceDatabase, { id: 'late', profileId: 'deleted' });
+    await importTestSession(targetDatabase, { id: 'late', profileId: 'deleted' });
+    await renameProfile(sourceDatabase, { profileId: 'late', name: 'Ben' });
+
+    await openFileBytes(targetDatabase, await createBackupBytes(sourceDatabase));
+
+    expect(await getSession(targetDatabase, 'late')).toMatchObject({ profileKind: 'student' });
+  });
+
   it('leaves no workout to write', async () => {
     await importTestSession(sourceDatabase, { healthState: 'pending' });
 
@@ -125,6 +136,14 @@ describe('restoring a backup', () => {
 describe('writing a backup', () => {
   it('rejects once its lines add up to more than MAX_FILE_SIZE_BYTES', async () => {
     vi.spyOn(Buffer, 'byteLength').mockReturnValueOnce(MAX_FILE_SIZE_BYTES);
+
+    await expect(createBackupBytes(sourceDatabase)).rejects.toThrow(FileSizeError);
+  });
+
+  it('rejects a line that the reader would skip', async () => {
+    sourceDatabase = await createFullDatabase();
+    const sessionKeys = Array(LINE_LIMITS.commaCount).fill(1);
+    await sourceDatabase.executeSql('UPDATE inheritedStyles SET sessionKeys = ?', [JSON.stringify(sessionKeys)]);
 
     await expect(createBackupBytes(sourceDatabase)).rejects.toThrow(FileSizeError);
   });

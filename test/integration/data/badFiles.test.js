@@ -2,13 +2,13 @@ import { gzipSync } from 'node:zlib';
 import {
   beforeAll, beforeEach, describe, expect, it, vi,
 } from 'vitest';
-import { getSession } from '../../../apps/phone/src/database/sessions.js';
+import { getSession, moveSession } from '../../../apps/phone/src/database/sessions.js';
 import { MAX_FILE_SIZE_BYTES } from '../../../apps/phone/src/services/backup/fileFormat.js';
 import { processPickedFile } from '../../../apps/phone/src/services/backup/inspectFile.js';
 import { LINE_LIMITS } from '../../../apps/phone/src/services/backup/lineReader.js';
 import { createFakeFiles } from '../../../dev/files.fake.js';
 import { createCoachDatabase } from '../../factories/coachDatabase.js';
-import { createTestDatabase, dumpDatabase } from '../../factories/database.js';
+import { createTestDatabase, dumpDatabase, importTestSession } from '../../factories/database.js';
 import { createBackupBytes, createSessionFileBytes, openFileBytes } from '../../factories/dataFiles.js';
 
 const SESSION_LINE_PATTERN = /^\{"kind":"session".*$/m;
@@ -92,6 +92,22 @@ describe('a backup with one bad line', () => {
 
     expect(result).toMatchObject({ importedCount: 2, damagedProfileCount: 1 });
     expect(await getSession(database, 'practice')).toMatchObject({ profileName: 'Unassigned' });
+  });
+
+  it('does not move a stored session to a damaged profile', async () => {
+    const sourceDatabase = await createCoachDatabase();
+    await moveSession(sourceDatabase, { sessionId: 'match', profileId: 'student' });
+    const text = (await createBackupBytes(sourceDatabase)).toString();
+    await importTestSession(database, { id: 'match' });
+
+    await openContent(text.replace('"name":"Asha"', '"name":""'));
+
+    expect(await getSession(database, 'match')).toMatchObject({ profileId: 'owner' });
+  });
+
+  it('counts a repeated session line once', async () => {
+    expect(await openContent(replaceFirstSessionLine('$&\n$&')))
+      .toMatchObject({ importedCount: 2, duplicateCount: 0 });
   });
 
   it('is completed by an intact copy, which returns those sessions to their profile', async () => {

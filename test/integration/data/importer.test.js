@@ -46,6 +46,16 @@ describe('importSessionRecord', () => {
     });
   });
 
+  it('omits a game without points from gameScores', async () => {
+    const payload = createSessionPayload({ gameScores: [[11, 7], [1, 0]] });
+    payload.games[1].myPoints = 0;
+    payload.points.at(-1).undone = true;
+
+    await importPayloadText(database, JSON.stringify(payload));
+
+    expect(await getSession(database, 'session-1')).toMatchObject({ gameScores: [[11, 7]] });
+  });
+
   it('stores an unrounded meanScore', async () => {
     const swings = [...createSwings(3, { score: 68 }), ...createSwings(1, { score: 69 })];
 

@@ -15,6 +15,7 @@ import {
   createBackupBytes, createSessionFileBytes, inspectFileBytes, openFileBytes,
 } from '../../factories/dataFiles.js';
 import { startFinishFocus } from '../../factories/focus.js';
+import { readFixture } from '../../fixtures/readFixture.js';
 
 let coachDatabase;
 let studentDatabase;
@@ -51,6 +52,15 @@ describe('isOwnBackup', () => {
 
   it('is true when the two owners share a session', async () => {
     expect(await checkBackup({ from: coachDatabase, to: await createCoachDatabase() })).toBe(true);
+  });
+
+  it('is true for a version 1 backup that was restored before', async () => {
+    const database = await createTestDatabase();
+    await openFileBytes(database, readFixture('backup-v1.jsonl'));
+
+    const { sessions } = await inspectFileBytes(readFixture('backup-v1.jsonl'));
+
+    expect(await isOwnBackup(database, sessions)).toBe(true);
   });
 
   it('is false when they share no session', async () => {

@@ -51,6 +51,12 @@ describe('profiles', () => {
     expect((await listProfiles(database))[1]).toMatchObject({ name: 'Asha K' });
   });
 
+  it('does not set nameUpdatedAt when the name is unchanged', async () => {
+    await renameProfile(database, { profileId, name: 'Me' });
+
+    expect(await getOwner()).toMatchObject({ nameUpdatedAt: 0 });
+  });
+
   it('keeps the kind of the owner after a rename', async () => {
     await renameProfile(database, { profileId, name: 'Unassigned' });
 

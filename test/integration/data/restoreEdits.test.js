@@ -1,6 +1,7 @@
 import {
   afterEach, beforeEach, describe, expect, it, vi,
 } from 'vitest';
+import { listSeenAchievementCodes } from '../../../apps/phone/src/database/achievements.js';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
 import { renameProfile } from '../../../apps/phone/src/database/profiles.js';
 import { getSessionRecord } from '../../../apps/phone/src/database/sessionRecords.js';
@@ -8,7 +9,7 @@ import {
   getSession, moveSession, updateSessionMatch, updateSessionNotes, updateSessionOpponent,
 } from '../../../apps/phone/src/database/sessions.js';
 import { COACH_MATCH_OPTIONS, createCoachDatabase } from '../../factories/coachDatabase.js';
-import { importTestSession, openTestDatabase } from '../../factories/database.js';
+import { createTestDatabase, importTestSession, openTestDatabase } from '../../factories/database.js';
 import { createBackupBytes, openFileBytes } from '../../factories/dataFiles.js';
 import { createSessionRecord } from '../../factories/session.js';
 import { readFixture } from '../../fixtures/readFixture.js';
@@ -93,8 +94,7 @@ describe.each([
 
   it('keeps a restored edit when an older backup follows', async () => {
     const olderBytes = await createBackupBytes(firstDatabase);
-    const database = await createCoachDatabase();
-    await database.executeSql('UPDATE profiles SET nameUpdatedAt = 0');
+    const database = await createTestDatabase();
     await importTestSession(database, { id: sessionId, gameScores: [[11, 4]] });
     await openFileBytes(database, await createBackupBytes(laterDatabase));
 
@@ -121,6 +121,14 @@ describe('restoring a backup', () => {
 
     expect(await openFileBytes(database, await createBackupBytes(otherDatabase)))
       .toMatchObject({ importedCount: 0, updatedCount: 1, duplicateCount: 2 });
+  });
+
+  it('marks the achievements of a version 1 backup as seen', async () => {
+    const database = await createTestDatabase();
+
+    await openFileBytes(database, readFixture('backup-v1.jsonl'));
+
+    expect(await listSeenAchievementCodes(database, 'student')).toEqual(['firstSession']);
   });
 
   it('keeps an edit made after the clock went back', async () => {

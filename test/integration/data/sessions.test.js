@@ -1,13 +1,14 @@
-import { MAX_NOTES_LENGTH } from '@tinless/core';
+import { MAX_NOTES_LENGTH, SESSION_LIMITS } from '@tinless/core';
 import {
   beforeEach, describe, expect, it,
 } from 'vitest';
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import {
-  deleteSession, getSession, listSessionPage, moveSession, updateSessionNotes,
+  deleteSession, getSession, listSessionPage, moveSession, updateSessionMatch, updateSessionNotes,
   updateSessionOpponent, visitSessions,
 } from '../../../apps/phone/src/database/sessions.js';
 import { createTestDatabase, importTestSession } from '../../factories/database.js';
+import { createSessionRecord } from '../../factories/session.js';
 
 const sessionId = 'session-1';
 
@@ -43,7 +44,7 @@ describe('session pages', () => {
     expect(sessions.map((session) => session.id)).toEqual(['sam']);
   });
 
-  it('give each session once when start times are equal across a page border', async () => {
+  it('give each session once when start times are equal across a page boundary', async () => {
     const ids = Array.from({ length: 65 }, (_, index) => `session-${100 + index}`);
     for (const id of ids) await importTestSession(database, { id });
     const visitedIds = [];
@@ -59,6 +60,15 @@ describe('session edits', () => {
     const notes = 'a'.repeat(MAX_NOTES_LENGTH + 1);
 
     await expect(updateSessionNotes(database, { sessionId, notes })).rejects.toThrow('<=500');
+  });
+
+  it('refuse a point log that a backup could not hold', async () => {
+    const { session, games, points: [point] } = createSessionRecord({ gameScores: [[1, 0]] });
+    const points = Array(SESSION_LIMITS.pointCount + 1).fill(point);
+
+    await expect(updateSessionMatch(database, {
+      ...session, sessionId, games, points,
+    })).rejects.toThrow('<=5000');
   });
 
   it('clear the notes when the driver binds an empty string as NULL', async () => {

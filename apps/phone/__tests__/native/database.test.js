@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { NativeModules } from 'react-native';
 import { openDatabase } from '../../src/native/database.js';
 
@@ -53,5 +54,15 @@ describe('openDatabase', () => {
       .rejects.toMatchObject({ message: 'disk full' });
 
     expect(executedSql).toEqual(['BEGIN', 'FIRST', 'FAIL', 'ROLLBACK']);
+  });
+});
+
+describe('the patched iOS module', () => {
+  it('has no return statement before the callbacks of its open method', () => {
+    const source = readFileSync(require.resolve('react-native-sqlite-storage/platforms/ios/SQLite.m'), 'utf8');
+
+    const [sourceBeforeCallbacks] = source.match(/RCT_EXPORT_METHOD\(open:.*?\? success\(/s);
+
+    expect(sourceBeforeCallbacks).not.toContain('return;');
   });
 });
