@@ -88,7 +88,7 @@ describe('restoring a backup', () => {
     await openFileBytes(targetDatabase, await createBackupBytes(sourceDatabase));
 
     const profiles = await listProfiles(targetDatabase);
-    expect(profiles.filter(({ name }) => name === 'Unassigned')).toMatchObject([{ sessionCount: 2 }]);
+    expect(profiles.filter(({ kind }) => kind === 'unassigned')).toMatchObject([{ sessionCount: 2 }]);
   });
 
   it('makes the unassigned profile a student when the backup has renamed it', async () => {

@@ -11,7 +11,7 @@ const [DatabaseContext, useDatabase] = createRequiredContext('DatabaseProvider')
  * Renders children once the database is open and migrated, UpgradeComponent while stored sessions
  * are converted, or FallbackComponent after a failure.
  */
-function DatabaseProvider({ UpgradeComponent = null, FallbackComponent, children }) {
+function DatabaseProvider({ UpgradeComponent, FallbackComponent, children }) {
   const { logError, openDatabase } = useServices();
   const [upgradePercent, setUpgradePercent] = useState(null);
   const { data: connection, isFetching, refetch } = useQuery({
@@ -26,7 +26,7 @@ function DatabaseProvider({ UpgradeComponent = null, FallbackComponent, children
     structuralSharing: false,
   });
 
-  if (UpgradeComponent && isFetching && upgradePercent !== null) {
+  if (isFetching && upgradePercent !== null) {
     return <UpgradeComponent fraction={upgradePercent / 100} />;
   }
   if (!connection) return null;
@@ -36,7 +36,7 @@ function DatabaseProvider({ UpgradeComponent = null, FallbackComponent, children
 }
 
 DatabaseProvider.propTypes = {
-  UpgradeComponent: PropTypes.elementType,
+  UpgradeComponent: PropTypes.elementType.isRequired,
   FallbackComponent: PropTypes.elementType.isRequired,
   children: PropTypes.node.isRequired,
 };
