@@ -105,6 +105,27 @@ describe('time played', () => {
     expect(getPlayedMinutes((await watch.saveSession()).session)).toBe(10);
   });
 
+  it('excludes a single arm movement 10 minutes after a practice that was not ended', async () => {
+    const watch = await startPractice();
+    await playMinutes(watch, 5);
+    await watch.host.advanceTime(10 * MINUTE_MS);
+    await watch.playSwings(1);
+    await watch.host.advanceTime(20 * MINUTE_MS);
+
+    const { session, swings } = await watch.saveSession();
+
+    expect([getPlayedMinutes(session), swings.length]).toEqual([5, 5]);
+  });
+
+  it('includes a rally that follows a 10-minute break', async () => {
+    const watch = await startPractice();
+    await watch.host.advanceTime(10 * MINUTE_MS);
+    await watch.playSwings(2);
+    await watch.host.advanceTime(20 * MINUTE_MS);
+
+    expect((await watch.saveSession()).swings).toHaveLength(2);
+  });
+
   it('excludes 30 minutes between two points while the app is suspended', async () => {
     const watch = await launchWatch();
     await watch.startMatch([3, 0]);

@@ -21,11 +21,12 @@ describe('the entries of a version 1 practice', () => {
     expect(getPlayIntervals(entries)).toEqual([[0, MINUTE_MS], [31 * MINUTE_MS, 32 * MINUTE_MS]]);
   });
 
-  it('do not extend play to a save entry that is dated by a single late swing', () => {
+  it('do not extend play to a save entry that is dated by isolated late swings', () => {
     const timeMs = 60 * MINUTE_MS;
 
     const playIntervals = getPlayIntervals([
       createSwingEntry(MINUTE_MS),
+      createSwingEntry(30 * MINUTE_MS),
       createSwingEntry(timeMs),
       { type: 'end', timeMs, endedAt: timeMs },
       { type: 'save', timeMs, endedAt: timeMs },

@@ -2,6 +2,7 @@ import {
   createMatchRows, formatTip, getRoundedMean, SESSION_LIMITS, TRANSFER_SCHEMA_VERSION,
 } from '@tinless/core';
 import { MAX_KILOCALORIES } from '../storage/journalFormat.js';
+import { isDuringPlay } from './playTime.js';
 
 const BPM_INDEX = 1;
 
@@ -18,16 +19,11 @@ function downsampleHeartRate(samples) {
   return samples.filter((_, index) => index % step === 0);
 }
 
-/** Returns the `[timeMs, value]` samples within playIntervals, each extended by delayMs. */
-function listPlayedSamples(samples, playIntervals, delayMs = 0) {
-  return samples.filter(([timeMs]) => (
-    playIntervals.some(([startMs, endMs]) => timeMs >= startMs && timeMs <= endMs + delayMs)
-  ));
-}
-
 function summarizeVitals(data) {
-  const heartRateSamples = listPlayedSamples(data.heartRateSamples, data.playIntervals);
-  const calories = listPlayedSamples(data.calorieSamples, data.playIntervals, CALORIE_DELAY_MS)
+  const heartRateSamples = data.heartRateSamples
+    .filter(([timeMs]) => isDuringPlay(data.playIntervals, timeMs));
+  const calories = data.calorieSamples
+    .filter(([timeMs]) => isDuringPlay(data.playIntervals, timeMs, CALORIE_DELAY_MS))
     .reduce((total, [, kilocalories]) => total + kilocalories, 0);
   return {
     avgHeartRate: getRoundedMean(heartRateSamples, BPM_INDEX),

@@ -6,6 +6,9 @@ export const IDLE_TIMEOUT_MS = 15 * 60000;
 /** A session that waits this long for an answer is closed automatically. */
 export const UNATTENDED_TIMEOUT_MS = 60 * 60000;
 
+/** The longest rest between games. */
+const MAX_REST_MS = 2 * 60000;
+
 /** Returns false when play produces no entry: motion is off, and no point has been scored. */
 export function canDetectPlay({ isMotionOn, matchState }) {
   return isMotionOn || Boolean(matchState?.lastPoint);
@@ -18,6 +21,21 @@ export function canDetectPlay({ isMotionOn, matchState }) {
 export function isIdleAt(data, timeMs) {
   const timeoutMs = IDLE_TIMEOUT_MS + (canDetectPlay(data) ? 0 : UNATTENDED_TIMEOUT_MS);
   return timeMs - data.lastActivityAt >= timeoutMs;
+}
+
+/**
+ * Returns the activity times that a swing at timeMs adds. The first swing after a break may be an
+ * arm movement, so it becomes an activity only with the next swing.
+ */
+export function listSwingActivityTimes({ swings, lastActivityAt }, timeMs) {
+  const previousSwingMs = swings.at(-1)?.t;
+  if (previousSwingMs > lastActivityAt) return [previousSwingMs, timeMs];
+  return timeMs - lastActivityAt > MAX_REST_MS ? [] : [timeMs];
+}
+
+/** Returns whether timeMs is in one of playIntervals, or at most delayMs after its end. */
+export function isDuringPlay(playIntervals, timeMs, delayMs = 0) {
+  return playIntervals.some(([startMs, endMs]) => timeMs >= startMs && timeMs <= endMs + delayMs);
 }
 
 /** Returns the time at which play ended, for a session that is paused or ended at timeMs. */
@@ -59,5 +77,10 @@ export function getEndChanges(data, endedAt) {
   if (data.endedAt !== null) return {};
   const intervals = extendLastInterval(data.playIntervals, endedAt);
   const playIntervals = intervals.length > 1 ? removeEmptyIntervals(intervals) : intervals;
-  return { playIntervals, startedAt: playIntervals[0][0], endedAt: playIntervals.at(-1)[1] };
+  return {
+    playIntervals,
+    startedAt: playIntervals[0][0],
+    endedAt: playIntervals.at(-1)[1],
+    swings: data.swings.filter(({ t }) => isDuringPlay(playIntervals, t)),
+  };
 }

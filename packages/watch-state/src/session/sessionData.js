@@ -3,7 +3,7 @@ import {
   undoPoint,
 } from '@tinless/core';
 import isDeepEqual from 'fast-deep-equal';
-import { getActivityChanges, getEndChanges } from './playTime.js';
+import { getActivityChanges, getEndChanges, listSwingActivityTimes } from './playTime.js';
 import { createScoreCheckpoint, restoreScore } from './scoreCheckpoint.js';
 
 function createInitialData() {
@@ -71,8 +71,8 @@ export function createSessionData() {
       setMatch(restoreScore(data.match, score, timeMs), timeMs);
     },
     swing({ swing }) {
+      listSwingActivityTimes(data, swing.t).forEach(recordActivity);
       data.swings.push(swing);
-      recordActivity(swing.t);
       setMotion(true);
     },
     nextSet({ timeMs }) {
