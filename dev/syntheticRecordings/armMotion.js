@@ -9,7 +9,7 @@ const FINISH_HOLD_END_MS = 300;
 const ROLL_MS = 200;
 const HITCH_MS = 160;
 
-/** The share of the downswing that a hitch covers at a quality of 0. */
+/** The share of the downswing that a hitch covers at a hesitation of 1. */
 const MAX_HITCH = 0.25;
 /** A slower downswing has a smaller hitch, so that the two keep the same ratio of speeds. */
 const FULL_HITCH_DOWNSWING_MS = 125;
@@ -35,8 +35,8 @@ function getHitch(timeBeforeTopMs) {
 
 /**
  * Returns a function from the time since contact, in ms, to a right forearm's heading, elevation
- * and roll, and the tilt of the swing's plane, in degrees. A lower quality adds a hitch and cuts
- * the follow-through short.
+ * and roll, and the tilt of the swing's plane, in degrees. Each factor scales one part of shape,
+ * and hesitation (0 to 1) adds a hitch. quality only sets two of the defaults.
  */
 export function createArmMotion(shape, {
   strokeSide = 'forehand',

@@ -14,9 +14,9 @@ const RINGING_AMPLITUDES = [30, 60, 60, 6, 3, 3];
 const CHANNEL_SIGNS = { right: [1, 1, 1, 1, 1, 1], left: [-1, 1, 1, 1, -1, -1] };
 
 /**
- * Simulates a watch on an arm that plays shots, each { type, strokeSide, quality, speedFactor,
- * pauseMs, hasBallContact } with only type required. A shot lasts 2 s, after a rest of pauseMs.
- * Returns flat samples from time 0, and the time of each contact.
+ * Simulates a watch on an arm that plays shots. A shot has a type and optionally quality (0 to 1),
+ * pauseMs, hasBallContact and the options of createArmMotion. It lasts 2 s, after a rest of
+ * pauseMs. Returns flat samples from time 0, and the time of each contact.
  */
 export function generateRecording({
   seed = 1, shots, sampleRateHz = 100, wrist = 'right',

@@ -1,7 +1,7 @@
 import { getRamp } from '../../packages/core/src/motion/signal.js';
 
 /**
- * How each shot is played at its best, from coaching descriptions. Angles are in degrees:
+ * The shape of each shot at a quality of 1, from coaching descriptions. Angles are in degrees:
  * backswing and followThrough are the forearm's heading before and after contact, elevations are
  * its angle above the horizontal at the top, at contact and at the finish, and roll is how far it
  * turns about its own axis. downswingMs sets the speed.
@@ -33,7 +33,7 @@ const SHOT_SHAPES = {
   },
 };
 
-/** How far one swing differs from the next: at a quality of 0, twice as far as at 1. */
+/** Amplitudes of the variation between swings at a quality of 1. They double at 0. */
 const SPEED_VARIATION = 0.03;
 const FOLLOW_THROUGH_VARIATION = 0.08;
 const ELEVATION_VARIATIONS_DEGREES = [12, 7, 10];
@@ -45,7 +45,7 @@ const ELEVATION_VARIATIONS_DEGREES = [12, 7, 10];
 const MID_QUALITY_FOLLOW_THROUGH_VARIATION = 0.24;
 
 /**
- * The most that a swing's plane tilts, in degrees. Ground strokes reach for balls at any height,
+ * The maximum tilt of a swing's plane, in degrees. Ground strokes reach for balls at any height,
  * whereas a lob must rise and a kill must descend.
  */
 const MAX_TILT_DEGREES = {

@@ -8,12 +8,14 @@ const SHOTS_BY_FILE_NAME = {
   'synthetic-rally.csv': [
     { type: 'serve', strokeSide: 'forehand', quality: 0.9 },
     { type: 'drive', strokeSide: 'backhand', quality: 0.9 },
-    { type: 'crossCourt', strokeSide: 'backhand', quality: 0.5 },
+    {
+      type: 'crossCourt', strokeSide: 'backhand', quality: 0.5, hesitation: 0.7,
+    },
     { type: 'volley', strokeSide: 'forehand', quality: 0.8 },
     { type: 'drive', strokeSide: 'forehand', quality: 0.1 },
     { type: 'boast', strokeSide: 'backhand', quality: 0.7 },
     { type: 'lob', strokeSide: 'forehand', quality: 0.9 },
-    { type: 'drive', strokeSide: 'backhand', quality: 0.55 },
+    { type: 'drive', strokeSide: 'backhand', quality: 0.35 },
     { type: 'drop', strokeSide: 'backhand', quality: 0.9 },
     { type: 'kill', strokeSide: 'forehand', quality: 1 },
   ].map((shot) => ({ ...shot, pauseMs: 0 })),

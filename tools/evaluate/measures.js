@@ -1,8 +1,8 @@
 import { GRADES, SHOT_TYPES } from '@tinless/core';
 
 /*
- * A measure names one figure by its path. `target` is what the product promises. `limit` is the
- * level reached so far, less a margin for other recordings: a figure beyond it is a regression.
+ * A measure selects one figure by its path. A figure beyond `target`, the product's goal, is marked
+ * in the report. A figure beyond `limit` is a regression, and sets the exit code to 1.
  */
 
 function defineMeasure(name, path, unit = '%') {

@@ -1,12 +1,12 @@
 import {
-  addExamples, createSignature, getMostProbableLabel, PHASE_EDGES_MS, trainPersonalClassifier,
+  createSignature, getMostProbableLabel, PHASE_EDGES_MS, selectExamples, trainPersonalClassifier,
 } from '@tinless/core';
 import { getRowIndex } from './parseWindows.js';
 import { getShare } from './statistics.js';
 
 const TRAINING_WINDOW_COUNT = 20;
 
-/** Drills each label with its first windows, and returns whether each later one is named right. */
+/** Trains on each label's first windows, and returns whether each later one is classified right. */
 function classifyLaterWindows(windows) {
   const signaturesByLabel = new Map(windows.map(({ label }) => [label, []]));
   for (const { label, channels } of windows) {
@@ -14,7 +14,7 @@ function classifyLaterWindows(windows) {
   }
   const groups = [...signaturesByLabel];
   const classifySignature = trainPersonalClassifier(Object.fromEntries(groups.map(
-    ([label, signatures]) => [label, addExamples([], signatures.slice(0, TRAINING_WINDOW_COUNT))],
+    ([label, signatures]) => [label, selectExamples(signatures.slice(0, TRAINING_WINDOW_COUNT))],
   )));
   return groups.flatMap(([label, signatures]) => signatures
     .slice(TRAINING_WINDOW_COUNT)

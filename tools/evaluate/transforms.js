@@ -35,7 +35,7 @@ export function halveSampleRate(samples) {
   return samples.filter((_, offset) => Math.floor(offset / VALUES_PER_SAMPLE) % 2 === 0);
 }
 
-/** Moves each timestamp by up to MAX_JITTER_MS and drops samples at random, alike on every run. */
+/** Moves each timestamp by up to MAX_JITTER_MS and drops samples at random, with a fixed seed. */
 export function addTimingFaults(samples) {
   const chance = new Chance(1);
   return chunk(samples, VALUES_PER_SAMPLE)
@@ -54,7 +54,7 @@ export function clipToLowRange(samples) {
   ));
 }
 
-/** One step of a complementary filter, which trusts the accelerometer only near 1 g. */
+/** One step of a complementary filter, which uses the accelerometer only below 2 g. */
 function updateGravity([x, y, z], acceleration, [gx, gy, gz], intervalMs) {
   const seconds = intervalMs / 1000;
   const rotated = [

@@ -10,7 +10,7 @@ function parseField(field, columnIndex) {
   return parseNumber(field, RECORDING_COLUMNS[columnIndex]);
 }
 
-/** Returns why a sensor's sample is faulty, or null. */
+/** Returns the message for a missing value or a non-increasing time_ms in sample, or null. */
 function findSensorFault(sample, previousTimeMs) {
   if (sample.includes(NaN)) {
     const missingColumns = RECORDING_COLUMNS.filter((_, index) => Number.isNaN(sample[index]));

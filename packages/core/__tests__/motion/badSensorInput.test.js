@@ -44,8 +44,14 @@ it('detects swings after one timestamp far in the future', () => {
   expect(analyzeRows([[1e12, 0, 0, 9.81, 0, 0, 0], ...rows])).toEqual(cleanSwings);
 });
 
-it.each([NaN, null])('bridges scattered %s values', (missingValue) => {
+it.each([NaN, null])('bridges scattered rotations of %s', (missingValue) => {
   const faultyRows = rows.map((row, index) => (index % 9 === 0 ? row.with(4, missingValue) : row));
+
+  expect(analyzeRows(faultyRows)).toMatchObject(repeatShot(DRIVE, 3));
+});
+
+it.each([NaN, null, 1e6])('bridges scattered accelerations of %s', (invalidValue) => {
+  const faultyRows = rows.map((row, index) => (index % 9 === 0 ? row.with(1, invalidValue) : row));
 
   expect(analyzeRows(faultyRows)).toMatchObject(repeatShot(DRIVE, 3));
 });

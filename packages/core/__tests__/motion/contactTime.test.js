@@ -5,7 +5,7 @@ import { createFilledBuffer } from './support.js';
 function createPulseBuffer({ halfWidthMs, acceleration }) {
   const timesMs = Array.from({ length: 101 }, (_, index) => index * 10);
   return createFilledBuffer(timesMs.flatMap((timeMs) => (
-    [timeMs, acceleration, 0, 0, Math.abs(timeMs - 500) <= halfWidthMs ? 17 : 0, 0, 0]
+    [timeMs, acceleration, 0, 0, 0, Math.abs(timeMs - 500) <= halfWidthMs ? 17 : 0, 0]
   )));
 }
 

@@ -18,13 +18,13 @@ it.each([28, -28])('restores a clipped peak of %i rad/s to within a tenth', (pea
   expect(Math.abs(gz[CONTACT_INDEX] / peakRate - 1)).toBeLessThan(0.1);
 });
 
-it('leaves an unclipped peak alone', () => {
+it('does not change an unclipped peak', () => {
   const motionWindow = createPulseWindow(28, Infinity);
 
   expect(declipWindow(motionWindow)).toEqual(motionWindow);
 });
 
-it('leaves a steady rate below any sensor range alone', () => {
+it('does not change a constant rate below any sensor range', () => {
   const motionWindow = createPulseWindow(28, 10);
 
   expect(declipWindow(motionWindow)).toEqual(motionWindow);

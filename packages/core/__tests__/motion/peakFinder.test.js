@@ -9,7 +9,7 @@ function findPeaks(samples, nowMs) {
   return peakTimesMs;
 }
 
-it('holds a peak until 400 ms have passed', () => {
+it('finalizes a peak after 400 ms', () => {
   expect(findPeaks([[1000, 100]], 1399)).toEqual([]);
 });
 

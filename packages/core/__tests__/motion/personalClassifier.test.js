@@ -1,7 +1,7 @@
 import Chance from 'chance';
 import { describe, expect, it } from 'vitest';
-import { addExamples, getMostProbableLabel, trainPersonalClassifier } from '../../src/index.js';
-import { getFamiliarity } from '../../src/motion/personalClassifier.js';
+import { getMostProbableLabel, selectExamples, trainPersonalClassifier } from '../../src/index.js';
+import { getSimilarity } from '../../src/motion/personalClassifier.js';
 
 /** Returns signatures scattered by 3 in each dimension around center. */
 function createCluster(center, count) {
@@ -21,7 +21,7 @@ describe('trainPersonalClassifier', () => {
     expect(classifySignature([30, 0, 0]).drive).toBeGreaterThan(0.95);
   });
 
-  it('is undecided midway between labels', () => {
+  it('gives similar probabilities midway between labels', () => {
     const probabilities = classifySignature([0, 0, 0]);
 
     expect(Math.abs(probabilities.drive - probabilities.drop)).toBeLessThan(0.3);
@@ -44,39 +44,31 @@ describe('trainPersonalClassifier', () => {
     expect(trainPersonalClassifier({ lob })([1, 2, 3])).toEqual({ lob: 1 });
   });
 
-  it('learns nothing from fewer than five examples', () => {
+  it('returns null for fewer than five examples', () => {
     expect(trainPersonalClassifier({ drive: createCluster([40, 0, 0], 4) })).toBeNull();
   });
 });
 
-describe('getFamiliarity', () => {
+describe('getSimilarity', () => {
   const examples = createCluster([40, 0, 0], 20);
 
   it('is 1 among the examples', () => {
-    expect(getFamiliarity([40, 0, 0], examples)).toBe(1);
+    expect(getSimilarity([40, 0, 0], examples)).toBe(1);
   });
 
   it('is 0 far from every example', () => {
-    expect(getFamiliarity([40, 60, 0], examples)).toBe(0);
+    expect(getSimilarity([40, 60, 0], examples)).toBe(0);
   });
 });
 
-describe('addExamples', () => {
-  const oldExamples = createCluster([40, 0, 0], 20);
-
-  it('replaces the oldest examples with those of a short drill', () => {
-    const drill = createCluster([50, 0, 0], 5);
-
-    expect(addExamples(oldExamples, drill)).toEqual([...oldExamples.slice(5), ...drill]);
-  });
-
+describe('selectExamples', () => {
   it('keeps 20 examples of a long drill', () => {
-    expect(addExamples(oldExamples, createCluster([50, 0, 0], 300))).toHaveLength(20);
+    expect(selectExamples(createCluster([50, 0, 0], 300))).toHaveLength(20);
   });
 
-  it("leaves out a long drill's mishit", () => {
+  it('excludes the outlier of a long drill', () => {
     const mishit = [-50, 50, 0];
 
-    expect(addExamples([], [...createCluster([50, 0, 0], 22), mishit])).not.toContain(mishit);
+    expect(selectExamples([...createCluster([50, 0, 0], 22), mishit])).not.toContain(mishit);
   });
 });

@@ -102,6 +102,15 @@ describe('derivePlayerStyle', () => {
   ];
   const playerStyle = derivePlayerStyle(contributions);
 
+  it('keeps the 20 latest signatures of a drilled shot', () => {
+    const example = { ...drive.learningData.example, signature: 'AAAA' };
+    const drill = createDrill(5, { learningData: { example } });
+
+    const { drills } = derivePlayerStyle([drill], playerStyle);
+
+    expect(drills[0].signatures.slice(15)).toEqual(Array(5).fill('AAAA'));
+  });
+
   it('gives the same style in two parts', () => {
     const baseStyle = derivePlayerStyle(contributions.slice(0, 2));
 

@@ -21,21 +21,21 @@ function playRally(shots, rallyContext, playerStyle) {
 }
 
 describe('in a match', () => {
-  it("calls only the server's first swing a serve", () => {
+  it("names only the server's first swing a serve", () => {
     expect(playRally([DRIVE, DRIVE], { isMyServe: true, rallyEndedAtMs: 0 }))
       .toEqual(['serve', 'drive']);
   });
 
-  it("calls the receiver's high first swing a volley", () => {
+  it("names the receiver's high first swing a volley", () => {
     expect(playRally([{ type: 'serve' }], { isMyServe: false, rallyEndedAtMs: 0 }))
       .toEqual(['volley']);
   });
 
-  it('does not call a swing from before the point a serve', () => {
+  it('does not name a swing from before the point a serve', () => {
     expect(playRally([DRIVE], { isMyServe: true, rallyEndedAtMs: 2200 })).toEqual(['drive']);
   });
 
-  it('does not call the first swing of a knock-up a serve', () => {
+  it('does not name the first swing of a knock-up a serve', () => {
     expect(playRally([DRIVE, DRIVE, { type: 'serve' }], { isMyServe: true, rallyEndedAtMs: null }))
       .toEqual(['drive', 'drive', 'serve']);
   });
@@ -45,7 +45,7 @@ describe('in a match', () => {
       .toEqual(['serve', 'serve']);
   });
 
-  it('trusts the score over a drilled serve', () => {
+  it('names no drilled serve when isMyServe is false', () => {
     const playerStyle = learnDrill('serve', DRIVE);
 
     expect(playRally([DRIVE], { isMyServe: false, rallyEndedAtMs: 0 }, playerStyle))
@@ -123,7 +123,7 @@ describe('a drill', () => {
     expect(getTypes(swings.filter(isConfidentSwing))).toEqual(['boast', 'boast']);
   });
 
-  it('teaches a boast that the rules call a cross-court', () => {
+  it('teaches a boast that the rules name a cross-court', () => {
     const playerStyle = learnDrill('boast', { type: 'crossCourt' });
 
     const swings = analyzeShots(repeatShot({ type: 'crossCourt' }, 3), { playerStyle });
@@ -131,7 +131,7 @@ describe('a drill', () => {
     expect(getTypes(swings)).toEqual(['boast', 'boast', 'boast']);
   });
 
-  it.each(SHOT_TYPES)('of the %s does not attract other shots', (drillType) => {
+  it.each(SHOT_TYPES)('of the %s does not rename other shots', (drillType) => {
     const playerStyle = learnDrill(drillType, { type: drillType });
 
     const swings = analyzeShots(SHOT_TYPES.map((type) => ({ type })), { playerStyle });
@@ -139,14 +139,14 @@ describe('a drill', () => {
     expect(getTypes(swings)).toEqual(SHOT_TYPES);
   });
 
-  it('of drops does not attract the drives that fed them', () => {
+  it('of drops does not rename the drives that fed them', () => {
     const shots = [...repeatShot({ type: 'drop' }, 12), ...repeatShot(DRIVE, 8)];
     const playerStyle = learnShots(shots, { drillType: 'drop' });
 
     expect(getTypes(analyzeShots([DRIVE], { playerStyle }))).toEqual(['drive']);
   });
 
-  it('of cross-courts is not mistaken for the usual drive as it goes on', () => {
+  it('of cross-courts does not update the usual stroke', () => {
     const swings = analyzeShots(repeatShot({ type: 'crossCourt' }, 60), { drillType: 'crossCourt' });
 
     expect(swings.at(-1).learningData.example.ruleType).toBe('crossCourt');
@@ -158,7 +158,7 @@ describe('a drill', () => {
     expect(getTypes(analyzeShots([DRIVE, DRIVE], { playerStyle }))).toEqual(['serve', 'drive']);
   });
 
-  it('on the forehand leaves the backhand alone', () => {
+  it('on the forehand does not rename a backhand', () => {
     const playerStyle = learnDrill('boast', DRIVE);
 
     const swings = analyzeShots([{ ...DRIVE, strokeSide: 'backhand' }], { playerStyle });
@@ -166,7 +166,7 @@ describe('a drill', () => {
     expect(getTypes(swings)).toEqual(['drive']);
   });
 
-  it('of two types decides between them for an unfamiliar swing', () => {
+  it('of two types decides between them for a swing far from both', () => {
     const slowDriveStyle = learnDrill('drive', { ...DRIVE, speedFactor: 0.8 });
     const playerStyle = learnDrill('kill', { ...DRIVE, speedFactor: 1.15 }, slowDriveStyle);
 

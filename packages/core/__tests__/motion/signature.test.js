@@ -11,7 +11,7 @@ it('gives a harder swing the same shape', () => {
   expect(createScaledSignature(2).slice(0, -1)).toEqual(createScaledSignature(1).slice(0, -1));
 });
 
-it('gives a harder swing a higher effort', () => {
+it('gives a harder swing a higher last value', () => {
   expect(createScaledSignature(2).at(-1)).toBeGreaterThan(createScaledSignature(1).at(-1));
 });
 

@@ -1,7 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  decodeWristPath, encodeWristPath, STROKE_SIDES, WRIST_PATH_CONTACT_INDEX,
-} from '../../src/index.js';
+import { decodeWristPath, encodeWristPath, STROKE_SIDES } from '../../src/index.js';
 import { analyzeShots, DRIVE } from './support.js';
 
 const tracePath = (shot) => decodeWristPath(analyzeShots([shot])[0].wristPath);
@@ -16,8 +14,8 @@ it('stores each coordinate to the centimetre', () => {
 describe.each(STROKE_SIDES)('a %s drive', (strokeSide) => {
   const points = tracePath({ ...DRIVE, strokeSide });
 
-  it('has its contact at the origin', () => {
-    expect(points[WRIST_PATH_CONTACT_INDEX]).toEqual({ forward: 0, sideways: 0, up: 0 });
+  it('has point 8, the contact, at the origin', () => {
+    expect(points[8]).toEqual({ forward: 0, sideways: 0, up: 0 });
   });
 
   it('starts behind, inside and above the contact', () => {

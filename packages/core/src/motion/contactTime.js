@@ -6,20 +6,20 @@ export const CONTACT_RADIUS_MS = 100;
 /** In (m/s²)². The softest recorded shots exceed 2 g; turning the wrist to look at it does not. */
 const MIN_SQUARED_ACCELERATION = 18 ** 2;
 
-/** A recorded shot exceeds 5 rad/s for over a third of the samples around it; a spike does not. */
-const SUSTAINED_SQUARED_RATE = 5 ** 2;
+/** In (rad/s)². A recorded shot sweeps faster than this in over a third of the nearby samples. */
+const SUSTAINED_SQUARED_SWEEP_RATE = 3.5 ** 2;
 const MIN_SUSTAINED_SHARE = 1 / 3;
 
-function getSquaredMagnitude(values, offset) {
-  const x = values[offset];
-  const y = values[offset + 1];
-  const z = values[offset + 2];
-  return x * x + y * y + z * z;
+function getSquaredAcceleration(values, sampleOffset) {
+  const ax = values[sampleOffset + 1];
+  const ay = values[sampleOffset + 2];
+  const az = values[sampleOffset + 3];
+  return ax * ax + ay * ay + az * az;
 }
 
 /**
- * Returns the time of contact for a peak in buffer, or null for a peak too gentle to examine.
- * It is the centroid of the squared rotation rate, which ringing and clipping hardly move.
+ * Returns the centroid in ms of the squared rotation rate around peakTimeMs, which is insensitive
+ * to ringing and clipping. Returns null when the acceleration or the sweep is too low for a swing.
  */
 export function estimateContactTime(buffer, peakTimeMs) {
   const { values } = buffer;
@@ -30,11 +30,15 @@ export function estimateContactTime(buffer, peakTimeMs) {
   let squaredRateSum = 0;
   let weightedLagSum = 0;
   for (let offset = firstOffset; offset <= lastOffset; offset += VALUES_PER_SAMPLE) {
-    const squaredRate = getSquaredMagnitude(values, offset + 4);
-    if (squaredRate > SUSTAINED_SQUARED_RATE) sustainedCount += 1;
+    const gx = values[offset + 4];
+    const gy = values[offset + 5];
+    const gz = values[offset + 6];
+    const squaredSweepRate = gy * gy + gz * gz;
+    const squaredRate = gx * gx + squaredSweepRate;
+    if (squaredSweepRate > SUSTAINED_SQUARED_SWEEP_RATE) sustainedCount += 1;
     squaredRateSum += squaredRate;
     weightedLagSum += squaredRate * (values[offset] - peakTimeMs);
-    isForceful ||= getSquaredMagnitude(values, offset + 1) > MIN_SQUARED_ACCELERATION;
+    isForceful ||= getSquaredAcceleration(values, offset) > MIN_SQUARED_ACCELERATION;
   }
   const sampleCount = (lastOffset - firstOffset) / VALUES_PER_SAMPLE + 1;
   const isSustained = sustainedCount > MIN_SUSTAINED_SHARE * sampleCount;

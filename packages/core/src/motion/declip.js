@@ -2,7 +2,7 @@ import { getFrameIndex } from './frames.js';
 
 /** Just under 1000°/s, the narrowest gyroscope range that Wear OS allows, in rad/s. */
 const MIN_CLIP_LEVEL = 16.5;
-/** Clipped samples repeat to the last digit, which real rotation at this rate never does. */
+/** In rad/s. Consecutive rates above MIN_CLIP_LEVEL that differ by less are clipped. */
 const CLIP_TOLERANCE = 0.001;
 
 const SEARCH_RANGE = [getFrameIndex(-160), getFrameIndex(120)];
@@ -11,7 +11,7 @@ const SEARCH_RANGE = [getFrameIndex(-160), getFrameIndex(120)];
 const SLOPE_FRAME_COUNT = 2;
 /** Recorded swings rarely exceed twice the narrowest range. */
 const MAX_EXCESS_RATIO = 1;
-/** Contact cuts a run short while the rate still rises. Clipped recordings need this factor. */
+/** Compensates for contact ending a run early. Chosen on recordings clipped at 1000°/s. */
 const EXCESS_GAIN = 2;
 
 function countEqualFrames(rates, startIndex) {

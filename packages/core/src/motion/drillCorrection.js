@@ -1,8 +1,8 @@
 import { decodeInt8Base64 } from './int8Base64.js';
-import { getFamiliarity, trainPersonalClassifier } from './personalClassifier.js';
+import { getSimilarity, trainPersonalClassifier } from './personalClassifier.js';
 import { getMostProbableLabel, moveProbability } from './probabilities.js';
 
-/** The player's own examples outvote the rules, which still lower confidence when they disagree. */
+/** The share of a rule probability that drill examples can reassign. */
 const PERSONAL_WEIGHT = 0.8;
 
 /**
@@ -20,12 +20,12 @@ export function createDrillCorrector(drills) {
   return (ruleProbabilities, signature) => {
     const drillProbabilities = classifySignature(signature);
     const nearestType = getMostProbableLabel(drillProbabilities);
-    // The drills decide between the drilled types. Of the other types, only the one that the rules
-    // mistook a drill for gives way to it, so drilling one shot does not attract the rest.
+    // Probability moves from every drilled type. Of the undrilled types it moves only from the
+    // ruleType of nearestType, so that one drill does not reclassify unrelated shots.
     return moveProbability(ruleProbabilities, drillProbabilities, (shotType) => {
       if (shotType in drillProbabilities) return PERSONAL_WEIGHT;
       if (shotType !== ruleTypes[nearestType]) return 0;
-      return PERSONAL_WEIGHT * getFamiliarity(signature, signaturesByType[nearestType]);
+      return PERSONAL_WEIGHT * getSimilarity(signature, signaturesByType[nearestType]);
     });
   };
 }

@@ -5,7 +5,7 @@ export const FRAME_SECONDS = FRAME_MS / 1000;
 
 /** Long enough for the arm's own acceleration to average out of the gravity estimate. */
 const LEAD_MS = 1200;
-/** The slowest recorded downswings last this long. Earlier frames only locate gravity. */
+/** The slowest recorded downswings last this long. forearmDirections starts at this frame. */
 const SWING_LEAD_MS = 400;
 const EARLY_FRAME_MS = 40;
 /** The downswing and the ringing of contact. Before and after them the arm turns far slower. */

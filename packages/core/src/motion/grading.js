@@ -3,9 +3,6 @@ import { isOverheadSwing } from './measurements.js';
 import { getRamp } from './signal.js';
 import { getReferenceSpeed, getTargetZones } from './targetZones.js';
 
-// Deprecated: import these from targetZones.js.
-export { getTargetZone, MIN_BASELINE_SWING_COUNT } from './targetZones.js';
-
 const MAX_SCORE = 100;
 
 /** Smoothness agrees most with coaches' scores. Speed has the least weight: it is not technique. */

@@ -3,7 +3,7 @@ import { getFrameIndex, SWING_START_INDEX } from './frames.js';
 /** In recorded swings the ringing of ball contact starts no earlier than this. */
 const END_INDEX = getFrameIndex(-20);
 
-/** In rad/s. Footwork jolts every swing alike, and must not count for more against a slow one. */
+/** In rad/s. The lowest divisor, since noise from footwork does not scale with peakRate. */
 const MIN_REFERENCE_RATE = 12;
 
 /** Returns the total by which sweepRates recover after falling, over a range of frames. */
@@ -12,7 +12,7 @@ function getRegainedRate(sweepRates, startIndex, endIndex) {
   let previousRate = 0;
   let regainedRate = 0;
   for (let index = startIndex + 1; index < endIndex; index += 1) {
-    // A mean of two frames measures 100 Hz and 50 Hz input alike.
+    // A mean of two frames gives similar results for 100 Hz and 50 Hz input.
     const rate = (sweepRates[index - 1] + sweepRates[index]) / 2;
     if (rate > previousRate) regainedRate += Math.min(rate, highestRate) - previousRate;
     if (rate > highestRate) highestRate = rate;

@@ -11,17 +11,10 @@ export const SWING_MEASUREMENTS = [
   'referenceSpeed',
 ];
 
-/** The score component that each coached measurement contributes to. */
-export const COMPONENT_BY_MEASUREMENT = {
-  peakSpeed: 'speedScore',
-  followThroughDegrees: 'followThroughScore',
-  backswingDegrees: 'smoothnessScore',
-  faceRotationDegrees: 'smoothnessScore',
-  hesitationPercent: 'smoothnessScore',
-};
-
 /** Swing fields that have a target zone, and so can be the subject of a tip, verdict or drill. */
-export const COACHED_MEASUREMENTS = Object.keys(COMPONENT_BY_MEASUREMENT);
+export const COACHED_MEASUREMENTS = [
+  'peakSpeed', 'followThroughDegrees', 'backswingDegrees', 'faceRotationDegrees', 'hesitationPercent',
+];
 
 /** The forearm is this far above the horizontal only for a ball above the head. */
 export const MIN_OVERHEAD_ELEVATION_DEGREES = 55;

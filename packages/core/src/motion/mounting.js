@@ -28,18 +28,21 @@ const MOUNTINGS = [
 ];
 
 function negateChannels(motionWindow, channels) {
-  const entries = channels.map((name) => [name, motionWindow[name].map((value) => -value)]);
-  return { ...motionWindow, ...Object.fromEntries(entries) };
+  const negatedWindow = { ...motionWindow };
+  for (const name of channels) negatedWindow[name] = motionWindow[name].map((value) => -value);
+  return negatedWindow;
 }
 
 /** Rotates motion by 180° about z, as turning the crown to the other side does. */
 function reverseElbowDirection({ motionWindow, orientation }) {
+  const forearmDirections = orientation.forearmDirections.map(negateVector);
   return {
     motionWindow: negateChannels(motionWindow, ['ax', 'ay', 'gx', 'gy']),
     orientation: {
       ...orientation,
-      forearmDirections: orientation.forearmDirections.map(negateVector),
+      forearmDirections,
       centripetalAcceleration: -orientation.centripetalAcceleration,
+      peakElevationDegrees: getPeakElevationDegrees(forearmDirections, orientation.up),
     },
   };
 }
@@ -79,13 +82,10 @@ export function createMountingTracker(wristVote) {
   /** Returns `{ motionWindow, orientation }` with +x towards the elbow. It changes no vote. */
   function alignToElbow(sensorWindow) {
     const motion = { motionWindow: sensorWindow, orientation: trackOrientation(sensorWindow) };
-    const isReversed = addEvidence(elbowVote, getElbowEvidence(motion), MAX_ELBOW_VOTE) < 0;
+    const elbowEvidence = getElbowEvidence(motion);
+    const isReversed = addEvidence(elbowVote, elbowEvidence, MAX_ELBOW_VOTE) < 0;
     const { motionWindow, orientation } = isReversed ? reverseElbowDirection(motion) : motion;
-    return {
-      motionWindow,
-      orientation: { ...orientation, peakElevationDegrees: getPeakElevationDegrees(orientation) },
-      elbowEvidence: getElbowEvidence(motion),
-    };
+    return { motionWindow, orientation, elbowEvidence };
   }
 
   /**

@@ -50,7 +50,7 @@ export function getElevationDegrees({ forearmDirections, up }, index) {
 }
 
 /** Returns the forearm's highest angle above the horizontal in PEAK_ELEVATION_RANGE. */
-export function getPeakElevationDegrees({ forearmDirections, up }) {
+export function getPeakElevationDegrees(forearmDirections, up) {
   let peakSine = -1;
   for (let index = PEAK_ELEVATION_RANGE[0]; index <= PEAK_ELEVATION_RANGE[1]; index += 1) {
     const sine = getDotProduct(forearmDirections[index], up);
@@ -61,8 +61,9 @@ export function getPeakElevationDegrees({ forearmDirections, up }) {
 
 /**
  * Integrates the gyroscope over a motion window, assuming that +x points to the elbow. Returns
- * horizontalSweepRate, centripetalAcceleration and, in the axes of the first frame, `up` and
- * `forearmDirections`: for each frame from SWING_START_INDEX, the unit vector from elbow to hand.
+ * horizontalSweepRate, centripetalAcceleration, peakElevationDegrees and, in the axes of the first
+ * frame, `up` and `forearmDirections`: for each frame from SWING_START_INDEX, the unit vector from
+ * the elbow to the hand.
  */
 export function trackOrientation({
   ax, ay, az, gx, gy, gz, startIndex,
@@ -119,5 +120,6 @@ export function trackOrientation({
     up,
     horizontalSweepRate: getHorizontalSweepRate(forearmDirections, up),
     centripetalAcceleration: getCentripetalAcceleration(ax, forearmDirections, up),
+    peakElevationDegrees: getPeakElevationDegrees(forearmDirections, up),
   };
 }

@@ -1,7 +1,7 @@
 import { CONTACT_RADIUS_MS } from './contactTime.js';
 import { TRAIL_MS } from './frames.js';
 
-/** A peak that nothing exceeds for this long is final, and its whole window has arrived. */
+/** A peak is final after this interval with no higher rate. Its window is then in the buffer. */
 const PEAK_HOLD_MS = CONTACT_RADIUS_MS + TRAIL_MS;
 
 /** Returns a finder of the times at which the rotation rate peaks. */

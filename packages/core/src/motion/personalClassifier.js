@@ -2,11 +2,11 @@ import { sum } from 'simple-statistics';
 import { getRamp } from './signal.js';
 import { createWhitener, getMeanVector } from './whitening.js';
 
-/** For each label. Fewer say nothing of a shot's spread; the cap bounds the cost of each swing. */
+/** For each label. The minimum gives a usable variance; the maximum bounds the cost of a swing. */
 export const MIN_EXAMPLE_COUNT = 5;
 export const MAX_EXAMPLE_COUNT = 20;
 
-/** A drill also holds feeds and mishits, so its least typical swings are left out. */
+/** The share of a drill's signatures that may be selected. The outliers are feeds and mishits. */
 const TYPICAL_SHARE = 0.8;
 
 /** Only the labels with the nearest means are searched example by example. */
@@ -16,8 +16,8 @@ const MAX_CANDIDATE_SQUARED_DISTANCE_RATIO = 2;
 /** A label that is a quarter further away than another is a sixth as probable. */
 const SQUARED_DISTANCE_EXPONENT = -4;
 
-/** Unfamiliar, then familiar. A recorded shot is typically 35 from the nearest of its own type. */
-const FAMILIAR_DISTANCE_RAMP = [45, 30];
+/** Nearest-neighbour distances at which similarity is 0 and 1. The typical same-type one is 35. */
+const SIMILARITY_DISTANCE_RAMP = [45, 30];
 
 function getNearestSquaredDistance(vector, candidates) {
   const { length } = vector;
@@ -37,11 +37,9 @@ function compareDistances(first, second) {
   return first.distance - second.distance;
 }
 
-/** Returns a label's examples after a drill: the newest of signatures and the drill's typical. */
-export function addExamples(signatures, drillSignatures) {
-  if (drillSignatures.length <= MAX_EXAMPLE_COUNT) {
-    return [...signatures, ...drillSignatures].slice(-MAX_EXAMPLE_COUNT);
-  }
+/** Returns at most MAX_EXAMPLE_COUNT of drillSignatures, spread over those nearest their mean. */
+export function selectExamples(drillSignatures) {
+  if (drillSignatures.length <= MAX_EXAMPLE_COUNT) return drillSignatures;
   const meanVector = getMeanVector(drillSignatures);
   const ranked = drillSignatures
     .map((signature) => (
@@ -55,10 +53,10 @@ export function addExamples(signatures, drillSignatures) {
   );
 }
 
-/** Returns 1 when signature could be a repeat of one of exampleSignatures, falling to 0. */
-export function getFamiliarity(signature, exampleSignatures) {
+/** Returns the similarity, from 0 to 1, of signature to the nearest of exampleSignatures. */
+export function getSimilarity(signature, exampleSignatures) {
   const distance = Math.sqrt(getNearestSquaredDistance(signature, exampleSignatures));
-  return getRamp(distance, ...FAMILIAR_DISTANCE_RAMP);
+  return getRamp(distance, ...SIMILARITY_DISTANCE_RAMP);
 }
 
 function listCandidates(vector, clusters) {

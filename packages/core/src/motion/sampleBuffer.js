@@ -6,8 +6,7 @@ const RETAINED_LENGTH = 2000 * VALUES_PER_SAMPLE;
 export const MAX_BATCH_LENGTH = 1000 * VALUES_PER_SAMPLE;
 const CAPACITY = RETAINED_LENGTH + 2 * MAX_BATCH_LENGTH;
 
-/** Twice the widest watch sensor ranges, 32 g and 2000°/s. A larger magnitude is corrupt. */
-const MAX_SQUARED_ACCELERATION = 630 ** 2;
+/** Twice the widest gyroscope range, 2000°/s. A larger magnitude is corrupt. */
 const MAX_SQUARED_RATE = 70 ** 2;
 const MAX_TIME_MS = Number.MAX_SAFE_INTEGER;
 
@@ -17,11 +16,11 @@ const MIN_FAST_SQUARED_RATE = 7 ** 2;
 /** Reduces the weight of gx² in a peak, so that a fast roll in the backswing is not the peak. */
 const ROLL_DISCOUNT = 0.5;
 
-/** A timestamp further back than the longest host batch is a new clock, not a repeated sample. */
+/** A backward step longer than this, the longest host batch, is a clock reset. */
 const MIN_CLOCK_RESET_MS = 1000;
 
 /**
- * Returns a fixed-size buffer of recent samples, all complete and in strictly increasing time.
+ * Returns a fixed-size buffer of recent samples with a valid rotation and increasing timeMs.
  * It calls onFastSample(timeMs, squaredRate) for each one above MIN_FAST_SQUARED_RATE.
  */
 export function createSampleBuffer(onFastSample) {
@@ -36,31 +35,29 @@ export function createSampleBuffer(onFastSample) {
   /**
    * Appends the valid samples of a batch of at most MAX_BATCH_LENGTH values. Returns the count of
    * values read, which is less than batch.length when it stops at a clock reset.
-   * This is the only loop that runs for every sample.
+   * This loop runs for every sample, so it leaves validating acceleration to resampleWindow.
    */
   buffer.appendBatch = (batch) => {
     if (buffer.length + batch.length > CAPACITY) discardOldSamples();
-    const startOffset = buffer.length;
-    const endOffset = startOffset + batch.length;
-    values.set(batch.includes(null) ? batch.map((value) => value ?? NaN) : batch, startOffset);
+    const samples = batch.includes(null) ? batch.map((value) => value ?? NaN) : batch;
+    const batchLength = samples.length;
+    const startLength = buffer.length;
+    values.set(samples, startLength);
 
     let { length, lastTimeMs } = buffer;
-    let offset = startOffset;
-    for (; offset < endOffset; offset += VALUES_PER_SAMPLE) {
-      const timeMs = values[offset];
-      const ax = values[offset + 1];
-      const ay = values[offset + 2];
-      const az = values[offset + 3];
-      const gx = values[offset + 4];
-      const gy = values[offset + 5];
-      const gz = values[offset + 6];
+    let offset = 0;
+    for (; offset < batchLength; offset += VALUES_PER_SAMPLE) {
+      const timeMs = samples[offset];
+      const gx = samples[offset + 4];
+      const gy = samples[offset + 5];
+      const gz = samples[offset + 6];
       const squaredRate = gx * gx + gy * gy + gz * gz;
       // Every comparison with NaN is false, so this also rejects missing values.
       const isValid = timeMs > lastTimeMs && timeMs < MAX_TIME_MS
-        && squaredRate < MAX_SQUARED_RATE
-        && ax * ax + ay * ay + az * az < MAX_SQUARED_ACCELERATION;
+        && squaredRate < MAX_SQUARED_RATE;
       if (isValid) {
-        if (length < offset) values.copyWithin(length, offset, offset + VALUES_PER_SAMPLE);
+        const source = startLength + offset;
+        if (length < source) values.copyWithin(length, source, source + VALUES_PER_SAMPLE);
         length += VALUES_PER_SAMPLE;
         lastTimeMs = timeMs;
         if (squaredRate > MIN_FAST_SQUARED_RATE) {
@@ -72,7 +69,7 @@ export function createSampleBuffer(onFastSample) {
     }
     buffer.length = length;
     buffer.lastTimeMs = lastTimeMs;
-    return offset - startOffset;
+    return offset;
   };
 
   buffer.clearSamples = () => {

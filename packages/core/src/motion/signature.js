@@ -2,7 +2,7 @@ import { getRangeMean } from './signal.js';
 
 /**
  * The edges, from contact, of a swing's four phases: the top of the backswing, the downswing, the
- * follow-through and the finish. Shorter phases would tell one shot's timings apart.
+ * follow-through and the finish. Shorter phases would be sensitive to timing.
  */
 export const PHASE_EDGES_MS = [-240, -120, 0, 120, 240];
 const PHASE_COUNT = PHASE_EDGES_MS.length - 1;
@@ -14,15 +14,15 @@ const CHANNEL_WEIGHTS = Object.entries({
 
 /** These fit each value of a signature into a signed byte. */
 const SHAPE_SCALE = 127;
-const LOG_EFFORT_SCALE = 40;
-const TYPICAL_EFFORT = 100;
-const MIN_EFFORT = 10;
+const LOG_NORM_SCALE = 40;
+const TYPICAL_NORM = 100;
+const MIN_NORM = 10;
 
 export const SIGNATURE_LENGTH = PHASE_COUNT * CHANNEL_WEIGHTS.length + 1;
 
 /**
  * Returns a swing's signature: each channel's mean between consecutive edgeIndexes, divided by the
- * swing's effort, and then the effort. A shot played harder thus differs in only one value.
+ * means' norm, and then the log of that norm. Hitting harder changes only the last value.
  */
 export function createSignature(channels, edgeIndexes) {
   const means = [];
@@ -31,7 +31,7 @@ export function createSignature(channels, edgeIndexes) {
       means.push(weight * getRangeMean(channels[name], edgeIndexes[phase], edgeIndexes[phase + 1]));
     }
   }
-  const effort = Math.max(MIN_EFFORT, Math.hypot(...means));
-  const shape = means.map((mean) => Math.round((SHAPE_SCALE * mean) / effort));
-  return [...shape, Math.round(LOG_EFFORT_SCALE * Math.log(effort / TYPICAL_EFFORT))];
+  const norm = Math.max(MIN_NORM, Math.hypot(...means));
+  const shape = means.map((mean) => Math.round((SHAPE_SCALE * mean) / norm));
+  return [...shape, Math.round(LOG_NORM_SCALE * Math.log(norm / TYPICAL_NORM))];
 }

@@ -2,7 +2,7 @@ import { mean, modeFast, sum } from 'simple-statistics';
 import { SHOT_TYPES, STROKE_SIDES } from '../constants.js';
 import { isConfidentSwing } from '../grades.js';
 import { decodeInt8Base64, encodeInt8Base64 } from './int8Base64.js';
-import { addExamples } from './personalClassifier.js';
+import { selectExamples } from './personalClassifier.js';
 import { clamp } from './signal.js';
 import { EMPTY_USUAL_STROKE, isUsualStrokeSample, mergeStrokes } from './usualStroke.js';
 
@@ -39,7 +39,7 @@ function listDrills(swings, drillType) {
     return {
       shotType: drillType,
       strokeSide,
-      signatures: addExamples([], signatures).map(encodeInt8Base64),
+      signatures: selectExamples(signatures).map(encodeInt8Base64),
       ruleType: modeFast(examples.map((example) => example.ruleType)),
       swingCount: examples.length,
       unaidedCount: unaidedExamples.length,

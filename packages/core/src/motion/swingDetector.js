@@ -29,8 +29,9 @@ export function createSwingDetector({ isDrill, wristVote, onSwing }) {
     const previousSwingMs = history.getPreviousSwingMs();
     if (kind === 'none' || !history.addCandidate({ timeMs, kind })) return;
 
+    const { motionWindow, orientation, wristEvidence } = mounting.addSwing(motion);
     onSwing({
-      timeMs, previousSwingMs, sweep, ...mounting.addSwing(motion),
+      timeMs, previousSwingMs, motionWindow, orientation, sweep, wristEvidence,
     });
   }
 

@@ -10,15 +10,15 @@ import { clamp, getRamp, getRangeMean } from './signal.js';
 const ROLL_WEIGHT = 0.8;
 const PALM_SWEEP_WEIGHT = 0.5;
 
-/** peakRate / backswingRate for a factor of 0 and of 1. Cyclic arm motion has a ratio near 1. */
-const PEAK_RATIO_RAMP = [0.8, 1.9];
+/** Peak rotation over backswingRate, for factors 0 and 1. It is near 1 in cyclic arm motion. */
+const PEAK_RATIO_RAMP = [1, 2];
 /** In rad/s. An arm that is raised from rest has a lower backswingRate than any stroke. */
 const MIN_BACKSWING_RATE = 1.5;
 /** Lets a fast stroke pass with no backswing, such as a volley from a racket held ready. */
 const NO_BACKSWING_FACTOR = 0.25;
 
-/** Recorded daily activity reaches this once an hour; 99% of labelled squash strokes do. */
-const MIN_FULL_STRENGTH = 45;
+/** Recorded daily activity stays under this, and 98% of labelled squash strokes exceed it. */
+const MIN_FULL_STRENGTH = 42;
 /** Recorded daily activity reaches this about ten times an hour, in isolated movements. */
 const MIN_SOFT_STRENGTH = 22;
 /** In m/s². A block passes when strength * (1 + impact / this) reaches MIN_SOFT_STRENGTH. */
@@ -37,18 +37,18 @@ const MIN_STRENGTH_AFTER_GAP = 70;
 const STUCK_RATE_TOLERANCE = 0.001;
 
 /** Returns the weighted sum, in rad/s, of the rotations that are typical of a racket stroke. */
-function getStrokeRate({ motionWindow, orientation }, { meanGy, meanGz }) {
+function getStrokeRate(orientation, { meanGy, meanGz }, rollRate) {
   return Math.abs(orientation.horizontalSweepRate)
     + getOverheadWeight(orientation.peakElevationDegrees) * Math.hypot(meanGy, meanGz)
-    + ROLL_WEIGHT * Math.abs(getRangeMean(motionWindow.gx, ...ROTATION_RANGE))
+    + ROLL_WEIGHT * rollRate
     + PALM_SWEEP_WEIGHT * Math.abs(meanGy);
 }
 
 /** Returns 1 for a backswing followed by a faster forward swing, and less for other motion. */
-function getBackswingFactor({ peakRate, backswingRate }) {
+function getBackswingFactor({ peakRate, backswingRate }, rollRate) {
   return backswingRate < MIN_BACKSWING_RATE
     ? Math.max(NO_BACKSWING_FACTOR, backswingRate / MIN_BACKSWING_RATE)
-    : getRamp(peakRate / backswingRate, ...PEAK_RATIO_RAMP);
+    : getRamp(Math.hypot(peakRate, rollRate) / backswingRate, ...PEAK_RATIO_RAMP);
 }
 
 function getSecondDifference(accelerations, index) {
@@ -88,9 +88,10 @@ function isDownswingMeasured({
 export function getSwingKind({ motionWindow, orientation }, sweep) {
   if (!isDownswingMeasured(motionWindow)) return 'none';
 
-  const strength = getStrokeRate({ motionWindow, orientation }, sweep)
+  const rollRate = Math.abs(getRangeMean(motionWindow.gx, ...ROTATION_RANGE));
+  const strength = getStrokeRate(orientation, sweep, rollRate)
     * Math.sqrt(Math.max(0, orientation.centripetalAcceleration))
-    * getBackswingFactor(sweep);
+    * getBackswingFactor(sweep, rollRate);
   const followsGap = motionWindow.startIndex > RECOVERY_START_INDEX;
   if (followsGap && strength < MIN_STRENGTH_AFTER_GAP) return 'none';
   if (strength >= MIN_FULL_STRENGTH) return 'full';

@@ -4,7 +4,7 @@ import { getRangeDotProduct } from './signal.js';
 const CORRELATION_SHRINKAGE = 0.5;
 /** The square of a signature's rounding error. Without it, identical examples divide by zero. */
 const MIN_VARIANCE = 0.5 ** 2;
-/** Whitened values are integers, with which an interpreter computes distances fastest. */
+/** Whitened values are integers, because integer arithmetic is faster in an interpreter. */
 const UNITS_PER_DEVIATION = 32;
 
 export function getMeanVector(vectors) {

@@ -7,7 +7,7 @@ import {
 
 const POINT_COUNT = 16;
 const CHARACTERS_PER_POINT = 4;
-export const WRIST_PATH_CONTACT_INDEX = 8;
+const CONTACT_POINT_INDEX = 8;
 
 const CENTIMETERS_PER_METER = 100;
 
@@ -50,7 +50,10 @@ export function measureWristPath(wristPath) {
 
 /** Returns the stepCount + 1 points that divide the polyline through points into equal lengths. */
 function divideEvenly(points, stepCount) {
-  const lengths = points.slice(1).map((point, index) => getDistance(point, points[index]));
+  const lengths = [];
+  for (let end = 1; end < points.length; end += 1) {
+    lengths.push(getDistance(points[end - 1], points[end]));
+  }
   const stepLength = getRangeSum(lengths, 0, lengths.length) / stepCount;
   const dividedPoints = [];
   let index = 0;
@@ -76,10 +79,10 @@ export function traceWristPath({ forearmDirections, up }, { topIndex, finishInde
   const downswing = forearmDirections.slice(topIndex, CONTACT_INDEX + 1);
   const followThrough = forearmDirections.slice(CONTACT_INDEX, finishIndex + 1);
   const directions = [
-    ...divideEvenly(downswing, WRIST_PATH_CONTACT_INDEX),
-    ...divideEvenly(followThrough, POINT_COUNT - WRIST_PATH_CONTACT_INDEX - 1).slice(1),
+    ...divideEvenly(downswing, CONTACT_POINT_INDEX),
+    ...divideEvenly(followThrough, POINT_COUNT - CONTACT_POINT_INDEX - 1).slice(1),
   ];
-  const [before, contact, after] = directions.slice(WRIST_PATH_CONTACT_INDEX - 1);
+  const [before, contact, after] = directions.slice(CONTACT_POINT_INDEX - 1);
   const left = normalizeVector(getCrossProduct(up, subtractVectors(after, before)));
   const forward = getCrossProduct(left, up);
   const outwardSign = getDotProduct(left, contact) < 0 ? -1 : 1;

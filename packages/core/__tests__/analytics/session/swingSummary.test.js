@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createSwing, createSwings } from '../../../../../test/factories/session.js';
-import { findTopShot, summarizeShots, summarizeSwings } from '../../../src/index.js';
+import {
+  findTopShot, summarizeMeasurements, summarizeShots, summarizeSwings,
+} from '../../../src/index.js';
 
 const createSwingsAtSpeeds = (speeds) => speeds.map((peakSpeed) => createSwing({ peakSpeed }));
 
@@ -9,6 +11,10 @@ describe('summarizeSwings', () => {
     const swings = [79, 80].map((score) => createSwing({ score }));
 
     expect(summarizeSwings(swings).qualityScore).toBe(80);
+  });
+
+  it('does not round avgSpeed', () => {
+    expect(summarizeSwings(createSwingsAtSpeeds([68.4, 68.5])).avgSpeed).toBeCloseTo(68.45);
   });
 
   it('counts each grade, with boundaries at 80 and 55', () => {
@@ -61,5 +67,29 @@ describe('findTopShot', () => {
 
   it('returns null when no type has 5 swings', () => {
     expect(findTopShot(summarizeShots(createSwings(4)))).toBeNull();
+  });
+});
+
+describe('summarizeMeasurements', () => {
+  const listBackswingRows = (swingFields) => summarizeMeasurements(swingFields.map(createSwing))
+    .filter((row) => row.measurement === 'backswingDegrees');
+
+  it('gives the mean and sample standard deviation', () => {
+    const rows = listBackswingRows([90, 100, 110].map((angle) => ({ backswingDegrees: angle })));
+
+    expect(rows).toMatchObject([{ swingCount: 3, mean: 100, standardDeviation: 10 }]);
+  });
+
+  it('has a row for each shot and side', () => {
+    const swingFields = [{}, { strokeSide: 'backhand' }, { type: 'lob' }]
+      .map((fields) => ({ backswingDegrees: 90, ...fields }));
+
+    expect(listBackswingRows(swingFields)).toHaveLength(3);
+  });
+
+  it.each([
+    { backswingDegrees: null }, { backswingDegrees: 90, confidence: 0.49 },
+  ])('excludes a swing with %j', (fields) => {
+    expect(listBackswingRows([fields])).toEqual([]);
   });
 });

@@ -1,7 +1,8 @@
 import { mean, sampleStandardDeviation, standardDeviation } from 'simple-statistics';
-import { SHOT_TYPES, STROKE_SIDES } from '../../constants.js';
+import { SHOT_TYPES } from '../../constants.js';
 import { isConfidentSwing } from '../../grades.js';
 import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
+import { groupByStroke } from './strokes.js';
 
 const MIN_TOP_SHOT_SWING_COUNT = 5;
 const SUMMARIZED_FIELDS = ['score', ...COACHED_MEASUREMENTS];
@@ -65,10 +66,12 @@ export function findTopShot(shotSummaries) {
   return topShot;
 }
 
-function summarizeMeasurement(swings, measurement) {
+function summarizeMeasurement({ shotType, strokeSide, swings }, measurement) {
   const values = swings.map((swing) => swing[measurement]).filter(Number.isFinite);
   if (values.length === 0) return null;
   return {
+    shotType,
+    strokeSide,
     measurement,
     swingCount: values.length,
     mean: mean(values),
@@ -82,12 +85,7 @@ function summarizeMeasurement(swings, measurement) {
  * swingCount - 1, and is 0 for one swing.
  */
 export function summarizeMeasurements(swings) {
-  const confidentSwings = swings.filter(isConfidentSwing);
-  return SHOT_TYPES.flatMap((shotType) => STROKE_SIDES.flatMap((strokeSide) => {
-    const shotSwings = confidentSwings
-      .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide);
-    return SUMMARIZED_FIELDS
-      .flatMap((measurement) => summarizeMeasurement(shotSwings, measurement) ?? [])
-      .map((summary) => ({ shotType, strokeSide, ...summary }));
-  }));
+  return groupByStroke(swings).flatMap((stroke) => (
+    SUMMARIZED_FIELDS.flatMap((measurement) => summarizeMeasurement(stroke, measurement) ?? [])
+  ));
 }
