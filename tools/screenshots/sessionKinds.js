@@ -48,6 +48,7 @@ export const SPARSE_SESSIONS = { ...TYPICAL_SESSIONS, prepareDatabase: importSpa
 /** The History label of each of SPARSE_SESSIONS, by the name of its pictures. */
 export const SPARSE_LABEL_BY_NAME = {
   unfinished: /Unfinished/,
+  'single-game': /Won 13–11/,
   'score-only': /Lost 2–3/,
   'one-swing-no-heart-rate': /1 swing\b/,
   'no-swings': /^Practice.*No swings/,

@@ -76,7 +76,7 @@ export default [
       await phone.getByRole('radio', { name: 'Opponent retired' }).click();
       await captureScreen('session-complete');
       await phone.getByRole('button', { name: 'Save' }).click();
-      await phone.getByText(/· Opponent retired$/).waitFor();
+      await phone.getByText(/· Opponent\sretired$/).waitFor();
       await capturePages('session-completed');
       await phone.getByRole('button', { name: /^Game 3:/ }).click();
       await captureScreen('session-completed-rallies');

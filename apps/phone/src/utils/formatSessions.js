@@ -51,22 +51,31 @@ export function joinScores(text) {
   return text.replaceAll('–', '–\u2060');
 }
 
-/** Returns `[mine, theirs]`: the points of a match with one scored game, otherwise games won. */
-export function getHeadlineScore({ gameScores, myGameCount, oppGameCount }) {
-  return gameScores.length === 1 ? gameScores[0] : [myGameCount, oppGameCount];
+/** Returns whether session is a single game, or a match that stopped during game 1. */
+function isHeadlinedByPoints({
+  matchFormat, gameScores, myGameCount, oppGameCount,
+}) {
+  return gameScores.length === 1 && (matchFormat.bestOf === 1 || myGameCount + oppGameCount === 0);
 }
 
-/** Returns "Won 3–1" or "Lost 9–11", or null for a session without a matchResult. */
+/** Returns the player's and the opponent's games won, or points when isHeadlinedByPoints. */
+export function getHeadlineScore(session) {
+  const { gameScores, myGameCount, oppGameCount } = session;
+  return isHeadlinedByPoints(session) ? gameScores[0] : [myGameCount, oppGameCount];
+}
+
+/** Returns "Won 3–1", "Lost 9–11" or "Won 1–2 ret.", or null without a matchResult. */
 export function formatMatchResult(session, t) {
   if (!session.matchResult) return null;
   const [myGames, oppGames] = getHeadlineScore(session);
-  return t(`terms:matchResult.${session.matchResult}`, { myGames, oppGames });
+  const result = t(`terms:matchResult.${session.matchResult}`, { myGames, oppGames });
+  return session.retiredPlayer ? t('session:retiredResult', { result }) : result;
 }
 
-/** Returns "11–7 · 9–11", or null when getHeadlineScore already gives the only game's points. */
-export function formatGameScores({ gameScores }) {
-  if (gameScores.length < 2) return null;
-  return joinScores(joinWithDots(gameScores.map((points) => formatScore(...points))));
+/** Returns "11–7 · 9–11", or an empty string when getHeadlineScore already gives the points. */
+export function formatGameScores(session) {
+  if (isHeadlinedByPoints(session)) return '';
+  return joinScores(joinWithDots(session.gameScores.map((points) => formatScore(...points))));
 }
 
 /** Returns "Opponent retired", "You retired" or "Amira retired", or null when nobody did. */

@@ -26,7 +26,9 @@ describe('the headline', () => {
   it.each([
     ['a single game', { gameScores: [[11, 7]], format: { bestOf: 1 } }, 'Won 11–7'],
     ['a match stopped in game 1', { gameScores: [[7, 5]] }, 'Unfinished 7–5'],
-  ])('gives the points of %s', async (_, session, headline) => {
+    ['a match stopped after game 1', { gameScores: [[11, 5]] }, 'Unfinished 1–0'],
+    ['a retirement in game 1', { gameScores: [[3, 7]], retiredPlayer: 'opp' }, 'Won 3–7 ret.'],
+  ])('gives the result of %s', async (_, session, headline) => {
     await renderSession(session);
 
     expect(await screen.findByRole('heading', { name: joinScores(headline) })).toBeOnTheScreen();

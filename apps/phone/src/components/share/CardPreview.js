@@ -4,7 +4,7 @@ import { createThemedStyles, RADII, SPACING } from '../../design-system/index.js
 import { CARD_SIZES, toPoints } from './cardLayout.js';
 
 /** Points that the system bars, the header and the controls under the card take. */
-const RESERVED_HEIGHT = 385;
+const RESERVED_HEIGHT = 410;
 const MIN_HEIGHT = 240;
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -8,7 +8,8 @@ export default {
   versus: 'v {{opponentName}}',
   game: 'Game {{gameIndex}}',
   gameShort: 'G{{gameIndex}}',
-  retired: { me: '{{profileName}} retired', me_owner: 'You retired', opp: 'Opponent retired' },
+  retired: { me: '{{profileName}} retired', me_owner: 'You\u00A0retired', opp: 'Opponent\u00A0retired' },
+  retiredResult: '{{result}} ret.',
   closingStage: { from: 'From {{points}} points on', mixed: 'Late in a game' },
   figure: {
     swings_one: 'Swing',
@@ -122,7 +123,9 @@ export default {
     play: 'Play the swing',
     description: '{{shot}}: backswing {{backswing}}, follow-through {{followThrough}}. The finish zone is {{min}}° to {{max}}°.',
     description_openZone: '{{shot}}: backswing {{backswing}}, follow-through {{followThrough}}. The finish zone is {{min}}° or more.',
-    label: { contact: 'Contact', finishZone: 'Finish here', frontWall: 'Front wall' },
+    label: {
+      minBackswing: 'Back past here', contact: 'Contact', finishZone: 'Finish here', frontWall: 'Front wall',
+    },
     finish: { short: 'Short', inside: 'In the zone', long: 'Too far' },
     omitted_one: 'Leaves out {{count, number}} swing hit at another height or not fully measured.',
     omitted_other: 'Leaves out {{count, number}} swings hit at another height or not fully measured.',

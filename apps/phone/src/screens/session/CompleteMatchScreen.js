@@ -26,7 +26,7 @@ function CompleteMatchScreen({ record }) {
   const closeSavedScreen = useDiscardConfirmation(isEdited && !updateMatch.isPending);
   const playerLabels = { me: session.profileName, opp: t('session:opponent.title') };
   const result = {
-    matchResult: rows.matchResult,
+    ...rows,
     myGameCount: scoreState.myGames,
     oppGameCount: scoreState.oppGames,
     gameScores: rows.games.filter(hasPoints).map((game) => [game.myPoints, game.oppPoints]),

@@ -33,10 +33,10 @@ function classifyFinish({ followThroughDegrees }, { min, max }) {
   return { kind: 'inside', degrees: 0 };
 }
 
-/** Returns 'short' or 'long' when MIN_FREQUENT_MISS_SHARE of swings finish so, otherwise null. */
-function findFrequentMiss(finishCounts, swingCount) {
-  const kind = finishCounts.long > finishCounts.short ? 'long' : 'short';
-  return finishCounts[kind] >= MIN_FREQUENT_MISS_SHARE * swingCount ? kind : null;
+/** Returns the more common of 'short' and 'long', or null below MIN_FREQUENT_MISS_SHARE in all. */
+function findFrequentMiss({ short, long }, swingCount) {
+  if (short + long < MIN_FREQUENT_MISS_SHARE * swingCount) return null;
+  return long > short ? 'long' : 'short';
 }
 
 /**
@@ -63,9 +63,10 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
   if (measuredSwings.length === 0) return null;
   const isOverhead = isMajority(measuredSwings, isOverheadSwing);
   const swings = measuredSwings.filter((swing) => isOverheadSwing(swing) === isOverhead);
-  const finishZone = getTargetZone({
-    measurement: 'followThroughDegrees', shotType, skillLevel, isOverhead,
+  const getZone = (measurement) => getTargetZone({
+    measurement, shotType, skillLevel, isOverhead,
   });
+  const finishZone = getZone('followThroughDegrees');
   const getFinishKind = (swing) => classifyFinish(swing, finishZone).kind;
   const finishCounts = Object.fromEntries(FINISH_KINDS.map((kind) => (
     [kind, swings.filter((swing) => getFinishKind(swing) === kind).length]
@@ -76,6 +77,7 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
     strokeSide,
     isHighContact: isMajority(swings, hasHighContact),
     finishZone,
+    minBackswingDegrees: getZone('backswingDegrees').min,
     usualSwing,
     usualFinish: classifyFinish(usualSwing, finishZone),
     bestSwing: getBestSwing(swings),

@@ -14,8 +14,11 @@ const FLOOR_LABEL_Y = FLOOR_Y + FONT_SIZE + BASELINE_OFFSET;
 /** Closer to contact than this, a label on the ring would touch the floor or the contact label. */
 const MIN_LABEL_DEGREES = 40;
 
-/** Returns the transform that sets upright text along the outer ring, centred at degrees. */
-function getRingTransform(degrees, { scaleX, scaleY }) {
+/** Returns the transform that sets upright text along the outer ring, at swingDegrees. */
+function getRingTransform(swingDegrees, { scaleX, scaleY }) {
+  const degrees = swingDegrees > 0
+    ? Math.max(swingDegrees, MIN_LABEL_DEGREES)
+    : Math.min(swingDegrees, -MIN_LABEL_DEGREES);
   const { x, y } = getSwingPoint(RADIUS.label, degrees);
   const uprightDegrees = y < 0 ? degrees + 180 : degrees;
   return `translate(${x * scaleX} ${y * scaleY}) rotate(${-uprightDegrees * scaleX * scaleY})`;
@@ -25,24 +28,21 @@ function getRingTransform(degrees, { scaleX, scaleY }) {
 export default function SwingLabels({ pattern, mirroring }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { usualSwing, isHighContact } = pattern;
+  const { usualSwing, minBackswingDegrees, isHighContact } = pattern;
   const [zoneStart, zoneEnd] = getZoneRange(pattern);
-  const backswingDegrees = Math.max(MIN_LABEL_DEGREES, usualSwing.backswingDegrees);
-  const zoneDegrees = Math.max(MIN_LABEL_DEGREES, (zoneStart + zoneEnd) / 2);
   const isWallOnRight = mirroring.scaleX > 0;
+  const renderRingLabel = (label, degrees) => (
+    <Text transform={getRingTransform(degrees, mirroring)} y={BASELINE_OFFSET}>{label}</Text>
+  );
   return (
     <G fontFamily={FONT_FAMILIES.body} fontSize={FONT_SIZE} fill={colors.textMuted} textAnchor="middle">
-      <Text transform={getRingTransform(-backswingDegrees, mirroring)} y={BASELINE_OFFSET}>
-        {t('terms:measurement.backswingDegrees')}
-      </Text>
-      <Text
-        transform={getRingTransform(zoneDegrees, mirroring)}
-        y={BASELINE_OFFSET}
-        fontFamily={FONT_FAMILIES.bodyStrong}
-        fill={colors.gradeText.green}
-      >
-        {t('session:swing.label.finishZone')}
-      </Text>
+      <G fontFamily={FONT_FAMILIES.bodyStrong} fill={colors.gradeText.green}>
+        {renderRingLabel(t('session:swing.label.finishZone'), (zoneStart + zoneEnd) / 2)}
+        {minBackswingDegrees !== null
+          && renderRingLabel(t('session:swing.label.minBackswing'), -minBackswingDegrees)}
+      </G>
+      {minBackswingDegrees === null
+        && renderRingLabel(t('terms:measurement.backswingDegrees'), -usualSwing.backswingDegrees)}
       <Text y={isHighContact ? BASELINE_OFFSET - RADIUS.label : FLOOR_LABEL_Y}>
         {t('session:swing.label.contact')}
       </Text>

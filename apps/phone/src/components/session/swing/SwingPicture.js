@@ -9,16 +9,15 @@ import PlayerFigure from './PlayerFigure.js';
 import RacketArm from './RacketArm.js';
 import SampleSwings from './SampleSwings.js';
 import {
-  createArcPath, createBandPath, FLOOR_Y, FRONT_WALL_X, getMirroring, getZoneRange, RADIUS,
-  VIEW_BOX,
+  FLOOR_Y, FRONT_WALL_X, getMirroring, RADIUS, VIEW_BOX,
 } from './swingGeometry.js';
 import SwingLabels from './SwingLabels.js';
 import { meanSwingPropType, patternPropType } from './swingPropTypes.js';
+import SwingTargets from './SwingTargets.js';
 import UsualSwing from './UsualSwing.js';
 
 const COURT_PATH = `M${-FRONT_WALL_X},${FLOOR_Y}H${FRONT_WALL_X}V${-RADIUS.label}`;
 const TIN_PATH = `M${FRONT_WALL_X},${FLOOR_Y}h-5v-42l5,-4Z`;
-const ZONE_RADII = [RADIUS.usualArc - 6, RADIUS.zone];
 
 /**
  * Draws pattern at its parent's size, with overlaySwing in place of the single swings when given.
@@ -29,12 +28,10 @@ export default function SwingPicture({
 }) {
   const { colors } = useTheme();
   const { strokeSide, isHighContact } = pattern;
-  const [min, max] = getZoneRange(pattern);
   const mirroring = getMirroring({ strokeSide, racketHand, isHighContact });
   const { scaleX, scaleY } = mirroring;
   const rotate = racketDegrees.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '-1deg'] });
   const racketStyle = { transform: [{ scaleX }, { scaleY }, { rotate }] };
-  const zoneColor = colors.gradeFill.green;
   return (
     <>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} fill="none">
@@ -44,8 +41,7 @@ export default function SwingPicture({
           <PlayerFigure strokeSide={strokeSide} isHighContact={isHighContact} />
         </G>
         <G transform={`scale(${scaleX} ${scaleY})`}>
-          <Path d={createBandPath(ZONE_RADII, min, max)} fill={zoneColor} fillOpacity={0.2} />
-          <Path d={createArcPath(RADIUS.zone, min, max)} stroke={zoneColor} strokeWidth={2} />
+          <SwingTargets pattern={pattern} />
           {overlaySwing
             ? <OverlaySwing swing={overlaySwing} />
             : <SampleSwings pattern={pattern} />}

@@ -3,7 +3,7 @@
  * A swing angle is in degrees from contact, which is on +y: negative in the backswing.
  */
 
-export const PICTURE_SIZE = 328;
+const PICTURE_SIZE = 328;
 export const VIEW_BOX = `${-PICTURE_SIZE / 2} ${-PICTURE_SIZE / 2} ${PICTURE_SIZE} ${PICTURE_SIZE}`;
 export const FLOOR_Y = 144;
 export const FRONT_WALL_X = 162;
