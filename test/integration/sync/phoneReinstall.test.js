@@ -86,13 +86,22 @@ describe('the style after a phone reinstall', () => {
     expect(watch.countSwings()).toBe(3);
   });
 
-  it('follows from the stored sessions alone once one of a partial restore is moved', async () => {
+  it('keeps the session that the backup lacks when a restored one is moved', async () => {
     await restoreAndSync(partialBackupBytes);
 
     await moveSession(devices.getDatabase(), { sessionId: firstSessionId, profileId: 'amy' });
     await devices.syncDevices();
 
-    expect([watch.countSwings(), watch.countSwings('amy')]).toEqual([0, 2]);
+    expect([watch.countSwings(), watch.countSwings('amy')]).toEqual([3, 2]);
+  });
+
+  it('keeps the session that the backup lacks when a restored one is deleted', async () => {
+    await restoreAndSync(partialBackupBytes);
+
+    await deleteSession(devices.getDatabase(), firstSessionId);
+    await devices.syncDevices();
+
+    expect(watch.countSwings()).toBe(3);
   });
 
   it('is in the next backup', async () => {

@@ -4,7 +4,7 @@ import { createSessionPayload } from '../../../test/factories/session.js';
 import { createReportText, createTestSyncService } from '../../../test/factories/syncService.js';
 import { createFakeWatchLink } from '../../../test/watchLink.fake.js';
 
-/** Runs the queries of a sync that imports a session and a report, and refuses two sessions. */
+/** Runs the queries of a sync that imports sessions and a report, and refuses two sessions. */
 export async function runSyncWorkload(database) {
   const { watchLink, watchEndpoint, clearInbox } = createFakeWatchLink();
   const errors = [];
@@ -20,5 +20,6 @@ export async function runSyncWorkload(database) {
   if (syncService.getState().status === 'failed') throw new AggregateError(errors, 'The sync failed');
   await syncService.dismissRefusedSessions('invalid');
   clearInbox();
+  watchEndpoint.sendSession('lost', JSON.stringify(createSessionPayload({ id: 'lost' })));
   await syncService.syncNow();
 }

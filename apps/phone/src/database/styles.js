@@ -1,4 +1,6 @@
-import { createStyleContribution, getChecksum, getLearnedAt } from '@tinless/core';
+import {
+  createStyleContribution, createStylePart, getChecksum, getLearnedAt, subtractStyleParts,
+} from '@tinless/core';
 
 export { getPlayerStyle } from './styleSnapshots.js';
 
@@ -37,6 +39,8 @@ export async function getSessionStyle(database, sessionId) {
   return { styleContribution: JSON.parse(row.contribution), learnedAt: row.learnedAt };
 }
 
+const getInheritedId = (part) => `inherited:${getChecksum(part.sessionKeys)}`;
+
 /** Returns the idempotent statements that store style parts from a watch or a backup. */
 export function createInheritedStyleStatements(profileId, parts) {
   return parts.map((part) => [
@@ -44,7 +48,7 @@ export function createInheritedStyleStatements(profileId, parts) {
       (profileId, id, learnedAt, includesVersion1Sessions, sessionKeys, contribution)
       SELECT id, ?, ?, ?, ?, ? FROM profiles WHERE id = ?`,
     [
-      `inherited:${getChecksum(part.sessionKeys)}`,
+      getInheritedId(part),
       part.learnedAt,
       Number(part.includesVersion1Sessions),
       JSON.stringify(part.sessionKeys),
@@ -54,7 +58,6 @@ export function createInheritedStyleStatements(profileId, parts) {
   ]);
 }
 
-/** Returns the style parts of profileId that no stored session supplies, for a backup. */
 export async function listInheritedStyles(database, profileId) {
   const rows = await database.executeSql(
     `SELECT learnedAt, includesVersion1Sessions, sessionKeys, contribution FROM inheritedStyles
@@ -67,6 +70,41 @@ export async function listInheritedStyles(database, profileId) {
     includesVersion1Sessions: row.includesVersion1Sessions === 1,
     contribution: JSON.parse(row.contribution),
   }));
+}
+
+function createSubtractionStatements(profileId, part, sessionParts) {
+  const keys = new Set(part.sessionKeys);
+  const storedParts = sessionParts.filter(({ sessionKeys: [key] }) => keys.has(key));
+  const remainder = subtractStyleParts(part, storedParts);
+  return [
+    ['DELETE FROM inheritedStyles WHERE profileId = ? AND id = ?', [profileId, getInheritedId(part)]],
+    ...createInheritedStyleStatements(profileId, remainder.sessionKeys.length ? [remainder] : []),
+  ];
+}
+
+/**
+ * Removes the stored sessions from the inherited parts that include them, while their contributions
+ * are known, so that a later delete leaves the rest. Returns whether any part changed.
+ */
+export async function subtractStoredSessions(database, styleIndex, profiles) {
+  const storedKeys = new Set(styleIndex.sessionParts.flatMap((part) => part.sessionKeys));
+  const canSubtract = (part, { styleResetAt }) => part.learnedAt > styleResetAt
+    && !part.includesVersion1Sessions
+    && part.sessionKeys.some((key) => storedKeys.has(key));
+  const affectedProfiles = profiles.filter((profile) => styleIndex.inheritedParts
+    .some((part) => part.profileId === profile.id && canSubtract(part, profile)));
+  if (affectedProfiles.length === 0) return false;
+
+  const rows = await database.executeSql('SELECT sessionId, learnedAt, contribution FROM sessionStyles');
+  const sessionParts = rows
+    .map((row) => createStylePart(row.sessionId, row.learnedAt, JSON.parse(row.contribution)));
+  for (const profile of affectedProfiles) {
+    const parts = await listInheritedStyles(database, profile.id);
+    await database.sqlBatch(parts
+      .filter((part) => canSubtract(part, profile))
+      .flatMap((part) => createSubtractionStatements(profile.id, part, sessionParts)));
+  }
+  return true;
 }
 
 /** Returns the statements that raise styleResetAt to nowMs, or above every stored learnedAt. */

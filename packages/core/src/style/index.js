@@ -1,2 +1,3 @@
 export * from './selectProfileParts.js';
 export * from './styleParts.js';
+export * from './subtractStyleParts.js';

@@ -4,8 +4,8 @@ const listKeys = (parts) => parts.flatMap((part) => part.sessionKeys);
 const hasOneSession = (part) => part.sessionKeys.length === 1;
 
 /**
- * One session cannot be subtracted from a merged part. So an inherited part is used only while
- * none of its sessions was deleted or moved, and a merged one only while it adds a session.
+ * An inherited part replaces the stored sessions that it includes. It is not used when it includes
+ * a deleted or moved session, or only sessions that have a part of their own.
  */
 function addInheritedParts(sessionParts, inheritedParts, withdrawnKeys) {
   const validParts = inheritedParts

@@ -1,4 +1,5 @@
 import { getLearnedAt, selectProfileParts } from '@tinless/core';
+import { subtractStoredSessions } from '../../database/styles.js';
 import {
   deriveStyle, getStyleChecksum, listSnapshotStates, loadStyleIndex, markStylesChecked,
   markStyleSent, saveStyleSnapshot,
@@ -34,7 +35,10 @@ export async function pushStyles({ database, watchLink }, { canSend, onSent }) {
   const isSendDue = (profile) => canSend && !profile.isSent;
   if (profiles.every((profile) => profile.isChecked && !isSendDue(profile))) return;
 
-  const styleIndex = await loadStyleIndex(database);
+  let styleIndex = await loadStyleIndex(database);
+  if (await subtractStoredSessions(database, styleIndex, profiles)) {
+    styleIndex = await loadStyleIndex(database);
+  }
   for (const profile of profiles) {
     const parts = selectProfileParts(styleIndex, profile, Date.now());
     if (profile.checksum !== getStyleChecksum(profile, parts) || isSendDue(profile)) {
