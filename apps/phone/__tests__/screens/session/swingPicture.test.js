@@ -20,10 +20,15 @@ async function openLastMonth(sessions) {
 }
 
 describe('the swing picture', () => {
-  it('states the distance to the finish zone', async () => {
-    await renderDrive({ swings: SHORT_DRIVES });
+  it.each([
+    ['You stop 18° short', SHORT_DRIVES],
+    ['You finish in the zone', FULL_DRIVES],
+    ['12 of 13 in the zone', [...FULL_DRIVES, SHORT_DRIVES[0]]],
+    ['12 of 24 stop short', [...FULL_DRIVES, ...SHORT_DRIVES]],
+  ])('has the headline "%s"', async (headline, swings) => {
+    await renderDrive({ swings });
 
-    expect(await screen.findByText('You stop 18° short')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: headline })).toBeOnTheScreen();
   });
 
   it('does not address the owner about a student', async () => {

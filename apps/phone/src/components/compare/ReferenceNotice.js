@@ -9,6 +9,8 @@ export default function ReferenceNotice({ comparison }) {
   const { formatValue: formatSpeed } = useMeasurementFormat('peakSpeed');
   const { earlierSession, laterSession, referenceChanges } = comparison;
   const formatValues = (change) => (change.kind === 'speed' ? {
+    // Speeds 1 km/h apart can be the same figure in mph.
+    context: formatSpeed(change.earlierSpeed) === formatSpeed(change.laterSpeed) ? 'slight' : undefined,
     shots: t(`terms:shotNoun.${change.shotType}`, { count: 2 }),
     earlierValue: formatSpeed(change.earlierSpeed),
     laterValue: formatSpeed(change.laterSpeed),

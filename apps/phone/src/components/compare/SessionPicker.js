@@ -13,7 +13,7 @@ import ProfileChip from '../common/ProfileChip.js';
 import SessionSummary from '../common/SessionSummary.js';
 import { comparedSessionPropType } from './comparePropTypes.js';
 
-/** A fixed share of the window keeps the sheet still while pages load. */
+/** The sheet's height is a fixed share of the window's, so that loading a page cannot resize it. */
 const HEIGHT_RATIO = 0.7;
 const SKELETON_HEIGHTS = [64, 64, 64, 64];
 

@@ -9,7 +9,7 @@ import { sessionPropType } from './propTypes.js';
 
 const RING_SIZE = { regular: 114, compact: 80 };
 
-/** A longer title does not fit beside the ring in the hero style. */
+/** In characters. A longer title does not fit beside the ring in the hero variant. */
 const MAX_HERO_TITLE_LENGTH = 11;
 
 const styles = StyleSheet.create({

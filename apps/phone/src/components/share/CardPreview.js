@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADII, SPACING } from '../../design-system/index.js';
 import { CARD_SIZES, toPoints } from './cardLayout.js';
 
-/** Points that the system bars, the header and the controls under the card take. */
+/** Combined height in points of the system bars, the header and the controls under the card. */
 const RESERVED_HEIGHT = 410;
 const MIN_HEIGHT = 240;
 

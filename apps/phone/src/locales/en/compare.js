@@ -61,6 +61,7 @@ export default {
     speed: {
       title: 'The reference moved',
       body: 'The pace of {{shots}} was graded against {{earlierValue}}, then {{laterValue}}, because the reference follows the player’s usual speed.',
+      body_slight: 'The pace of {{shots}} was graded against a slightly different speed, because the reference follows the player’s usual one.',
     },
     consequence: 'So the same swing can score differently.',
   },

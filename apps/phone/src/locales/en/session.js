@@ -112,7 +112,8 @@ export default {
       long: 'Swings {{degrees}}° too far',
       long_owner: 'You swing {{degrees}}° too far',
     },
-    frequentMiss: {
+    countHeadline: {
+      inside: '{{count, number}} of {{swingCount, number}} in the zone',
       short_one: '{{count, number}} of {{swingCount, number}} stops short',
       short_other: '{{count, number}} of {{swingCount, number}} stop short',
       long_one: '{{count, number}} of {{swingCount, number}} goes too far',

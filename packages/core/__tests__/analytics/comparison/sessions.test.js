@@ -122,7 +122,7 @@ describe('referenceChanges', () => {
     [{ skillLevel: 'beginner', gradingVersion: 1 }, ['grading', 'level']],
     [{ skillLevel: 'beginner', profileId: 'student' }, ['player']],
     [{ referenceSpeed: 96 }, ['speed']],
-    [{ referenceSpeed: 81 }, []],
+    [{ referenceSpeed: 80.3 }, []],
     [{ referenceSpeed: null }, []],
   ])('for an earlier session with %j are %j', (options, kinds) => {
     expect(compareOptions(options, {}).referenceChanges.map(({ kind }) => kind)).toEqual(kinds);

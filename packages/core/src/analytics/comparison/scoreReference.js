@@ -1,9 +1,9 @@
-/** In km/h. A smaller difference can round to the same figure in mph. */
-const MIN_REFERENCE_DIFFERENCE = 2;
+import { MIN_CHANGE_SWING_COUNT } from '../progress/subjects.js';
 
 /** Returns the most played shot whose referenceSpeed differs between the sessions, or null. */
 function findMovedReferenceSpeed(earlierSession, laterSession) {
   const [movedShot = null] = laterSession.shotSummaries
+    .filter((summary) => summary.swingCount >= MIN_CHANGE_SWING_COUNT)
     .map(({ shotType, swingCount, referenceSpeed: laterSpeed }) => ({
       shotType,
       swingCount,
@@ -11,8 +11,9 @@ function findMovedReferenceSpeed(earlierSession, laterSession) {
       earlierSpeed: earlierSession.shotSummaries
         .find((summary) => summary.shotType === shotType)?.referenceSpeed,
     }))
-    .filter(({ earlierSpeed, laterSpeed }) => earlierSpeed && laterSpeed
-      && Math.abs(laterSpeed - earlierSpeed) >= MIN_REFERENCE_DIFFERENCE)
+    .filter(({ earlierSpeed, laterSpeed }) => (
+      earlierSpeed && laterSpeed && Math.round(earlierSpeed) !== Math.round(laterSpeed)
+    ))
     .sort((first, second) => second.swingCount - first.swingCount);
   return movedShot;
 }

@@ -5,7 +5,7 @@ const RALLY_LENGTHS = [
   { length: 'long', minSwingCount: 6, maxSwingCount: Infinity },
 ];
 
-/** With swings in a smaller share of rallies, the watch missed too much play to measure length. */
+/** Rally length is reported only when at least this share of rallies has a swing. */
 const MIN_TRACKED_RALLY_SHARE = 0.6;
 
 /** The smallest group for which a share of rallies won is reported. */

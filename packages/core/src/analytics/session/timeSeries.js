@@ -2,7 +2,7 @@ import { getRoundedMean } from '../../statistics.js';
 import { splitHeartRateSamples } from '../heartRate.js';
 import { sampleEvenly, splitEvenly } from './sampling.js';
 
-/** More dots than this merge into a solid band at the width of a phone. */
+/** Above this count, dots overlap completely at a phone's width. */
 const MAX_PLOTTED_SWING_COUNT = 500;
 const MAX_TREND_POINT_COUNT = 10;
 const MIN_SWINGS_PER_TREND_POINT = 8;

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   dismissButton: { justifyContent: 'flex-start', marginTop: -SPACING.xs, marginBottom: -GUTTER },
 });
 
-/** The speed chart. It explains the estimate until the player dismisses that, then on request. */
+/** The speed chart. Its explanation is initially open unless hasReadSpeedExplanation is set. */
 export default function SpeedCard({ session, swings, timeAxis }) {
   const { t } = useTranslation();
   const { formatSpeed, speedUnitLabel } = useSpeedFormat();

@@ -1,5 +1,5 @@
 import {
-  convertSpeed, createSpeedSeries, GRADES, isConfidentSwing,
+  convertSpeed, createSpeedSeries, getSwingNameKey, GRADES,
 } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
@@ -17,10 +17,7 @@ const MAX_SPARSE_SWING_COUNT = 40;
 const DOT_RADIUS = { sparse: 3.5, dense: 2 };
 
 function describeSwing(swing, t) {
-  const name = isConfidentSwing(swing)
-    ? t(`terms:shotType.${swing.type}`)
-    : t(`terms:strokeSide.${swing.strokeSide}`);
-  return joinWithDots([name, t(`terms:grade.${swing.grade}`)]);
+  return joinWithDots([t(getSwingNameKey(swing)), t(`terms:grade.${swing.grade}`)]);
 }
 
 function SpeedChart({ swings, timeAxis, summary }) {

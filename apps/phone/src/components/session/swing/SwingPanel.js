@@ -24,13 +24,12 @@ const useStyles = createThemedStyles(({ colors, outline }) => ({
   playButton: { ...outline, borderRadius: RADII.pill, backgroundColor: colors.surfaceRaised },
 }));
 
-/** A mean inside the zone can hide frequent misses, which then take the headline. */
+/** A mean inside the zone can hide misses, so with any miss the headline is a count. */
 function formatHeadline(pattern, { profileKind }, t) {
-  const { usualFinish: { kind, degrees }, frequentMiss } = pattern;
-  if (kind === 'inside' && frequentMiss) {
-    return t(`session:swing.frequentMiss.${frequentMiss}`, {
-      count: pattern.finishCounts[frequentMiss], swingCount: pattern.usualSwing.swingCount,
-    });
+  const { usualFinish: { kind, degrees }, usualSwing: { swingCount }, finishCounts } = pattern;
+  if (kind === 'inside' && finishCounts.inside < swingCount) {
+    const countedKind = pattern.frequentMiss ?? kind;
+    return t(`session:swing.countHeadline.${countedKind}`, { count: finishCounts[countedKind], swingCount });
   }
   return t(`session:swing.headline.${kind}`, { degrees, context: profileKind });
 }
