@@ -8,14 +8,16 @@ import { useServices } from './ServicesContext.js';
 
 const [EntitlementContext, useEntitlement] = createRequiredContext('EntitlementProvider');
 
-function getStatus(entitlement) {
-  if (!entitlement) return 'loading';
-  return entitlement.active ? 'active' : 'inactive';
+const LOADING_STATE = { status: 'loading' };
+
+/** Omits record, which changes at every fetch, so that consumers render only after a change. */
+function selectState({ record, ...state }) {
+  return { ...state, status: state.entitlement.active ? 'active' : 'inactive' };
 }
 
 /**
  * Provides `status` ('loading', 'active' or 'inactive'), `purchasePlan(plan)`, `restorePurchases()`
- * and, after loading, `entitlement`, `blockingPurchase` and `subscriptionPlan`.
+ * and, after loading, `entitlement`, `blockingPurchase`, `redundantPlan` and `hasSubscription`.
  */
 function EntitlementProvider({ children }) {
   const services = useServices();
@@ -23,13 +25,11 @@ function EntitlementProvider({ children }) {
   const client = useQueryClient();
   const query = useMemo(() => createEntitlementQuery(services, client), [services, client]);
   const actions = useMemo(() => createPurchaseActions(services, query), [services, query]);
-  const { entitlement, blockingPurchase, subscriptionPlan } = useQuery(query.options).data ?? {};
+  const { data: state = LOADING_STATE } = useQuery({ ...query.options, select: selectState });
 
   useEffect(() => billing.onEntitlementChange(actions.acceptPurchase), [billing, actions]);
 
-  const value = useMemo(() => ({
-    ...actions, status: getStatus(entitlement), entitlement, blockingPurchase, subscriptionPlan,
-  }), [actions, entitlement, blockingPurchase, subscriptionPlan]);
+  const value = useMemo(() => ({ ...actions, ...state }), [actions, state]);
 
   return <EntitlementContext value={value}>{children}</EntitlementContext>;
 }

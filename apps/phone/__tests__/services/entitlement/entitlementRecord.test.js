@@ -1,8 +1,9 @@
 import {
   EMPTY_RECORD,
   applyVerification,
-  findSubscriptionPlan,
+  findRedundantPlan,
   listRefusedPurchases,
+  listSubscriptionPlans,
   resolveEntitlement,
   setServerEntitlement,
   setStorePurchases,
@@ -31,8 +32,8 @@ describe('an unverified purchase', () => {
     expect(setStorePurchases(unverifiedRecord, [renewal], 0).purchases).toMatchObject([renewal]);
   });
 
-  it('is not reported by findSubscriptionPlan once it is unlisted', () => {
-    expect(findSubscriptionPlan(setStorePurchases(unverifiedRecord, [], 0))).toBeNull();
+  it('is omitted by listSubscriptionPlans once it is unlisted', () => {
+    expect(listSubscriptionPlans(setStorePurchases(unverifiedRecord, [], 0))).toEqual([]);
   });
 });
 
@@ -68,4 +69,19 @@ it('refuses a lifetime receipt when the response grants only a subscription', ()
   const result = applyVerification(record, purchase, ACTIVE_MONTHLY, 0);
 
   expect(resolveEntitlement(result, 0).plan).toBe('monthly');
+});
+
+describe('findRedundantPlan with monthly and yearly listed', () => {
+  const yearlyPurchase = { ...MONTHLY_PURCHASE, plan: 'yearly', receipt: 'yearly-token' };
+  const record = setStorePurchases(EMPTY_RECORD, [MONTHLY_PURCHASE, yearlyPurchase], 0);
+
+  it('returns null while yearly is provisional', () => {
+    expect(findRedundantPlan(record, 0)).toBeNull();
+  });
+
+  it('returns monthly once yearly is verified', () => {
+    const result = setServerEntitlement(record, { ...ACTIVE_MONTHLY, plan: 'yearly' }, 0);
+
+    expect(findRedundantPlan(result, 0)).toBe('monthly');
+  });
 });

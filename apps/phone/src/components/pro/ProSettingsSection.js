@@ -13,14 +13,13 @@ export default function ProSettingsSection() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { showToast } = useToast();
-  const { entitlement, subscriptionPlan } = useEntitlement();
+  const { entitlement, redundantPlan } = useEntitlement();
   const restore = useRestorePurchases((outcome) => (
     showToast(t(`pro:restoreResult.${outcome}`), TOAST_KIND_BY_OUTCOME[outcome] ?? 'info')
   ));
   const isLifetime = entitlement.plan === 'lifetime';
-  const overlapText = isLifetime && subscriptionPlan
-    ? t('pro:yourPlan.overlap.title', { planName: t(`pro:planName.${subscriptionPlan}`) })
-    : null;
+  const overlapText = redundantPlan
+    && t('pro:yourPlan.overlap.title', { planName: t(`pro:planName.${redundantPlan}`) });
 
   return (
     <>

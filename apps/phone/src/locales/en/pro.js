@@ -112,7 +112,7 @@ export default {
     lifetimeNote: 'Had a subscription before? Lifetime doesn’t cancel it, so check that it’s stopped in your store account.',
     overlap: {
       title: 'You still have a {{planName}} plan',
-      body: 'Lifetime doesn’t cancel it. If you haven’t already, cancel it in your store account so that it doesn’t renew.',
+      body: '{{planName}} doesn’t cancel it. If you haven’t already, cancel it in your store account so that it doesn’t renew.',
     },
   },
   upgrade: {

@@ -14,10 +14,12 @@ import { formatBlockingPurchase, formatPlanStatus } from '../../utils/formatPlan
 import UpgradeCard from './plan/UpgradeCard.js';
 
 /** Returns `{ title, body }` about a second purchase that can charge the account, or null. */
-function formatWarning({ entitlement, blockingPurchase, subscriptionPlan }, t) {
-  if (entitlement.plan === 'lifetime' && subscriptionPlan) {
-    const planName = t(`pro:planName.${subscriptionPlan}`);
-    return { title: t('pro:yourPlan.overlap.title', { planName }), body: t('pro:yourPlan.overlap.body') };
+function formatWarning({ entitlement, blockingPurchase, redundantPlan }, t) {
+  if (redundantPlan) {
+    return {
+      title: t('pro:yourPlan.overlap.title', { planName: t(`pro:planName.${redundantPlan}`) }),
+      body: t('pro:yourPlan.overlap.body', { planName: t(`pro:planName.${entitlement.plan}`) }),
+    };
   }
   return blockingPurchase && formatBlockingPurchase(blockingPurchase, t);
 }
@@ -26,13 +28,13 @@ export default function ProPlanScreen() {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const entitlementState = useEntitlement();
-  const { entitlement, blockingPurchase, subscriptionPlan } = entitlementState;
+  const { entitlement, blockingPurchase, hasSubscription } = entitlementState;
   const { data: offers = [] } = useOffers();
   const purchase = usePurchasePlan();
   const warning = formatWarning(entitlementState, t);
   // The store can replace only a subscription that its signed-in account lists.
   const upgradeOffers = offers.filter(({ plan }) => (
-    !blockingPurchase && !coversPlan(entitlement, plan) && (plan === 'lifetime' || subscriptionPlan)
+    !blockingPurchase && !coversPlan(entitlement, plan) && (plan === 'lifetime' || hasSubscription)
   ));
   const hasNotice = ['failed', 'scheduled'].includes(purchase.outcome);
 

@@ -4,8 +4,9 @@ import { loadEntitlementRecord, saveEntitlementRecord } from './entitlementCache
 import {
   applyVerification,
   findBlockingPurchase,
-  findSubscriptionPlan,
+  findRedundantPlan,
   listRefusedPurchases,
+  listSubscriptionPlans,
   listUnverifiedPurchases,
   resolveEntitlement,
   setServerEntitlement,
@@ -29,7 +30,8 @@ function createQueryData(record) {
     record,
     entitlement: resolveEntitlement(record, Date.now()),
     blockingPurchase: findBlockingPurchase(record, Date.now()),
-    subscriptionPlan: findSubscriptionPlan(record),
+    redundantPlan: findRedundantPlan(record, Date.now()),
+    hasSubscription: listSubscriptionPlans(record).length > 0,
   };
 }
 

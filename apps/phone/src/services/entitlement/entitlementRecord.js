@@ -170,8 +170,18 @@ export function findBlockingPurchase(record, nowMs) {
   return isDeferred ? { plan: deferredPurchase.plan, reason: 'deferred' } : null;
 }
 
-/** Returns the plan of a subscription that the store lists in any state, or null. */
-export function findSubscriptionPlan(record) {
+/** Returns the plans of the subscriptions that the store lists, in any storeState. */
+export function listSubscriptionPlans(record) {
   return record.purchases
-    .find(({ plan, storeState }) => plan !== 'lifetime' && storeState !== 'unlisted')?.plan ?? null;
+    .filter(({ plan, storeState }) => plan !== 'lifetime' && storeState !== 'unlisted')
+    .map(({ plan }) => plan);
+}
+
+/** Returns the plan of a subscription that the store lists beside the active plan, or null. */
+export function findRedundantPlan(record, nowMs) {
+  const { plan, isProvisional } = resolveEntitlement(record, nowMs);
+  const subscriptionPlans = listSubscriptionPlans(record);
+  // A replaced subscription stays in the record until the fetch that verifies its replacement.
+  const hasOverlap = plan === 'lifetime' || (subscriptionPlans.includes(plan) && !isProvisional);
+  return hasOverlap ? subscriptionPlans.find((other) => other !== plan) ?? null : null;
 }
