@@ -1,6 +1,7 @@
 import {
   beforeEach, describe, expect, it, vi,
 } from 'vitest';
+import { deleteAllData } from '../../../apps/phone/src/database/backup.js';
 import { resetProfileStyle } from '../../../apps/phone/src/database/profiles.js';
 import { deleteSession, getSession, moveSession } from '../../../apps/phone/src/database/sessions.js';
 import { createBackupBytes, openFileBytes } from '../../factories/dataFiles.js';
@@ -102,6 +103,24 @@ describe('the style after a phone reinstall', () => {
     await devices.syncDevices();
 
     expect(watch.countSwings()).toBe(3);
+  });
+
+  it('is removed by Delete all data', async () => {
+    await deleteAllData(devices.getDatabase());
+
+    await devices.syncDevices();
+
+    expect(watch.countSwings()).toBe(0);
+  });
+
+  it('returns from a backup after Delete all data', async () => {
+    const backupBytes = await createBackupBytes(devices.getDatabase());
+    await deleteAllData(devices.getDatabase());
+    await devices.syncDevices();
+
+    await restoreAndSync(backupBytes);
+
+    expect(watch.countSwings()).toBe(5);
   });
 
   it('is in the next backup', async () => {

@@ -4,9 +4,12 @@ import {
 
 export { getPlayerStyle } from './styleSnapshots.js';
 
-/** Foreign keys delete the styles of sessions and students. These delete the owner's. */
+/**
+ * Foreign keys delete the styles of sessions and students. These delete the owner's. An inherited
+ * part keeps its keys, with a learnedAt of 0, so that the watch drops its copy.
+ */
 export const DELETE_STYLES_STATEMENTS = [
-  ['DELETE FROM inheritedStyles', []],
+  ["UPDATE inheritedStyles SET learnedAt = 0, contribution = 'null'", []],
   ['DELETE FROM styleSnapshots', []],
 ];
 
@@ -43,17 +46,23 @@ const getInheritedId = (part) => `inherited:${getChecksum(part.sessionKeys)}`;
 
 /** Returns the idempotent statements that store style parts from a watch or a backup. */
 export function createInheritedStyleStatements(profileId, parts) {
-  return parts.map((part) => [
-    `INSERT OR IGNORE INTO inheritedStyles
-      (profileId, id, learnedAt, includesVersion1Sessions, sessionKeys, contribution)
-      SELECT id, ?, ?, ?, ?, ? FROM profiles WHERE id = ?`,
+  return parts.flatMap((part) => [
     [
-      getInheritedId(part),
-      part.learnedAt,
-      Number(part.includesVersion1Sessions),
-      JSON.stringify(part.sessionKeys),
-      JSON.stringify(part.contribution),
-      profileId,
+      'DELETE FROM inheritedStyles WHERE profileId = ? AND id = ? AND learnedAt = 0',
+      [profileId, getInheritedId(part)],
+    ],
+    [
+      `INSERT OR IGNORE INTO inheritedStyles
+        (profileId, id, learnedAt, includesVersion1Sessions, sessionKeys, contribution)
+        SELECT id, ?, ?, ?, ?, ? FROM profiles WHERE id = ?`,
+      [
+        getInheritedId(part),
+        part.learnedAt,
+        Number(part.includesVersion1Sessions),
+        JSON.stringify(part.sessionKeys),
+        JSON.stringify(part.contribution),
+        profileId,
+      ],
     ],
   ]);
 }
@@ -61,7 +70,7 @@ export function createInheritedStyleStatements(profileId, parts) {
 export async function listInheritedStyles(database, profileId) {
   const rows = await database.executeSql(
     `SELECT learnedAt, includesVersion1Sessions, sessionKeys, contribution FROM inheritedStyles
-      WHERE profileId = ? ORDER BY id`,
+      WHERE profileId = ? AND learnedAt > 0 ORDER BY id`,
     [profileId],
   );
   return rows.map((row) => ({
@@ -105,6 +114,16 @@ export async function subtractStoredSessions(database, styleIndex, profiles) {
       .flatMap((part) => createSubtractionStatements(profile.id, part, sessionParts)));
   }
   return true;
+}
+
+/** Returns the statement that makes a session count for profileId despite an earlier reset. */
+export function createStyleMoveStatement({ sessionId, profileId }) {
+  return [
+    `UPDATE sessionStyles
+      SET learnedAt = MAX(learnedAt, (SELECT styleResetAt + 1 FROM profiles WHERE id = ?))
+      WHERE sessionId = ?`,
+    [profileId, sessionId],
+  ];
 }
 
 /** Returns the statements that raise styleResetAt to nowMs, or above every stored learnedAt. */

@@ -99,6 +99,21 @@ describe.each([
   });
 });
 
+describe('a player selected while one read of the settings failed', () => {
+  it('is still selected at the next launch', async () => {
+    const watch = await launchWatch();
+    await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amy', name: 'Amy' })] });
+    await watch.tapControls('openScreen:player', 'selectProfile:amy');
+    watch.host.failNextRead('settings.json');
+    await watch.host.launchApp();
+    await watch.tapControls('startPractice', 'endSession', 'saveSession');
+
+    await watch.host.launchApp();
+
+    expect(getPlayerLabel(watch)).toBe('Me, Intermediate. Change');
+  });
+});
+
 describe('a level set while one read of the settings failed', () => {
   it('is kept at the next launch', async () => {
     const watch = await launchWatch();

@@ -17,7 +17,12 @@ function mergeProfiles(profiles, otherProfiles) {
 }
 
 function mergeSettings(earlier, later) {
-  return { ...earlier, profiles: mergeProfiles(earlier.profiles, later.profiles) };
+  const isLaterSelected = later.profileSelectedAt > earlier.profileSelectedAt;
+  const { selectedProfileId, profileSelectedAt } = isLaterSelected ? later : earlier;
+  const profiles = mergeProfiles(earlier.profiles, later.profiles);
+  return {
+    ...earlier, selectedProfileId, profileSelectedAt, profiles,
+  };
 }
 
 /** Holds profiles, units, and match and drill options, and writes them on each change. */

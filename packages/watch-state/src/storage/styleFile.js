@@ -17,13 +17,17 @@ export function applyReset(styleFile, styleResetAt) {
   };
 }
 
-/** Adds the part of one session, unless the style has that session already. */
-export function addSessionPart(styleFile, sessionPart) {
-  const [sessionKey] = sessionPart.sessionKeys;
+/** Adds newPart, which has one key, unless the style has that key already. */
+export function addPart(styleFile, newPart) {
+  const [sessionKey] = newPart.sessionKeys;
   if (listParts(styleFile).some((part) => part.sessionKeys.includes(sessionKey))) return styleFile;
-  const parts = [...styleFile.parts, sessionPart];
+  const parts = [...styleFile.parts, newPart];
   if (parts.length <= MAX_PART_COUNT) return { ...styleFile, parts };
   return { ...styleFile, parts: [mergeStyleParts(parts.slice(0, 2)), ...parts.slice(2)] };
+}
+
+function restoreVersion1Drills(styleFile) {
+  return styleFile.version1DrillParts.reduce(addPart, styleFile);
 }
 
 /**
@@ -39,7 +43,7 @@ export function applyStyleMessage(storedFile, { styleResetAt, snapshot, excluded
     || parts.some((part) => part.sessionKeys.some(isKnown));
   return isRejected
     ? { ...styleFile, snapshot: null, parts: listParts(styleFile) }
-    : { ...styleFile, snapshot, parts };
+    : restoreVersion1Drills({ ...styleFile, snapshot, parts });
 }
 
 /** Merges a style file with the one that replaced it while it could not be read. */

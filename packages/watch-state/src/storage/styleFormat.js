@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 /**
  * The style is snapshot followed by parts. version1DrillParts keeps a copy of the drill examples
- * of a version 1 file, which no session holds, for a phone that can no longer use their snapshot.
+ * of a version 1 file, which no session holds, in case a later snapshot omits them.
  */
 const styleFileSchema = v.object({
   styleResetAt: epochMsSchema,

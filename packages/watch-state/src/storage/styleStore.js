@@ -3,7 +3,7 @@ import {
 } from '@tinless/core';
 import { listDocumentFiles, openDocument } from './openDocument.js';
 import {
-  addSessionPart, applyReset, applyStyleMessage, listParts, mergeStyleFiles,
+  addPart, applyReset, applyStyleMessage, listParts, mergeStyleFiles,
 } from './styleFile.js';
 import { EMPTY_STYLE_FILE, hasOnlySnapshot, styleFileFormat } from './styleFormat.js';
 
@@ -47,7 +47,7 @@ export function createStyleStore(files, { effects, settings }) {
     const styleFile = getStyleFile(profileId);
     const learnedAt = getLearnedAt(startedAt, styleFile.styleResetAt);
     const part = createStylePart(sessionId, learnedAt, contribution);
-    writeStyleFile(profileId, addSessionPart(styleFile, part), onResult);
+    writeStyleFile(profileId, addPart(styleFile, part), onResult);
   }
 
   function applySnapshot(message) {
@@ -73,14 +73,8 @@ export function createStyleStore(files, { effects, settings }) {
 
   /** Returns the styleResetAt and styleParts of a profile in a watch report. */
   function getReportFields(profileId, pendingSessionIds) {
-    const { styleResetAt, version1DrillParts } = getStyleFile(profileId);
-    const parts = listUnsyncedParts(profileId, pendingSessionIds);
-    const mergedKeys = parts
-      .filter((part) => part.sessionKeys.length > 1)
-      .flatMap((part) => part.sessionKeys);
-    const drillParts = version1DrillParts
-      .filter(({ sessionKeys: [key] }) => mergedKeys.includes(key));
-    return { styleResetAt, styleParts: [...parts, ...drillParts] };
+    const { styleResetAt } = getStyleFile(profileId);
+    return { styleResetAt, styleParts: listUnsyncedParts(profileId, pendingSessionIds) };
   }
 
   return {
