@@ -12,6 +12,7 @@ import {
   startFinishFocus, STUDENT,
 } from '../../factories/focus.js';
 import { BACKHAND_FINISH } from '../../factories/measurements.js';
+import { createSwings } from '../../factories/session.js';
 import { createSessionOn } from '../../factories/time.js';
 
 async function createFocusDatabase(sessions, overrides) {
@@ -31,6 +32,14 @@ describe('a stored focus', () => {
     const { baseline } = await getLatestFocus(database, OWNER_PROFILE_ID);
 
     expect(baseline).toEqual({ n: 40, meanSpeed: 80 });
+  });
+
+  it.each([[70, true], [20, false]])('for serves hit at %i degrees has isOverhead %s', async (contactElevationDegrees, isOverhead) => {
+    const swings = createSwings(5, { type: 'serve', strokeSide: 'backhand', contactElevationDegrees });
+
+    const database = await createFocusDatabase([{ swings }], { subject: { ...BACKHAND_FINISH, shotType: 'serve' } });
+
+    expect(await getLatestFocus(database, OWNER_PROFILE_ID)).toMatchObject({ isOverhead });
   });
 
   it('is deleted with its profile', async () => {

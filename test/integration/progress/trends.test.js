@@ -88,6 +88,14 @@ describe('loadTrendHistory', () => {
     ]);
   });
 
+  it.each([['score', null], ['peakSpeed', 80]])('after a change of level has a previous %s of %s', async (metric, mean) => {
+    const sessions = [createSessionOn('2026-12-01', 90, { skillLevel: 'beginner' }), createSessionOn('2027-01-06')];
+
+    const { previous } = await querySessions(loadTrendHistory, sessions, { metric });
+
+    expect(previous.mean).toBe(mean);
+  });
+
   it('assigns a session to a period by its local time', async () => {
     const history = await querySessions(loadTrendHistory, [
       createSessionOn('2026-12-14', 80, parseLocalTime('2026-12-14T07:00+13:00')),
@@ -109,6 +117,17 @@ describe('loadProgress', () => {
     const { changes: [change] } = await querySessions(loadProgress, sessions);
 
     expect(change).toMatchObject({ measurement: 'followThroughDegrees', rating: 'better' });
+  });
+
+  it('allows for the grading version of each session', async () => {
+    const sessions = [
+      ...createFinishSessions(3, '2026-12-01', 'full', { gradingVersion: 1, swings: createSwings(20, { peakSpeed: 69 }) }),
+      ...createFinishSessions(3, '2026-12-20', 'full', { swings: createSwings(20, { peakSpeed: 81 }) }),
+    ];
+
+    const { changes: [change] } = await querySessions(loadProgress, sessions);
+
+    expect(change.status).toBe('steady');
   });
 
   it('does not mix drills with matches', async () => {

@@ -1,21 +1,28 @@
+import { isOverheadSwing } from '@tinless/core';
 import { getPlayerStyle } from './styles.js';
+import { listSwings } from './swings.js';
 
-const COLUMNS = 'profileId, shotType, strokeSide, measurement, startedAt, endedAt, sourceSessionId, baseline';
-const REPLACE_FOCUS = `INSERT OR REPLACE INTO focuses (${COLUMNS}) SELECT ?, ?, ?, ?, ?, ?, ?, ?`;
+const COLUMNS = [
+  'profileId', 'shotType', 'strokeSide', 'measurement', 'startedAt', 'endedAt', 'sourceSessionId',
+  'isOverhead', 'baseline',
+];
+const REPLACE_FOCUS = `INSERT OR REPLACE INTO focuses (${COLUMNS.join(', ')})
+  SELECT ${COLUMNS.map(() => '?').join(', ')}`;
 
 export const DELETE_FOCUSES_STATEMENT = ['DELETE FROM focuses', []];
 
-function encodeFocus(profileId, {
-  shotType, strokeSide, measurement, startedAt, endedAt, sourceSessionId, baseline,
-}) {
-  return [
-    profileId, shotType, strokeSide, measurement, startedAt, endedAt, sourceSessionId,
-    JSON.stringify(baseline),
-  ];
+function encodeFocus(profileId, focus) {
+  const row = {
+    ...focus,
+    profileId,
+    isOverhead: focus.isOverhead ? 1 : 0,
+    baseline: JSON.stringify(focus.baseline),
+  };
+  return COLUMNS.map((column) => row[column]);
 }
 
 export function decodeFocusRow(row) {
-  return { ...row, baseline: JSON.parse(row.baseline) };
+  return { ...row, isOverhead: row.isOverhead === 1, baseline: JSON.parse(row.baseline) };
 }
 
 /** Returns the profile's latest focus, ended or not, or null. */
@@ -29,6 +36,20 @@ export async function listActiveFocuses(database) {
   return (await database.executeSql('SELECT * FROM focuses WHERE endedAt IS NULL')).map(decodeFocusRow);
 }
 
+/** Returns whether most swings of shot are overhead, in the latest session that has the shot. */
+async function isPlayedOverhead(database, profileId, { shotType, strokeSide }) {
+  const [session] = await database.executeSql(
+    `SELECT id FROM sessions CROSS JOIN measurementSummaries ON sessionId = id
+      WHERE profileId = ? AND measurement = 'peakSpeed' AND shotType = ? AND strokeSide = ?
+      ORDER BY startedAt DESC LIMIT 1`,
+    [profileId, shotType, strokeSide],
+  );
+  if (!session) return false;
+  const swings = (await listSwings(database, session.id))
+    .filter((swing) => swing.type === shotType && swing.strokeSide === strokeSide);
+  return swings.filter(isOverheadSwing).length > swings.length / 2;
+}
+
 /** Replaces the profile's focus with subject: `{ shotType, strokeSide, measurement }`. */
 export async function startFocus(database, {
   profileId, subject, sourceSessionId = null, nowMs,
@@ -40,6 +61,7 @@ export async function startFocus(database, {
     startedAt: nowMs,
     endedAt: null,
     sourceSessionId,
+    isOverhead: await isPlayedOverhead(database, profileId, subject),
     baseline: baseline ? { n: baseline.n, meanSpeed: baseline.meanSpeed } : null,
   }));
 }

@@ -1,5 +1,5 @@
 import {
-  getConsistency, getTrendRange, SHOT_TYPES, summarizeRows, summarizeTrend,
+  getConsistency, getTrendRange, listScoreBreaks, SHOT_TYPES, summarizeRows, summarizeTrend,
 } from '@tinless/core';
 import { decodeSessionRow } from './sessions.js';
 
@@ -89,20 +89,22 @@ export async function loadTrends(database, filter) {
 }
 
 /**
- * Returns the trend of filter.metric, the mean of the period before, and the mean of each shot
- * type. filter is that of loadTrends with metric, shotType and strokeSide.
+ * Returns the trend of filter.metric, the mean of each shot type, and that of the period before
+ * unless its scores are not comparable. filter adds metric, shotType and strokeSide to loadTrends'.
  */
 export async function loadTrendHistory(database, filter) {
   const range = getTrendRange(filter);
   const rows = await listMetricRows(database, filter, range, POINT_COLUMNS);
-  const previousRows = await listMetricRows(database, filter, range.previousPeriod, 'weekIndex');
+  const previousRows = await listMetricRows(database, filter, range.previousPeriod, CHART_COLUMNS);
+  const isComparable = filter.metric !== 'score'
+    || listScoreBreaks([...previousRows, ...rows]).length === 0;
   // Consistency is defined within a session, so it cannot be pooled across sessions in SQL.
   const shotRows = await listPooledRows(database, { ...filter, shotType: null }, range, {
     columns: 'shotType', groupBy: filter.metric === 'consistency' ? 'id, shotType' : 'shotType',
   });
   return {
     trend: { metric: filter.metric, ...summarizeTrend(rows, filter.dayIndex) },
-    previous: summarizeRows(previousRows),
+    previous: summarizeRows(isComparable ? previousRows : []),
     shotMeans: SHOT_TYPES.map((shotType) => ({
       shotType, ...summarizeRows(shotRows.filter((row) => row.shotType === shotType)),
     })).filter(hasMean),

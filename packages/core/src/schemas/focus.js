@@ -6,8 +6,8 @@ import {
 } from './fields.js';
 
 /**
- * sourceSessionId is the session whose tip prompted the focus. baseline is that of shotType at
- * startedAt, so that a speed target stays fixed. An ended focus is kept, to win over a backup.
+ * sourceSessionId is the session whose tip prompted the focus. isOverhead and baseline are options
+ * of getTargetZone, fixed at startedAt. endedAt is kept so that a restore cannot restart the focus.
  */
 export const focusSchema = v.object({
   shotType: v.picklist(SHOT_TYPES),
@@ -16,6 +16,7 @@ export const focusSchema = v.object({
   startedAt: epochMsSchema,
   endedAt: v.nullable(epochMsSchema),
   sourceSessionId: v.nullable(idSchema),
+  isOverhead: v.optional(v.boolean(), false),
   baseline: v.nullable(v.object({
     n: createIntegerSchema(0, Number.MAX_SAFE_INTEGER), meanSpeed: speedSchema,
   })),

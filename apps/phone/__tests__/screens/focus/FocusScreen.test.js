@@ -64,7 +64,7 @@ it('says that the drill is not on the watch while the settings cannot be sent', 
 
   await renderFocus([], { watchLink: { ...createFakeWatchLink().watchLink, pushSettings } });
 
-  expect(await screen.findByText(/^Not on the watch yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^May not be on the watch yet/)).toBeOnTheScreen();
 });
 
 it('shows the empty state after the focus is ended', async () => {

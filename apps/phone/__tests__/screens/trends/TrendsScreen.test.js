@@ -64,7 +64,7 @@ describe('the statement of progress', () => {
 
     await user.press(await screen.findByText(/^Follow-through \d+° to/));
 
-    expect(await screen.findByLabelText(`Average finish: ${FINISH_DEGREES.full}°`)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(`Average follow-through: ${FINISH_DEGREES.full}°`)).toBeOnTheScreen();
   });
 });
 

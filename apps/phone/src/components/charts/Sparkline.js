@@ -11,7 +11,7 @@ const HEIGHT = 28;
 const DOT_RADIUS = 3;
 const MAX_POINT_COUNT = 8;
 /** The least span of the y axis, in session deviations, so that ordinary variation looks flat. */
-const MIN_SPAN_DEVIATIONS = 3;
+const MIN_SPAN_DEVIATIONS = 4;
 
 const styles = StyleSheet.create({ frame: { height: HEIGHT, pointerEvents: 'none' } });
 

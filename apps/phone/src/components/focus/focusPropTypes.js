@@ -7,10 +7,13 @@ export const subjectPropType = PropTypes.shape({
   measurement: PropTypes.string.isRequired,
 });
 
+const zonePropType = PropTypes.shape({ min: PropTypes.number, max: PropTypes.number });
+
 export const assessmentPropType = PropTypes.shape({
   focus: subjectPropType.isRequired,
   status: PropTypes.string.isRequired,
-  zone: PropTypes.shape({ min: PropTypes.number, max: PropTypes.number }).isRequired,
+  zone: zonePropType.isRequired,
+  meanZone: zonePropType.isRequired,
   rows: PropTypes.arrayOf(PropTypes.shape({ group: PropTypes.string.isRequired })).isRequired,
 });
 

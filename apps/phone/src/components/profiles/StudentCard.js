@@ -16,7 +16,7 @@ import { profilePropType } from './profilePropType.js';
 const SPARKLINE_WIDTH = 56;
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: GUTTER, gap: SPACING.sm },
+  card: { paddingVertical: GUTTER, rowGap: 0, columnGap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   fill: { flex: 1 },
   status: { maxWidth: '34%', alignItems: 'flex-end', justifyContent: 'center' },

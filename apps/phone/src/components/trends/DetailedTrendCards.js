@@ -3,7 +3,9 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, SplitRow } from '../../design-system/index.js';
+import {
+  AppText, Card, SPACING, SplitRow,
+} from '../../design-system/index.js';
 import { useMeasurementFormat } from '../../hooks/useMeasurementFormat.js';
 import BucketSessionsCard from './BucketSessionsCard.js';
 import ScoreBreakNotices from './ScoreBreakNotices.js';
@@ -15,7 +17,7 @@ import TrendPointRow from './TrendPointRow.js';
 import { trendPropType } from './trendPropTypes.js';
 import { getBucketX } from './trendSeries.js';
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', rowGap: SPACING.sm } });
 
 /** Returns the index of the bucket drawn at selectedX, or else of the latest bucket. */
 function findSelectedIndex(trend, selectedX) {

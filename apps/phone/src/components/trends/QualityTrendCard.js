@@ -11,6 +11,7 @@ import TrendHeadline from './TrendHeadline.js';
 import { trendPropType } from './trendPropTypes.js';
 
 const styles = StyleSheet.create({
+  header: { rowGap: SPACING.sm },
   headline: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
 });
 
@@ -21,7 +22,7 @@ export default function QualityTrendCard({
   const { t } = useTranslation();
   return (
     <Card>
-      <SplitRow>
+      <SplitRow style={styles.header}>
         <Touchable onPress={onOpenHistory} accessibilityHint={t('trends:openHistoryHint')} style={styles.headline}>
           <TrendHeadline trend={trend} />
           <Icon name="chevron-forward" size={16} color="textMuted" />

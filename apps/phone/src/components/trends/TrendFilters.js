@@ -3,6 +3,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SelectChip, SPACING } from '../../design-system/index.js';
+import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { formatMetricName } from './formatMetricName.js';
 import SessionFilterChip from './SessionFilterChip.js';
 
@@ -12,11 +13,14 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -SPACING.xs,
   },
+  // A chip then fills its touch target, which otherwise separates the rows.
+  largeText: { rowGap: SPACING.sm, marginVertical: 0 },
 });
 
 /** The choices of the detailed chart. onChange receives an object with the one that changed. */
 export default function TrendFilters({ choices, onChange }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const optionsByName = {
     metric: METRICS.map((value) => ({ value, label: formatMetricName(value, t) })),
     shotType: [
@@ -29,7 +33,7 @@ export default function TrendFilters({ choices, onChange }) {
     ],
   };
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, isLargeText && styles.largeText]}>
       {Object.entries(optionsByName).map(([name, options]) => (
         <SelectChip
           key={name}

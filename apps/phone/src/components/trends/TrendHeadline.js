@@ -6,7 +6,9 @@ import { trendPropType } from './trendPropTypes.js';
 export default function TrendHeadline({ trend }) {
   const { t } = useTranslation();
   const { value, unit } = useMeasurementFormat(trend.metric).getFigure(trend.mean);
-  const label = t('trends:average', { metric: t(`trends:shortMeasurement.${trend.metric}`) });
+  const label = t('trends:average', {
+    context: trend.metric, metric: t(`trends:shortMeasurement.${trend.metric}`),
+  });
   return <Figure size="large" label={label} value={value} unit={unit} />;
 }
 

@@ -9,6 +9,7 @@ export default [
     startedAt INTEGER NOT NULL,
     endedAt INTEGER,
     sourceSessionId TEXT,
+    isOverhead INTEGER NOT NULL,
     baseline TEXT NOT NULL
   )`,
 ];

@@ -46,15 +46,12 @@ export default {
     matches: 'In matches',
   },
   chart: {
-    target: 'Target',
+    target: 'Target average',
     start: 'Started {{date}}',
     summary: '{{measurement}} by session. From {{first}} to {{last}}.',
   },
-  target: {
-    between: 'The target is {{min}} to {{max}}.',
-    atLeast: 'The target is {{min}} or more.',
-    atMost: 'The target is {{max}} or less.',
-  },
+  zone: { between: '{{min}} to {{max}}', atLeast: '{{min}} or more', atMost: '{{max}} or less' },
+  target: 'A good swing is {{zone}}. Swings vary, so aim to average {{meanZone}}.',
   method: '{{measurement}}, from up to {{count}} recent sessions each.',
   sourceNote: 'The session that gave the tip doesn’t count toward the result.',
   drill: {
@@ -64,7 +61,7 @@ export default {
       ready: 'Ready on your watch',
       ready_student: 'Ready on the watch, under {{name}}',
       outdated: 'Update Tinless on the watch to get this drill',
-      waiting: 'Not on the watch yet. It arrives when the watch is near this phone.',
+      waiting: 'May not be on the watch yet. Open Tinless on it, near this phone.',
     },
   },
   status: {
@@ -76,7 +73,7 @@ export default {
     noReference: {
       label: 'Measuring',
       title: 'Nothing earlier to compare with',
-      advice: 'Keep going until this shot stays well inside the target in matches.',
+      advice: 'Keep going until the average of three or more matches is on target.',
     },
     steady: {
       label: 'Steady',
@@ -93,7 +90,7 @@ export default {
     betterInMatches: {
       label: 'Improving',
       title: 'It is working in matches',
-      advice: 'Keep going until it stays well inside the target.',
+      advice: 'Keep going until the average of three or more matches is on target.',
     },
     worseInPractice: {
       label: 'Slipping',
@@ -125,7 +122,7 @@ export default {
     onTarget: {
       label: 'On target',
       title: 'On target in matches',
-      advice: 'This shot sits well inside the target. Move on to a new focus.',
+      advice: 'The average is where it should be. Move on to a new focus.',
     },
   },
 };

@@ -78,6 +78,7 @@ export default {
     percent: { value: '{{value}}%', axis: 'per cent' },
   },
   average: 'Average {{metric}}',
+  average_followThroughDegrees: 'Average follow-through',
   openHistoryHint: 'Opens the detailed chart',
   bucket: { day: '{{date}}', week: 'Week of {{date}}' },
   chart: {

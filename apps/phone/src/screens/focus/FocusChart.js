@@ -25,11 +25,11 @@ function getYExtent(points, min, max) {
   return [Math.max(0, lowest - margin), highest + margin];
 }
 
-/** One point for each session of assessment, evenly spaced, against the target zone. */
+/** One point for each session of assessment, evenly spaced, against the target for a mean. */
 export default function FocusChart({ assessment }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { focus, zone } = assessment;
+  const { focus, meanZone } = assessment;
   const { axisUnit, convertValue, formatValue } = useMeasurementFormat(focus.measurement);
   const rows = dropSparseRows(assessment.rows);
   if (rows.length === 0) return null;
@@ -43,8 +43,8 @@ export default function FocusChart({ assessment }) {
   }));
   const getPoints = (group) => points.filter(({ x }) => rows[x].group === group);
   const linePoints = [...getPoints('before'), ...getPoints('matches')];
-  const startX = rows.filter((row) => row.startedAt < focus.startedAt).length - 0.5;
-  const [min, max] = [zone.min, zone.max].map(convertValue);
+  const startX = getPoints('before').length - 0.5;
+  const [min, max] = [meanZone.min, meanZone.max].map(convertValue);
   const dotRadius = points.length > MAX_LARGE_DOT_COUNT ? 2.5 : 4;
 
   return (

@@ -29,12 +29,15 @@ function getZoneKind({ min, max }) {
 
 export default function FocusResultCard({ assessment }) {
   const { t } = useTranslation();
-  const { focus, zone } = assessment;
+  const { focus, zone, meanZone } = assessment;
   const { formatValue, getFigure } = useMeasurementFormat(focus.measurement);
   const status = formatFocusStatus(assessment, t);
+  const formatZone = ({ min, max }) => (
+    t(`focus:zone.${getZoneKind({ min, max })}`, { min: formatValue(min), max: formatValue(max) })
+  );
   const notes = [
     t('focus:method', { measurement: t(`terms:measurement.${focus.measurement}`), count: FOCUS_SESSION_COUNT }),
-    t(`focus:target.${getZoneKind(zone)}`, { min: formatValue(zone.min), max: formatValue(zone.max) }),
+    t('focus:target', { zone: formatZone(zone), meanZone: formatZone(meanZone) }),
     focus.sourceSessionId && t('focus:sourceNote'),
   ];
 

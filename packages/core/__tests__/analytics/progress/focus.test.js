@@ -104,6 +104,28 @@ describe('assessFocus', () => {
     expect(assessRows(createMatches(5, 20), createMatches(8, 60)).matches.mean).toBeCloseTo(60);
   });
 
+  it.each([
+    { isOverhead: true }, { measurement: 'faceRotationDegrees' },
+  ])('takes the overhead zone for a serve with %j', (fields) => {
+    const focus = { ...FOCUS, shotType: 'serve', ...fields };
+
+    expect(assessFocus({ focus, rows: [], skillLevel: 'beginner' }).zone)
+      .toEqual(getTargetZone({ ...focus, skillLevel: 'beginner', isOverhead: true }));
+  });
+
+  it.each([[20, 17], [100, 25]])('for a swing deviation of %i narrows meanZone by %i a side', (standardDeviation, margin) => {
+    const { meanZone } = assessRows(createEarlier(3, SHORT, { ...MATCH, standardDeviation }));
+
+    expect(meanZone).toEqual({ min: ZONE.min + margin, max: ZONE.max - margin });
+  });
+
+  it('keeps meanZone when later swings vary less', () => {
+    const drills = createRows(8, FULL, { startedAt: 100, ...DRILL, standardDeviation: 1 });
+
+    expect(assessRows(createEarlier(1, SHORT), drills).meanZone)
+      .toEqual(assessRows(createEarlier(1, SHORT)).meanZone);
+  });
+
   it('takes a speed zone from the baseline stored with the focus', () => {
     const focus = { ...FOCUS, measurement: 'peakSpeed', baseline: { n: 50, meanSpeed: 200 } };
 

@@ -15,9 +15,9 @@ const FAMILY_ERROR_RATE = 0.045;
 const MIN_DISPERSION = 0.75;
 const MIN_DEGREES_OF_FREEDOM = 3;
 
-/** The recorded player's standard deviation between sessions: km/h, percent, else degrees. */
+/** Standard deviations between sessions. The recorded player's are 4 km/h and 8 degrees. */
 const SESSION_DEVIATIONS = { peakSpeed: 4, hesitationPercent: 2 };
-const ANGLE_SESSION_DEVIATION = 8;
+const DEFAULT_SESSION_DEVIATION = 8;
 
 /**
  * Each gradingVersion assigns swings to shot types differently. On the squash recordings that moves
@@ -26,7 +26,7 @@ const ANGLE_SESSION_DEVIATION = 8;
 const VERSION_BIAS_DEVIATIONS = 1.5;
 
 export function getSessionDeviation(measurement) {
-  return SESSION_DEVIATIONS[measurement] ?? ANGLE_SESSION_DEVIATION;
+  return SESSION_DEVIATIONS[measurement] ?? DEFAULT_SESSION_DEVIATION;
 }
 
 /** Returns the variance between swings of one session, pooled over rows. */

@@ -13,16 +13,25 @@ export const FOCUS_SESSION_COUNT = 8;
 const MIN_TESTED_SESSION_COUNT = 2;
 const MIN_SETTLED_SESSION_COUNT = 3;
 
+/** A mean on a bound leaves half of the swings beyond it, and this margin leaves a fifth. */
+const MARGIN_DEVIATIONS = 0.85;
+
 const isMatch = (row) => row.kind === 'match';
 const isDrill = (row) => row.drillType !== null;
 const takeLatest = (rows) => rows.slice(-FOCUS_SESSION_COUNT);
 
-/** Returns the measurements that have a target zone for shotType. */
+/** Returns the measurements that have a target zone for any swing of shotType. */
 export function listFocusMeasurements(shotType) {
   return COACHED_MEASUREMENTS.filter((measurement) => {
     const { min, max } = getTargetZone({ measurement, shotType, skillLevel: DEFAULT_SKILL_LEVEL });
     return min !== null || max !== null;
   });
+}
+
+/** A tip can name a measurement that has a zone only in an overhead serve or volley. */
+function getFocusZone(focus, skillLevel) {
+  const isOverheadOnly = !listFocusMeasurements(focus.shotType).includes(focus.measurement);
+  return getTargetZone({ ...focus, skillLevel, isOverhead: focus.isOverhead || isOverheadOnly });
 }
 
 /** Returns the rows most like match play: enough matches, else all but drills, else drills. */
@@ -53,18 +62,18 @@ function isSettled({ later }) {
     && later.swingCount >= MIN_CHANGE_SWING_COUNT;
 }
 
-/** A mean on a bound leaves half of the swings beyond it. The margin lowers that to about 30%. */
-function isWellInsideZone({ later, swingDeviation }, zone) {
-  const zoneWidth = (zone.max ?? Infinity) - (zone.min ?? -Infinity);
-  const margin = Math.min(swingDeviation / 2, zoneWidth / 4);
-  return [-margin, margin].every((offset) => getZoneDistance(later.mean + offset, zone) === 0);
+/** Returns the target for a mean: zone less a margin of at most a third of its width a side. */
+function getMeanZone({ min, max }, swingDeviation) {
+  const zoneWidth = (max ?? Infinity) - (min ?? 0);
+  const margin = Math.round(Math.min(MARGIN_DEVIATIONS * swingDeviation, zoneWidth / 3));
+  return { min: min === null ? null : min + margin, max: max === null ? null : max - margin };
 }
 
-function getFocusStatus({ practiceChange, matchChange, zone }) {
+function getFocusStatus([practiceChange, matchChange], { zone, meanZone }) {
   const matchRating = rateFocusChange(matchChange, zone);
   const practiceRating = rateFocusChange(practiceChange, zone);
 
-  if (isSettled(matchChange) && isWellInsideZone(matchChange, zone)) {
+  if (isSettled(matchChange) && getZoneDistance(matchChange.later.mean, meanZone) === 0) {
     return matchRating === 'better' ? 'reached' : 'onTarget';
   }
   if (matchRating) return `${matchRating}InMatches`;
@@ -79,11 +88,11 @@ function getFocusStatus({ practiceChange, matchChange, zone }) {
  * first, with the session's sessionId, startedAt, kind and drillType. The source session is left
  * out of the test, because it was selected for being poor.
  *
- * Returns zone, the summaries `before`, `practice` and `matches`, their rows, each with that name
- * as its group, and a status:
+ * Returns the zone for a swing, the meanZone for a mean, the summaries `before`, `practice` and
+ * `matches`, their rows, each with that name as its group, and a status:
  * - tooEarly, steady, or noReference when nothing earlier can be compared.
  * - better, worse or overshot, with the suffix InPractice or InMatches.
- * - reached (better) or onTarget (no change found), once matches are well inside zone.
+ * - reached (better) or onTarget (no change found), once the mean of matches is in meanZone.
  */
 export function assessFocus({ focus, rows, skillLevel }) {
   const isSource = (row) => row.sessionId === focus.sourceSessionId;
@@ -101,10 +110,13 @@ export function assessFocus({ focus, rows, skillLevel }) {
   })[0];
   const practiceChange = assessGroup(referenceRows, practiceRows);
   const matchChange = assessGroup(referenceRows.filter((row) => !isDrill(row)), matchRows);
-  const zone = getTargetZone({ ...focus, skillLevel });
+  const zone = getFocusZone(focus, skillLevel);
+  const { swingDeviation } = assessGroup(beforeRows.length > 0 ? beforeRows : laterRows, []);
+  const meanZone = getMeanZone(zone, swingDeviation);
   return {
-    status: getFocusStatus({ practiceChange, matchChange, zone }),
+    status: getFocusStatus([practiceChange, matchChange], { zone, meanZone }),
     zone,
+    meanZone,
     before: assessGroup(beforeRows, []).earlier,
     practice: practiceChange.later,
     matches: matchChange.later,
