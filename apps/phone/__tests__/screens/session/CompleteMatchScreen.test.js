@@ -6,8 +6,8 @@ import { renderSession } from './renderSession.js';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-async function openForm() {
-  const app = await renderSession({ gameScores: [[11, 7], [3, 4]] });
+async function openForm(gameScores = [[11, 7], [3, 4]]) {
+  const app = await renderSession({ gameScores });
   await app.user.press(await findButton('Complete this match'));
   return app;
 }
@@ -59,6 +59,16 @@ describe('CompleteMatchScreen', () => {
     await user.press(await findButton('Save'));
 
     expect(await screen.findByText(/· You retired$/)).toBeOnTheScreen();
+  });
+
+  it('records a single game', async () => {
+    const { user } = await openForm([[11, 7]]);
+
+    fireEvent(await screen.findByRole('switch', { name: 'It was a single game' }), 'valueChange', true);
+    await user.press(await findButton('Save'));
+
+    await findButton('Edit the result');
+    expect(screen.getByText(joinScores('Won 11–7'))).toBeOnTheScreen();
   });
 
   it('refuses an impossible score', async () => {

@@ -216,6 +216,7 @@ export default {
     edit: 'Edit the result',
     hint: 'Enter each game’s final score. Points entered here count towards the result, but not as rallies.',
     impossibleScore: 'A game to {{pointsToWin}} ends at {{pointsToWin}}, or after that at the first two-point lead.',
+    singleGame: 'It was a single game',
     retirement: 'Did anyone retire?',
     noRetirement: 'No',
   },

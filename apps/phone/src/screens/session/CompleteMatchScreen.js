@@ -5,7 +5,7 @@ import GameScoreFields from '../../components/session/editing/GameScoreFields.js
 import { recordPropType } from '../../components/session/propTypes.js';
 import { useToast } from '../../context/ToastContext.js';
 import {
-  AppText, Button, Card, OptionRow, Screen,
+  AppText, Button, Card, ListGroup, OptionRow, Screen, SwitchRow,
 } from '../../design-system/index.js';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 import { useUpdateSessionMatch } from '../../hooks/useSessions.js';
@@ -20,7 +20,8 @@ function CompleteMatchScreen({ record }) {
   const { showToast } = useToast();
   const { session } = record;
   const {
-    gameFields, retiredPlayer, setRetiredPlayer, rows, scoreState, isEdited,
+    gameFields, canBeSingleGame, isSingleGame, setIsSingleGame, retiredPlayer, setRetiredPlayer,
+    rows, scoreState, isEdited,
   } = useMatchCompletion(record);
   const updateMatch = useUpdateSessionMatch();
   const closeSavedScreen = useDiscardConfirmation(isEdited && !updateMatch.isPending);
@@ -52,6 +53,11 @@ function CompleteMatchScreen({ record }) {
         <AppText variant="label">{formatGameScores(result)}</AppText>
       </View>
       <AppText variant="caption" color="textMuted">{t('session:complete.hint')}</AppText>
+      {canBeSingleGame && (
+        <ListGroup>
+          <SwitchRow title={t('session:complete.singleGame')} isOn={isSingleGame} onChange={setIsSingleGame} />
+        </ListGroup>
+      )}
       {gameFields.map((field) => (
         <GameScoreFields
           key={field.gameIndex}

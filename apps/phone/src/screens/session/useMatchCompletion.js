@@ -1,11 +1,13 @@
 import {
-  completeMatch, getStoppedGameIndex, hasPoints, isPossibleScore,
+  completeMatch, getCompletionOptions, hasPoints, isPossibleScore, MATCH_FORMAT_OPTIONS,
 } from '@tinless/core';
 import { useState } from 'react';
 
+const MAX_GAME_COUNT = Math.max(...MATCH_FORMAT_OPTIONS.bestOf);
+
 /** Returns the stored score, as text by player, of every possible game from firstGameIndex on. */
-function listPointTexts({ session, games }, firstGameIndex) {
-  return Array.from({ length: session.matchFormat.bestOf }, (_, offset) => games[offset])
+function listPointTexts(games, firstGameIndex) {
+  return Array.from({ length: MAX_GAME_COUNT }, (_, offset) => games[offset])
     .slice(firstGameIndex - 1)
     .map((game) => (game && hasPoints(game)
       ? { me: String(game.myPoints), opp: String(game.oppPoints) }
@@ -20,12 +22,14 @@ const parseScore = ({ me, opp }) => ({ myPoints: Number(me), oppPoints: Number(o
  */
 export function useMatchCompletion(record) {
   const { session } = record;
-  const firstGameIndex = getStoppedGameIndex(record);
-  const storedTexts = listPointTexts(record, firstGameIndex);
+  const { firstGameIndex, canBeSingleGame } = getCompletionOptions(record);
+  const wasSingleGame = canBeSingleGame && session.matchFormat.bestOf === 1;
+  const storedTexts = listPointTexts(record.games, firstGameIndex);
   const [texts, setTexts] = useState(storedTexts);
   const [retiredPlayer, setRetiredPlayer] = useState(session.retiredPlayer);
+  const [isSingleGame, setIsSingleGame] = useState(wasSingleGame);
   const gameScores = texts.map(parseScore);
-  const { rows, scoreState } = completeMatch(record, { gameScores, retiredPlayer });
+  const { rows, scoreState } = completeMatch(record, { gameScores, isSingleGame, retiredPlayer });
   const gameFields = texts
     .map((pointTexts, offset) => ({
       gameIndex: firstGameIndex + offset,
@@ -38,11 +42,15 @@ export function useMatchCompletion(record) {
     .filter(({ gameIndex }) => gameIndex <= scoreState.games.length);
   return {
     gameFields,
+    canBeSingleGame,
+    isSingleGame,
+    setIsSingleGame,
     retiredPlayer,
     setRetiredPlayer,
     rows,
     scoreState,
     isEdited: retiredPlayer !== session.retiredPlayer
+      || isSingleGame !== wasSingleGame
       || JSON.stringify(texts) !== JSON.stringify(storedTexts),
   };
 }

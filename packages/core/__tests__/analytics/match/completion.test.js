@@ -1,32 +1,35 @@
 import { describe, expect, it } from 'vitest';
 import { createSessionRecord } from '../../../../../test/factories/session.js';
-import { completeMatch, countMatchRallies, getStoppedGameIndex } from '../../../src/index.js';
+import { completeMatch, countMatchRallies, getCompletionOptions } from '../../../src/index.js';
 
+const STOPPED_AFTER_GAME_1 = createSessionRecord({ gameScores: [[11, 7]] });
 const STOPPED_IN_GAME_2 = createSessionRecord({ gameScores: [[11, 7], [3, 4]] });
 
 /** Returns record as it is stored after completeMatch. */
-function complete(record, scores, retiredPlayer = null) {
+function complete(record, scores, options = {}) {
   const gameScores = scores.map(([myPoints, oppPoints]) => ({ myPoints, oppPoints }));
-  const { games, points, ...fields } = completeMatch(record, { gameScores, retiredPlayer }).rows;
+  const { games, points, ...fields } = completeMatch(record, { gameScores, ...options }).rows;
   return { session: { ...record.session, ...fields }, games, points };
 }
 
 const listScores = ({ games }) => games.map((game) => [game.myPoints, game.oppPoints]);
 
-describe('getStoppedGameIndex', () => {
+describe('getCompletionOptions', () => {
   it.each([
     ['a practice', null, null],
-    ['a match played to its end', [[11, 0], [11, 0], [11, 0]], null],
-    ['a match with no points', [], 1],
-    ['a match stopped between games', [[11, 7]], 2],
-  ])('of %s', (_, gameScores, expectedIndex) => {
-    expect(getStoppedGameIndex(createSessionRecord({ gameScores }))).toBe(expectedIndex);
+    ['a match played to its end', null, [[11, 0], [11, 0], [11, 0]]],
+    ['a match with no points', { firstGameIndex: 1, canBeSingleGame: true }, []],
+    ['a match stopped after game 1', { firstGameIndex: 2, canBeSingleGame: true }, [[11, 7]]],
+    ['a match stopped in game 2', { firstGameIndex: 2, canBeSingleGame: false }, [[11, 7], [1, 0]]],
+  ])('of %s is %j', (_, options, gameScores) => {
+    expect(getCompletionOptions(createSessionRecord({ gameScores }))).toEqual(options);
   });
 
-  it('is null when a score set during play decided the match', () => {
+  it('is null when a score set on the watch, after a pause ended play, decided the match', () => {
     const { session, ...rows } = complete(STOPPED_IN_GAME_2, [[11, 5], [11, 6]]);
+    const pausedSession = { ...session, endedAt: session.endedAt - 5000 };
 
-    expect(getStoppedGameIndex({ ...rows, session: { ...session, endedAt: Infinity } })).toBeNull();
+    expect(getCompletionOptions({ ...rows, session: pausedSession })).toBeNull();
   });
 });
 
@@ -54,7 +57,7 @@ describe('completeMatch', () => {
   });
 
   it('gives the match to the player who did not retire', () => {
-    expect(complete(STOPPED_IN_GAME_2, [], 'me').session)
+    expect(complete(STOPPED_IN_GAME_2, [], { retiredPlayer: 'me' }).session)
       .toMatchObject({ matchResult: 'lost', retiredPlayer: 'me' });
   });
 
@@ -64,8 +67,20 @@ describe('completeMatch', () => {
     expect(listScores(complete(record, [[5, 11]]))).toEqual([[11, 7], [5, 11]]);
   });
 
+  it('decides a match stopped after game 1 as a single game', () => {
+    const { session } = complete(STOPPED_AFTER_GAME_1, [[0, 0]], { isSingleGame: true });
+
+    expect(session).toMatchObject({ matchResult: 'won', matchFormat: { bestOf: 1 } });
+  });
+
+  it('withdraws an earlier change to a single game', () => {
+    const record = complete(STOPPED_AFTER_GAME_1, [], { isSingleGame: true });
+
+    expect(complete(record, []).session.matchFormat.bestOf).toBe(5);
+  });
+
   it('withdraws an earlier retirement', () => {
-    const record = complete(STOPPED_IN_GAME_2, [], 'opp');
+    const record = complete(STOPPED_IN_GAME_2, [], { retiredPlayer: 'opp' });
 
     expect(complete(record, []).session.matchResult).toBe('unfinished');
   });

@@ -1,7 +1,7 @@
 import { countRallies, MIN_RALLY_COUNT } from './rallyGroups.js';
 
-/** Two-sided p = 0.01. The two tests here and the two of swingFindings.js total under 0.05. */
-const MIN_Z_SCORE = 2.58;
+/** Two-sided p = 0.005. The two tests here and the two of swingFindings.js total under 0.05. */
+const MIN_Z_SCORE = 2.81;
 
 /** Returns the z-score of a two-proportion test on two results of countRallies. */
 function getZScore(first, second) {

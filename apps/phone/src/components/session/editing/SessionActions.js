@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getStoppedGameIndex } from '@tinless/core';
+import { getCompletionOptions } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../context/ToastContext.js';
 import { ListGroup, ListRow } from '../../../design-system/index.js';
@@ -27,7 +27,7 @@ export default function SessionActions({ record }) {
   return (
     <ListGroup>
       {session.kind === 'match' && <OpponentRow session={session} />}
-      {session.matchResult !== 'unfinished' && getStoppedGameIndex(record) !== null && (
+      {session.matchResult !== 'unfinished' && getCompletionOptions(record) && (
         <ListRow
           icon="create-outline"
           title={t('session:complete.edit')}
