@@ -90,6 +90,11 @@ const ACTION_HANDLERS = {
   ...DRILL_ACTION_HANDLERS,
 };
 
+/** The actions that close a session. No other applies to a session that has expired. */
+const CLOSING_ACTION_NAMES = [
+  'saveSession', 'saveAndPlayAgain', 'saveAndNextPlayer', 'discardSession', 'resumeSession',
+];
+
 /** An action is a handler's name and its arguments, joined by colons. */
 export function parseAction(action) {
   const [name, ...actionArguments] = action.split(':');
@@ -98,5 +103,6 @@ export function parseAction(action) {
 
 export function performAction(model, tap) {
   const { name, actionArguments } = parseAction(tap.action);
+  if (model.sessionFlow.getSession()?.isExpired() && !CLOSING_ACTION_NAMES.includes(name)) return;
   ACTION_HANDLERS[name](model, actionArguments, tap);
 }

@@ -57,6 +57,8 @@ export function handleEvent(model, event) {
   if (!HANDLERS[event.type]) {
     throw new RangeError(`event.type must name an event that follows launch, received ${event.type}`);
   }
+  // A retry after each effectResult would loop on a delete that keeps failing.
+  if (event.type !== 'effectResult') model.journalDeleter.retryFailedDeletes();
   HANDLERS[event.type](model, event);
   return true;
 }

@@ -6,6 +6,7 @@ import { createPermissionFlow } from './flows/permissionFlow.js';
 import { expireProfileSelection } from './flows/profileExpiry.js';
 import { createSessionFlow } from './flows/sessionFlow.js';
 import { createPhoneSync } from './link/phoneSync.js';
+import { createJournalDeleter } from './session/closing.js';
 import { createFinalizer } from './session/finalizer.js';
 import { createWorkout } from './session/workout.js';
 import { createOutbox } from './storage/outbox.js';
@@ -28,6 +29,7 @@ export function createModel(launchEvent, { effects, clock, t }) {
     settings,
     styles,
     outbox,
+    journalDeleter: createJournalDeleter(),
     storageCheck: createStorageCheck(effects),
     workout: createWorkout({ effects, device }),
     permissionFlow: createPermissionFlow({ effects, device }),
@@ -42,7 +44,7 @@ export function createModel(launchEvent, { effects, clock, t }) {
   function runBackgroundWork() {
     sessionFlow.checkTimeouts();
     sessionFlow.logMotionStatus();
-    expireProfileSelection({ settings, clock, sessionFlow });
+    expireProfileSelection(services);
     const isPlaying = sessionFlow.isPlaying();
     // Derived from the state, so that no exit path can leave ticks or sensors running.
     device.syncHardware({

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { listRestHeartRates, splitHeartRateSamples } from '../../src/analytics/heartRate.js';
-import { awardPoint, createMatchRows } from '../../src/index.js';
+import { awardPoint, createMatchRows, setScore } from '../../src/index.js';
 import { playMatch } from '../../../../test/factories/match.js';
 
 function createSamples(startMs, sampleCount, intervalMs = 5000) {
@@ -47,6 +47,15 @@ describe('listRestHeartRates', () => {
     expect(listRestHeartRates(record)).toEqual([{
       gameIndex: 1, startBpm: 172, endBpm: 131, fallBpm: 41,
     }]);
+  });
+
+  it('starts a rest at the set-score entry that ends a game', () => {
+    const score = { gameIndex: 1, myPoints: 11, oppPoints: 5 };
+    const match = setScore(playMatch([[10, 5]]), score, 30000);
+    const { games, points, ...matchFields } = createMatchRows(awardPoint(match, 'me', 150000), 'a');
+    const session = { ...matchFields, heartRateSamples: [[30000, 170], [120000, 130]] };
+
+    expect(listRestHeartRates({ session, games, points })).toMatchObject([{ fallBpm: 40 }]);
   });
 
   it('leaves out a rest that ends in a gap', () => {

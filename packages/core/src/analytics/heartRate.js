@@ -1,5 +1,5 @@
 import { median } from 'simple-statistics';
-import { createGame, createMatchFromRows, listScoredRallies } from '../scoring/index.js';
+import { createMatchFromRows, listRests } from '../scoring/index.js';
 
 /** A gap is this many median sample intervals, clamped to MIN_GAP_MS and MAX_GAP_MS. */
 const GAP_INTERVAL_COUNT = 4;
@@ -38,16 +38,12 @@ function findBpmAt(samples, timeMs) {
 
 /**
  * Returns `{ gameIndex, startBpm, endBpm, fallBpm }` for the rest after each game of a match
- * record. A rest runs from the game's last rally for restSeconds, or until the next rally is
- * scored. A rest without a sample at both ends is left out. fallBpm is negative for a rise.
+ * record. A rest without a sample at both ends is left out. fallBpm is negative for a rise.
  */
 export function listRestHeartRates(record) {
-  const rallies = listScoredRallies(createMatchFromRows(record));
-  return rallies.slice(0, -1).flatMap((rally, index) => {
-    const { gameIndex, scoredAt, format } = rally;
-    const endMs = Math.min(scoredAt + format.restSeconds * 1000, rallies[index + 1].scoredAt);
-    if (!createGame(rally, format).winner || endMs - scoredAt < MIN_REST_MS) return [];
-    const startBpm = findBpmAt(record.session.heartRateSamples, scoredAt);
+  return listRests(createMatchFromRows(record)).flatMap(({ gameIndex, startMs, endMs }) => {
+    if (endMs - startMs < MIN_REST_MS) return [];
+    const startBpm = findBpmAt(record.session.heartRateSamples, startMs);
     const endBpm = findBpmAt(record.session.heartRateSamples, endMs);
     if (startBpm === null || endBpm === null) return [];
     return [{

@@ -7,6 +7,10 @@ function listCountedPoints(match) {
   return match.points.filter((point) => !point.undone);
 }
 
+function getRestEndMs({ gameEndingPoint, format }) {
+  return gameEndingPoint && gameEndingPoint.scoredAt + format.restSeconds * 1000;
+}
+
 /**
  * Derives the format in force, the score, the service and the alert from match.points. The last of
  * games is the one in play. gameEndingPoint and restEndsAt are null except between games.
@@ -31,7 +35,7 @@ export function getMatchState(match) {
     alert: winner ? null : getAlert(games, format),
     lastPoint: points.at(-1) ?? null,
     gameEndingPoint,
-    restEndsAt: gameEndingPoint && gameEndingPoint.scoredAt + format.restSeconds * 1000,
+    restEndsAt: getRestEndMs({ gameEndingPoint, format }),
   };
 }
 
@@ -58,4 +62,23 @@ export function listScoredRallies(match) {
     }
   }
   return rallies;
+}
+
+/**
+ * Returns `{ gameIndex, startMs, endMs }` for the rest after each game that play followed. A rest
+ * lasts restSeconds, or until the first entry of the next game.
+ */
+export function listRests(match) {
+  const restByGameIndex = new Map();
+  let scoreboard = createScoreboard(match);
+  for (const point of listCountedPoints(match)) {
+    const { games, gameEndingPoint } = scoreboard;
+    if (gameEndingPoint && point.gameIndex === games.length) {
+      const gameIndex = games.length - 1;
+      const endMs = Math.min(getRestEndMs(scoreboard), point.scoredAt);
+      restByGameIndex.set(gameIndex, { gameIndex, startMs: gameEndingPoint.scoredAt, endMs });
+    }
+    scoreboard = applyPoint(scoreboard, point);
+  }
+  return [...restByGameIndex.values()];
 }

@@ -117,6 +117,26 @@ describe('the selected student', () => {
     expect((await watch.saveSession()).session.profileId).toBe('amira');
   });
 
+  it('is not replaced by the owner on Save and play again after being deleted', async () => {
+    const watch = await selectStudent();
+    await watch.tapControls('startPractice', 'endSession');
+    await watch.pushSettings({ deletedProfileIds: ['amira'] });
+
+    await watch.tapControls('saveAndPlayAgain');
+
+    expect(watch.getViewModel().screen).toBe('home');
+  });
+
+  it('is distinguished on the score tiles from an opponent with the same first name', async () => {
+    const watch = await selectStudent();
+    const profile = createPhoneProfile({ ...STUDENTS[0], recentOpponentNames: ['Amira Jones'] });
+    await watch.pushSettings({ profiles: [profile] });
+
+    await watch.tapControls('openScreen:matchSetup', 'openScreen:opponent', 'selectOpponent:Amira Jones', 'startMatch');
+
+    expect(watch.getViewModel().tiles.map(({ label }) => label)).toEqual(['Amira K', 'Amira J']);
+  });
+
   it('is distinguished on home from a student with the same first name', async () => {
     expect(openAppAfter(await selectStudent('sam-k'), 0)).toBe('Sam K · Beginner ›');
   });

@@ -192,11 +192,21 @@ describe('a practice with motion denied', () => {
   });
 
   it('lasts until the idle prompt when that is never answered', async () => {
-    const watch = await practiseWithoutMotion(80);
+    const watch = await practiseWithoutMotion(80, 70);
 
     const [{ session }] = await watch.pullPayloads();
 
     expect(getPlayedMinutes(session)).toBe(15);
+  });
+
+  it('lasts while the heart rate is high when the idle prompt is never answered', async () => {
+    const watch = await practiseWithoutMotion(90);
+    watch.host.setHeartRate(70);
+
+    await watch.host.advanceTime(61 * MINUTE_MS);
+
+    const [{ session }] = await watch.pullPayloads();
+    expect(getPlayedMinutes(session)).toBe(90);
   });
 
   it('keeps its duration through a crash, with no heart rate', async () => {

@@ -68,7 +68,7 @@ describe('a journal of a newer version', () => {
   async function launchWithNewerJournal() {
     const watch = await launchWatch();
     await watch.startMatch([3, 2]);
-    const newerText = watch.host.files.get(JOURNAL_NAME).replaceAll('"schemaVersion":2', '"schemaVersion":3');
+    const newerText = `${watch.host.files.get(JOURNAL_NAME)}\n{"schemaVersion":3}`;
     watch.host.files.set(JOURNAL_NAME, newerText);
     await watch.host.launchApp();
     return { watch, newerText };
@@ -111,6 +111,21 @@ describe('a damaged journal', () => {
 
       expect(listGameScores(payload), lines[index]).toEqual(GAME_SCORES);
     }
+  });
+
+  it.each([
+    ['"seq":5,', '"seq":95,'],
+    ['"schemaVersion":2,"seq":5,', '"schemaVersion":6,"seq":5,'],
+    ['"myPoints":3', '"myPoints":8'],
+  ])('gives the right score when %s becomes %s', async (text, damagedText) => {
+    const watch = await launchWatch();
+    await watch.startMatch([3, 0]);
+    const { files } = watch.host;
+    files.set(JOURNAL_NAME, files.get(JOURNAL_NAME).replace(text, damagedText));
+
+    await restartAndResume(watch);
+
+    expect(watch.getPoints()).toEqual([3, 0]);
   });
 
   it('is not reported when a checkpoint restores its score', async () => {

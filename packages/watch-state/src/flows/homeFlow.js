@@ -52,9 +52,11 @@ export function createHomeFlow({ settings, permissionFlow, sessionFlow }) {
 
   /**
    * Repeats the session that had setup. A practice starts at once. A match returns to its setup,
-   * through the opponent picker if it had a named opponent.
+   * through the opponent picker if it had a named opponent. Stays on home for a deleted profile.
    */
   function repeatSession(setup, tap) {
+    settings.selectProfile(setup.profileId);
+    if (settings.getSelectedProfile().id !== setup.profileId) return;
     if (setup.matchSetup) {
       updateMatchOptions({ opponentName: setup.opponentName });
       openScreen(setup.opponentName ? 'opponent' : 'matchSetup');

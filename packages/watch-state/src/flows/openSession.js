@@ -1,5 +1,5 @@
-import { commitSaveEntry, discardJournal, isEmptySession } from '../session/closing.js';
-import { IDLE_TIMEOUT_MS, UNATTENDED_TIMEOUT_MS } from '../session/playTime.js';
+import { commitSaveEntry, isEmptySession } from '../session/closing.js';
+import { getUnattendedStartMs, IDLE_TIMEOUT_MS, UNATTENDED_TIMEOUT_MS } from '../session/playTime.js';
 import { createRecording } from '../session/recording.js';
 import { createSessionReport } from '../session/report.js';
 
@@ -107,14 +107,13 @@ export function createOpenSession(log, services, onClosed) {
   }
 
   function discardSession() {
-    discardJournal(log);
     workout.discardWorkout(sessionId);
     onClosed({ report: null, isAutomatic: false });
   }
 
   /** Returns how long the session has waited for an answer from the player. */
   function getUnattendedMs() {
-    if (phase === 'playing') return log.getIdleMs() - IDLE_TIMEOUT_MS;
+    if (phase === 'playing') return log.getTimeMs() - getUnattendedStartMs(data);
     const shownMs = clock.monotonicMs - screenShownAtMs;
     return phase === 'interrupted' ? Math.max(shownMs, clock.epochMs - data.lastEntryAt) : shownMs;
   }

@@ -7,9 +7,9 @@ const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 const MIN_SELECTION_MS = 3 * 60 * MS_PER_MINUTE;
 
 /** Selects the owner when a student was last selected, or last played, on another local date. */
-export function expireProfileSelection({ settings, clock, sessionFlow }) {
+export function expireProfileSelection({ settings, clock }) {
   const { selectedProfileId, profileSelectedAt } = settings.getSettings();
-  if (selectedProfileId === OWNER_PROFILE_ID || sessionFlow.getSession()) return;
+  if (selectedProfileId === OWNER_PROFILE_ID) return;
   const getDayIndex = (epochMs) => (
     Math.floor((epochMs + clock.utcOffsetMinutes * MS_PER_MINUTE) / MS_PER_DAY)
   );

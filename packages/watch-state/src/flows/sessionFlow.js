@@ -6,7 +6,7 @@ import { createOpenSession } from './openSession.js';
 /** Holds the sessions that are neither saved nor discarded. The first of them is on screen. */
 export function createSessionFlow(files, services) {
   const {
-    device, finalizer, settings, storageCheck, workout,
+    device, finalizer, journalDeleter, settings, storageCheck, workout,
   } = services;
   const { savedLogs, interruptedLogs, unreadableCount } = recoverStoredSessions(files, services);
   const sessions = [];
@@ -19,7 +19,10 @@ export function createSessionFlow(files, services) {
   function closeSession(log, { report, isAutomatic }) {
     sessions.splice(sessions.indexOf(findSession(log.sessionId)), 1);
     if (log.journal.hasFailed() || storageCheck.isFull()) storageCheck.checkFreeSpace();
-    if (!report) return;
+    if (!report) {
+      journalDeleter.discardJournal(log);
+      return;
+    }
     finalizer.addSession(log, report);
     storeTipDrill(settings, log.data.setup.profileId, report.tips);
     if (log.data.isScoreUncertain) notice = 'scoreUncertain';

@@ -10,9 +10,19 @@ export function commitSaveEntry(log, device, onResult = null) {
   log.commitEntry('save', { endedAt: log.getEndTimeMs(), shouldWriteWorkout }, onResult);
 }
 
-/** Writes a discard entry before the delete, so that the next launch repeats a failed delete. */
-export function discardJournal(log) {
-  log.commitEntry('discard', {}, log.journal.deleteJournal);
+/** Deletes the journals of discarded sessions, and keeps those whose delete failed for a retry. */
+export function createJournalDeleter() {
+  const failedLogs = [];
+
+  /** Writes a discard entry first, so that the next launch also repeats a failed delete. */
+  function discardJournal(log) {
+    if (!log.data.isDiscarded) log.addEntry('discard');
+    log.journal.flushEntries(() => log.journal.deleteJournal(({ isSuccess }) => {
+      if (!isSuccess) failedLogs.push(log);
+    }));
+  }
+
+  return { discardJournal, retryFailedDeletes: () => failedLogs.splice(0).forEach(discardJournal) };
 }
 
 /** Returns whether motion was on throughout, and the session has no swing and no point. */

@@ -15,12 +15,23 @@ export function canDetectPlay({ isMotionOn, matchState }) {
 }
 
 /**
- * Returns whether play has stopped between data.lastActivityAt and timeMs. When play cannot be
- * detected, it is assumed to continue until the idle prompt has timed out.
+ * Returns the end of play in a session that the player left. Undetectable play is taken to last
+ * until the idle prompt, and beyond it while the heart rate shows exertion.
  */
+function getLastPlayMs(data) {
+  if (canDetectPlay(data)) return data.lastActivityAt;
+  return Math.max(data.lastActivityAt + IDLE_TIMEOUT_MS, data.lastExertionAt);
+}
+
+/** Returns whether play has stopped between data.lastActivityAt and timeMs. */
 export function isIdleAt(data, timeMs) {
-  const timeoutMs = IDLE_TIMEOUT_MS + (canDetectPlay(data) ? 0 : UNATTENDED_TIMEOUT_MS);
-  return timeMs - data.lastActivityAt >= timeoutMs;
+  const timeoutMs = canDetectPlay(data) ? IDLE_TIMEOUT_MS : UNATTENDED_TIMEOUT_MS;
+  return timeMs - getLastPlayMs(data) >= timeoutMs;
+}
+
+/** Returns the time from which a session in play counts as waiting for an answer. */
+export function getUnattendedStartMs(data) {
+  return Math.max(data.lastActivityAt + IDLE_TIMEOUT_MS, getLastPlayMs(data));
 }
 
 /**
@@ -42,8 +53,7 @@ export function isDuringPlay(playIntervals, timeMs, delayMs = 0) {
 export function getPlayEndMs(data, timeMs) {
   if (data.endedAt !== null) return data.endedAt;
   if (data.matchState?.winner) return data.lastActivityAt;
-  if (!isIdleAt(data, timeMs)) return timeMs;
-  return data.lastActivityAt + (canDetectPlay(data) ? 0 : IDLE_TIMEOUT_MS);
+  return isIdleAt(data, timeMs) ? getLastPlayMs(data) : timeMs;
 }
 
 function removeEmptyIntervals(intervals) {

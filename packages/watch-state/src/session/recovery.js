@@ -29,7 +29,7 @@ export function recoverStoredSessions(files, services) {
   const interruptedLogs = [];
   for (const log of logs) {
     if (log.data.isDiscarded) {
-      log.journal.deleteJournal();
+      services.journalDeleter.discardJournal(log);
     } else if (log.data.isSaved) {
       services.finalizer.addSession(log);
       savedLogs.push(log);

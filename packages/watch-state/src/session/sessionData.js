@@ -6,6 +6,9 @@ import isDeepEqual from 'fast-deep-equal';
 import { getActivityChanges, getEndChanges, listSwingActivityTimes } from './playTime.js';
 import { createScoreCheckpoint, restoreScore } from './scoreCheckpoint.js';
 
+/** Above the heart rate of walking, and below that of a squash practice. */
+const MIN_EXERTION_BPM = 115;
+
 function createInitialData() {
   return {
     setup: null,
@@ -15,6 +18,7 @@ function createInitialData() {
     playIntervals: [],
     lastEntryAt: 0,
     lastActivityAt: 0,
+    lastExertionAt: 0,
     isMotionOn: true,
     hasMotionBeenOff: false,
     match: null,
@@ -84,7 +88,10 @@ export function createSessionData() {
       if (!data.match) recordActivity(timeMs);
       setMotion(isMotionOn);
     },
-    heartRate: ({ sampledAt, bpm }) => data.heartRateSamples.push([sampledAt, bpm]),
+    heartRate({ sampledAt, bpm }) {
+      data.heartRateSamples.push([sampledAt, bpm]);
+      if (bpm >= MIN_EXERTION_BPM) data.lastExertionAt = sampledAt;
+    },
     calories({ kilocalories, timeMs }) {
       // A total below the previous one comes from a restarted workout.
       const previousKilocalories = kilocalories >= data.workoutCalories ? data.workoutCalories : 0;

@@ -44,10 +44,10 @@ export function createJournal(sessionId, storedLastSeq, effects) {
     runQueuedFlushes();
   }
 
-  function deleteJournal() {
+  function deleteJournal(onResult) {
     // A queued append would create the file again.
     queuedFlushes.length = 0;
-    effects.requestEffect('deleteFile', { name });
+    effects.requestEffect('deleteFile', { name }, onResult);
   }
 
   return {

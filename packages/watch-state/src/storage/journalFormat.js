@@ -1,7 +1,7 @@
 import {
   createIntegerSchema, createNumberSchema, defineFormat, encodeDocument, epochMsSchema,
-  gameIndexSchema, gameScoreSchema, idSchema, learningDataSchema, matchFormatSchema, parseDocument,
-  playerSchema, serviceBoxSchema, sessionSchema, swingSchema, upgradeSwingToVersion2,
+  gameIndexSchema, gameScoreSchema, getChecksum, idSchema, learningDataSchema, matchFormatSchema,
+  parseDocument, playerSchema, serviceBoxSchema, sessionSchema, swingSchema, upgradeSwingToVersion2,
 } from '@tinless/core';
 import * as v from 'valibot';
 
@@ -85,13 +85,28 @@ export function parseSessionSetup(setup) {
   return output;
 }
 
+/** From version 2, the last field of a line is the checksum of the text before it. */
+const CHECKSUM_PATTERN = /,"checksum":(-?\d+)}$/;
+
+function encodeLine(entry) {
+  const text = encodeDocument(entry, entryFormat).slice(0, -1);
+  return `${text},"checksum":${getChecksum(text)}}`;
+}
+
+/** Returns the result of parseDocument, which is invalid when the line's checksum is wrong. */
+function parseLine(line) {
+  const match = CHECKSUM_PATTERN.exec(line);
+  const isDamaged = match && getChecksum(line.slice(0, match.index)) !== Number(match[1]);
+  return isDamaged ? { kind: 'invalid' } : parseDocument(line, entryFormat, 1);
+}
+
 /**
  * Each line starts with a line break, which separates it from a preceding partial append. The start
  * entry is written twice, because no other entry can be read without it.
  */
 export function encodeEntries(entries) {
   return entries
-    .map((entry) => `\n${encodeDocument(entry, entryFormat)}`.repeat(entry.type === 'start' ? 2 : 1))
+    .map((entry) => `\n${encodeLine(entry)}`.repeat(entry.type === 'start' ? 2 : 1))
     .join('');
 }
 
@@ -105,7 +120,7 @@ export function decodeJournal(text) {
   let lastSeq = 0;
   let hasVersion1Gap = false;
   for (const line of text.split('\n').filter(Boolean)) {
-    const { kind, value: entry, schemaVersion } = parseDocument(line, entryFormat, 1);
+    const { kind, value: entry, schemaVersion } = parseLine(line);
     if (kind === 'newerVersion') return null;
     if (entry?.seq > lastSeq) {
       hasVersion1Gap ||= schemaVersion === 1 && entry.seq > lastSeq + 1;

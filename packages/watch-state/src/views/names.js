@@ -24,9 +24,11 @@ export const formatFullName = ({ t }, profile) => getFullName(profile, t);
 
 export const abbreviateListNames = (names) => abbreviateNames(names, MAX_LIST_NAME_LENGTH);
 
-const abbreviateOpponentName = memoizeOne((name, recentNames) => (
-  abbreviateNames([...recentNames, name], MAX_SHORT_NAME_LENGTH).get(name)
-));
+/** Abbreviates players and opponents together, so that the two score tiles differ. */
+const abbreviateMatchNames = memoizeOne((profiles, recentOpponentNames, opponentName) => {
+  const names = [...profiles.map(({ name }) => name), ...recentOpponentNames, opponentName];
+  return abbreviateNames(names.filter(Boolean), MAX_SHORT_NAME_LENGTH);
+});
 
 /** Returns the profile of the open session, or else the selected profile. */
 function getWearerProfile({ sessionFlow, settings }) {
@@ -42,9 +44,13 @@ export function formatStudentName(model) {
 
 /** Returns the short name of player, 'me' or 'opp', in the open match or the match being set up. */
 export function formatPlayerName(model, player) {
-  const { sessionFlow, homeFlow, t } = model;
-  if (player === 'me') return formatStudentName(model) ?? t('terms:player.me');
+  const {
+    sessionFlow, homeFlow, settings, t,
+  } = model;
+  const { id, name, recentOpponentNames } = getWearerProfile(model);
   const { opponentName } = sessionFlow.getLog()?.data.setup ?? homeFlow.getMatchOptions();
-  if (!opponentName) return t('terms:player.opp');
-  return abbreviateOpponentName(opponentName, getWearerProfile(model).recentOpponentNames);
+  const fullName = player === 'opp' ? opponentName : id !== OWNER_PROFILE_ID && name;
+  if (!fullName) return t(`terms:player.${player}`);
+  const { profiles } = settings.getSettings();
+  return abbreviateMatchNames(profiles, recentOpponentNames, opponentName).get(fullName);
 }

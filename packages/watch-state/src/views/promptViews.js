@@ -51,13 +51,16 @@ export function createResumeView(model, t) {
   const progress = matchState
     ? joinPhrases(formatGameCount(matchState, t), formatGameScore(matchState.games.at(-1)))
     : formatSessionSize(data, t);
+  const isOver = Boolean(matchState?.winner);
+  const title = t(matchState ? 'resume.match' : 'resume.practice', { context: isOver ? 'over' : null });
+  const [firstChoice, secondChoice] = isOver ? ['save', 'resume'] : ['resume', 'save'];
   return createListView([
-    createTextBlock('title', 'title', t(matchState ? 'resume.match' : 'resume.practice')),
+    createTextBlock('title', 'title', title),
     data.isScoreUncertain
       ? createTextBlock('body', 'body', t('resume.scoreUncertain'), 'yellow')
       : createTextBlock('body', 'body', joinPhrases(formatStudentName(model), progress), 'textMuted'),
-    createPrimaryButtonBlock('resumeSession', t('summary.resume')),
-    createButtonBlock('saveSession', { label: t('summary.save') }),
+    createPrimaryButtonBlock(`${firstChoice}Session`, t(`summary.${firstChoice}`)),
+    createButtonBlock(`${secondChoice}Session`, { label: t(`summary.${secondChoice}`) }),
     createLinkBlock('requestDiscard', t('summary.discard'), 'destructiveLink'),
   ]);
 }

@@ -156,7 +156,12 @@ export default {
     discard: 'Discard',
     saving: 'Saving…',
   },
-  resume: { match: 'Resume match?', practice: 'Resume practice?', scoreUncertain: 'Its score may be wrong' },
+  resume: {
+    match: 'Resume match?',
+    match_over: 'Save match?',
+    practice: 'Resume practice?',
+    scoreUncertain: 'Its score may be wrong',
+  },
   scoreUncertainNote: 'The watch’s record of this match was damaged, so its score may be wrong.',
   idle: {
     title: 'Still playing?',
