@@ -1,6 +1,7 @@
 export { default as AppText } from './components/AppText.js';
 export { default as Button } from './components/Button.js';
 export { default as Card } from './components/Card.js';
+export { default as CardList } from './components/CardList.js';
 export { default as Chip } from './components/Chip.js';
 export { default as CourtIllustration } from './components/CourtIllustration.js';
 export { default as Delta } from './components/Delta.js';
