@@ -4,14 +4,14 @@ const createFocus = (strokeSide, shotType, measurement) => ({ shotType, strokeSi
 
 /**
  * A focus starts focusWeekCount weeks before the season ends. Over that time, the follow-through of
- * its shot moves between the two finishMargins: degrees above the minimum of its target zone.
+ * its shot moves between the two followThroughOffsets: degrees above its target zone's minimum.
  */
 export const DEMO_OWNER = {
   id: OWNER_PROFILE_ID,
   skillLevel: 'advanced',
   focus: createFocus('backhand', 'drive', 'followThroughDegrees'),
   focusWeekCount: 9,
-  finishMargins: [-30, 7],
+  followThroughOffsets: [-30, 7],
 };
 
 /** A student has a lesson in each week from firstWeeksAgo to lastWeeksAgo. */
@@ -24,7 +24,7 @@ export const DEMO_STUDENTS = [
     lastWeeksAgo: 0,
     focus: createFocus('forehand', 'drive', 'followThroughDegrees'),
     focusWeekCount: 5,
-    finishMargins: [-4, 60],
+    followThroughOffsets: [-4, 60],
   },
   {
     id: 'demo-sam-j',
@@ -34,7 +34,7 @@ export const DEMO_STUDENTS = [
     lastWeeksAgo: 0,
     focus: createFocus('backhand', 'drive', 'followThroughDegrees'),
     focusWeekCount: 5,
-    finishMargins: [-14, -14],
+    followThroughOffsets: [-14, -14],
   },
   {
     id: 'demo-sam-k',
@@ -44,7 +44,7 @@ export const DEMO_STUDENTS = [
     lastWeeksAgo: 4,
     focus: createFocus('forehand', 'serve', 'hesitationPercent'),
     focusWeekCount: 5,
-    finishMargins: [10, 10],
+    followThroughOffsets: [10, 10],
   },
   {
     id: 'demo-cleo', name: 'Cleo', skillLevel: 'beginner', firstWeeksAgo: 2, lastWeeksAgo: 0,

@@ -9,13 +9,13 @@ const HOLIDAY_WEEKS_AGO = [10, 17];
 const SINGLE_GAME = { kind: 'match', format: { ...DEFAULT_MATCH_FORMAT, bestOf: 1 } };
 
 /** A drill's follow-through is this much fuller than that of a match in the same week. */
-const DRILL_FINISH_GAIN_DEGREES = 10;
+const DRILL_OFFSET_DEGREES = 10;
 
 function hasActiveFocus({ focusWeekCount = 0 }, weeksAgo) {
   return weeksAgo < focusWeekCount;
 }
 
-function getFinishMargin({ focusWeekCount, finishMargins: [first, last] }, weeksAgo) {
+function getFocusOffset({ focusWeekCount, followThroughOffsets: [first, last] }, weeksAgo) {
   return first + (last - first) * Math.max(0, 1 - weeksAgo / focusWeekCount);
 }
 
@@ -26,7 +26,7 @@ function planPlayer(player, weeksAgo, meanQuality) {
     meanQuality,
     focus: player.focus,
     hasActiveFocus: hasActiveFocus(player, weeksAgo),
-    focusFinishMargin: player.focus && getFinishMargin(player, weeksAgo),
+    focusOffsetDegrees: player.focus && getFocusOffset(player, weeksAgo),
   };
 }
 
@@ -35,7 +35,7 @@ function planDrill(playerPlan, { shotType, strokeSide, measurement = null }) {
     kind: 'practice',
     drillType: shotType,
     drill: { strokeSide, measurement, ...FOCUS_DRILL_SETS },
-    focusFinishMargin: playerPlan.focusFinishMargin + DRILL_FINISH_GAIN_DEGREES,
+    focusOffsetDegrees: playerPlan.focusOffsetDegrees + DRILL_OFFSET_DEGREES,
   };
 }
 

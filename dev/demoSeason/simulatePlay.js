@@ -21,7 +21,7 @@ const RALLY_SHOTS = [
 const RALLY_SHOT_WEIGHTS = RALLY_SHOTS.map((shot) => shot.weight);
 
 /** The usual follow-through above the minimum of its zone, and its deviation between sessions. */
-const FINISH_MARGIN_DEGREES = 18;
+const USUAL_OFFSET_DEGREES = 18;
 const SESSION_DEVIATION_DEGREES = 5;
 
 /** Returns functions that draw swings of plan, of a given shot or of any shot in a rally. */
@@ -30,9 +30,9 @@ function createSwingSource({ chance, drawSwing }, plan) {
 
   function drawShot(type, strokeSide, quality) {
     const isFocusShot = plan.focus && isSameShot(plan.focus, { shotType: type, strokeSide });
-    const finishMargin = isFocusShot ? plan.focusFinishMargin : FINISH_MARGIN_DEGREES;
+    const followThroughOffset = isFocusShot ? plan.focusOffsetDegrees : USUAL_OFFSET_DEGREES;
     return drawSwing(plan, {
-      type, strokeSide, quality, finishMargin: finishMargin + sessionOffset,
+      type, strokeSide, quality, followThroughOffset: followThroughOffset + sessionOffset,
     });
   }
 

@@ -10,7 +10,7 @@ const DRILL_SHOT_COUNT = 60;
 
 const MAX_CONTACT_ERROR_MS = 400;
 const QUALITY_DEVIATION = 0.17;
-const FINISH_DEVIATION_DEGREES = 20;
+const SWING_DEVIATION_DEGREES = 20;
 /** Added to the distance of a swing that the analyzer named as another type. */
 const MISNAMED_PENALTY = 1;
 
@@ -47,9 +47,9 @@ function analyzeShots(chance, shots, { skillLevel, drillType }) {
 }
 
 /**
- * Returns drawSwing(plan, { type, strokeSide, quality, finishMargin }). It picks a similar swing
- * from synthetic shots graded by the real analyzer, because analysing a season takes minutes.
- * finishMargin is the mean follow-through in degrees, relative to the minimum of its target zone.
+ * Returns drawSwing(plan, { type, strokeSide, quality, followThroughOffset }). It selects the
+ * nearest of the synthetic shots graded by the analyzer, because analysing a season takes minutes.
+ * followThroughOffset is the mean in degrees above the minimum of the target zone.
  */
 export function createSwingPool(chance) {
   const shotsByPoolKey = new Map();
@@ -67,13 +67,14 @@ export function createSwingPool(chance) {
 
   return function drawSwing(plan, target) {
     const { min } = getTargetZone({ measurement: 'followThroughDegrees', shotType: target.type, skillLevel: plan.skillLevel });
-    const finish = min + target.finishMargin + chance.normal({ dev: FINISH_DEVIATION_DEGREES });
+    const degrees = min + target.followThroughOffset
+      + chance.normal({ dev: SWING_DEVIATION_DEGREES });
     const quality = chance.normal({ mean: target.quality, dev: QUALITY_DEVIATION });
     const candidates = getShots(plan)
       .filter(({ type, strokeSide }) => type === target.type && strokeSide === target.strokeSide);
     const distances = candidates.map((shot) => Math.hypot(
       (shot.quality - quality) / QUALITY_DEVIATION,
-      (shot.swing.followThroughDegrees - finish) / FINISH_DEVIATION_DEGREES,
+      (shot.swing.followThroughDegrees - degrees) / SWING_DEVIATION_DEGREES,
     ) + (shot.swing.type === target.type ? 0 : MISNAMED_PENALTY));
     return candidates[distances.indexOf(Math.min(...distances))].swing;
   };

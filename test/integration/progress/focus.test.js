@@ -100,6 +100,18 @@ describe('the assessment of a focus', () => {
     expect((await getAssessment(database)).before.sessionCount).toBe(1);
   });
 
+  it('is null when only another profile has a focus', async () => {
+    const database = await createFocusDatabase([], { profileId: STUDENT.id });
+
+    expect(await getAssessment(database)).toBeNull();
+  });
+
+  it('reads the gradingVersion of each session', async () => {
+    const database = await createFocusDatabase(createFinishSessions(1, '2026-12-10', 'short', { gradingVersion: 1 }));
+
+    expect((await getAssessment(database)).rows).toMatchObject([{ gradingVersion: 1 }]);
+  });
+
   it('loses a session that moves to another profile', async () => {
     const database = await createFocusDatabase(createFinishSessions(1, '2026-12-15', 'full', DRILL));
 
@@ -124,6 +136,15 @@ describe('listFocusSuggestions', () => {
     ['praise', 'highQuality'], ['a speed correction of grading version 1', 'tooSlow'],
   ])('omits %s', async (_, code) => {
     expect(await listSuggestions([[{ ...FINISH_TIP, code }]])).toEqual([]);
+  });
+
+  it('does not count sessions without swings among the latest five', async () => {
+    const database = await createDatabaseWithStudent([
+      createSessionOn('2026-12-01', 75, { tips: [FINISH_TIP] }),
+      ...createFinishSessions(5, '2026-12-10', 'short', { swings: [] }),
+    ]);
+
+    expect(await listFocusSuggestions(database, OWNER_PROFILE_ID)).toHaveLength(1);
   });
 
   it('omits a correction that is six sessions old', async () => {

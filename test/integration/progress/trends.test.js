@@ -130,6 +130,16 @@ describe('loadProgress', () => {
     expect(change.status).toBe('steady');
   });
 
+  it('compares the later half of the first six sessions with the earlier half', async () => {
+    const sessions = [
+      ...createFinishSessions(3, '2026-12-20', 'short'), ...createFinishSessions(3, '2027-01-01', 'full'),
+    ];
+
+    const { changes: [change] } = await querySessions(loadProgress, sessions);
+
+    expect(change.status).toBe('increased');
+  });
+
   it('does not mix drills with matches', async () => {
     const laterMatches = createFinishSessions(3, '2026-12-20', 'short', MATCH);
     const sessions = [...EARLIER_MATCHES, ...laterMatches, ...LATER_DRILLS];

@@ -3,7 +3,7 @@ import {
 } from '@tinless/core';
 import { decodeFocusRow } from './focus.js';
 
-/** 13 weeks. Older sessions do not count as the form before a focus. */
+/** 13 weeks: the maximum age, at focus.startedAt, of a session in the assessment. */
 const REFERENCE_PERIOD_MS = 13 * 7 * 24 * 3600 * 1000;
 
 const SUGGESTION_SESSION_COUNT = 5;
@@ -70,7 +70,7 @@ export async function listFocusSuggestions(database, profileId) {
   ));
 }
 
-/** Returns `{ profile, assessment, suggestion }`. The last two may be null. */
+/** Returns `{ profile, assessment, suggestion }`. Each may be null. */
 export async function loadFocusOverview(database, profileId) {
   const [profile] = await database.executeSql(
     'SELECT id, kind, name, skillLevel, sessionCount FROM profiles WHERE id = ?',

@@ -3,7 +3,7 @@ import {
 } from '@tinless/core';
 import { decodeSessionRow } from './sessions.js';
 
-/** Metrics that sessions stores over all swings, unclear ones included. */
+/** Columns of the sessions table, which also cover swings below the confidence threshold. */
 const SESSION_COLUMN_BY_METRIC = { score: 'meanScore', peakSpeed: 'avgSpeed', consistency: 'consistency' };
 
 const CONDITION_BY_SESSION_FILTER = {

@@ -11,7 +11,7 @@ export function useSelectedProfile() {
   return useProfile(useProfileFilter().profileId);
 }
 
-/** Returns the selected player's name, or null for the owner, whom the text addresses. */
+/** Returns the selected player's name, or null for the owner. */
 export function useSelectedPlayerName() {
   const profile = useSelectedProfile();
   return profile && profile.kind !== 'owner' ? profile.name : null;

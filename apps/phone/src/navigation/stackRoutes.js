@@ -23,7 +23,7 @@ import TrendHistoryScreen from '../screens/trends/TrendHistoryScreen.js';
 import TrendsScreen from '../screens/trends/TrendsScreen.js';
 import WeekScreen from '../screens/trends/WeekScreen.js';
 
-/** From iOS 26 a back swipe starts anywhere by default, which would take a drag on a chart. */
+/** From iOS 26 a back swipe starts anywhere by default, which conflicts with a chart's drag. */
 const CHART_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** The menu of the iOS back button would bypass usePreventRemove. */

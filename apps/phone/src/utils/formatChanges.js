@@ -10,7 +10,7 @@ export function formatShotName({ shotType, strokeSide }, t) {
   });
 }
 
-/** Returns "Backhand drive · follow-through". */
+/** Returns "Backhand drive · finish". */
 export function formatSubject(subject, t) {
   return t('trends:subject', {
     shot: formatShotName(subject, t), measurement: t(`trends:shortMeasurement.${subject.measurement}`),

@@ -36,7 +36,7 @@ const useStyles = createThemedStyles(({ colors, outline }) => ({
   },
 }));
 
-/** Marks point. Its title and caption, if any, sit beside the cursor on the side with more room. */
+/** Draws the cursor at point, with point.title and point.caption on its wider side. */
 export default function ChartCursor({ layout, point }) {
   const styles = useStyles();
   const { width, padding } = layout;

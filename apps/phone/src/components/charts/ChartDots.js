@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { chartPointPropType, chartScalePropType } from './chartPropTypes.js';
 
 /**
- * A series that draws every point of data in one SVG node, where VictoryScatter takes one a point.
+ * A series that draws every point of data in one SVG node, whereas VictoryScatter uses one each.
  * outlineColor draws a ring around each. The enclosing VictoryChart supplies scale.
  */
 export default function ChartDots({

@@ -6,7 +6,7 @@ import { chartScalePropType } from './chartPropTypes.js';
 
 const LABEL_OFFSET = 6;
 
-/** A dashed vertical line at each of xValues. label names the last, on its side with more room. */
+/** A dashed vertical line at each of xValues. label is drawn on the wider side of the last. */
 export default function ChartMarks({ xValues, label, scale = null }) {
   const { colors } = useTheme();
   const [left, right] = scale.x.range();

@@ -6,9 +6,9 @@ import { useServices } from '../../context/ServicesContext.js';
 import ChartCursor from './ChartCursor.js';
 import { chartLayoutPropType, chartPointPropType } from './chartPropTypes.js';
 
-/** Sideways travel that starts a drag. It is below Android's 8 dp scroll slop. */
+/** Horizontal distance in points that starts a drag, below Android's 8 dp scroll slop. */
 const DRAG_START_DISTANCE = 6;
-/** Vertical travel after which the touch belongs to the enclosing scroll view. */
+/** Vertical distance in points at which the enclosing scroll view takes the touch. */
 const SCROLL_START_DISTANCE = 10;
 const HOLD_DELAY_MS = 250;
 

@@ -10,7 +10,7 @@ import { useMeasuredWidth } from './useMeasuredWidth.js';
 const HEIGHT = 28;
 const DOT_RADIUS = 3;
 const MAX_POINT_COUNT = 8;
-/** The least span of the y axis, in session deviations, so that ordinary variation looks flat. */
+/** The minimum y span in session deviations, so that noise does not fill the height. */
 const MIN_SPAN_DEVIATIONS = 4;
 
 const styles = StyleSheet.create({ frame: { height: HEIGHT, pointerEvents: 'none' } });

@@ -1,12 +1,12 @@
 import { scaleLinear } from 'victory-vendor/d3-scale';
 import { TYPOGRAPHY } from '../../design-system/index.js';
 
-/** Tick labels have a fixed amount of room, so they follow the system text size only this far. */
+/** Upper limit on fontScale for tick labels, because the chart's height is fixed. */
 const MAX_LABEL_FONT_SCALE = 1.3;
 /** Mean advance of a digit or letter of Inter, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 const LABEL_GAP = 8;
-/** Room for a marker drawn on the top or right edge of the plot. */
+/** Padding in points for a marker on the top or right edge of the plot. */
 const MARKER_MARGIN = 8;
 const TICK_STEPS = [5, 10, 20, 25, 30, 40, 50, 75, 100, 200, 500];
 const MIN_INTERVAL_COUNT = 2;
@@ -23,7 +23,7 @@ function getRoundTicks(values) {
   return Array.from({ length: intervalCount + 1 }, (_, index) => (firstIndex + index) * step);
 }
 
-/** Returns the ticks whose labels fit inside width without touching, keeping an even stride. */
+/** Returns the ticks whose labels fit inside width without overlap, at a constant stride. */
 function selectFittingTicks(ticks, { width, scaleX, measureLabel }) {
   const getLeft = (tick) => scaleX(tick.value) - measureLabel(tick.label) / 2;
   const getRight = (tick) => scaleX(tick.value) + measureLabel(tick.label) / 2;

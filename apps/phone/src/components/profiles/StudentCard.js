@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   status: { maxWidth: '34%', alignItems: 'flex-end', justifyContent: 'center' },
 });
 
-/** One item of listProfileSummaries. The name opens the player, and the status their focus. */
+/** One item of listProfileSummaries. Its name opens EditProfile, and its status Focus. */
 export default function StudentCard({ student, currentDayIndex }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

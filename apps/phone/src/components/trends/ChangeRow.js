@@ -24,7 +24,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   outcome: { minWidth: 48, alignItems: 'flex-end' },
 }));
 
-/** One measurement of one shot, with its course over both periods and the result of its test. */
+/** One of the changes of assessProgress: its means, a sparkline of its rows, and its status. */
 export default function ChangeRow({ change, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -27,7 +27,7 @@ const useStyles = createThemedStyles(({ colors, outline }) => ({
   currentWeek: { borderWidth: 1.5, borderColor: colors.accent },
 }));
 
-function describeStreak({ currentWeekCount, bestWeekCount, hasPlayedThisWeek }, t) {
+function formatStreakLines({ currentWeekCount, bestWeekCount, hasPlayedThisWeek }, t) {
   const lines = [];
   if (!hasPlayedThisWeek) {
     lines.push(currentWeekCount > 0 ? t('trends:streak.extend') : t('trends:streak.start'));
@@ -57,7 +57,7 @@ export default function StreakCard({ streak }) {
           <AppText variant="heading" role="heading">
             {hasStreak ? t('weekStreak', { count: currentWeekCount }) : t('trends:streak.none')}
           </AppText>
-          {describeStreak(streak, t).map((line) => (
+          {formatStreakLines(streak, t).map((line) => (
             <AppText key={line} variant="caption" color="textMuted">{line}</AppText>
           ))}
         </View>

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -SPACING.xs,
   },
-  // A chip then fills its touch target, which otherwise separates the rows.
+  // With large text a chip is taller than MIN_TOUCH_SIZE, so rows need an explicit gap.
   largeText: { rowGap: SPACING.sm, marginVertical: 0 },
 });
 

@@ -2,7 +2,7 @@ import { getDayDate, getDayIndex, splitAtEmptyWeeks } from '@tinless/core';
 import { formatDate, formatSessionDate } from '../../utils/formatDates.js';
 
 const THURSDAY_OFFSET = 3;
-/** Keeps the line off the edges of the plot. */
+/** Added below and above the values, in display units. */
 const Y_MARGIN = 2;
 const SCORE_METRICS = ['score', 'consistency'];
 

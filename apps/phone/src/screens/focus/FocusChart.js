@@ -13,10 +13,10 @@ import { formatDate } from '../../utils/formatDates.js';
 import { formatSessionKind, joinWithDots } from '../../utils/formatSessions.js';
 
 const MAX_LARGE_DOT_COUNT = 24;
-/** Room for the labels of the zone and the start, as a fraction of the values' range. */
+/** Margin for the labels of the zone and the start, as a fraction of the values' range. */
 const Y_MARGIN_RATIO = 0.2;
 
-/** Returns an extent that covers points and reaches into the zone from min to max. */
+/** Returns an extent that covers points and the nearer bound of the zone from min to max. */
 function getYExtent(points, min, max) {
   const values = points.map((point) => point.y);
   const lowest = Math.min(...values, max ?? Infinity);

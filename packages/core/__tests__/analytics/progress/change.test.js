@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { assessChanges, rateChange } from '@tinless/core';
+import { assessChanges, rateChange, SHOT_TYPES } from '@tinless/core';
 import {
   BACKHAND_FINISH, createMeasurementRow, createMeasurementRows,
 } from '../../../../../test/factories/measurements.js';
@@ -97,6 +97,23 @@ describe('assessChanges', () => {
     expect(getStatus([46, 50, 54, 50], [64, 68, 72, 68], { familyCount })).toBe(status);
   });
 
+  it('does not count an untestable subject as a comparison', () => {
+    const subjects = SHOT_TYPES.map((shotType) => ({ ...BACKHAND_FINISH, shotType })).slice(1);
+
+    expect(getStatus([46, 50, 54, 50], [64, 68, 72, 68], { subjects })).toBe('increased');
+  });
+
+  it('estimates dispersion separately for each measurement', () => {
+    const speedRows = createMeasurementRows([20, 60, 100, 140], { measurement: 'peakSpeed' });
+
+    const [change] = assessChanges({
+      earlierRows: [...speedRows, ...createMeasurementRows([50, 50, 50, 50])],
+      laterRows: [...speedRows, ...createMeasurementRows([80, 80, 80, 80])],
+    });
+
+    expect(change.status).toBe('increased');
+  });
+
   it('tests the follow-through and speed of the three most played shots by default', () => {
     const rows = [['lob', 11], ['drive', 60], ['drop', 12], ['volley', 20]]
       .map((shot) => createSpeedRow(...shot));
@@ -117,6 +134,15 @@ describe('assessChanges', () => {
     });
 
     expect(changes[0].shotType).toBe('drop');
+  });
+
+  it('does not prefer a shot with under 10 later swings', () => {
+    const changes = assessChanges({
+      earlierRows: [createSpeedRow('drop', 10)],
+      laterRows: [createSpeedRow('drive', 60), createSpeedRow('drop', 9)],
+    });
+
+    expect(changes[0].shotType).toBe('drive');
   });
 });
 

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { assessFocus, getTargetZone, listFocusMeasurements } from '@tinless/core';
+import {
+  assessChanges, assessFocus, getTargetZone, listFocusMeasurements,
+} from '@tinless/core';
 import { BACKHAND_FINISH, createMeasurementRows } from '../../../../../test/factories/measurements.js';
 
 const FOCUS = {
@@ -98,6 +100,29 @@ describe('assessFocus', () => {
     const { practice } = assessRows(practices, createDrills(drillCount, FULL));
 
     expect(practice.sessionCount).toBe(sessionCount);
+  });
+
+  it('summarizes the latest eight earlier matches', () => {
+    expect(assessRows(createEarlier(5, 20), createEarlier(8, 60)).before.mean).toBeCloseTo(60);
+  });
+
+  it('shares one error rate between the tests of drills and matches', () => {
+    const [earlierRows, laterRows] = [createEarlier(4, SHORT), createMatches(4, SHORT + 17)];
+
+    const [{ status }] = assessChanges({ earlierRows, laterRows, subjects: [FOCUS] });
+
+    expect([status, assessRows(earlierRows, laterRows).status]).toEqual(['increased', 'steady']);
+  });
+
+  it('keeps a positive meanZone for a measurement with only a maximum', () => {
+    const focus = { ...FOCUS, measurement: 'hesitationPercent' };
+    const rows = createEarlier(1, 10, { ...MATCH, measurement: focus.measurement });
+
+    expect(assessFocus({ focus, rows, skillLevel: 'beginner' }).meanZone.max).toBeGreaterThan(0);
+  });
+
+  it('takes meanZone from later swings when there is no earlier session', () => {
+    expect(assessRows(createMatches(1, SHORT)).meanZone.min).toBeGreaterThan(ZONE.min);
   });
 
   it('summarizes the latest eight matches', () => {

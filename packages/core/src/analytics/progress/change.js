@@ -8,9 +8,8 @@ import {
 const FAMILY_ERROR_RATE = 0.045;
 
 /**
- * Dispersion is a player's variance between sessions over the recorded player's. Its floor stops a
- * few sessions that agree by chance from passing as a precise estimate, and stands in for the
- * degrees of freedom that fewer than five sessions lack.
+ * Dispersion is the ratio of the observed variance between sessions to the modelled one. The lower
+ * bound limits underestimation from few sessions, and counts as MIN_DEGREES_OF_FREEDOM.
  */
 const MIN_DISPERSION = 0.75;
 const MIN_DEGREES_OF_FREEDOM = 3;
@@ -110,9 +109,9 @@ export function assessChanges({
       .filter((fit) => fit.subject.measurement === subject.measurement)
       .flatMap((fit) => fit.periods);
     const effectSize = getEffectSize({ subject, periods });
-    // A player cannot notice less than the variation between two ordinary sessions.
-    const isNoticeable = effectSize >= getSessionDeviation(subject.measurement);
-    if (!isNoticeable || testEffect(effectSize, periods, pooledPeriods) > maxPValue) return 'steady';
+    const hasMinimumEffect = effectSize >= getSessionDeviation(subject.measurement);
+    const isSignificant = testEffect(effectSize, periods, pooledPeriods) <= maxPValue;
+    if (!hasMinimumEffect || !isSignificant) return 'steady';
     return periods[1].summary.mean > periods[0].summary.mean ? 'increased' : 'decreased';
   }
 

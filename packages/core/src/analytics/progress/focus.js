@@ -6,14 +6,14 @@ import { MIN_CHANGE_SWING_COUNT } from './subjects.js';
 
 export const FOCUS_DRILL_SETS = { setCount: 3, setSize: 20 };
 
-/** Each figure covers this many of the latest sessions, so that a long focus shows recent form. */
+/** The number of latest sessions in each of the summaries before, practice and matches. */
 export const FOCUS_SESSION_COUNT = 8;
 
-/** Sessions since the start that a claim of change needs, and that a final status needs. */
+/** Minimum later.sessionCount for a rating, and for the statuses steady, reached and onTarget. */
 const MIN_TESTED_SESSION_COUNT = 2;
 const MIN_SETTLED_SESSION_COUNT = 3;
 
-/** A mean on a bound leaves half of the swings beyond it, and this margin leaves a fifth. */
+/** With the mean this many standard deviations inside a bound, 20% of swings are beyond it. */
 const MARGIN_DEVIATIONS = 0.85;
 
 const isMatch = (row) => row.kind === 'match';
@@ -34,14 +34,14 @@ function getFocusZone(focus, skillLevel) {
   return getTargetZone({ ...focus, skillLevel, isOverhead: focus.isOverhead || isOverheadOnly });
 }
 
-/** Returns the rows most like match play: enough matches, else all but drills, else drills. */
+/** Returns the latest match rows if there are enough, else non-drill rows, else drill rows. */
 function selectReferenceRows(rows) {
   const matchRows = rows.filter(isMatch);
   if (matchRows.length >= MIN_SETTLED_SESSION_COUNT) return takeLatest(matchRows);
   return takeLatest(rows.every(isDrill) ? rows : rows.filter((row) => !isDrill(row)));
 }
 
-/** Keeps matches and drills. Other practices stand in for drills until there is one. */
+/** Returns the match and drill rows, or all rows when none is a drill. */
 function selectLaterRows(rows) {
   return rows.some(isDrill) ? rows.filter((row) => isMatch(row) || isDrill(row)) : rows;
 }
@@ -86,7 +86,7 @@ function getFocusStatus([practiceChange, matchChange], { zone, meanZone }) {
 /**
  * Assesses focus from rows: one summarizeMeasurements row of its subject for each session, oldest
  * first, with the session's sessionId, startedAt, kind and drillType. The source session is left
- * out of the test, because it was selected for being poor.
+ * out of the test, to avoid regression to the mean.
  *
  * Returns the zone for a swing, the meanZone for a mean, the summaries `before`, `practice` and
  * `matches`, their rows, each with that name as its group, and a status:

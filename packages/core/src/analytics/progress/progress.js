@@ -18,7 +18,7 @@ function splitInHalves(rows, subjects) {
   };
 }
 
-/** Rates change at skillLevel. A speed's zone is set by the earlier mean, which cannot move. */
+/** Rates change at skillLevel. change.earlier is the baseline of a speed zone. */
 export function rateChangeAtLevel(change, skillLevel) {
   const baseline = { n: change.earlier.swingCount, meanSpeed: change.earlier.mean };
   return rateChange(change, getTargetZone({ ...change, skillLevel, baseline }));

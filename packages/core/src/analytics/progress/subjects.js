@@ -26,7 +26,7 @@ export function filterBySubject(rows, subject) {
 }
 
 /** Returns { shotType, strokeSide, swingCount } for each shot and side, most played first. */
-export function listPlayedShots(rows) {
+function listPlayedShots(rows) {
   const shots = [];
   // Every swing has a peakSpeed, so those rows count each swing once.
   for (const row of rows.filter(({ measurement }) => measurement === 'peakSpeed')) {
