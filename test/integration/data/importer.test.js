@@ -105,7 +105,7 @@ describe('importSessionRecord', () => {
     expect(await getSession(database, 'session-1')).toMatchObject({ profileName: 'Unassigned' });
   });
 
-  it('does not give such a session to a student called Unassigned', async () => {
+  it('does not use a student named Unassigned as the unassigned profile', async () => {
     await createProfile(database, { id: 'student', name: 'Unassigned', nowMs: 1 });
 
     await importTestSession(database, { profileId: 'deleted-student' });

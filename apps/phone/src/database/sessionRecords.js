@@ -44,7 +44,7 @@ function getMeanReferenceSpeed(swings, shotType) {
 
 function createSessionRow(record, shotSummaries) {
   const { session, swings, editTimes } = record;
-  // A record has its own values of these three.
+  // qualityScore, avgSpeed and consistency come from session, as the watch computed them.
   const {
     qualityScore, avgSpeed, consistency, ...swingSummary
   } = summarizeSwings(swings);

@@ -1,8 +1,8 @@
 // Columns have the names of their JavaScript fields. A child row is keyed by its session and its
 // position in the record, so that one session's rows are stored together and in order.
 // opponentKey is getNameKey(opponentName), because SQLite folds the case of ASCII letters only.
-// originalProfileId is the profile that a session arrived for, and lets a restore move it. It is
-// NULL once the player or a file has chosen the session's profile.
+// originalProfileId is the profileId that a session arrived with, so that a restore can move it out
+// of the unassigned profile. A move sets it to NULL.
 // notes takes NULL as '', because the iOS driver may bind an empty string as NULL.
 export default [
   `CREATE TABLE profiles (

@@ -1,6 +1,6 @@
 import { addSwingIds, SWING_COLUMNS } from '../../database/swings.js';
 
-/** Returns one array for each swing field. Its JSON is under a third of the size of swings'. */
+/** Returns one array for each of SWING_COLUMNS, so that JSON has each field name only once. */
 export function convertSwingsToColumns(swings) {
   return Object.fromEntries(
     SWING_COLUMNS.map((column) => [column, swings.map((swing) => swing[column])]),
