@@ -5,6 +5,7 @@ import {
 import * as v from 'valibot';
 import { pruneSeenAchievements } from './achievements.js';
 import { createEditStatements } from './sessionEdits.js';
+import { createStyleMoveStatement } from './styles.js';
 
 const SESSION_PAGE_SIZE = 30;
 const FIRST_PAGE_CURSOR = { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
@@ -99,6 +100,7 @@ async function removeFromProfile(database, sessionId, statements) {
 export function moveSession(database, { sessionId, profileId }) {
   return removeFromProfile(database, sessionId, [
     ...createEditStatements('profileUpdatedAt', { session: { id: sessionId, profileId } }),
+    createStyleMoveStatement({ sessionId, profileId }),
     [
       "UPDATE sessions SET healthState = 'pending' WHERE id = ? AND profileId = ? AND healthState = 'skipped'",
       [sessionId, OWNER_PROFILE_ID],
