@@ -85,7 +85,6 @@ module.exports = {
       files: [
         'dev/preview/**',
         'test/acceptance/**',
-        'tools/benchmark/phone/measureScreens.js',
         'tools/benchmark/screens/stepTimer.js',
         'tools/checks/recordedMatch.js',
         'tools/screenshots/**',

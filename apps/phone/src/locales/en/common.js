@@ -24,10 +24,6 @@ export default {
     cancel: 'Keep editing',
   },
   sync,
-  mixedLevels: {
-    title: 'Graded at different levels',
-    body: 'A higher level has tougher targets, so the same swing can score less.',
-  },
   loading: 'Loading',
   loadError: {
     title: 'That didn’t load',
