@@ -13,8 +13,8 @@ import { measureSweep } from '../../src/motion/sweep.js';
 export const DRIVE = { type: 'drive' };
 
 /** Slow pushes with an open racket face, which the gate rates 'soft' and 'block'. */
-export const SOFT_DROP = { type: 'boast', speedFactor: 0.32 };
-export const BLOCKED_DROP = { type: 'boast', speedFactor: 0.27 };
+export const SOFT_DROP = { type: 'boast', speedFactor: 0.34 };
+export const BLOCKED_DROP = { type: 'boast', speedFactor: 0.295 };
 
 export function repeatShot(shot, count) {
   return Array(count).fill(shot);

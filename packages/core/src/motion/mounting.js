@@ -13,7 +13,7 @@ const MAX_ELBOW_VOTE = 0.5;
 /** About 15 consecutive contrary swings reverse a thumbVote or screenVote at this limit. */
 const MAX_VOTE = 12;
 /** Most players wear the watch on top of the wrist. */
-const INITIAL_SCREEN_VOTE = 2.5;
+const INITIAL_SCREEN_VOTE = 2;
 /** Under MAX_VOTE, so that sustained evidence in a session overrides the player's known hand. */
 const MAX_HAND_PRIOR = 8;
 /** Converts a style's wristVote, which counts swings, to handPrior. */

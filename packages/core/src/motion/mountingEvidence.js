@@ -17,11 +17,13 @@ const EDGE_LEADING_WEIGHT = 0.7;
 
 /** The sweep rate in rad/s that counts as evidence of 1. */
 const UNIT_SWEEP_RATE = 5;
+/** Some beginners extend the elbow after a forehand, so that trait cannot outweigh the others. */
+const MIN_FOREHAND_FLEXION = -1;
 /** The contrary evidence that a backhand from the top of the wrist can have. */
 const BACKHAND_SCREEN_TOLERANCE = 0.15;
-const BACKHAND_FLEXION_TOLERANCE = 0.8;
+const BACKHAND_FLEXION_TOLERANCE = 1.2;
 /** Many forehands from the inside of the wrist also have a backhand's traits. */
-const MAX_BACKHAND_EVIDENCE = 0.1;
+const MAX_BACKHAND_EVIDENCE = 0.05;
 
 /** Returns evidence that +x points to the elbow, as centripetal acceleration does. */
 export function getElbowEvidence({ orientation }) {
@@ -58,12 +60,12 @@ export function getScreenEvidence({ motionWindow, orientation }) {
   const screenUp = getRangeMean(az, ...PREPARATION_RANGE) / GRAVITY;
   // The elbow flexes after a forehand, and extends after a backhand.
   const elbowFlexion = getRangeMean(gz, ...FOLLOW_THROUGH_RANGE) / UNIT_SWEEP_RATE;
+  const overheadWeight = getOverheadWeight(orientation.peakElevationDegrees);
   if (getStrokeSide(motionWindow, orientation) === 'forehand') {
     const palmLeading = -getRangeMean(gy, ...CONTACT_RANGE) / UNIT_SWEEP_RATE;
-    return screenUp + elbowFlexion + palmLeading;
+    return screenUp + Math.max(MIN_FOREHAND_FLEXION, elbowFlexion) + palmLeading + overheadWeight;
   }
-  const flexionTolerance = BACKHAND_FLEXION_TOLERANCE
-    * (1 - getOverheadWeight(orientation.peakElevationDegrees));
+  const flexionTolerance = BACKHAND_FLEXION_TOLERANCE * (1 - overheadWeight);
   // A topspin backhand lacks one trait and a lob the other, so both must be absent.
   const evidence = Math.max(screenUp + BACKHAND_SCREEN_TOLERANCE, flexionTolerance - elbowFlexion);
   return Math.min(evidence, MAX_BACKHAND_EVIDENCE);

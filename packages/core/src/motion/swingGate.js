@@ -17,7 +17,7 @@ const MIN_BACKSWING_RATE = 1.5;
 /** Lets a fast stroke pass with no backswing, such as a volley from a racket held ready. */
 const NO_BACKSWING_FACTOR = 0.25;
 
-/** Recorded daily activity stays under this, and 98% of labelled squash strokes exceed it. */
+/** Recorded daily activity stays under this, and nearly all labelled squash strokes exceed it. */
 const MIN_FULL_STRENGTH = 42;
 /** Recorded daily activity reaches this about ten times an hour, in isolated movements. */
 const MIN_SOFT_STRENGTH = 22;
