@@ -3,7 +3,7 @@ import {
   beforeAll, beforeEach, describe, expect, it, vi,
 } from 'vitest';
 import { getSession, moveSession } from '../../../apps/phone/src/database/sessions.js';
-import { MAX_FILE_SIZE_BYTES } from '../../../apps/phone/src/services/backup/fileFormat.js';
+import { MAX_FILE_SIZE_BYTES, MAX_LINE_COUNT } from '../../../apps/phone/src/services/backup/fileFormat.js';
 import { processPickedFile } from '../../../apps/phone/src/services/backup/inspectFile.js';
 import { LINE_LIMITS } from '../../../apps/phone/src/services/backup/lineReader.js';
 import { createFakeFiles } from '../../../dev/files.fake.js';
@@ -38,6 +38,7 @@ describe('a file that cannot be used', () => {
     ['a backup cut before its first session', 'truncated', () => backupText.slice(0, 400)],
     ['a session file cut inside its session', 'truncated', () => sessionFileText.slice(0, 400)],
     ['a backup with no readable session', 'damaged', () => backupText.replaceAll('"session":{', '')],
+    ['a file with too many lines', 'tooLarge', () => backupText + '{}\n'.repeat(MAX_LINE_COUNT)],
     ['a backup with a broken header', 'damaged', () => backupText.replace('"createdAt"', '"created"')],
     ['an edited session file', 'damaged', () => sessionFileText.replace('"score":[75', '"score":[76')],
     ['two session files in one', 'damaged', () => sessionFileText.repeat(2)],

@@ -1,7 +1,7 @@
 import {
   beforeEach, describe, expect, it, vi,
 } from 'vitest';
-import { loadAchievements } from '../../../apps/phone/src/database/achievements.js';
+import { listSeenAchievementCodes, loadAchievements } from '../../../apps/phone/src/database/achievements.js';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
 import { MIGRATIONS } from '../../../apps/phone/src/database/migrations/index.js';
 import { listProfiles } from '../../../apps/phone/src/database/profiles.js';
@@ -81,6 +81,14 @@ describe('migrating a version 2 database', () => {
 
     const { unlocked } = await loadAchievements(database, 'owner');
     expect(unlocked.filter(({ isNew }) => isNew)).toMatchObject([{ code: 'firstWin' }]);
+  });
+
+  it('drops the seen codes that only a moved session had earned', async () => {
+    await database.executeSql("UPDATE sessions SET profileId = CASE id WHEN 'match' THEN 'student' ELSE 'owner' END");
+
+    await migrateDatabase();
+
+    expect(await listSeenAchievementCodes(database, 'owner')).toEqual(['firstSession']);
   });
 
   it('keeps importedAt', async () => {

@@ -6,7 +6,7 @@ import {
   createProfile, listProfiles, renameProfile, updateSkillLevel,
 } from '../../../apps/phone/src/database/profiles.js';
 import { isOwnBackup } from '../../../apps/phone/src/database/restore.js';
-import { getSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
+import { getSession, moveSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
 import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
 import { importSharedSession } from '../../../apps/phone/src/services/backup/importFiles.js';
 import { createCoachDatabase } from '../../factories/coachDatabase.js';
@@ -148,14 +148,27 @@ describe('a backup restored to a student’s profile', () => {
     expect(await getSession(coachDatabase, 'sent')).toMatchObject({ profileId: 'student' });
   });
 
-  it('does not move an owner’s session that the student has a copy of', async () => {
+  it('does not change an owner’s session that the student has a copy of', async () => {
     await sendSession({
       from: coachDatabase, to: studentDatabase, sessionId: 'match', profileId: 'owner',
     });
+    await updateSessionNotes(studentDatabase, { sessionId: 'match', notes: '' });
+    const expectedSession = await getSession(coachDatabase, 'match');
 
     await restoreStudentBackup();
 
-    expect(await getSession(coachDatabase, 'match')).toMatchObject({ profileId: 'owner' });
+    expect(await getSession(coachDatabase, 'match')).toEqual(expectedSession);
+  });
+
+  it('keeps a later move when it is restored to the same student again', async () => {
+    await createProfile(coachDatabase, { id: 'other', name: 'Ben', nowMs: 1 });
+    await importTestSession(studentDatabase, { id: 'moved' });
+    await restoreStudentBackup();
+    await moveSession(coachDatabase, { sessionId: 'moved', profileId: 'other' });
+
+    await restoreStudentBackup();
+
+    expect(await getSession(coachDatabase, 'moved')).toMatchObject({ profileId: 'other' });
   });
 });
 

@@ -42,3 +42,8 @@ export async function pruneSeenAchievements(database, profileId) {
     [profileId, ...locked.map(({ code }) => code)],
   );
 }
+
+export async function pruneAllSeenAchievements(database) {
+  const rows = await database.executeSql('SELECT DISTINCT profileId FROM seenAchievements');
+  for (const { profileId } of rows) await pruneSeenAchievements(database, profileId);
+}

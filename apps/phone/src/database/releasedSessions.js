@@ -1,4 +1,5 @@
 import { upgradeSessionRecordToVersion2 } from '@tinless/core';
+import { pruneAllSeenAchievements } from './achievements.js';
 import { createRecordStatements, getSessionRecord } from './sessionRecords.js';
 import { listChildRows } from './statements.js';
 
@@ -24,4 +25,6 @@ export async function convertReleasedSessions(database, onProgress) {
     const record = upgradeSessionRecordToVersion2(await getVersion1Record(database, id));
     await database.sqlBatch([['DELETE FROM sessions WHERE id = ?', [id]], ...createRecordStatements(record)]);
   }
+  // Version 2 kept an achievement after its sessions were moved or deleted.
+  if (sessions.length > 0) await pruneAllSeenAchievements(database);
 }

@@ -9,6 +9,11 @@ import { createInheritedStyleStatements } from './styles.js';
 
 const EDITABLE_FIELDS = ['notes', 'opponentName', 'profileId', 'matchResult', 'retiredPlayer', 'gameScores'];
 
+/** Returns `{ id, profileUpdatedAt }` for each session of profileId. */
+export function listAssignedSessions(database, profileId) {
+  return database.executeSql('SELECT id, profileUpdatedAt FROM sessions WHERE profileId = ?', [profileId]);
+}
+
 /**
  * Returns whether the database has no user data, or its owner shares a session with the owner of a
  * backup whose session outlines are backupSessions. A session that was assigned at different times
@@ -21,10 +26,7 @@ export async function isOwnBackup(database, backupSessions) {
 
   // Edit times 0 and 1 are equivalent here: version 1 did not record an assignment's time.
   const getAssignmentKey = ({ id, profileUpdatedAt }) => `${id} ${Math.max(1, profileUpdatedAt)}`;
-  const storedSessions = await database.executeSql(
-    'SELECT id, profileUpdatedAt FROM sessions WHERE profileId = ?',
-    [OWNER_PROFILE_ID],
-  );
+  const storedSessions = await listAssignedSessions(database, OWNER_PROFILE_ID);
   const storedKeys = new Set(storedSessions.map(getAssignmentKey));
   return backupSessions.some((session) => (
     session.profileId === OWNER_PROFILE_ID && storedKeys.has(getAssignmentKey(session))
@@ -67,15 +69,13 @@ export async function restoreProfile(database, {
   ]);
 }
 
-/** Returns the edit time columns for which record has a later edit that can be applied. */
-async function listLaterEdits(database, { storedSession, record, source }) {
+/** Returns the edit time columns that are later in record, except a move to a missing profile. */
+async function listLaterEdits(database, storedSession, record) {
   const { profileId } = record.session;
   const [profile] = await database.executeSql('SELECT id FROM profiles WHERE id = ?', [profileId]);
-  // Another player's file can hold a copy of the owner's session, assigned to one of its profiles.
-  const canMove = profile !== undefined && (source === 'ownBackup' || storedSession.profileKind !== 'owner');
   return EDIT_TIME_COLUMNS
     .filter((column) => record.editTimes[column] > storedSession[column])
-    .filter((column) => column !== 'profileUpdatedAt' || canMove);
+    .filter((column) => column !== 'profileUpdatedAt' || profile !== undefined);
 }
 
 /**
@@ -87,7 +87,7 @@ export async function restoreSession(database, record, source) {
   const storedSession = await getSession(database, id);
   if (!storedSession) return importSessionRecord(database, record, source);
 
-  const laterEdits = await listLaterEdits(database, { storedSession, record, source });
+  const laterEdits = await listLaterEdits(database, storedSession, record);
   await database.sqlBatch(laterEdits.flatMap((column) => createMergeStatements(column, record)));
   const mergedSession = await getSession(database, id);
   const isUpdated = JSON.stringify(mergedSession, EDITABLE_FIELDS)

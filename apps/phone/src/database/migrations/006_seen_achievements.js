@@ -5,6 +5,7 @@ export default [
     code TEXT NOT NULL,
     PRIMARY KEY (profileId, code)
   ) WITHOUT ROWID`,
-  'INSERT INTO seenAchievements SELECT profileId, code FROM achievements WHERE isNew = 0',
+  `INSERT INTO seenAchievements SELECT profileId, code FROM achievements
+    WHERE isNew = 0 AND profileId IN (SELECT profileId FROM sessions)`,
   'DROP TABLE achievements',
 ];

@@ -94,7 +94,7 @@ export default {
     },
     tooLarge: {
       title: 'That file is too large',
-      message: 'Tinless opens files of up to {{limitGb}} GB, which is over 10,000 sessions. Nothing on this phone was changed.',
+      message: 'Tinless opens files of up to {{limitGb}} GB and {{lineCount, number}} lines, which is room for over 10,000 sessions. Nothing on this phone was changed.',
     },
     foreign: {
       title: 'That isn’t a Tinless file',
@@ -120,7 +120,7 @@ export default {
   failure: {
     backupTooLarge: {
       title: 'The backup would be too large',
-      message: 'Tinless can’t restore a file over {{limitGb}} GB, so none was saved. Your sessions are still here. Delete players or sessions you no longer need, then try again.',
+      message: 'Tinless can’t restore a file over {{limitGb}} GB or {{lineCount, number}} lines, so none was saved. Your sessions are still here. Delete players or sessions you no longer need, then try again.',
     },
     backup: {
       title: 'The backup wasn’t saved',

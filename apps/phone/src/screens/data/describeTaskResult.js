@@ -1,5 +1,7 @@
 import { FileSizeError } from '../../services/backup/exportFiles.js';
-import { MAX_FILE_SIZE_BYTES } from '../../services/backup/fileFormat.js';
+import { MAX_FILE_SIZE_BYTES, MAX_LINE_COUNT } from '../../services/backup/fileFormat.js';
+
+const FILE_LIMITS = { limitGb: MAX_FILE_SIZE_BYTES / 1e9, lineCount: MAX_LINE_COUNT };
 
 function describeRestore({
   importedCount, updatedCount, duplicateCount, damagedSessionCount, damagedProfileCount,
@@ -22,10 +24,18 @@ function describeRestore({
   };
 }
 
-function describeProblem(key, t) {
+function describeRefusal(cause, t) {
   return {
-    title: t(`data:${key}.title`),
-    message: t(`data:${key}.message`, { limitGb: MAX_FILE_SIZE_BYTES / 1e9 }),
+    title: t(`data:refusal.${cause}.title`),
+    message: t(`data:refusal.${cause}.message`, FILE_LIMITS),
+    isProblem: true,
+  };
+}
+
+function describeFailure(failureName, t) {
+  return {
+    title: t(`data:failure.${failureName}.title`),
+    message: t(`data:failure.${failureName}.message`, FILE_LIMITS),
     isProblem: true,
   };
 }
@@ -39,9 +49,9 @@ export function describeTaskResult(taskName, result, t) {
     case 'restored':
       return describeRestore(result, t);
     case 'refused':
-      return describeProblem(`refusal.${result.cause}`, t);
+      return describeRefusal(result.cause, t);
     case 'failed':
-      return describeProblem(`failure.${result.error instanceof FileSizeError ? 'backupTooLarge' : taskName}`, t);
+      return describeFailure(result.error instanceof FileSizeError ? 'backupTooLarge' : taskName, t);
     case 'stopped':
       return taskName === 'openFile' ? { message: t('data:restore.stopped') } : null;
     case 'imported':

@@ -4,6 +4,7 @@ import { getExportRecord, listProfileRecords } from '../../database/backup.js';
 import { visitSessions } from '../../database/sessions.js';
 import {
   encodeEndLine, encodeHeaderLine, encodeProfileLine, encodeSessionLine, MAX_FILE_SIZE_BYTES,
+  MAX_LINE_COUNT,
 } from './fileFormat.js';
 import { isWithinLineLimits } from './lineReader.js';
 
@@ -43,11 +44,14 @@ export async function writeExportFile(files, { baseName, extension, mimeType }, 
 /** Like writeExportFile, but appendLine throws FileSizeError past the limits of the reader. */
 function writeDataFile(files, baseName, writeLines) {
   let sizeBytes = 0;
+  let lineCount = 0;
   return writeExportFile(files, { ...DATA_FILE_TYPE, baseName }, (appendText) => (
     writeLines(async (line) => {
       sizeBytes += Buffer.byteLength(line);
-      if (sizeBytes > MAX_FILE_SIZE_BYTES || !isWithinLineLimits(line)) {
-        throw new FileSizeError(`sizeBytes ${sizeBytes} or line length ${line.length} is over its limit`);
+      lineCount += 1;
+      const isOverFileLimit = sizeBytes > MAX_FILE_SIZE_BYTES || lineCount > MAX_LINE_COUNT;
+      if (isOverFileLimit || !isWithinLineLimits(line)) {
+        throw new FileSizeError(`sizeBytes ${sizeBytes}, lineCount ${lineCount} or line length ${line.length} is over its limit`);
       }
       await appendText(line);
     })

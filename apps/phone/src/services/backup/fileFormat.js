@@ -17,6 +17,9 @@ const MAX_ACHIEVEMENT_COUNT = 200;
 /** Android's file reads take a signed 32-bit position. */
 export const MAX_FILE_SIZE_BYTES = 2e9;
 
+/** Bounds the time and memory that inspecting a file of short lines takes. */
+export const MAX_LINE_COUNT = 50000;
+
 export const SIGNATURE_PATTERN = new RegExp(`"format"\\s*:\\s*"${FORMAT_NAME}"`);
 
 const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);

@@ -1,5 +1,5 @@
 import {
-  MAX_FILE_SIZE_BYTES, parseLine, parseSessionOutline, SIGNATURE_PATTERN,
+  MAX_FILE_SIZE_BYTES, MAX_LINE_COUNT, parseLine, parseSessionOutline, SIGNATURE_PATTERN,
 } from './fileFormat.js';
 import { createLineReader } from './lineReader.js';
 
@@ -34,7 +34,10 @@ async function scanBackup(reader, { value: header, schemaVersion }, onProgress) 
   const contents = {
     ...header, schemaVersion, profiles: [], sessions: [], endLine: null,
   };
+  let lineCount = 1;
   for (let text = await reader.readLine(); text !== null; text = await reader.readLine()) {
+    lineCount += 1;
+    if (lineCount > MAX_LINE_COUNT) return createRefusal('tooLarge');
     const outline = parseSessionOutline(text);
     const line = outline ? null : parseLine(text, schemaVersion).value;
     if (outline) contents.sessions.push(outline);
