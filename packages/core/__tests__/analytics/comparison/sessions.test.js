@@ -109,6 +109,20 @@ describe('changes', () => {
     expect(changes.filter(hasChanged)).toMatchObject([{ measurement: 'followThroughDegrees' }]);
   });
 
+  it.each([[2, true], [1, false]])('of 52° from grading version %i have hasChanged %s', (gradingVersion, expected) => {
+    const swings = createSwings(10, { followThroughDegrees: 38 });
+
+    expect(compareOptions({ swings, gradingVersion }, {}).changes.some(hasChanged)).toBe(expected);
+  });
+
+  it('are grouped into strokes by shot and side', () => {
+    const swings = [...createSwings(12), ...createSwings(10, { strokeSide: 'backhand' })];
+
+    const { strokes } = compareSwings(swings, swings);
+
+    expect(strokes.map((stroke) => stroke.comparisons.length)).toEqual([2, 2]);
+  });
+
   it('leave out a shot with under 10 swings in one session', () => {
     expect(compareSwings(createSwings(9), createSwings(40)).changes).toEqual([]);
   });
@@ -127,6 +141,19 @@ describe('referenceChanges', () => {
   ])('for an earlier session with %j are %j', (options, kinds) => {
     expect(compareOptions(options, {}).referenceChanges.map(({ kind }) => kind)).toEqual(kinds);
   });
+
+  it('name the most played shot', () => {
+    const swings = [...createSwings(10), ...createSwings(20, { type: 'drop' })];
+
+    expect(compareOptions({ swings, referenceSpeed: 96 }, { swings }).referenceChanges)
+      .toMatchObject([{ shotType: 'drop' }]);
+  });
+
+  it('ignore a shot with under 10 swings', () => {
+    const comparison = compareOptions({ referenceSpeed: 96 }, { swings: createSwings(9) });
+
+    expect(comparison.referenceChanges).toEqual([]);
+  });
 });
 
 describe('isNeutral', () => {
@@ -140,5 +167,11 @@ describe('isNeutral', () => {
     ['consistency', 'under 10 swings', true, { swings: createSwings(9) }],
   ])('of %s with %s is %s', (metric, _, isNeutral, options) => {
     expect(findMetric(compareOptions(options, {}).form, metric).isNeutral).toBe(isNeutral);
+  });
+
+  it('of ralliesWonPercent is false for two matches without swings', () => {
+    const match = { gameScores: [[11, 5]], swings: [] };
+
+    expect(findMetric(compareOptions(match, match).form, 'ralliesWonPercent').isNeutral).toBe(false);
   });
 });

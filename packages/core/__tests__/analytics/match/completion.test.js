@@ -25,6 +25,12 @@ describe('getCompletionOptions', () => {
     expect(getCompletionOptions(createSessionRecord({ gameScores }))).toEqual(options);
   });
 
+  it('does not offer a single game when the format already is one', () => {
+    const record = createSessionRecord({ gameScores: [[7, 5]], format: { bestOf: 1 } });
+
+    expect(getCompletionOptions(record).canBeSingleGame).toBe(false);
+  });
+
   it('is null when a score set on the watch, after a pause ended play, decided the match', () => {
     const { session, ...rows } = complete(STOPPED_IN_GAME_2, [[11, 5], [11, 6]]);
     const pausedSession = { ...session, endedAt: session.endedAt - 5000 };

@@ -96,7 +96,7 @@ describe('game by game', () => {
     expect(game.entries).toHaveLength(1);
   });
 
-  it('has no playedMs for a game with a set-score entry', () => {
+  it('has no playedMs for a game that ends with a set-score entry', () => {
     expect(analyzeSteps([playRallies(3, 2), enterScore(11, 4)]).games[0].playedMs).toBeNull();
   });
 

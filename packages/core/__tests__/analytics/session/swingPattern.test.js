@@ -48,6 +48,24 @@ describe('createSwingPattern', () => {
     expect(createPattern(swings).frequentMiss).toBe(kind);
   });
 
+  it('adds short and long finishes towards frequentMiss', () => {
+    const swings = createFinishes([...Array(6).fill(ZONE.min), ZONE.min - 1, ZONE.max + 1]);
+
+    expect(createPattern(swings).frequentMiss).toBe('short');
+  });
+
+  it('gives overhead volleys a later finish zone than lower ones', () => {
+    const { finishZone } = createPattern(createSwings(1, { type: 'volley' }));
+
+    expect(createPattern(createSwings(1, OVERHEAD)).finishZone.min).toBeGreaterThan(finishZone.min);
+  });
+
+  it('has isHighContact for a volley at shoulder height', () => {
+    const swings = createSwings(1, { type: 'volley', contactElevationDegrees: 15 });
+
+    expect(createPattern(swings).isHighContact).toBe(true);
+  });
+
   it('has no long finish in a zone without a maximum', () => {
     const swings = createSwings(1, { type: 'serve', followThroughDegrees: 175 });
 

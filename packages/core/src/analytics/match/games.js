@@ -18,23 +18,22 @@ function getTimeRange(rallies) {
  * - rallies: those of matchRallies that belong to it.
  * - entries: its rallies and set-score entries, in order.
  * - timeRange: `[startMs, endMs]` of its rallies, or null when it has none.
- * - playedMs: the time played, or null when a set-score entry leaves it unknown.
+ * - playedMs: the time played, or null when it starts or ends with a set-score entry.
  */
 export function listGames(record, matchRallies) {
-  const matchScoreEntries = listScoreEntries(record);
+  const scoreEntries = listScoreEntries(record);
   return record.games.filter(hasPoints).map(({ index: gameIndex, ...game }) => {
     const isInGame = (entry) => entry.gameIndex === gameIndex;
     const rallies = matchRallies.filter(isInGame);
-    const scoreEntries = matchScoreEntries.filter(isInGame);
+    const entries = [...rallies, ...scoreEntries.filter(isInGame)]
+      .sort((first, second) => first.scoredAt - second.scoredAt);
     const timeRange = getTimeRange(rallies);
-    const isFullyTimed = timeRange && scoreEntries.length === 0;
+    const isFullyTimed = [entries[0], entries.at(-1)].every((entry) => entry?.kind === 'rally');
     return {
       ...game,
       gameIndex,
       rallies,
-      entries: [...rallies, ...scoreEntries]
-        .sort((first, second) => first.scoredAt - second.scoredAt)
-        .map((entry, position) => ({ ...entry, position })),
+      entries: entries.map((entry, position) => ({ ...entry, position })),
       timeRange,
       playedMs: isFullyTimed ? getOverlapMs(record.session.playIntervals, timeRange) : null,
     };
