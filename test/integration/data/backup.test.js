@@ -184,13 +184,14 @@ describe('a new export', () => {
 });
 
 describe('deleting all data', () => {
-  it('empties every table but profiles and tombstones', async () => {
+  it('empties every table but profiles and those that keep deleted keys', async () => {
     sourceDatabase = await createFullDatabase();
     await deleteAllData(sourceDatabase);
 
     const dump = await dumpDatabase(sourceDatabase);
 
-    expect(Object.keys(dump).filter((name) => dump[name].length > 0)).toEqual(['profiles', 'tombstones']);
+    expect(Object.keys(dump).filter((name) => dump[name].length > 0))
+      .toEqual(['inheritedStyles', 'profiles', 'tombstones']);
   });
 
   it('leaves only an owner with the default name', async () => {

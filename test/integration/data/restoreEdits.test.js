@@ -58,8 +58,11 @@ describe.each([
   {
     field: 'the match result',
     editFirst: (database) => replaceMatch(database, { gameScores: [[11, 4]], retiredPlayer: 'me' }),
-    editLater: (database) => replaceMatch(database, { gameScores: [[11, 4], [11, 5], [11, 6]] }),
-    expected: { matchResult: 'won', retiredPlayer: null, myGameCount: 3 },
+    editLater: (database) => replaceMatch(
+      database,
+      { gameScores: [[11, 4]], format: { bestOf: 1 } },
+    ),
+    expected: { matchResult: 'won', retiredPlayer: null, matchFormat: { bestOf: 1 } },
   },
   {
     field: 'a profile’s name',

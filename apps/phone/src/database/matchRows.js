@@ -11,6 +11,7 @@ const POINTS_TABLE = {
 export function createMatchColumns({ session, games }) {
   const gameScores = games.filter(hasPoints).map((game) => [game.myPoints, game.oppPoints]);
   return {
+    matchFormat: JSON.stringify(session.matchFormat),
     matchResult: session.matchResult,
     retiredPlayer: session.retiredPlayer,
     myGameCount: countGamesWon(games, 'me'),

@@ -56,7 +56,6 @@ function createSessionRow(record, shotSummaries) {
     ...createMatchColumns(record),
     ...createOpponentColumns(session.opponentName),
     playIntervals: JSON.stringify(session.playIntervals),
-    matchFormat: JSON.stringify(session.matchFormat),
     drill: JSON.stringify(session.drill),
     playedMs: getPlayedMs(session),
     weekIndex: getWeekIndex(session.startedAt, session.utcOffsetMinutes),

@@ -77,12 +77,14 @@ export async function updateSessionOpponent(database, { sessionId, opponentName 
   await database.sqlBatch(createEditStatements('opponentUpdatedAt', { session }));
 }
 
-/** Replaces the result, games and point log of a match with the output of createMatchRows. */
+/** Replaces the format, result, games and points of a match with the output of createMatchRows. */
 export async function updateSessionMatch(database, {
-  sessionId, matchResult, retiredPlayer, games, points,
+  sessionId, matchFormat, matchResult, retiredPlayer, games, points,
 }) {
   await database.sqlBatch(createEditStatements('matchUpdatedAt', {
-    session: { id: sessionId, matchResult, retiredPlayer },
+    session: {
+      id: sessionId, matchFormat, matchResult, retiredPlayer,
+    },
     games,
     points: v.parse(createListSchema(pointSchema, SESSION_LIMITS.pointCount), points),
   }));

@@ -46,7 +46,7 @@ export function useUpdateSessionOpponent() {
   return useDatabaseMutation(updateSessionOpponent);
 }
 
-/** Takes `{ sessionId, matchResult, retiredPlayer, games, points }`. */
+/** Takes `{ sessionId, matchFormat, matchResult, retiredPlayer, games, points }`. */
 export function useUpdateSessionMatch() {
   return useDatabaseMutation(updateSessionMatch);
 }
