@@ -173,12 +173,12 @@ describe('a session saved with the watch’s clock ten years ahead', () => {
     expect(listTaughtShots(await devices.getPhoneStyle())).toMatchObject([{ swingCount: 6 }]);
   });
 
-  it('does not make a reset exclude sessions that are moved in later', async () => {
+  it('does not make a reset exclude a later session from another watch', async () => {
     await resetOwnerStyle();
     vi.setSystemTime(LAUNCH_EPOCH_MS + 4 * DAY_MS);
-    await importTestSession(database, { id: 'lesson', profileId: 'junior', startedAt: Date.now() });
+    await importTestSession(database, { id: 'later', startedAt: Date.now() });
 
-    await moveAndSync('lesson', 'owner');
+    await devices.syncDevices();
 
     expect(watch.countSwings()).toBe(3);
   });
@@ -236,6 +236,15 @@ describe('a reset', () => {
     await devices.syncDevices();
 
     expect(watch.countSwings()).toBe(0);
+  });
+
+  it('does not stop an earlier session that is moved in afterwards from counting', async () => {
+    const sessionId = await syncPractice(3);
+    await resetProfileStyle(database, { profileId: 'junior', nowMs: Date.now() });
+
+    await moveAndSync(sessionId, 'junior');
+
+    expect(watch.countSwings('junior')).toBe(3);
   });
 
   it('does not stop a session from teaching the profile that it is moved to', async () => {

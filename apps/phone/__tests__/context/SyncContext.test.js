@@ -6,6 +6,7 @@ import { createFakeWatchLink } from '../../../../test/watchLink.fake.js';
 import { useSettings } from '../../src/context/SettingsContext.js';
 import { useSync } from '../../src/context/SyncContext.js';
 import { useCreateProfile, useProfiles } from '../../src/hooks/useProfiles.js';
+import { useMoveSession } from '../../src/hooks/useSessions.js';
 import { renderComponent } from '../support/renderApp.js';
 
 const PAYLOAD_TEXT = JSON.stringify(createSessionPayload());
@@ -15,11 +16,13 @@ function SyncConsumer() {
   const { data: profiles } = useProfiles();
   const { updateSettings } = useSettings();
   const createProfile = useCreateProfile();
+  const moveSession = useMoveSession();
   return (
     <>
       <Text>{`${status} ${profiles?.[0].sessionCount}`}</Text>
       <Button title="Use mph" onPress={() => updateSettings({ speedUnit: 'mph' })} />
       <Button title="Add Asha" onPress={() => createProfile.mutate({ name: 'Asha' })} />
+      <Button title="Move to me" onPress={() => moveSession.mutate({ sessionId: 'session-1', profileId: 'owner' })} />
     </>
   );
 }
@@ -65,6 +68,18 @@ describe('SyncProvider', () => {
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
 
     await waitFor(() => expect(health.writtenSessionIds).toEqual(['session-1']));
+  });
+
+  it('sends the style of a profile after a session is moved to it', async () => {
+    const { link, user } = await renderSynced({ sessions: [{ profileId: 'deleted' }] });
+    const receiveMessage = jest.fn();
+    link.watchEndpoint.onMessage(receiveMessage);
+
+    await user.press(screen.getByText('Move to me'));
+
+    await waitFor(() => {
+      expect(receiveMessage).toHaveBeenCalledWith(expect.stringMatching(/"kind":"style".*"n":3/));
+    });
   });
 
   it.each([

@@ -2,8 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import PropTypes from 'prop-types';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invalidateDatabaseQueries } from '../hooks/useDatabaseQuery.js';
-import { useProfiles } from '../hooks/useProfiles.js';
+import { invalidateDatabaseQueries, useDatabaseQuery } from '../hooks/useDatabaseQuery.js';
 import { createSyncService } from '../services/sync/syncService.js';
 import { subscribeToForeground } from '../utils/subscribeToForeground.js';
 import { createRequiredContext } from './createRequiredContext.js';
@@ -14,6 +13,11 @@ import { useToast } from './ToastContext.js';
 
 const [SyncContext, useSyncService] = createRequiredContext('SyncProvider');
 
+/** Returns a value that changes after each database write. */
+function useWriteToken() {
+  return useDatabaseQuery(['writeToken'], () => Symbol('write')).data;
+}
+
 /** Syncs on launch, on foreground and on arrival. It is mounted outside the entitlement gate. */
 export function SyncProvider({ children }) {
   const { t } = useTranslation();
@@ -22,8 +26,7 @@ export function SyncProvider({ children }) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { speedUnit } = useSettings();
-  // Every database write refetches this query, so its dataUpdatedAt changes after each one.
-  const { dataUpdatedAt } = useProfiles();
+  const writeToken = useWriteToken();
 
   const syncService = useMemo(() => createSyncService({
     database,
@@ -47,7 +50,7 @@ export function SyncProvider({ children }) {
 
   useEffect(() => {
     syncService.pushChanges(speedUnit);
-  }, [syncService, speedUnit, dataUpdatedAt]);
+  }, [syncService, speedUnit, writeToken]);
 
   return <SyncContext value={syncService}>{children}</SyncContext>;
 }
