@@ -131,7 +131,7 @@ it('does not offer Everyone with one profile', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
 
-it('links to the health permission when the latest healthState is pending', async () => {
+it('links to the health permission when a healthState is pending', async () => {
   const health = createFakeHealth({ permissionStatus: 'undetermined' });
   const { user } = await renderApp({ sessions: [{ healthState: 'pending' }], services: { health } });
 

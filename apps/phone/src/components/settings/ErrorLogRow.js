@@ -19,7 +19,7 @@ export default function ErrorLogRow() {
       icon="bug-outline"
       title={t('errorLog.title')}
       subtitle={t('errorLog.description')}
-      disabled={isPending}
+      isBusy={isPending}
       onPress={() => mutate()}
     />
   );

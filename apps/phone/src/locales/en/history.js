@@ -17,7 +17,7 @@ export default {
   },
   backup: {
     title: 'Back up your history',
-    body: 'It has grown past the 25 MB that Android backs up by itself, so a new phone wouldn’t get all of it.',
+    body: 'It has grown past the 25 MB that Android backs up by itself, so Android can’t bring all of it back if this phone is lost.',
     action: 'Make a backup',
   },
   empty: {

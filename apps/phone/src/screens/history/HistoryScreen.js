@@ -42,6 +42,10 @@ const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.sm },
 });
 
+function isWorkoutPending({ healthState, profileKind }) {
+  return healthState === 'pending' && profileKind === 'owner';
+}
+
 function renderEmptyList(query) {
   return (
     <QueryContent query={query} skeletonHeights={FIRST_PAGE_SKELETON_HEIGHTS}>
@@ -65,7 +69,7 @@ function SessionList({ profileId = null }) {
   const query = useSessionPages(profileId);
   const sections = useMemo(() => groupSessionsByDay(query.data ?? []), [query.data]);
   const hasSessions = sections.length > 0;
-  const hasPendingWorkout = hasSessions && query.data[0].healthState === 'pending';
+  const hasPendingWorkout = query.data?.some(isWorkoutPending);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [windowSize, setWindowSize] = useState(INITIAL_WINDOW_SIZE);
   const listRef = useRef(null);

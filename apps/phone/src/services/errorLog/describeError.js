@@ -4,10 +4,10 @@ const MAX_CAUSE_DEPTH = 3;
 
 /** The parts of a library's message that can hold a name, a note, a token or a receipt. */
 const PRIVATE_TEXT_PATTERNS = [
-  // A quoted value can itself contain quotes and line breaks, so the match runs to the end.
-  /(["“‘`{]|\B').*/s,
-  // So does that of a URI or a path, because a file name can contain spaces.
-  /(\b\w+:\/\/|\B\/\w).*/s,
+  // A quoted value can contain quotes, so the match ends at the last one, or else at the end.
+  /(["“‘`{]|\B')(.*["”’`}']\B|.*)/s,
+  // A URI or path can contain spaces, so the match ends at a colon, or else at the end.
+  /(\b\w+:\/\/|\B\/\w).*?(?=: |$)/gs,
   // A UUID, token or receipt, all of which are longer than any word.
   /[\w.+/=-]{32,}/g,
 ];
@@ -31,7 +31,7 @@ function listStackFrames({ stack = '', message }) {
 /** Returns the name, code, redacted message and stack of error and of its causes, as lines. */
 export function describeError(error, causeDepth = 0) {
   if (typeof error?.message !== 'string') return redactMessage(String(error));
-  const title = [error.name, error.code].filter(Boolean).join(' ');
+  const title = [error.name ?? 'Error', error.code].filter(Boolean).join(' ');
   const lines = [`${title}: ${redactMessage(error.message)}`, ...listStackFrames(error)];
   if (error.cause && causeDepth < MAX_CAUSE_DEPTH) {
     lines.push(`Caused by ${describeError(error.cause, causeDepth + 1)}`);
