@@ -25,7 +25,7 @@ export const fakePurchaseVerifier = {
       plan: transaction.plan,
       isGranted: true,
       expiresAt: transaction.expiresAt,
-      statedAt: transaction.signedAt,
+      fetchedAt: transaction.signedAt,
     };
   },
 

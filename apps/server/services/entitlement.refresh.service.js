@@ -9,7 +9,7 @@ const MIN_REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 
 function isRefreshDue(purchase, nowMs) {
   if (purchase.isFinal) return false;
-  const isStale = nowMs - purchase.statedAt >= MAX_STATE_AGE_MS;
+  const isStale = nowMs - purchase.fetchedAt >= MAX_STATE_AGE_MS;
   return (isStale || !isPurchaseActive(purchase, nowMs))
     && nowMs - purchase.requestedAt >= MIN_REFRESH_INTERVAL_MS;
 }

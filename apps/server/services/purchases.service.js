@@ -1,6 +1,6 @@
 import { runQuery } from '../lib/database.js';
 
-/** Inserts or updates the purchase, unless the stored row has a later statedAt. */
+/** Inserts or updates the purchase, unless the stored row has a later fetchedAt. */
 export async function savePurchase(pool, store, purchase) {
   await runQuery(pool, {
     text: `
@@ -21,7 +21,7 @@ export async function savePurchase(pool, store, purchase) {
       purchase.plan,
       purchase.isGranted,
       purchase.expiresAt === null ? null : new Date(purchase.expiresAt),
-      new Date(purchase.statedAt),
+      new Date(purchase.fetchedAt),
       new Date(),
       purchase.isFinal ?? false,
     ],

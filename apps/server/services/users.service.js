@@ -42,7 +42,7 @@ export async function findUserByToken(pool, token) {
         is_final AS "isFinal",
         round(date_part('epoch', submitted_at) * 1000) AS "submittedAt",
         round(date_part('epoch', expires_at) * 1000) AS "expiresAt",
-        round(date_part('epoch', stated_at) * 1000) AS "statedAt",
+        round(date_part('epoch', stated_at) * 1000) AS "fetchedAt",
         round(date_part('epoch', requested_at) * 1000) AS "requestedAt"
       FROM anonymous_users
       LEFT JOIN user_purchases ON user_id = anonymous_users.id

@@ -23,7 +23,7 @@ async function fetchLifetimeState({ apiClient, decoder }, transactionId) {
     plan: 'lifetime',
     isGranted: !transaction.revocationDate,
     expiresAt: null,
-    statedAt: transaction.signedDate,
+    fetchedAt: transaction.signedDate,
   };
 }
 
@@ -45,7 +45,7 @@ async function fetchSubscriptionState({ apiClient, decoder }, originalTransactio
     plan: findPlan(transaction.productId),
     isGranted,
     expiresAt: isGranted ? extendPastExpiry(expiresAt, transaction.signedDate) : expiresAt,
-    statedAt: transaction.signedDate,
+    fetchedAt: transaction.signedDate,
   };
 }
 

@@ -39,7 +39,7 @@ async function acknowledgePurchase(resource, parameters) {
 /** Creates the verifier of Google Play purchase tokens from an androidpublisher v3 client. */
 export function createGoogleVerifier({ purchases }) {
   async function fetchSubscription(token) {
-    const statedAt = Date.now();
+    const fetchedAt = Date.now();
     const parameters = { packageName: APPLICATION_ID, token };
     const { data: subscription } = await purchases.subscriptionsv2.get(parameters);
     // A deferred plan change lists both plans. The current plan has the later expiryTime.
@@ -52,7 +52,7 @@ export function createGoogleVerifier({ purchases }) {
     const { subscriptionState, acknowledgementState } = subscription;
     const isRenewing = RENEWING_STATES.includes(subscriptionState);
     // A cancelled subscription is granted until its expiryTime.
-    const isGranted = isRenewing || subscriptionState === 'SUBSCRIPTION_STATE_CANCELED';
+    const isGranted = isRenewing || (subscriptionState === 'SUBSCRIPTION_STATE_CANCELED' && item.expiresAt > 0);
     if (isGranted && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
       const subscriptionId = item.productId;
       await acknowledgePurchase(purchases.subscriptions, { ...parameters, subscriptionId });
@@ -62,13 +62,13 @@ export function createGoogleVerifier({ purchases }) {
       environment: subscription.testPurchase ? 'sandbox' : 'production',
       plan: findPlan(item.productId),
       isGranted,
-      expiresAt: isRenewing ? extendPastExpiry(item.expiresAt, statedAt) : item.expiresAt || null,
-      statedAt,
+      expiresAt: isRenewing ? extendPastExpiry(item.expiresAt, fetchedAt) : item.expiresAt || null,
+      fetchedAt,
     };
   }
 
   async function fetchLifetimePurchase(token) {
-    const statedAt = Date.now();
+    const fetchedAt = Date.now();
     const productId = PRODUCT_ID_BY_PLAN.lifetime;
     const parameters = { packageName: APPLICATION_ID, productId, token };
     const { data: product } = await purchases.products.get(parameters);
@@ -84,7 +84,7 @@ export function createGoogleVerifier({ purchases }) {
       plan: 'lifetime',
       isGranted,
       expiresAt: null,
-      statedAt,
+      fetchedAt,
     };
   }
 
@@ -108,7 +108,7 @@ export function createGoogleVerifier({ purchases }) {
     } catch (error) {
       if (error.status !== HTTP_GONE) throw error;
       return {
-        ...purchase, isGranted: false, isFinal: true, statedAt: Date.now(),
+        ...purchase, isGranted: false, isFinal: true, fetchedAt: Date.now(),
       };
     }
   }

@@ -4,8 +4,9 @@
  *   receipt. rejectionReason is logged, so it contains no part of the receipt.
  * - `refreshPurchase(purchase)` resolves to the current state of a purchase verified earlier.
  *
- * A purchase is `{ storePurchaseId, environment, plan, isGranted, expiresAt, statedAt, isFinal? }`,
- * with times in epoch milliseconds. The migrations describe the fields.
+ * A purchase is `{ storePurchaseId, environment, plan, isGranted, expiresAt, fetchedAt }`, with an
+ * optional isFinal. Times are epoch milliseconds, and fetchedAt is stored as stated_at. The
+ * migrations describe the columns.
  */
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';

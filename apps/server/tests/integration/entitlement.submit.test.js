@@ -57,10 +57,10 @@ it('keeps one row when a receipt arrives several times at once', async () => {
   expect(rowCount).toBe(1);
 });
 
-it('ignores a granted state whose statedAt is before a refund', async () => {
+it('ignores a granted state whose fetchedAt is before a refund', async () => {
   verifier.updatePurchase({ isGranted: false });
   await user.submitPurchase(PURCHASE);
-  verifier.updatePurchase({ isGranted: true, statedAt: Date.now() - DAY_MS });
+  verifier.updatePurchase({ isGranted: true, fetchedAt: Date.now() - DAY_MS });
   const replayingUser = await registerUser(app);
 
   expect((await replayingUser.submitPurchase(PURCHASE)).body.active).toBe(false);

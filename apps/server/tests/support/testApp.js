@@ -55,7 +55,7 @@ export function createStubVerifier(overrides = {}) {
     expiresAt: Date.now() + 30 * DAY_MS,
     ...overrides,
   };
-  const getPurchase = async () => ({ statedAt: Date.now(), ...purchase });
+  const getPurchase = async () => ({ fetchedAt: Date.now(), ...purchase });
   return {
     verifyReceipt: vi.fn(getPurchase),
     refreshPurchase: vi.fn(getPurchase),

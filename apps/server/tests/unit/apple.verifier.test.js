@@ -65,7 +65,7 @@ describe('a genuine receipt', () => {
       plan: 'monthly',
       isGranted: true,
       expiresAt: SUBSCRIPTION.expiresDate,
-      statedAt: SIGNED_AT,
+      fetchedAt: SIGNED_AT,
     });
   });
 

@@ -58,7 +58,7 @@ describe('a subscription token', () => {
       plan: 'yearly',
       isGranted: true,
       expiresAt: Date.parse(EXPIRY_TIME),
-      statedAt: expect.any(Number),
+      fetchedAt: expect.any(Number),
     });
   });
 
@@ -69,6 +69,12 @@ describe('a subscription token', () => {
     setSubscription({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
 
     expect(await verifier.verifyReceipt(TOKEN)).toMatchObject({ isGranted });
+  });
+
+  it('is not granted when it is cancelled without an expiryTime', async () => {
+    setSubscription({ subscriptionState: 'SUBSCRIPTION_STATE_CANCELED', lineItems: [{ productId: 'tinless.pro.yearly' }] });
+
+    expect(await verifier.verifyReceipt(TOKEN)).toMatchObject({ isGranted: false });
   });
 
   it('keeps the running plan while a change of plan is deferred', async () => {

@@ -179,7 +179,7 @@ describe('buying', () => {
   it('still shows a pending payment after Restore', async () => {
     billing.setPurchaseOutcome('pending');
     const user = await renderAndPress(/^Continue ·/);
-    await screen.findByText('Waiting for approval');
+    await screen.findByText('Waiting for payment');
 
     await user.press(await findButton('Restore'));
 
@@ -210,7 +210,7 @@ describe('buying', () => {
   it('opens History when a pending purchase is approved', async () => {
     billing.setPurchaseOutcome('pending');
     await renderAndPress(/^Continue ·/);
-    await screen.findByText('Waiting for approval');
+    await screen.findByText('Waiting for payment');
 
     billing.approvePendingPurchase();
 

@@ -39,6 +39,18 @@ describe('a first launch', () => {
     expect(statuses).toEqual(['inactive']);
   });
 
+  it('submits every listed receipt when one submission fails', async () => {
+    ['monthly', 'lifetime'].forEach(scenario.billing.grantPlan);
+    const sendRequest = scenario.fetch.getMockImplementation();
+    scenario.fetch.mockImplementation(async (url, options) => (
+      options.body?.includes('lifetime') ? createResponse(503) : sendRequest(url, options)
+    ));
+
+    await scenario.launchApp();
+
+    expect(scenario.listSubmittedBodies()).toHaveLength(2);
+  });
+
   it('is active at once when the store lists a purchase', async () => {
     scenario.billing.grantPlan('yearly');
     scenario.server.setFault(neverSettle);
@@ -110,6 +122,15 @@ describe('a subscriber', () => {
     const { token } = await scenario.tokenStore.getCredentials();
     expect(scenario.fetch.mock.lastCall[1])
       .toMatchObject({ method: 'POST', headers: { Authorization: `Bearer ${token}` } });
+  });
+
+  it('keeps the stored cache after one failed read', async () => {
+    scenario.server.setFault(failToConnect);
+    scenario.billing.setStoreAvailable(false);
+    jest.spyOn(scenario.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('Unavailable'));
+    await scenario.launchApp();
+
+    expect((await scenario.launchApp()).statuses).toEqual(['active']);
   });
 
   it('recovers from a corrupt cache', async () => {

@@ -45,7 +45,7 @@ export default {
   },
   blocked: {
     pendingPayment: {
-      title: 'Waiting for approval',
+      title: 'Waiting for payment',
       body: 'Your {{planName}} plan starts by itself once the store has your payment. There’s no need to buy it again.',
       action: 'Check again',
     },

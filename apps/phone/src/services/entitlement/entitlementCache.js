@@ -62,6 +62,9 @@ export async function loadEntitlementRecord({ keyValueStore, logError }) {
 
 /** Never rejects: the store and the server supply the record again at the next launch. */
 export async function saveEntitlementRecord({ keyValueStore, logError }, record) {
+  const { serverEntitlement, purchases, deferredPurchase } = record;
+  // An empty record can result from a failed read, and must not replace the stored one.
+  if (!serverEntitlement && purchases.length === 0 && !deferredPurchase) return;
   await keyValueStore.setItem(STORAGE_KEY, encodeDocument({ record }, cacheFormat))
     .catch((error) => logError('entitlement.saveRecord', error));
 }

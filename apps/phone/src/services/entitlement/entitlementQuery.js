@@ -79,8 +79,12 @@ export function createEntitlementQuery(services, queryClient) {
     const cachedRecord = await cacheLoad;
     let record = getData()?.record ?? cachedRecord;
     const commitProgress = () => !signal.aborted && commitRecord(record);
-    if (isActive(record)) commitProgress();
+    async function verifyPurchase(purchase) {
+      const entitlement = await api.submitPurchase(purchase, signal);
+      record = applyVerification(record, purchase, entitlement, Date.now());
+    }
 
+    if (isActive(record)) commitProgress();
     record = await applyStoreList(record);
     if (isActive(record) || !await canServerGrant(record)) commitProgress();
 
@@ -88,10 +92,11 @@ export function createEntitlementQuery(services, queryClient) {
       const shouldResubmit = Date.now() >= resubmitAt;
       record = setServerEntitlement(record, await api.fetchEntitlement(signal), Date.now());
       const refusedPurchases = shouldResubmit ? listRefusedPurchases(record) : [];
+      const errors = [];
       for (const purchase of [...listUnverifiedPurchases(record), ...refusedPurchases]) {
-        const entitlement = await api.submitPurchase(purchase, signal);
-        record = applyVerification(record, purchase, entitlement, Date.now());
+        await verifyPurchase(purchase).catch((error) => errors.push(error));
       }
+      if (errors.length > 0) throw errors[0];
       if (shouldResubmit && !signal.aborted) resubmitAt = Date.now() + RESUBMIT_INTERVAL_MS;
       return createQueryData(record);
     } finally {

@@ -21,7 +21,7 @@ vi.mock('react-native', () => ({
 
 const DAY_COUNT_BY_PRODUCT_ID = { 'tinless.pro.monthly': 30, 'tinless.pro.yearly': 365 };
 
-/** Moves Date forward by durationMs. It keeps running, so that successive statedAt values rise. */
+/** Moves Date forward by durationMs. It keeps running, so that successive fetchedAt values rise. */
 export function skipTime(durationMs) {
   const nowMs = Date.now() + durationMs;
   vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true, advanceTimeDelta: 1 });
