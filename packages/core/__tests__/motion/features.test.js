@@ -49,3 +49,10 @@ it('has a null followThroughDegrees when the samples end 100 ms after contact', 
 
   expect(getFeatures(createShotWindow(DRIVE, truncateSamples)).followThroughDegrees).toBeNull();
 });
+
+it('measures a low contact after a high backswing at its own elevation', () => {
+  const motion = createMotion(createShotWindow(DRIVE));
+  const orientation = { ...motion.orientation, peakElevationDegrees: 70 };
+
+  expect(extractFeatures({ ...motion, orientation }).contactElevationDegrees).toBeLessThan(0);
+});

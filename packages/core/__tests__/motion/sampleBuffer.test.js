@@ -32,6 +32,14 @@ it('reports only the samples that rotate fast', () => {
   expect(onFastSample.mock.calls).toEqual([[10, 100]]);
 });
 
+it('reports roll at half the weight of sweep', () => {
+  const onFastSample = vi.fn();
+
+  createSampleBuffer(onFastSample).appendBatch([10, 0, 0, 0, 10, 0, 0]);
+
+  expect(onFastSample.mock.calls).toEqual([[10, 50]]);
+});
+
 it('keeps the newest samples once it is full', () => {
   const buffer = createFilledBuffer([]);
 

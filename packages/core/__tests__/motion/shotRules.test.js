@@ -11,12 +11,12 @@ const USUAL_STROKE = {
   contactElevationDegrees: -30,
 };
 
-function getProbabilities(features, rally) {
+function getProbabilities(features, rally, usualStroke = USUAL_STROKE) {
   return getRuleProbabilities(
     {
       ...USUAL_STROKE, approachElevationDegrees: 30, liftDegrees: 10, ...features,
     },
-    USUAL_STROKE,
+    usualStroke,
     {
       isMyServe: null, isFirstOfRally: false, pauseMs: 3000, ...rally,
     },
@@ -41,6 +41,12 @@ it.each([
   ['a slow swing with an open face', 'drop', { peakSpeed: 30, faceRotationDegrees: 70 }],
 ])('names %s a %s', (_, expectedType, features) => {
   expect(getType(features)).toBe(expectedType);
+});
+
+it('names a high contact a drive when the usual stroke is as high', () => {
+  const usualStroke = { ...USUAL_STROKE, contactElevationDegrees: 20 };
+
+  expect(getProbabilities({ contactElevationDegrees: 30 }, {}, usualStroke).drive).toBe(1);
 });
 
 describe('where three types overlap', () => {

@@ -61,6 +61,14 @@ describe('devices', () => {
       .toMatchObject(analyzeShots(RALLY).map(({ learningData, ...swing }) => swing));
   });
 
+  it("reads a first swing with the hand of the player's style", () => {
+    const playerStyle = learnShots(repeatShot(DRIVE, 20));
+    const { samples } = generateRecording({ shots: [DRIVE], wrist: 'left' });
+
+    expect(analyzeSamples(samples, { playerStyle, drillType: 'drive' })[0].learningData.example)
+      .not.toEqual(analyzeSamples(samples, { drillType: 'drive' })[0].learningData.example);
+  });
+
   it.each([50, 200, 800])('names the same shots at %i Hz', (sampleRateHz) => {
     const playerStyle = learnShots(repeatShot({ ...DRIVE, strokeSide: 'backhand' }, 3));
     const { samples } = generateRecording({ shots: RALLY, sampleRateHz });
