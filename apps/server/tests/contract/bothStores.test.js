@@ -84,7 +84,7 @@ describe.each([
 
     const app = await launchAndPurchase('lifetime');
 
-    expect(app.getData()).toMatchObject({ entitlement: { plan: 'lifetime' }, subscriptionPlan: 'monthly' });
+    expect(app.getData()).toMatchObject({ entitlement: { plan: 'lifetime' }, redundantPlan: 'monthly' });
   });
 
   it('ends a sandbox lifetime plan after a day in a build that does not list it', async () => {
