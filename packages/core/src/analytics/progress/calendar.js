@@ -2,12 +2,15 @@ import moment from 'moment';
 
 export const DAYS_PER_WEEK = 7;
 
+const MS_PER_MINUTE = moment.duration(1, 'minute').asMilliseconds();
+const MS_PER_DAY = moment.duration(1, 'day').asMilliseconds();
+
 /** Day 0 of week 0: a Monday that precedes epoch 0 in every UTC offset. Stored rows rely on it. */
 const FIRST_MONDAY_MS = Date.UTC(1969, 11, 29);
 
 /** Returns the number of calendar days from FIRST_MONDAY_MS to epochMs in utcOffsetMinutes. */
 export function getDayIndex(epochMs, utcOffsetMinutes) {
-  return moment.utc(epochMs).add(utcOffsetMinutes, 'minutes').diff(moment.utc(FIRST_MONDAY_MS), 'days');
+  return Math.floor((epochMs + utcOffsetMinutes * MS_PER_MINUTE - FIRST_MONDAY_MS) / MS_PER_DAY);
 }
 
 /** Returns the Monday-based week of epochMs. Unlike an ISO week number, it never restarts. */
