@@ -1,6 +1,7 @@
-import { createSwingAnalyzer, SESSION_LIMITS, VALUES_PER_SAMPLE } from '@tinless/core';
+import {
+  createSwingAnalyzer, SESSION_LIMITS, speedSchema, VALUES_PER_SAMPLE,
+} from '@tinless/core';
 import * as v from 'valibot';
-import { recordedSwingSchema } from '../storage/journalFormat.js';
 import { isIdleAt } from './playTime.js';
 
 /** Above delivery jitter. A larger drift means that the sensor clock paused or restarted. */
@@ -8,9 +9,6 @@ const MAX_CLOCK_DRIFT_MS = 3000;
 
 /** After idle time, two swings within this interval restart play. One is an arm movement. */
 const MAX_RESTART_INTERVAL_MS = 10000;
-
-/** The swing fields that invalid samples can put out of range. */
-const measurementsSchema = v.pick(recordedSwingSchema, ['confidence', 'peakSpeed', 'score', 'learningData']);
 
 /** Feeds motion to the swing analyzer, and logs its swings on the session's clock. */
 export function createSwingRecorder(log, playerStyle) {
@@ -60,7 +58,8 @@ export function createSwingRecorder(log, playerStyle) {
   function recordSwing({ timeMs, ...measurements }) {
     const t = Math.round(timeMs + sensorOffsetMs);
     const swing = { t: Math.min(Math.max(t, data.startedAt), log.getTimeMs()), ...measurements };
-    if (!v.is(measurementsSchema, swing)) return;
+    // The analyzer bounds every other field.
+    if (!v.is(speedSchema, swing.peakSpeed)) return;
     selectPlayedSwings(swing)
       .slice(0, SESSION_LIMITS.swingCount - data.swings.length)
       .forEach((playedSwing) => log.addEntry('swing', { swing: playedSwing }));

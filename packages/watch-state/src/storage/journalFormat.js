@@ -8,7 +8,7 @@ import * as v from 'valibot';
 /** Above any human total, and within the limit of session.calories. */
 export const MAX_KILOCALORIES = 50000;
 
-export const recordedSwingSchema = v.object({
+const recordedSwingSchema = v.object({
   ...v.omit(swingSchema, ['id', 'sessionId']).entries,
   learningData: learningDataSchema,
 });

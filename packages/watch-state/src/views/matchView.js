@@ -68,6 +68,12 @@ function getScoreParts(model, t) {
   return createScoreParts(matchState, canUndo, formatPlayerName(model, 'me'), formatPlayerName(model, 'opp'), t);
 }
 
+const createSwingParts = memoizeOne((swing, t) => {
+  const text = joinPhrases(formatSwingName(swing, t), String(swing.score));
+  const label = joinPhrases(text, t(`terms:grade.${swing.grade}`));
+  return { ring: createFullRing(swing.grade), headline: createText(text, swing.grade, label) };
+});
+
 /** Returns the ring and headline: the result, else the motion status or the last swing. */
 function createHeadlineParts({ device }, data, t) {
   const { winner } = data.matchState;
@@ -77,9 +83,7 @@ function createHeadlineParts({ device }, data, t) {
     const text = t(device.canSenseMotion() ? 'live.ready' : 'live.motionOff');
     return { ring: createFullRing(), headline: createText(text, 'textMuted') };
   }
-  const text = joinPhrases(formatSwingName(swing, t), String(swing.score));
-  const label = joinPhrases(text, t(`terms:grade.${swing.grade}`));
-  return { ring: createFullRing(swing.grade), headline: createText(text, swing.grade, label) };
+  return createSwingParts(swing, t);
 }
 
 function createScoreView(model, t) {
