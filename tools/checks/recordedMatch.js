@@ -31,7 +31,7 @@ async function playMatch(preview) {
   let gradedScreenCount = 0;
   for (const winner of winners) {
     await preview.advanceWatchTime(durationMs / winners.length);
-    gradedScreenCount += await preview.watch.getByText(/ · (Best|Good|Work|Needs work)$/).count();
+    gradedScreenCount += await preview.watch.getByText(/ · (Best|Good|\d+)$/).count();
     await preview.awardRallies([winner]);
   }
   assert.ok(gradedScreenCount > 0, 'The watch never showed a graded swing');

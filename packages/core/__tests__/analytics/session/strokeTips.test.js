@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { groupByStroke, listStrokeTips } from '../../../src/index.js';
+import { getTipFocus, groupByStroke, listStrokeTips } from '../../../src/index.js';
 import { createFaultlessSwings, createFaultySwings } from '../../coaching/support.js';
 
 function createTip(code, { shotType = 'drive', strokeSide = null } = {}) {
@@ -26,6 +26,15 @@ describe('listStrokeTips for forehand drives', () => {
 
   it.each([{ strokeSide: 'backhand' }, { shotType: 'drop' }])('ignores a stored tip for %j', (shot) => {
     expect(listCodes(createFaultlessSwings(3), [createTip('smoothness', shot)])).toEqual([]);
+  });
+
+  it('gives a stored tip about both sides the forehand as its focus', () => {
+    const storedTip = { ...createTip('highQuality'), parameters: { focusStrokeSide: 'backhand' } };
+    const [stroke] = groupByStroke(createFaultlessSwings(3));
+
+    const [tip] = listStrokeTips({ tips: [storedTip] }, stroke);
+
+    expect(getTipFocus(tip).strokeSide).toBe('forehand');
   });
 
   it.each([[10, ['followThrough']], [9, []]])('reviews %i faulty swings as %j', (swingCount, codes) => {

@@ -10,9 +10,10 @@ const MIN_REVIEWED_SWING_COUNT = 10;
  * praise and has no baseline for speed, so those come from the session's stored tip.
  */
 export function listStrokeTips({ session, tips }, { shotType, strokeSide, swings }) {
-  const storedTips = listShownTips(tips).filter((tip) => (
-    tip.shotType === shotType && (tip.parameters.strokeSide ?? strokeSide) === strokeSide
-  ));
+  const storedTips = listShownTips(tips)
+    .filter((tip) => tip.shotType === shotType)
+    .filter((tip) => (tip.parameters.strokeSide ?? strokeSide) === strokeSide)
+    .map((tip) => ({ ...tip, parameters: { ...tip.parameters, focusStrokeSide: strokeSide } }));
   if (swings.length < MIN_REVIEWED_SWING_COUNT) return storedTips;
   const mainFault = findMainFault({ swings, skillLevel: session.skillLevel, baselines: [] });
   if (mainFault) return [mainFault];
