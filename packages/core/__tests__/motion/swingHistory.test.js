@@ -15,8 +15,8 @@ it('rejects a soft candidate 10 s after a full one', () => {
   expect(addCandidates(['full', 'soft'], { intervalMs: 10000 })).toEqual([true, false]);
 });
 
-it('accepts a series of soft candidates from the second', () => {
-  expect(addCandidates(['soft', 'soft', 'soft'])).toEqual([false, true, true]);
+it('accepts a series of soft candidates from the third', () => {
+  expect(addCandidates(['soft', 'soft', 'soft'])).toEqual([false, false, true]);
 });
 
 it('rejects a series of blocks outside a drill', () => {
@@ -28,7 +28,8 @@ it('accepts a series of blocks in a drill from the second', () => {
 });
 
 it('rejects a soft candidate within 700 ms of another', () => {
-  expect(addCandidates(['soft', 'soft'], { intervalMs: 600 })).toEqual([false, false]);
+  expect(addCandidates(['soft', 'soft'], { intervalMs: 600, isDrill: true }))
+    .toEqual([false, false]);
 });
 
 it('accepts a full candidate within 700 ms of a soft one', () => {
