@@ -54,6 +54,11 @@ describe('smoothnessScore', () => {
     expect(gradeFeatures(features).smoothnessScore).toBeLessThan(80);
   });
 
+  it('is above 80 for a drop with a hesitationPercent of 8', () => {
+    expect(gradeFeatures({ hesitationPercent: 8 }, { shotType: 'drop' }).smoothnessScore)
+      .toBeGreaterThan(80);
+  });
+
   it('is not lowered by the ringing of ball contact', () => {
     const [withBall] = analyzeShots([DRIVE]);
     const [withoutBall] = analyzeShots([{ ...DRIVE, hasBallContact: false }]);

@@ -40,6 +40,9 @@ const OVERHEAD_MIN_DEGREES = {
 /** A ground stroke that finishes further round than this can hit the opponent. */
 const MAX_FOLLOW_THROUGH_DEGREES = 135;
 
+/** Recorded slow swings have twice a drive's hesitationPercent, probably from footwork. */
+const HESITATION_FACTORS = { drop: 2, lob: 2 };
+
 /** Advanced targets are fuller and smoother than intermediate ones, but not faster. */
 const LEVEL_TARGETS = {
   beginner: { speedFactor: 0.75, angleFactor: 0.8, maxHesitationPercent: 8 },
@@ -84,7 +87,9 @@ export function getTargetZones({
       min: scaleBound(minDegrees.followThrough, angleFactor),
       max: isGroundStroke(shotType) ? MAX_FOLLOW_THROUGH_DEGREES : null,
     },
-    hesitationPercent: { min: null, max: maxHesitationPercent },
+    hesitationPercent: {
+      min: null, max: maxHesitationPercent * (HESITATION_FACTORS[shotType] ?? 1),
+    },
   };
 }
 
