@@ -128,6 +128,7 @@ export default {
       minBackswing: 'Back past here', contact: 'Contact', finishZone: 'Finish here', frontWall: 'Front wall',
     },
     finish: { short: 'Short', inside: 'In the zone', long: 'Too far' },
+    earlierGrading: 'These are today’s targets. This session was graded against earlier ones.',
     omitted_one: 'Leaves out {{count, number}} swing hit at another height or not fully measured.',
     omitted_other: 'Leaves out {{count, number}} swings hit at another height or not fully measured.',
   },

@@ -72,12 +72,11 @@ describe('createSwingPattern', () => {
     expect(createPattern(swings).usualFinish.kind).toBe('inside');
   });
 
-  it('takes the contact height from wristPath without contactElevationDegrees', () => {
+  it.each([['serve', true], ['drive', false]])('gives a version 1 %s that finishes downwards isHighContact %s', (type, expected) => {
     const wristPath = encodeWristPath(Array(16).fill({ forward: 0, sideways: 0, up: -0.3 }));
+    const swings = createSwings(1, { type, wristPath, contactElevationDegrees: null });
 
-    const pattern = createPattern(createSwings(1, { wristPath, contactElevationDegrees: null }));
-
-    expect(pattern.isHighContact).toBe(true);
+    expect(createPattern(swings).isHighContact).toBe(expected);
   });
 
   it('samples at most 16 swings', () => {

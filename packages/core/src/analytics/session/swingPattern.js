@@ -41,11 +41,12 @@ function findFrequentMiss({ short, long }, swingCount) {
 
 /**
  * Returns whether the forearm points upwards at contact. Without contactElevationDegrees, as in
- * grading version 1, it returns whether the wrist's path is mostly below the contact point.
+ * grading version 1, that is a serve or volley whose wristPath is mostly below the contact point.
  */
-function hasHighContact({ contactElevationDegrees, wristPath }) {
+function hasHighContact({ type, contactElevationDegrees, wristPath }) {
   if (contactElevationDegrees !== null) return contactElevationDegrees > 0;
-  return mean(decodeWristPath(wristPath).map((point) => point.up)) < 0;
+  return ['serve', 'volley'].includes(type)
+    && mean(decodeWristPath(wristPath).map((point) => point.up)) < 0;
 }
 
 function isMajority(swings, predicate) {

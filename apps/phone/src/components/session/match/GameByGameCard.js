@@ -13,7 +13,8 @@ export default function GameByGameCard({ record, insights }) {
   const { games, closingStage } = insights;
   const rests = listRestHeartRates(record);
   const hasSwingFigures = games.some((game) => game.qualityScore !== null);
-  if (!hasSwingFigures && rests.length === 0) return null;
+  const hasSeveralRows = games.length > 1 || closingStage.qualityScore !== null;
+  if (!(hasSwingFigures && hasSeveralRows) && rests.length === 0) return null;
 
   const listValues = ({ qualityScore, avgSpeed }) => (
     [formatNumber(qualityScore), formatSpeed(avgSpeed)]

@@ -1,3 +1,4 @@
+import { GRADING_VERSION } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -92,6 +93,9 @@ export default function SwingPanel({ session, pattern, overlaySwing = null }) {
         <AppText variant="caption" color="textMuted">
           {t('session:swing.omitted', { count: omittedSwingCount })}
         </AppText>
+      )}
+      {session.gradingVersion < GRADING_VERSION && (
+        <AppText variant="caption" color="textMuted">{t('session:swing.earlierGrading')}</AppText>
       )}
     </>
   );
