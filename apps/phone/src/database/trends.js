@@ -83,7 +83,7 @@ export async function loadTrends(database, filter) {
   const columns = `${CHART_COLUMNS}, swingCount, ${Object.values(SESSION_COLUMN_BY_METRIC).join(', ')}`;
   const sessions = await listSessions(database, filter, getTrendRange(filter), columns);
   return Object.entries(SESSION_COLUMN_BY_METRIC).map(([metric, column]) => {
-    const rows = sessions.map((session) => ({ ...session, mean: session[column] })).filter(hasMean);
+    const rows = sessions.map((session) => ({ mean: session[column], ...session })).filter(hasMean);
     return { metric, ...summarizeTrend(rows, filter.dayIndex) };
   });
 }

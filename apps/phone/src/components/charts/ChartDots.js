@@ -4,7 +4,7 @@ import { chartPointPropType, chartScalePropType } from './chartPropTypes.js';
 
 /**
  * A series that draws every point of data in one SVG node, whereas VictoryScatter uses one each.
- * outlineColor draws a ring around each. The enclosing VictoryChart supplies scale.
+ * outlineColor draws a ring around each. The enclosing ChartPlot supplies scale.
  */
 export default function ChartDots({
   data, color, radius, opacity = 1, outlineColor = 'none', scale = null,

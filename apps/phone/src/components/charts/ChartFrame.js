@@ -7,7 +7,7 @@ import ChartTouchLayer from './ChartTouchLayer.js';
 import { useMeasuredWidth } from './useMeasuredWidth.js';
 
 /**
- * A full-width chart of children, which are victory-native series or ChartDots.
+ * A full-width chart of children, which are victory-native series or components that take scale.
  * - summary replaces the drawing for screen readers.
  * - The y axis has round ticks that enclose yValues, which must not be empty.
  * - xTicks are thinned until their labels fit.

@@ -5,9 +5,13 @@ import { TYPOGRAPHY } from '../../design-system/index.js';
 import { chartScalePropType } from './chartPropTypes.js';
 
 const LABEL_OFFSET = 6;
+/** The width in points of the y axis unit, which shares the row above the plot. */
+const UNIT_WIDTH = 64;
 
 /** A dashed vertical line at each of xValues. label is drawn on the wider side of the last. */
-export default function ChartMarks({ xValues, label, scale = null }) {
+export default function ChartMarks({
+  xValues, label, isLabelAbove = false, scale = null,
+}) {
   const { colors } = useTheme();
   const [left, right] = scale.x.range();
   const [bottom, top] = scale.y.range();
@@ -21,8 +25,8 @@ export default function ChartMarks({ xValues, label, scale = null }) {
         strokeDasharray="3 4"
       />
       <Text
-        x={lastX + (isLabelBefore ? -LABEL_OFFSET : LABEL_OFFSET)}
-        y={bottom - LABEL_OFFSET}
+        x={isLabelBefore ? lastX - LABEL_OFFSET : Math.max(UNIT_WIDTH, lastX + LABEL_OFFSET)}
+        y={(isLabelAbove ? top : bottom) - LABEL_OFFSET}
         textAnchor={isLabelBefore ? 'end' : 'start'}
         fontFamily={TYPOGRAPHY.footnote.fontFamily}
         fontSize={TYPOGRAPHY.footnote.fontSize}
@@ -37,5 +41,6 @@ export default function ChartMarks({ xValues, label, scale = null }) {
 ChartMarks.propTypes = {
   xValues: PropTypes.arrayOf(PropTypes.number).isRequired,
   label: PropTypes.string.isRequired,
+  isLabelAbove: PropTypes.bool,
   scale: chartScalePropType,
 };

@@ -46,12 +46,12 @@ export default {
     matches: 'In matches',
   },
   chart: {
-    target: 'Target average',
+    target: 'Target',
     start: 'Started {{date}}',
     summary: '{{measurement}} by session. From {{first}} to {{last}}.',
   },
   zone: { between: '{{min}} to {{max}}', atLeast: '{{min}} or more', atMost: '{{max}} or less' },
-  target: 'A good swing is {{zone}}. Swings vary, so aim to average {{meanZone}}.',
+  target: 'A good swing is {{zone}}. Swings vary, so the target is an average of {{meanZone}}.',
   method: '{{measurement}}, from up to {{count}} recent sessions each.',
   sourceNote: 'The session that gave the tip doesn’t count toward the result.',
   drill: {

@@ -63,6 +63,7 @@ export default function FocusChart({ assessment }) {
     >
       <ChartZone min={min} max={max} label={t('focus:chart.target')} />
       <ChartMarks
+        isLabelAbove
         xValues={[startX]}
         label={t('focus:chart.start', { date: formatDate(focus.startedAt, 'dayMonth') })}
       />

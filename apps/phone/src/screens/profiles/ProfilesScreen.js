@@ -7,9 +7,8 @@ import AppearanceRow from '../../components/settings/AppearanceRow.js';
 import SpeedUnitRow from '../../components/settings/SpeedUnitRow.js';
 import YourDataRow from '../../components/settings/YourDataRow.js';
 import { listProfileSummaries } from '../../database/profileSummaries.js';
-import CardList from '../../design-system/components/CardList.js';
 import {
-  Chip, ListGroup, ListRow, QueryContent, Screen, SectionHeading,
+  CardList, Chip, ListGroup, ListRow, QueryContent, Screen, SectionHeading,
 } from '../../design-system/index.js';
 import { useCurrentDayIndex } from '../../hooks/useCalendar.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';

@@ -5,9 +5,8 @@ import HeadToHeadCard from '../../components/trends/HeadToHeadCard.js';
 import SelectedPlayerHeading from '../../components/trends/SelectedPlayerHeading.js';
 import SessionCard from '../../components/trends/SessionCard.js';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import CardList from '../../design-system/components/CardList.js';
 import {
-  ErrorState, QueryContent, Screen, SectionHeading,
+  CardList, ErrorState, QueryContent, Screen, SectionHeading,
 } from '../../design-system/index.js';
 import { useOpponentRecord } from '../../hooks/useOpponentRecords.js';
 import { useSessionPages } from '../../hooks/useSessions.js';

@@ -3,9 +3,8 @@ import EmptyHeadToHead from '../../components/trends/EmptyHeadToHead.js';
 import OpponentRecordRow from '../../components/trends/OpponentRecordRow.js';
 import SelectedPlayerHeading from '../../components/trends/SelectedPlayerHeading.js';
 import { useProfileFilter } from '../../context/ProfileFilterContext.js';
-import CardList from '../../design-system/components/CardList.js';
 import {
-  Card, GUTTER, QueryContent, Screen,
+  Card, CardList, GUTTER, QueryContent, Screen,
 } from '../../design-system/index.js';
 import { useOpponentRecords } from '../../hooks/useOpponentRecords.js';
 

@@ -53,7 +53,7 @@ function groupByBucket(points, bucketDayCount) {
  */
 export function summarizeTrend(rows, currentDayIndex) {
   const points = rows.map((row) => (
-    { ...row, dayIndex: getDayIndex(row.startedAt, row.utcOffsetMinutes) }
+    { dayIndex: getDayIndex(row.startedAt, row.utcOffsetMinutes), ...row }
   ));
   const dayIndexes = [currentDayIndex, ...points.map((point) => point.dayIndex)];
   const firstDayIndex = Math.min(...dayIndexes);
