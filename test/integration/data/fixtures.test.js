@@ -2,7 +2,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { connectDatabase } from '../../../apps/phone/src/database/connection.js';
+import { getLatestFocus } from '../../../apps/phone/src/database/focus.js';
 import { getSessionRecord } from '../../../apps/phone/src/database/sessionRecords.js';
+import { listInheritedStyles } from '../../../apps/phone/src/database/styles.js';
 import { createTestDatabase, importPayloadText, openTestDatabase } from '../../factories/database.js';
 import { openFileBytes } from '../../factories/dataFiles.js';
 import { readFixture } from '../../fixtures/readFixture.js';
@@ -28,7 +30,7 @@ function expectFixtureMatch(record) {
   });
 }
 
-describe('every released format still opens', () => {
+describe('opening a fixture', () => {
   it.each(listFixtures('database'))('%s', async (fileName) => {
     const { database } = await connectFixture(fileName);
 
@@ -58,7 +60,34 @@ describe('every released format still opens', () => {
   });
 });
 
-describe('released migrations are never edited', () => {
+async function restoreFixture(fileName) {
+  const database = await createTestDatabase();
+  await openFileBytes(database, readFixture(fileName));
+  return { database };
+}
+
+describe.each([
+  ['database-v12.sqlite', connectFixture], ['backup-v2.jsonl', restoreFixture],
+])('%s', (fileName, openFixture) => {
+  it.each([
+    ['a drill with a pause', (database) => getSessionRecord(database, 'drill'), {
+      session: { playedMs: 25 * 60000, gradingVersion: 2, drill: { setCount: 3 } },
+      swings: Array(3).fill({ followThroughDegrees: 90 }),
+    }],
+    ['a retirement after a set score', (database) => getSessionRecord(database, 'retired'), {
+      session: { retiredPlayer: 'opp', gameScores: [[7, 4]] },
+      points: [...Array(3).fill({ kind: 'rally' }), { kind: 'setScore' }],
+    }],
+    ['a focus', (database) => getLatestFocus(database, 'owner'), { measurement: 'followThroughDegrees' }],
+    ['an inherited style', (database) => listInheritedStyles(database, 'owner'), [{ sessionKeys: [1] }]],
+  ])('holds %s', async (_, readValue, expectedValue) => {
+    const { database } = await openFixture(fileName);
+
+    expect(await readValue(database)).toMatchObject(expectedValue);
+  });
+});
+
+describe('the migrations', () => {
   it.each(listFixtures('database'))('%s migrates to the schema of a new database', async (fileName) => {
     const { database } = await connectFixture(fileName);
 
