@@ -42,7 +42,7 @@ describe('a baseline', () => {
 
 describe('the usual stroke', () => {
   it.each([
-    ['a drill of another shot', { drillType: 'kill' }],
+    ['a drill of another shot', { drillType: 'kill', type: 'kill' }],
     ['drops', { type: 'drop', backswingDegrees: 50 }],
     ['volleys', { type: 'volley' }],
     ['version 1 swings', { faceRotationDegrees: null }],

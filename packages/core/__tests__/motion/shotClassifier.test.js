@@ -123,6 +123,14 @@ describe('a drill', () => {
     expect(getTypes(swings.filter(isConfidentSwing))).toEqual(['boast', 'boast']);
   });
 
+  it('neither renames nor learns from a swing that isDrillSwing excludes', () => {
+    const isDrillSwing = ({ strokeSide }) => strokeSide === 'backhand';
+
+    const swings = analyzeShots([DRIVE], { drillType: 'drop', isDrillSwing });
+
+    expect(swings).toMatchObject([{ type: 'drive', learningData: { example: null } }]);
+  });
+
   it('teaches a boast that the rules name a cross-court', () => {
     const playerStyle = learnDrill('boast', { type: 'crossCourt' });
 

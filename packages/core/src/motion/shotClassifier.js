@@ -15,13 +15,11 @@ const INDIRECT_SHOT_TYPES = ['boast', 'crossCourt', 'lob'];
 const INDIRECT_CONFIDENCE_FACTOR = 0.55;
 
 /**
- * Returns a function that names one session's swings on strokeSide. Beside type and confidence, it
- * returns ruleType, the result of the rules alone, and isNamedUnaided: whether the swing would
- * have been a confident drillType outside a drill.
+ * Returns classifyShot(swing, drillType) for one session's swings on strokeSide, which returns type
+ * and confidence. With a drillType it adds ruleType, the result of the rules alone, and
+ * isNamedUnaided: whether the swing would have been a confident drillType outside a drill.
  */
-export function createShotClassifier({
-  playerStyle, strokeSide, skillLevel, drillType,
-}) {
+export function createShotClassifier({ playerStyle, strokeSide, skillLevel }) {
   const isOnSide = (drill) => drill.strokeSide === strokeSide;
   const correctProbabilities = createDrillCorrector(playerStyle.drills.filter(isOnSide));
   const taughtTypes = listTaughtShots(playerStyle).filter(isOnSide).map((shot) => shot.shotType);
@@ -38,7 +36,7 @@ export function createShotClassifier({
     return isImpossibleServe ? ruleProbabilities : probabilities;
   }
 
-  return (swing) => {
+  return (swing, drillType) => {
     const ruleProbabilities = getRuleProbabilities(swing.features, usualStroke, swing.rally);
     const ruleType = getMostProbableLabel(ruleProbabilities);
     const probabilities = applyDrills(ruleProbabilities, ruleType, swing);

@@ -25,16 +25,16 @@ function getRallyState({ isMyServe, rallyEndedAtMs }, previousSwingMs, timeMs) {
  * Returns the streaming pipeline of one session. pushSamples takes flat samples, in which a
  * missing value is null or NaN, and flushSamples ends a stream; both return the swings that they
  * complete. A match calls setRallyContext at its start and after each change of score. Before a
- * game's first point rallyEndedAtMs is null, because the players may be knocking up.
+ * game's first point rallyEndedAtMs is null, because the players may be knocking up. In a drill, a
+ * swing for which isDrillSwing({ strokeSide, timeMs }) is false is named as in a practice.
  */
 export function createSwingAnalyzer({
   skillLevel = DEFAULT_SKILL_LEVEL, playerStyle = createPlayerStyle(), drillType = null,
+  isDrillSwing = () => true,
 } = {}) {
   const classifierBySide = Object.fromEntries(STROKE_SIDES.map((strokeSide) => [
     strokeSide,
-    createShotClassifier({
-      playerStyle, strokeSide, skillLevel, drillType,
-    }),
+    createShotClassifier({ playerStyle, strokeSide, skillLevel }),
   ]));
   let rallyContext = PRACTICE_CONTEXT;
 
@@ -45,16 +45,18 @@ export function createSwingAnalyzer({
     const features = extractFeatures(detectedSwing);
     const getSignature = () => createSignature(motionWindow, PHASE_EDGE_INDEXES);
     const rally = getRallyState(rallyContext, previousSwingMs, timeMs);
+    const { strokeSide } = features;
+    const swingDrillType = drillType && isDrillSwing({ strokeSide, timeMs }) ? drillType : null;
     const {
       type, confidence, ruleType, isNamedUnaided,
-    } = classifierBySide[features.strokeSide]({ features, getSignature, rally });
-    const example = drillType
+    } = classifierBySide[strokeSide]({ features, getSignature, rally }, swingDrillType);
+    const example = swingDrillType
       && { signature: encodeInt8Base64(getSignature()), ruleType, isNamedUnaided };
     const baseline = playerStyle.baselines.find(({ shotType }) => shotType === type);
     return {
       timeMs: Math.round(timeMs),
       type,
-      strokeSide: features.strokeSide,
+      strokeSide,
       confidence,
       peakSpeed: features.peakSpeed,
       backswingDegrees: features.backswingDegrees,

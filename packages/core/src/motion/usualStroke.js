@@ -29,7 +29,7 @@ export function createDefaultStroke(skillLevel) {
 
 /** A drill of any shot but the drive would bias the usual stroke towards that shot. */
 export function isUsualStrokeSample({ type, backswingDegrees }, drillType) {
-  if (drillType) return drillType === 'drive';
+  if (type === drillType) return type === 'drive';
   return FULL_STROKE_TYPES.includes(type)
     || (isGroundStroke(type) && backswingDegrees >= MIN_FULL_BACKSWING_DEGREES);
 }
