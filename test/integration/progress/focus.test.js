@@ -50,6 +50,14 @@ describe('a stored focus', () => {
     expect(await listActiveFocuses(database)).toEqual([]);
   });
 
+  it('is not suggested again once ended', async () => {
+    const database = await createFocusDatabase([{ tips: [FINISH_TIP] }]);
+
+    await endFocus(database, { profileId: OWNER_PROFILE_ID, nowMs: FOCUS_STARTED_AT + 1 });
+
+    expect(await loadFocusOverview(database, OWNER_PROFILE_ID)).toMatchObject({ suggestion: null });
+  });
+
   it('has no assessment once ended', async () => {
     const database = await createFocusDatabase();
 

@@ -1,7 +1,7 @@
 import {
   assessFocus, getTipFocus, isCorrection, isSameSubject, listShownTips,
 } from '@tinless/core';
-import { decodeFocusRow } from './focus.js';
+import { decodeFocusRow, getLatestFocus } from './focus.js';
 
 /** 13 weeks: the maximum age, at focus.startedAt, of a session in the assessment. */
 const REFERENCE_PERIOD_MS = 13 * 7 * 24 * 3600 * 1000;
@@ -70,6 +70,13 @@ export async function listFocusSuggestions(database, profileId) {
   ));
 }
 
+/** Returns the first suggestion other than the profile's latest focus, or null. */
+async function findNextSuggestion(database, profileId) {
+  const latestFocus = await getLatestFocus(database, profileId);
+  return (await listFocusSuggestions(database, profileId))
+    .find((suggestion) => !latestFocus || !isSameSubject(suggestion, latestFocus)) ?? null;
+}
+
 /** Returns `{ profile, assessment, suggestion }`. Each may be null. */
 export async function loadFocusOverview(database, profileId) {
   const [profile] = await database.executeSql(
@@ -78,6 +85,6 @@ export async function loadFocusOverview(database, profileId) {
   );
   if (!profile) return { profile: null, assessment: null, suggestion: null };
   const [assessment = null] = await listFocusAssessments(database, { id: profileId });
-  const [suggestion = null] = assessment ? [] : await listFocusSuggestions(database, profileId);
+  const suggestion = assessment ? null : await findNextSuggestion(database, profileId);
   return { profile, assessment, suggestion };
 }

@@ -71,9 +71,9 @@ export default {
       advice: 'Keep going. A result takes about three drills or three matches with this shot.',
     },
     noReference: {
-      label: 'Measuring',
-      title: 'Nothing earlier to compare with',
-      advice: 'Keep going until the average of three or more matches is on target.',
+      label: 'In progress',
+      title: 'Too little earlier play to compare',
+      advice: 'Go by the target instead: keep going until the average of three or more matches is on it.',
     },
     steady: {
       label: 'Steady',
@@ -122,7 +122,7 @@ export default {
     onTarget: {
       label: 'On target',
       title: 'On target in matches',
-      advice: 'The average is where it should be. Move on to a new focus.',
+      advice: 'The average is where it should be, though some swings will still miss. Move on to a new focus.',
     },
   },
 };

@@ -74,6 +74,16 @@ describe('assessFocus', () => {
       .toMatchObject({ status: 'noReference', before: { mean: 0 } });
   });
 
+  it('does not return steady from two earlier sessions', () => {
+    expect(assessRows(createEarlier(2, SHORT), createMatches(8, SHORT)).status).toBe('noReference');
+  });
+
+  it.each([[2, 'noReference'], [3, 'betterInMatches']])('with no reference, and %i short matches before 3 fuller ones, returns %s', (count, status) => {
+    const matches = [...createMatches(count, SHORT), ...createMatches(3, ZONE.min)];
+
+    expect(assessRows(createSource(SHORT), matches).status).toBe(status);
+  });
+
   it('uses only earlier matches when there are three', () => {
     const practices = createEarlier(4, 90, { kind: 'practice', drillType: null });
 

@@ -46,6 +46,20 @@ function selectLaterRows(rows) {
   return rows.some(isDrill) ? rows.filter((row) => isMatch(row) || isDrill(row)) : rows;
 }
 
+/** Tests groupRows against referenceRows or, with none, against their own earlier half. */
+function assessGroup(focus, referenceRows, groupRows) {
+  const halfCount = Math.floor(groupRows.length / 2);
+  const splitIndex = referenceRows.length === 0 && halfCount >= MIN_SETTLED_SESSION_COUNT
+    ? Math.min(halfCount, FOCUS_SESSION_COUNT)
+    : 0;
+  return assessChanges({
+    earlierRows: [...referenceRows, ...groupRows.slice(0, splitIndex)],
+    laterRows: takeLatest(groupRows.slice(splitIndex)),
+    subjects: [focus],
+    familyCount: 2,
+  })[0];
+}
+
 /** Returns 'better', 'worse' or 'overshot' for a change against zone, or null for no change. */
 function rateFocusChange(change, zone) {
   if (!hasChanged(change) || change.later.sessionCount < MIN_TESTED_SESSION_COUNT) return null;
@@ -69,7 +83,7 @@ function getMeanZone({ min, max }, swingDeviation) {
   return { min: min === null ? null : min + margin, max: max === null ? null : max - margin };
 }
 
-function getFocusStatus([practiceChange, matchChange], { zone, meanZone }) {
+function getFocusStatus([practiceChange, matchChange], { zone, meanZone, hasReference }) {
   const matchRating = rateFocusChange(matchChange, zone);
   const practiceRating = rateFocusChange(practiceChange, zone);
 
@@ -80,7 +94,8 @@ function getFocusStatus([practiceChange, matchChange], { zone, meanZone }) {
   if (practiceRating) return `${practiceRating}InPractice`;
   const settledChanges = [practiceChange, matchChange].filter(isSettled);
   if (settledChanges.length === 0) return 'tooEarly';
-  return settledChanges.some(({ status }) => status === 'steady') ? 'steady' : 'noReference';
+  const isTested = settledChanges.some(({ status }) => status === 'steady');
+  return hasReference && isTested ? 'steady' : 'noReference';
 }
 
 /**
@@ -90,7 +105,7 @@ function getFocusStatus([practiceChange, matchChange], { zone, meanZone }) {
  *
  * Returns the zone for a swing, the meanZone for a mean, the summaries `before`, `practice` and
  * `matches`, their rows, each with that name as its group, and a status:
- * - tooEarly, steady, or noReference when nothing earlier can be compared.
+ * - tooEarly, steady, or noReference when too few earlier sessions support steady.
  * - better, worse or overshot, with the suffix InPractice or InMatches.
  * - reached (better) or onTarget (no change found), once the mean of matches is in meanZone.
  */
@@ -105,19 +120,17 @@ export function assessFocus({ focus, rows, skillLevel }) {
   );
   const beforeRows = referenceRows.length > 0 ? referenceRows : rows.filter(isSource);
 
-  const assessGroup = (earlierRows, groupRows) => assessChanges({
-    earlierRows, laterRows: takeLatest(groupRows), subjects: [focus], familyCount: 2,
-  })[0];
-  const practiceChange = assessGroup(referenceRows, practiceRows);
-  const matchChange = assessGroup(referenceRows.filter((row) => !isDrill(row)), matchRows);
+  const practiceChange = assessGroup(focus, referenceRows, practiceRows);
+  const matchChange = assessGroup(focus, referenceRows.filter((row) => !isDrill(row)), matchRows);
   const zone = getFocusZone(focus, skillLevel);
-  const { swingDeviation } = assessGroup(beforeRows.length > 0 ? beforeRows : laterRows, []);
+  const { swingDeviation } = assessGroup(focus, beforeRows.length > 0 ? beforeRows : laterRows, []);
   const meanZone = getMeanZone(zone, swingDeviation);
+  const hasReference = referenceRows.length >= MIN_SETTLED_SESSION_COUNT;
   return {
-    status: getFocusStatus([practiceChange, matchChange], { zone, meanZone }),
+    status: getFocusStatus([practiceChange, matchChange], { zone, meanZone, hasReference }),
     zone,
     meanZone,
-    before: assessGroup(beforeRows, []).earlier,
+    before: assessGroup(focus, beforeRows, []).earlier,
     practice: practiceChange.later,
     matches: matchChange.later,
     rows: [
