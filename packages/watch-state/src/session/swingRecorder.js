@@ -13,8 +13,10 @@ const MAX_RESTART_INTERVAL_MS = 10000;
 /** Feeds motion to the swing analyzer, and logs its swings on the session's clock. */
 export function createSwingRecorder(log, playerStyle) {
   const { data } = log;
-  const { skillLevel, drillType } = data.setup;
-  const analyzer = createSwingAnalyzer({ skillLevel, playerStyle, drillType });
+  const { skillLevel, drillType, drill } = data.setup;
+  const analyzer = createSwingAnalyzer({
+    skillLevel, playerStyle, drillType, drillSide: drill?.strokeSide,
+  });
   let sensorOffsetMs = null;
   let reportedPoints = null;
   /** The last swing that was detected during idle time, and is not logged. */
