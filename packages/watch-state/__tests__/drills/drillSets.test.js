@@ -78,6 +78,12 @@ describe('isSuccessfulSwing', () => {
     expect(isSuccessfulSwing(swing, { ...setup, drill }, [])).toBe(expected);
   });
 
+  it('is false for a null measurement, also in a zone with no minimum', () => {
+    const drill = { ...DRILL, measurement: 'hesitationPercent' };
+
+    expect(isSuccessfulSwing({ hesitationPercent: null }, { ...setup, drill }, [])).toBe(false);
+  });
+
   it.each([[true, 60], [false, 120]])('is %s for 60 km/h against a baseline of %i km/h', (expected, meanSpeed) => {
     const drill = { ...DRILL, measurement: 'peakSpeed' };
     const baselines = [{ shotType: 'drive', n: 100, meanSpeed }];

@@ -1,4 +1,6 @@
-import { COACHED_MEASUREMENTS, formatFocus, getTipFocus } from '@tinless/core';
+import {
+  COACHED_MEASUREMENTS, formatFocus, getTipFocus, listTaughtShots,
+} from '@tinless/core';
 import { describe, expect, it } from 'vitest';
 import { createPhoneProfile, launchWatch } from '../../../../test/factories/watch.js';
 import { SET_REST_MS } from '../../src/drills/drillSets.js';
@@ -17,6 +19,14 @@ async function startDrill(...optionActions) {
   const watch = await launchWatch();
   await watch.tapControls('openScreen:drill', 'selectDrillShot:drive', ...optionActions, 'startDrill:backhand');
   return watch;
+}
+
+async function saveDropDrillWithFeeds() {
+  const watch = await launchWatch();
+  await watch.tapControls('openScreen:drill', 'selectDrillShot:drop', 'startDrill:backhand');
+  await watch.playSwings(10, { type: 'drive', strokeSide: 'forehand' });
+  await watch.playSwings(10, { type: 'drop', strokeSide: 'backhand' });
+  return watch.saveSession();
 }
 
 async function launchWithFocus() {
@@ -75,6 +85,19 @@ describe('a drill', () => {
     expect(watch.getViewModel()).toMatchObject({
       headline: { text: '0' }, grade: { text: 'Not counted' }, cue: { text: 'Backhands only' },
     });
+  });
+
+  it("does not give the drill's shot type to a swing on the other side", async () => {
+    const { swings } = await saveDropDrillWithFeeds();
+
+    expect(swings.filter((swing) => swing.strokeSide === 'forehand').map((swing) => swing.type))
+      .toEqual(Array(10).fill('drive'));
+  });
+
+  it('teaches only its own side', async () => {
+    const { styleContribution } = await saveDropDrillWithFeeds();
+
+    expect(listTaughtShots(styleContribution)).toMatchObject([{ shotType: 'drop', strokeSide: 'backhand' }]);
   });
 
   it('shows a battery warning', async () => {

@@ -28,6 +28,7 @@ export function splitIntoSets({ setup: { drill }, swings, nextSetTimesMs }) {
 export function isSuccessfulSwing(swing, { drill, drillType, skillLevel }, baselines) {
   const { measurement } = drill;
   if (measurement === null) return swing.grade === 'green';
+  if (swing[measurement] === null) return false;
   const { min, max } = getTargetZone({
     measurement,
     shotType: drillType,
