@@ -2,6 +2,10 @@ import { getTargetZone, isOverheadSwing } from '@tinless/core';
 
 export const SET_REST_MS = 30000;
 
+function isInSet({ strokeSide, t }, drill, restEndsAt) {
+  return strokeSide === drill.strokeSide && t >= restEndsAt;
+}
+
 /**
  * Splits the swings of a drill's session data into finishedSets, each a list of swings, and the
  * currentSwings that follow. Swings on the other side or during a rest are in neither. restEndsAt
@@ -12,7 +16,7 @@ export function splitIntoSets({ setup: { drill }, swings, nextSetTimesMs }) {
   let currentSwings = [];
   let restEndsAt = 0;
   for (const swing of swings) {
-    if (swing.strokeSide === drill.strokeSide && swing.t >= restEndsAt) currentSwings.push(swing);
+    if (isInSet(swing, drill, restEndsAt)) currentSwings.push(swing);
     if (currentSwings.length === drill.setSize) {
       const isLastSet = finishedSets.length + 1 >= drill.setCount;
       const nextSetAt = nextSetTimesMs.find((timeMs) => timeMs > swing.t) ?? Infinity;
@@ -22,6 +26,13 @@ export function splitIntoSets({ setup: { drill }, swings, nextSetTimesMs }) {
     }
   }
   return { finishedSets, currentSwings, restEndsAt };
+}
+
+/** Returns whether swing, `{ strokeSide, t }`, would count as the next swing of data's drill. */
+export function isCountedSwing(data, swing) {
+  const { drill } = data.setup;
+  // A drill resumed from a version 1 journal has no side and no sets.
+  return !drill || isInSet(swing, drill, splitIntoSets(data).restEndsAt);
 }
 
 /** Returns whether swing is in the target zone of drill.measurement or, if that is null, green. */
