@@ -2,6 +2,7 @@ import {
   createSwingAnalyzer, SESSION_LIMITS, speedSchema, VALUES_PER_SAMPLE,
 } from '@tinless/core';
 import * as v from 'valibot';
+import { isCountedSwing } from '../drills/index.js';
 import { isIdleAt } from './playTime.js';
 
 /** Above delivery jitter. A larger drift means that the sensor clock paused or restarted. */
@@ -13,11 +14,14 @@ const MAX_RESTART_INTERVAL_MS = 10000;
 /** Feeds motion to the swing analyzer, and logs its swings on the session's clock. */
 export function createSwingRecorder(log, playerStyle) {
   const { data } = log;
-  const { skillLevel, drillType, drill } = data.setup;
-  const analyzer = createSwingAnalyzer({
-    skillLevel, playerStyle, drillType, drillSide: drill?.strokeSide,
-  });
+  const { skillLevel, drillType } = data.setup;
   let sensorOffsetMs = null;
+  const isDrillSwing = ({ strokeSide, timeMs }) => (
+    isCountedSwing(data, { strokeSide, t: timeMs + sensorOffsetMs })
+  );
+  const analyzer = createSwingAnalyzer({
+    skillLevel, playerStyle, drillType, isDrillSwing,
+  });
   let reportedPoints = null;
   /** The last swing that was detected during idle time, and is not logged. */
   let idleSwing = null;
