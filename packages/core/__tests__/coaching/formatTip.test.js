@@ -86,7 +86,7 @@ describe('formatTip', () => {
     };
 
     expect(formatTip({ shotType: 'drive', code: 'improved', parameters }, { t }))
-      .toMatchObject({ title: 'Your drives', body: 'They averaged 84, with 20 of 30 graded Best.' });
+      .toMatchObject({ title: 'Your drives', body: 'Their quality averaged 84, with 20 of 30 graded Best.' });
   });
 
   it('keeps the stored text of an unknown code', () => {

@@ -40,6 +40,12 @@ describe('listShownTips', () => {
     expect(listShownTips([createVersion1Tip('tooSlow'), praise])).toEqual([praise]);
   });
 
+  it('keeps one tip a fault', () => {
+    const tips = [createVersion1Tip('followThrough'), createVersion1Tip('followThrough', 'lob')];
+
+    expect(listShownTips(tips)).toEqual([tips[0]]);
+  });
+
   it('keeps one tip a shot', () => {
     const corrections = [createVersion1Tip('followThrough'), createVersion1Tip('smoothness', 'drop')];
 

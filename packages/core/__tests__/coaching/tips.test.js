@@ -88,6 +88,12 @@ describe('no correction is given', () => {
     expect(listCodes(swings)).toEqual(['highQuality']);
   });
 
+  it('for a fault in 15 of 100 swings', () => {
+    const swings = [...createFaultySwings(15, 'backswing'), ...createFaultlessSwings(85)];
+
+    expect(listCodes(swings)).toEqual(['highQuality']);
+  });
+
   it('for a fault in one swing', () => {
     const swings = [...createFaultySwings(1, 'backswing'), ...createFaultlessSwings(2)];
 

@@ -7,6 +7,8 @@ import {
 
 /** A fault is a habit from this priority: 2 penalized swings of 3, 4 of 10, or 10 of 100. */
 const MIN_HABIT_PRIORITY = 1;
+/** A focus is on target with about this share of swings outside the zone. */
+const MIN_FAULT_SHARE = 0.2;
 /** A player varies the pace on purpose, so a speed fault must be in most swings. */
 const MIN_PENALIZED_SPEED_SHARE = 0.6;
 /** One side of a shot is reviewed alone from this many swings. */
@@ -22,6 +24,8 @@ function listSwingGroups(shotSwings) {
 
 /** The square root ranks a constant fault in a rare shot above a rare fault in a common shot. */
 function getPriority(swings, code, player) {
+  const faultCount = swings.filter((swing) => hasFault(swing, code, player)).length;
+  if (faultCount < MIN_FAULT_SHARE * swings.length) return 0;
   const penalizedCount = countPenalizedSwings(swings, code, player);
   if (isSpeedFault(code) && penalizedCount < MIN_PENALIZED_SPEED_SHARE * swings.length) return 0;
   return penalizedCount / Math.sqrt(swings.length);

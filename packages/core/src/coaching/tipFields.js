@@ -33,12 +33,12 @@ export function getTipFocus({ shotType, code, parameters }) {
 
 /**
  * Returns the stored tips of one session that are fit to show. Grading version 1 faulted any speed
- * below its reference, and could both correct and praise one shot.
+ * below its reference, and could give two tips for one shot or one fault.
  */
 export function listShownTips(tips) {
   return tips
     .filter((tip) => !isCorrection(tip) || !isSpeedFault(tip.code) || hasFaultLimit(tip))
     .filter((tip, _, validTips) => (
-      tip === validTips.find(({ shotType }) => shotType === tip.shotType)
+      tip === validTips.find(({ shotType, code }) => shotType === tip.shotType || code === tip.code)
     ));
 }

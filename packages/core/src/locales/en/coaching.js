@@ -6,9 +6,9 @@ export default {
   title: {
     backswing: 'Prepare your {{shot}}',
     smoothness: 'Smooth out your {{shot}}',
-    rotation: 'Release your {{shot}}',
+    rotation: 'More forearm in your {{shot}}',
     followThrough: 'Finish your {{shot}}',
-    longFollowThrough: 'Control your {{shot}} finish',
+    longFollowThrough: 'Finish your {{shot}} safely',
     tooSlow: 'Commit to your {{shot}}',
     tooFast: 'Ease off your {{shot}}',
   },
@@ -63,16 +63,16 @@ export default {
   praise: {
     highQuality: {
       title: 'Lovely {{shots}}',
-      body: 'They averaged {{qualityScore}}, with {{greenCount}} of {{swingCount}} graded Best. Keep that swing.',
+      body: 'Their quality averaged {{qualityScore}}, with {{greenCount}} of {{swingCount}} graded Best. Keep that swing.',
     },
     noFault: {
       title: 'Keep grooving your {{shots}}',
-      body: 'They averaged {{qualityScore}} over {{swingCount}} swings, and no one fault of technique stood out.',
+      body: 'Their quality averaged {{qualityScore}} over {{swingCount}} swings, and no one fault of technique stood out.',
     },
     // Grading version 1 stored this code for a score above the baseline, which shows no change.
     improved: {
       title: 'Your {{shots}}',
-      body: 'They averaged {{qualityScore}}, with {{greenCount}} of {{swingCount}} graded Best.',
+      body: 'Their quality averaged {{qualityScore}}, with {{greenCount}} of {{swingCount}} graded Best.',
     },
   },
   advice,

@@ -11,7 +11,7 @@ export const focus = {
     goal: 'Get set first, then swing down to the ball in one movement.',
   },
   faceRotationDegrees: {
-    title: 'Release your {{shot}}',
+    title: 'More forearm in your {{shot}}',
     cue: 'Turn the forearm',
     goal: 'Keep your grip relaxed, and let the forearm turn through the ball.',
   },
