@@ -47,7 +47,7 @@ export default function ChartCursor({ layout, point }) {
 
   return (
     <>
-      <View style={[styles.line, { left: left - 0.5, top: 0, bottom: padding.bottom }]} />
+      <View style={[styles.line, { left: left - 0.5, top: padding.top, bottom: padding.bottom }]} />
       <View style={[styles.marker, { left, top: layout.scaleY(point.y) }]} />
       {point.title && (
         <View style={[styles.tooltip, tooltipPosition]}>

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { assessChanges, rateChange, SHOT_TYPES } from '@tinless/core';
+import {
+  assessChanges, COACHED_MEASUREMENTS, rateChange, SHOT_TYPES,
+} from '@tinless/core';
 import {
   BACKHAND_FINISH, createMeasurementRow, createMeasurementRows,
 } from '../../../../../test/factories/measurements.js';
@@ -95,6 +97,16 @@ describe('assessChanges', () => {
 
   it.each([[1, 'increased'], [6, 'steady']])('with familyCount %i returns %s for a marginal change', (familyCount, status) => {
     expect(getStatus([46, 50, 54, 50], [64, 68, 72, 68], { familyCount })).toBe(status);
+  });
+
+  it('returns steady for a marginal change that is one of five comparisons', () => {
+    const subjects = COACHED_MEASUREMENTS
+      .map((measurement) => ({ ...BACKHAND_FINISH, measurement }));
+    const [earlierRows, laterRows] = [[46, 50, 54, 50], [64, 68, 72, 68]]
+      .map((means) => subjects.flatMap((subject) => createMeasurementRows(means, subject)));
+
+    expect(assessChanges({ earlierRows, laterRows, subjects }))
+      .toContainEqual(expect.objectContaining({ ...BACKHAND_FINISH, status: 'steady' }));
   });
 
   it('does not count an untestable subject as a comparison', () => {
