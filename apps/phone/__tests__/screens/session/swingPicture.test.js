@@ -23,7 +23,7 @@ describe('the swing picture', () => {
   it.each([
     ['You stop 18° short', SHORT_DRIVES],
     ['You finish in the zone', FULL_DRIVES],
-    ['12 of 13 in the zone', [...FULL_DRIVES, SHORT_DRIVES[0]]],
+    ['12 of 13 finish well', [...FULL_DRIVES, SHORT_DRIVES[0]]],
     ['12 of 24 stop short', [...FULL_DRIVES, ...SHORT_DRIVES]],
   ])('has the headline "%s"', async (headline, swings) => {
     await renderDrive({ swings });
@@ -64,9 +64,9 @@ describe('the swing picture', () => {
     ];
     const { user } = await renderDrive({ swings });
 
-    await user.press(await screen.findByRole('checkbox', { name: 'Best swings' }));
+    await user.press(await screen.findByRole('checkbox', { name: 'Top swings' }));
 
-    expect(await screen.findByLabelText('Backswing: Best swings 140°, All swings 110°')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Backswing: Top swings 140°, All swings 110°')).toBeOnTheScreen();
   });
 });
 

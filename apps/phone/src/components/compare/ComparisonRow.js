@@ -33,14 +33,15 @@ function describeComparison({ label, comparison, swingCounts }, t) {
   ].filter(Boolean).join('. ');
 }
 
-/** The earlier value on the left and the later on the right, with bars that grow outwards. */
+/**
+ * The earlier value on the left and the later on the right, with bars that grow outwards.
+ * The delta has no colour, because it is not a tested change.
+ */
 export default function ComparisonRow({ label, comparison, swingCounts = null }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const {
-    earlierValue, laterValue, delta, isNeutral,
-  } = comparison;
+  const { earlierValue, laterValue, delta } = comparison;
   const description = describeComparison({ label, comparison, swingCounts }, t);
   const fullBarValue = Math.max(earlierValue ?? 0, laterValue ?? 0, 1);
   const getBarSize = (value) => ({ width: `${((value ?? 0) / fullBarValue) * 100}%` });
@@ -57,7 +58,7 @@ export default function ComparisonRow({ label, comparison, swingCounts = null })
         <View style={styles.middle}>
           {!isLargeText && labelText}
           {delta === 0 && <AppText variant="label" color="textMuted">{t('compare:same')}</AppText>}
-          {Boolean(delta) && <Delta value={delta} isNeutral={isNeutral} />}
+          {Boolean(delta) && <Delta value={delta} isNeutral />}
         </View>
         <AppText variant="figure" color={getColor(laterValue)} align="right" style={styles.side}>
           {formatNumber(laterValue)}

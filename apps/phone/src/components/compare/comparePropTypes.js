@@ -5,7 +5,6 @@ export const valueComparisonPropType = PropTypes.shape({
   earlierValue: PropTypes.number,
   laterValue: PropTypes.number,
   delta: PropTypes.number,
-  isNeutral: PropTypes.bool.isRequired,
 });
 
 export const shotComparisonsPropType = PropTypes.arrayOf(PropTypes.shape({

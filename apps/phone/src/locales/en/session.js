@@ -113,7 +113,7 @@ export default {
       long_owner: 'You swing {{degrees}}° too far',
     },
     countHeadline: {
-      inside: '{{count, number}} of {{swingCount, number}} in the zone',
+      inside: '{{count, number}} of {{swingCount, number}} finish well',
       short_one: '{{count, number}} of {{swingCount, number}} stops short',
       short_other: '{{count, number}} of {{swingCount, number}} stop short',
       long_one: '{{count, number}} of {{swingCount, number}} goes too far',
@@ -134,7 +134,7 @@ export default {
   },
   overlay: {
     title: 'Compare with',
-    best: 'Best swings',
+    best: 'Top swings',
     lastMonth: 'Last month',
     thisSession: 'This session',
     allSwings: 'All swings',

@@ -60,10 +60,10 @@ describe('createSwingPattern', () => {
     expect(createPattern(createSwings(1, OVERHEAD)).finishZone.min).toBeGreaterThan(finishZone.min);
   });
 
-  it('has isHighContact for a volley at shoulder height', () => {
+  it('gives a volley with the forearm 15° above horizontal the contactHeight shoulder', () => {
     const swings = createSwings(1, { type: 'volley', contactElevationDegrees: 15 });
 
-    expect(createPattern(swings).isHighContact).toBe(true);
+    expect(createPattern(swings).contactHeight).toBe('shoulder');
   });
 
   it('has no long finish in a zone without a maximum', () => {
@@ -72,11 +72,18 @@ describe('createSwingPattern', () => {
     expect(createPattern(swings).usualFinish.kind).toBe('inside');
   });
 
-  it.each([['serve', true], ['drive', false]])('gives a version 1 %s that finishes downwards isHighContact %s', (type, expected) => {
+  it.each([['serve', 'overhead'], ['volley', 'shoulder'], ['drive', 'low']])('gives a version 1 %s that finishes downwards contactHeight %s', (type, expected) => {
     const wristPath = encodeWristPath(Array(16).fill({ forward: 0, sideways: 0, up: -0.3 }));
     const swings = createSwings(1, { type, wristPath, contactElevationDegrees: null });
 
-    expect(createPattern(swings).isHighContact).toBe(expected);
+    expect(createPattern(swings).contactHeight).toBe(expected);
+  });
+
+  it.each([[-1, true], [0, false]])('with a backswing %i° from its minimum has hasShortBackswing %s', (offset, expected) => {
+    const { minBackswingDegrees } = createPattern(createSwings(1));
+    const swings = createSwings(1, { backswingDegrees: minBackswingDegrees + offset });
+
+    expect(createPattern(swings).hasShortBackswing).toBe(expected);
   });
 
   it('samples at most 16 swings', () => {
@@ -93,11 +100,11 @@ describe('createSwingPattern', () => {
     expect(createPattern(createSwings(7)).bestSwing).toBeNull();
   });
 
-  it.each([[3, true], [1, false]])('with %i overhead and 2 low volleys has isHighContact %s', (count, isHighContact) => {
+  it.each([[3, 'overhead'], [1, 'low']])('with %i overhead and 2 low volleys has contactHeight %s', (count, contactHeight) => {
     const swings = [...createSwings(count, OVERHEAD), ...createSwings(2, { type: 'volley' })];
 
     expect(createPattern(swings))
-      .toMatchObject({ isHighContact, omittedSwingCount: Math.min(count, 2) });
+      .toMatchObject({ contactHeight, omittedSwingCount: Math.min(count, 2) });
   });
 
   it('is null when no swing has a follow-through', () => {

@@ -53,6 +53,13 @@ function isMajority(swings, predicate) {
   return swings.filter(predicate).length > swings.length / 2;
 }
 
+/** Returns 'low', 'shoulder' or 'overhead'. A high serve of grading version 1 is an overhead. */
+function getContactHeight(swings) {
+  if (!isMajority(swings, hasHighContact)) return 'low';
+  const isUnmeasuredServe = (swing) => swing.type === 'serve' && swing.contactElevationDegrees === null;
+  return swings.every(isOverheadSwing) || swings.every(isUnmeasuredServe) ? 'overhead' : 'shoulder';
+}
+
 /**
  * Returns what the swing picture draws for one of groupByStroke, or null when no swing has every
  * one of PATTERN_MEASUREMENTS. Overhead swings have their own arc and zone, so the pattern covers
@@ -68,6 +75,7 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
     measurement, shotType, skillLevel, isOverhead,
   });
   const finishZone = getZone('followThroughDegrees');
+  const minBackswingDegrees = getZone('backswingDegrees').min;
   const getFinishKind = (swing) => classifyFinish(swing, finishZone).kind;
   const finishCounts = Object.fromEntries(FINISH_KINDS.map((kind) => (
     [kind, swings.filter((swing) => getFinishKind(swing) === kind).length]
@@ -76,9 +84,10 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
   return {
     shotType,
     strokeSide,
-    isHighContact: isMajority(swings, hasHighContact),
+    contactHeight: getContactHeight(swings),
     finishZone,
-    minBackswingDegrees: getZone('backswingDegrees').min,
+    minBackswingDegrees,
+    hasShortBackswing: Math.round(usualSwing.backswingDegrees) < (minBackswingDegrees ?? 0),
     usualSwing,
     usualFinish: classifyFinish(usualSwing, finishZone),
     bestSwing: getBestSwing(swings),

@@ -32,9 +32,9 @@ const SIDE_LAYOUTS = {
 };
 
 /** The player's silhouette, without the racket arm. */
-export default function PlayerFigure({ strokeSide, isHighContact }) {
+export default function PlayerFigure({ strokeSide, isLunging }) {
   const { colors } = useTheme();
-  const { head, torso, limbs } = isHighContact ? UPRIGHT : LUNGE;
+  const { head, torso, limbs } = isLunging ? LUNGE : UPRIGHT;
   const { offsetX, freeArm } = SIDE_LAYOUTS[strokeSide];
   return (
     <G
@@ -54,5 +54,5 @@ export default function PlayerFigure({ strokeSide, isHighContact }) {
 
 PlayerFigure.propTypes = {
   strokeSide: PropTypes.oneOf(STROKE_SIDES).isRequired,
-  isHighContact: PropTypes.bool.isRequired,
+  isLunging: PropTypes.bool.isRequired,
 };

@@ -80,7 +80,11 @@ export default function SwingPanel({ session, pattern, overlaySwing = null }) {
         )}
       </QueryContent>
       <SplitRow>
-        <Figure label={t('terms:measurement.backswingDegrees')} value={backswing} />
+        <Figure
+          label={t('terms:measurement.backswingDegrees')}
+          value={backswing}
+          color={pattern.hasShortBackswing ? 'yellow' : 'text'}
+        />
         <Figure label={t('session:figure.speed')} value={formatSpeed(usualSwing.peakSpeed)} unit={speedUnitLabel} />
         <Figure
           label={t('terms:measurement.followThroughDegrees')}

@@ -9,7 +9,7 @@ import PlayerFigure from './PlayerFigure.js';
 import RacketArm from './RacketArm.js';
 import SampleSwings from './SampleSwings.js';
 import {
-  FLOOR_Y, FRONT_WALL_X, getMirroring, RADIUS, VIEW_BOX,
+  FLOOR_Y, FRONT_WALL_X, getProjection, RADIUS, VIEW_BOX,
 } from './swingGeometry.js';
 import SwingLabels from './SwingLabels.js';
 import { meanSwingPropType, patternPropType } from './swingPropTypes.js';
@@ -27,9 +27,9 @@ export default function SwingPicture({
   pattern, overlaySwing = null, racketHand, racketDegrees,
 }) {
   const { colors } = useTheme();
-  const { strokeSide, isHighContact } = pattern;
-  const mirroring = getMirroring({ strokeSide, racketHand, isHighContact });
-  const { scaleX, scaleY } = mirroring;
+  const { strokeSide, contactHeight } = pattern;
+  const projection = getProjection({ strokeSide, racketHand, contactHeight });
+  const { scaleX, scaleY } = projection;
   const rotate = racketDegrees.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '-1deg'] });
   const racketStyle = { transform: [{ scaleX }, { scaleY }, { rotate }] };
   return (
@@ -38,7 +38,7 @@ export default function SwingPicture({
         <G transform={`scale(${scaleX} 1)`}>
           <Path d={COURT_PATH} stroke={colors.textMuted} strokeOpacity={0.4} strokeWidth={1.5} />
           <Path d={TIN_PATH} fill={colors.textMuted} fillOpacity={0.4} />
-          <PlayerFigure strokeSide={strokeSide} isHighContact={isHighContact} />
+          <PlayerFigure strokeSide={strokeSide} isLunging={contactHeight === 'low'} />
         </G>
         <G transform={`scale(${scaleX} ${scaleY})`}>
           <SwingTargets pattern={pattern} />
@@ -48,7 +48,7 @@ export default function SwingPicture({
           <UsualSwing pattern={pattern} />
           <Circle cy={RADIUS.racketHead} r={4.5} fill={colors.text} />
         </G>
-        <SwingLabels pattern={pattern} mirroring={mirroring} />
+        <SwingLabels pattern={pattern} projection={projection} />
       </Svg>
       <Animated.View style={[StyleSheet.absoluteFill, racketStyle]}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX} fill="none">

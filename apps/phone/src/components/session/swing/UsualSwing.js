@@ -15,10 +15,12 @@ function listTrailAngles(endDegrees) {
 }
 
 /** The arc of pattern.usualSwing, with the racket at both ends and a faint trail between them. */
-export default function UsualSwing({ pattern: { usualSwing, usualFinish, finishZone } }) {
+export default function UsualSwing({ pattern }) {
   const { colors } = useTheme();
+  const { usualSwing, usualFinish, finishZone } = pattern;
   const startDegrees = -usualSwing.backswingDegrees;
   const endDegrees = usualSwing.followThroughDegrees;
+  const startColor = pattern.hasShortBackswing ? colors.gradeFill.yellow : colors.accent;
   const finishColor = colors.gradeFill[GRADE_BY_FINISH[usualFinish.kind]];
   const finishPoint = getSwingPoint(RADIUS.usualArc, endDegrees);
   const missedBound = { short: finishZone.min, long: finishZone.max }[usualFinish.kind];
@@ -27,7 +29,7 @@ export default function UsualSwing({ pattern: { usualSwing, usualFinish, finishZ
       {[startDegrees, endDegrees].flatMap(listTrailAngles).map((degrees) => (
         <RacketArm key={degrees} degrees={degrees} color={colors.accent} opacity={0.11} />
       ))}
-      <RacketArm degrees={startDegrees} color={colors.accent} />
+      <RacketArm degrees={startDegrees} color={startColor} />
       <RacketArm degrees={endDegrees} color={finishColor} />
       <Path
         d={createArcPath(RADIUS.usualArc, startDegrees, endDegrees)}

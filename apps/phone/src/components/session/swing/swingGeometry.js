@@ -9,8 +9,11 @@ export const FLOOR_Y = 144;
 export const FRONT_WALL_X = 162;
 
 export const RADIUS = {
-  racketHead: 93, usualArc: 115, firstSample: 122, lastSample: 139, zone: 143, label: 152,
+  racketHead: 93, usualArc: 115, firstSample: 122, lastSample: 137, zone: 141, label: 150,
 };
+
+/** A swing at shoulder height is tilted towards the viewer, which foreshortens it. */
+const SCALE_Y_BY_HEIGHT = { low: 1, shoulder: -0.6, overhead: -1 };
 
 const MAX_SWING_DEGREES = 180;
 const OPEN_ZONE_DEGREES = { minWidth: 60, margin: 8 };
@@ -54,10 +57,19 @@ export function getZoneRange({ finishZone: { min, max }, usualSwing, sampleSwing
 }
 
 /**
- * Returns the scale factors, 1 or -1, that orient the picture. The viewer is at the side wall that
+ * Returns the scale factors that orient the picture. The viewer is at the side wall that
  * the player faces, so the front wall is on the right for a right-hander's forehand.
  */
-export function getMirroring({ strokeSide, racketHand, isHighContact }) {
+export function getProjection({ strokeSide, racketHand, contactHeight }) {
   const facesRightWall = (strokeSide === 'forehand') === (racketHand === 'right');
-  return { scaleX: facesRightWall ? 1 : -1, scaleY: isHighContact ? -1 : 1 };
+  return { scaleX: facesRightWall ? 1 : -1, scaleY: SCALE_Y_BY_HEIGHT[contactHeight] };
+}
+
+/** Returns the transform that sets upright text along the projected outer ring, at degrees. */
+export function getRingTransform(degrees, { scaleX, scaleY }) {
+  const radiusX = RADIUS.label * scaleX;
+  const radiusY = RADIUS.zone * scaleY + (RADIUS.label - RADIUS.zone) * Math.sign(scaleY);
+  const { x, y } = getSwingPoint(1, degrees);
+  const tangentDegrees = Math.atan((-radiusY * x) / (radiusX * y)) / RADIANS_PER_DEGREE;
+  return `translate(${Math.round(radiusX * x)} ${Math.round(radiusY * y)}) rotate(${Math.round(tangentDegrees)})`;
 }

@@ -11,13 +11,13 @@ export const meanSwingPropType = PropTypes.shape({
 /** A result of createSwingPattern. */
 export const patternPropType = PropTypes.shape({
   strokeSide: PropTypes.oneOf(STROKE_SIDES).isRequired,
-  isHighContact: PropTypes.bool.isRequired,
+  contactHeight: PropTypes.oneOf(['low', 'shoulder', 'overhead']).isRequired,
   usualSwing: meanSwingPropType.isRequired,
   finishZone: PropTypes.shape({ min: PropTypes.number, max: PropTypes.number }).isRequired,
 });
 
-/** A result of getMirroring. */
-export const mirroringPropType = PropTypes.shape({
+/** A result of getProjection. */
+export const projectionPropType = PropTypes.shape({
   scaleX: PropTypes.number.isRequired,
   scaleY: PropTypes.number.isRequired,
 });

@@ -2,15 +2,17 @@ import { assessChanges, PATTERN_MEASUREMENTS, summarizeMeasurements } from '@tin
 import { listPreviousMonthRows } from '../../../database/previousMonth.js';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery.js';
 
-/** data is assessChanges for each of PATTERN_MEASUREMENTS: stroke against the previous month. */
-export function useMonthChanges({ profileId, startedAt, drillType }, stroke) {
-  const { shotType, strokeSide, swings } = stroke;
+/** data is assessChanges for each of PATTERN_MEASUREMENTS: swings against the previous month. */
+export function useMonthChanges(session, { shotType, strokeSide, swings }) {
+  const {
+    profileId, startedAt, drillType, gradingVersion,
+  } = session;
   const filter = {
     profileId, startedAt, shotType, isDrill: drillType !== null,
   };
   const select = (earlierRows) => assessChanges({
     earlierRows,
-    laterRows: summarizeMeasurements(swings),
+    laterRows: summarizeMeasurements(swings).map((row) => ({ ...row, gradingVersion })),
     subjects: PATTERN_MEASUREMENTS.map((measurement) => ({ shotType, strokeSide, measurement })),
   });
   return useDatabaseQuery(
