@@ -1,17 +1,13 @@
 import { DEFAULT_SKILL_LEVEL } from '../../constants.js';
 import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
 import { getTargetZone } from '../../motion/targetZones.js';
-import { assessChanges, getZoneDistance, hasChanged } from './change.js';
-import { MIN_CHANGE_SWING_COUNT } from './subjects.js';
+import { assessChanges } from './change.js';
+import { getFocusStatus, MIN_SETTLED_SESSION_COUNT } from './focusStatus.js';
 
 export const FOCUS_DRILL_SETS = { setCount: 3, setSize: 20 };
 
 /** The number of latest sessions in each of the summaries before, practice and matches. */
 export const FOCUS_SESSION_COUNT = 8;
-
-/** Minimum later.sessionCount for a rating, and for the statuses steady, reached and onTarget. */
-const MIN_TESTED_SESSION_COUNT = 2;
-const MIN_SETTLED_SESSION_COUNT = 3;
 
 /** With the mean this many standard deviations inside a bound, 20% of swings are beyond it. */
 const MARGIN_DEVIATIONS = 0.85;
@@ -60,42 +56,11 @@ function assessGroup(focus, referenceRows, groupRows) {
   })[0];
 }
 
-/** Returns 'better', 'worse' or 'overshot' for a change against zone, or null for no change. */
-function rateFocusChange(change, zone) {
-  if (!hasChanged(change) || change.later.sessionCount < MIN_TESTED_SESSION_COUNT) return null;
-  const min = zone.min ?? -Infinity;
-  const max = zone.max ?? Infinity;
-  const shouldIncrease = change.earlier.mean - min < max - change.earlier.mean;
-  if (shouldIncrease !== (change.status === 'increased')) return 'worse';
-  const isPastZone = shouldIncrease ? change.later.mean > max : change.later.mean < min;
-  return isPastZone ? 'overshot' : 'better';
-}
-
-function isSettled({ later }) {
-  return later.sessionCount >= MIN_SETTLED_SESSION_COUNT
-    && later.swingCount >= MIN_CHANGE_SWING_COUNT;
-}
-
 /** Returns the target for a mean: zone less a margin of at most a third of its width a side. */
 function getMeanZone({ min, max }, swingDeviation) {
   const zoneWidth = (max ?? Infinity) - (min ?? 0);
   const margin = Math.round(Math.min(MARGIN_DEVIATIONS * swingDeviation, zoneWidth / 3));
   return { min: min === null ? null : min + margin, max: max === null ? null : max - margin };
-}
-
-function getFocusStatus([practiceChange, matchChange], { zone, meanZone, hasReference }) {
-  const matchRating = rateFocusChange(matchChange, zone);
-  const practiceRating = rateFocusChange(practiceChange, zone);
-
-  if (isSettled(matchChange) && getZoneDistance(matchChange.later.mean, meanZone) === 0) {
-    return matchRating === 'better' ? 'reached' : 'onTarget';
-  }
-  if (matchRating) return `${matchRating}InMatches`;
-  if (practiceRating) return `${practiceRating}InPractice`;
-  const settledChanges = [practiceChange, matchChange].filter(isSettled);
-  if (settledChanges.length === 0) return 'tooEarly';
-  const isTested = settledChanges.some(({ status }) => status === 'steady');
-  return hasReference && isTested ? 'steady' : 'noReference';
 }
 
 /**
@@ -104,10 +69,7 @@ function getFocusStatus([practiceChange, matchChange], { zone, meanZone, hasRefe
  * out of the test, to avoid regression to the mean.
  *
  * Returns the zone for a swing, the meanZone for a mean, the summaries `before`, `practice` and
- * `matches`, their rows, each with that name as its group, and a status:
- * - tooEarly, steady, or noReference when too few earlier sessions support steady.
- * - better, worse or overshot, with the suffix InPractice or InMatches.
- * - reached (better) or onTarget (no change found), once the mean of matches is in meanZone.
+ * `matches`, their rows, each with that name as its group, and the status of getFocusStatus.
  */
 export function assessFocus({ focus, rows, skillLevel }) {
   const isSource = (row) => row.sessionId === focus.sourceSessionId;
