@@ -41,7 +41,7 @@ describe('the preview', () => {
 
     await clickControl('Load demo season');
 
-    await expectVisible(phone.getByText(/^\d-week streak$/));
+    await expectVisible(phone.getByText(/^\d+-week streak$/));
   });
 
   it('clears the sessions', async () => {

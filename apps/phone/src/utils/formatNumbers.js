@@ -14,9 +14,8 @@ export function formatScore(wonCount, lostCount) {
   return `${formatNumber(wonCount)}–${formatNumber(lostCount)}`;
 }
 
-/** Returns "Up 4", "Down 2" or "No change". */
+/** Returns "Up 4" or "Down 2" for a non-zero delta. */
 export function formatDelta(delta, t) {
-  if (delta === 0) return t('common:delta.none');
   return t(delta > 0 ? 'common:delta.up' : 'common:delta.down', { amount: formatNumber(Math.abs(delta)) });
 }
 

@@ -5,37 +5,20 @@ import { formatDelta, formatNumber } from '../../utils/formatNumbers.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-const UP_ARROW = { icon: 'caret-up', color: 'green' };
-const DOWN_ARROW = { icon: 'caret-down', color: 'red' };
-
 /** The arrow must scale like its text: on iOS, the first character sets the line height. */
 const UNLIMITED_FONT_SCALE = 0;
 
 const styles = StyleSheet.create({ text: { flexShrink: 1 } });
 
-/**
- * An arrow with the size of a change, then suffix. value is the integer difference of two displayed
- * figures. isNeutral mutes a change that is neither better nor worse.
- */
-export default function Delta({ value, suffix = null, isNeutral = false }) {
+/** An arrow with the size of value, the non-zero difference of two displayed integers. */
+export default function Delta({ value }) {
   const { t } = useTranslation();
-  const arrow = value > 0 ? UP_ARROW : DOWN_ARROW;
-  const color = isNeutral || value === 0 ? 'textMuted' : arrow.color;
-  const description = formatDelta(value, t);
-  const appendSuffix = (text) => (suffix ? `${text} ${suffix}` : text);
-
   return (
-    <AppText variant="label" color={color} aria-label={appendSuffix(description)} style={styles.text}>
-      {value !== 0 && (
-        <Icon name={arrow.icon} size={14} color={color} maxFontScale={UNLIMITED_FONT_SCALE} />
-      )}
-      {appendSuffix(value === 0 ? description : `\u00A0${formatNumber(Math.abs(value))}`)}
+    <AppText variant="label" color="textMuted" aria-label={formatDelta(value, t)} style={styles.text}>
+      <Icon name={value > 0 ? 'caret-up' : 'caret-down'} size={14} color="textMuted" maxFontScale={UNLIMITED_FONT_SCALE} />
+      {`\u00A0${formatNumber(Math.abs(value))}`}
     </AppText>
   );
 }
 
-Delta.propTypes = {
-  value: PropTypes.number.isRequired,
-  suffix: PropTypes.string,
-  isNeutral: PropTypes.bool,
-};
+Delta.propTypes = { value: PropTypes.number.isRequired };

@@ -49,7 +49,7 @@ export default {
   onCourt: 'On court',
   seeAll: 'See all',
   weekStreak: '{{count, number}}-week streak',
-  delta: { up: 'Up {{amount}}', down: 'Down {{amount}}', none: 'No change' },
+  delta: { up: 'Up {{amount}}', down: 'Down {{amount}}' },
   gradeMix: '{{greenCount, number}} best, {{yellowCount, number}} good, {{redCount, number}} needs work',
   matchAgainst: 'Match v {{opponentName}}',
   noSwings: 'No\u00A0swings',
