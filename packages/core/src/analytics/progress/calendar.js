@@ -2,8 +2,8 @@ import moment from 'moment';
 
 export const DAYS_PER_WEEK = 7;
 
-const MS_PER_MINUTE = moment.duration(1, 'minute').asMilliseconds();
-const MS_PER_DAY = moment.duration(1, 'day').asMilliseconds();
+const MS_PER_MINUTE = 60000;
+const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** Day 0 of week 0: a Monday that precedes epoch 0 in every UTC offset. Stored rows rely on it. */
 const FIRST_MONDAY_MS = Date.UTC(1969, 11, 29);
