@@ -1,6 +1,6 @@
 import {
-  COACHED_MEASUREMENTS, DEFAULT_SKILL_LEVEL, getTargetZone, GRADES, isConfidentSwing,
-  isOverheadSwing, SHOT_TYPES,
+  COACHED_MEASUREMENTS, DEFAULT_SKILL_LEVEL, getTargetZone, getZoneDistance, GRADES,
+  isConfidentSwing, isOverheadSwing, SHOT_TYPES,
 } from '@tinless/core';
 import { max, sum } from 'simple-statistics';
 import {
@@ -22,8 +22,7 @@ function isOutsideZone(swing, measurement) {
     skillLevel: DEFAULT_SKILL_LEVEL,
     isOverhead: isOverheadSwing(swing),
   });
-  const value = swing[measurement];
-  return value !== null && (value < (zone.min ?? -Infinity) || value > (zone.max ?? Infinity));
+  return swing[measurement] !== null && getZoneDistance(swing[measurement], zone) > 0;
 }
 
 /** Returns the highest share of one type's swings that miss one zone. */

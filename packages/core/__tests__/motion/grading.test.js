@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import {
-  getReferenceSpeed, getTargetZone, SHOT_TYPES, SKILL_LEVELS, TOUCH_SHOT_TYPES,
+  getTargetZone, SHOT_TYPES, SKILL_LEVELS, TOUCH_SHOT_TYPES,
 } from '../../src/index.js';
 import { gradeSwing } from '../../src/motion/grading.js';
-import { getTargetZones } from '../../src/motion/targetZones.js';
+import { getReferenceSpeed, getTargetZones } from '../../src/motion/targetZones.js';
 import { analyzeShots, DRIVE } from './support.js';
 
 const CLUB_DRIVE = {

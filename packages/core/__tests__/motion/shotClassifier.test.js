@@ -160,6 +160,14 @@ describe('a drill', () => {
     expect(swings.at(-1).learningData.example.ruleType).toBe('crossCourt');
   });
 
+  it('of kills does not update the usual stroke with swings that the rules name drives', () => {
+    const shots = [...repeatShot({ ...DRIVE, speedFactor: 1.5 }, 10), { type: 'kill' }];
+
+    const swings = analyzeShots(shots, { drillType: 'kill' });
+
+    expect(swings.at(-1).learningData.example.ruleType).toBe('kill');
+  });
+
   it('of serves names no serve in the middle of a rally', () => {
     const playerStyle = learnDrill('serve', DRIVE);
 

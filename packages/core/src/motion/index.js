@@ -11,5 +11,5 @@ export {
 } from './styleContribution.js';
 export { learningDataSchema, playerStyleSchema, styleContributionSchema } from './styleSchemas.js';
 export { createSwingAnalyzer } from './swingAnalyzer.js';
-export { getReferenceSpeed, getTargetZone, TOUCH_SHOT_TYPES } from './targetZones.js';
+export { getTargetZone, getZoneDistance, TOUCH_SHOT_TYPES } from './targetZones.js';
 export { decodeWristPath, encodeWristPath } from './wristPath.js';

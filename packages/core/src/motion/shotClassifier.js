@@ -44,7 +44,7 @@ export function createShotClassifier({ playerStyle, strokeSide, skillLevel }) {
     const confidenceFactor = uncertainTypes.includes(type) ? INDIRECT_CONFIDENCE_FACTOR : 1;
     const confidence = roundTo(confidenceFactor * probabilities[type], 2);
     const { backswingDegrees } = swing.features;
-    if (isUsualStrokeSample({ type, backswingDegrees }, drillType)) {
+    if (isUsualStrokeSample({ type: drillType ?? type, backswingDegrees }, drillType)) {
       usualStroke = mergeStrokes(usualStroke, swing.features);
     }
     if (!drillType) return { type, confidence };

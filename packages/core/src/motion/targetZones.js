@@ -97,3 +97,8 @@ export function getTargetZones({
 export function getTargetZone(options) {
   return getTargetZones(options)[options.measurement];
 }
+
+/** Returns how far value lies outside a zone, or 0 when it is inside. */
+export function getZoneDistance(value, { min, max }) {
+  return Math.max(0, (min ?? -Infinity) - value, value - (max ?? Infinity));
+}
