@@ -7,8 +7,13 @@ import { SET_REST_MS } from './drillSets.js';
 
 const COLOR_BY_DIRECTION = { up: 'green', down: 'yellow', same: 'textMuted' };
 
+function getDirection(difference) {
+  if (difference === 0) return 'same';
+  return difference > 0 ? 'up' : 'down';
+}
+
 function createComparisonBlock(difference, previousSetNumber, t) {
-  const direction = { 1: 'up', '-1': 'down', 0: 'same' }[Math.sign(difference)];
+  const direction = getDirection(difference);
   const values = { difference: Math.abs(difference), setNumber: previousSetNumber };
   return {
     ...createTextBlock('comparison', 'status', t(`drill:comparison.${direction}`, values), COLOR_BY_DIRECTION[direction]),
