@@ -26,7 +26,7 @@ export default [
       await captureScreen('session-speed-touched');
       await phone.getByRole('button', { name: /^Drive:/ }).click();
       await capturePages('session-shot');
-      for (const [name, label] of [['best', 'Top swings'], ['last-month', 'Last month']]) {
+      for (const [name, label] of [['top', 'Top swings'], ['last-month', 'Last month']]) {
         await phone.getByRole('checkbox', { name: label }).click();
         await captureScreen(`session-shot-${name}`);
       }

@@ -57,7 +57,7 @@ describe('the swing picture', () => {
     expect(await screen.findByLabelText(/^Forehand lob: backswing/)).toBeOnTheScreen();
   });
 
-  it('compares the best swings with all of them', async () => {
+  it('compares the top swings with all of them', async () => {
     const swings = [
       ...createSwings(6, { backswingDegrees: 100 }),
       ...createSwings(2, { backswingDegrees: 140, score: 95 }),

@@ -134,11 +134,11 @@ export default {
   },
   overlay: {
     title: 'Compare with',
-    best: 'Top swings',
+    top: 'Top swings',
     lastMonth: 'Last month',
     thisSession: 'This session',
     allSwings: 'All swings',
-    bestTitle: 'The {{bestCount, number}} highest scores of {{swingCount, number}}',
+    topTitle: 'The {{topCount, number}} highest scores of {{swingCount, number}}',
     monthSample: 'Last month is the 30 days before this session, without drills: {{swings}} in {{sessions}}.',
     monthSample_drill: 'Last month is the drills of the 30 days before this one: {{swings}} in {{sessions}}.',
     noMonth: {

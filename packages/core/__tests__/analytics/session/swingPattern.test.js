@@ -90,14 +90,14 @@ describe('createSwingPattern', () => {
     expect(createPattern(createSwings(5000)).sampleSwings).toHaveLength(16);
   });
 
-  it('averages the highest-scoring quarter into bestSwing', () => {
+  it('averages the highest-scoring quarter into topSwing', () => {
     const swings = [...createSwings(6), ...createSwings(2, { score: 95, backswingDegrees: 130 })];
 
-    expect(createPattern(swings).bestSwing).toMatchObject({ swingCount: 2, backswingDegrees: 130 });
+    expect(createPattern(swings).topSwing).toMatchObject({ swingCount: 2, backswingDegrees: 130 });
   });
 
-  it('has no bestSwing below eight swings', () => {
-    expect(createPattern(createSwings(7)).bestSwing).toBeNull();
+  it('has no topSwing below eight swings', () => {
+    expect(createPattern(createSwings(7)).topSwing).toBeNull();
   });
 
   it.each([[3, 'overhead'], [1, 'low']])('with %i overhead and 2 low volleys has contactHeight %s', (count, contactHeight) => {

@@ -1,7 +1,7 @@
 import { convertSpeed } from '../../display/units.js';
 
 /** Returns a stored value of metric as the integer that is shown. A null value stays null. */
-export function getDisplayValue(metric, value, speedUnit) {
+function getDisplayValue(metric, value, speedUnit) {
   if (value === null) return null;
   return Math.round(metric === 'avgSpeed' ? convertSpeed(value, speedUnit) : value);
 }

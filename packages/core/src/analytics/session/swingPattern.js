@@ -1,4 +1,4 @@
-import { mean } from 'simple-statistics';
+import { mean, modeFast } from 'simple-statistics';
 import { decodeWristPath, getTargetZone, isOverheadSwing } from '../../motion/index.js';
 import { sampleEvenly } from './sampling.js';
 
@@ -8,9 +8,12 @@ export const PATTERN_MEASUREMENTS = ['backswingDegrees', 'peakSpeed', 'followThr
 export const FINISH_KINDS = ['short', 'inside', 'long'];
 
 const MAX_SAMPLE_SWING_COUNT = 16;
-const BEST_SWING_SHARE = 0.25;
-const MIN_BEST_SWING_COUNT = 2;
+const TOP_SWING_SHARE = 0.25;
+const MIN_TOP_SWING_COUNT = 2;
 const MIN_FREQUENT_MISS_SHARE = 0.25;
+
+/** Grading version 1 has no contactElevationDegrees, and gave every high swing these types. */
+const VERSION_1_HEIGHT_BY_TYPE = { serve: 'overhead', volley: 'shoulder' };
 
 function getMeanSwing(swings) {
   const means = PATTERN_MEASUREMENTS
@@ -18,11 +21,11 @@ function getMeanSwing(swings) {
   return { swingCount: swings.length, ...Object.fromEntries(means) };
 }
 
-function getBestSwing(swings) {
-  const bestCount = Math.floor(swings.length * BEST_SWING_SHARE);
-  if (bestCount < MIN_BEST_SWING_COUNT) return null;
+function getTopSwing(swings) {
+  const topCount = Math.floor(swings.length * TOP_SWING_SHARE);
+  if (topCount < MIN_TOP_SWING_COUNT) return null;
   const rankedSwings = [...swings].sort((first, second) => second.score - first.score);
-  return getMeanSwing(rankedSwings.slice(0, bestCount));
+  return getMeanSwing(rankedSwings.slice(0, topCount));
 }
 
 /** Returns one of FINISH_KINDS, and the distance from the displayed follow-through to the zone. */
@@ -39,25 +42,14 @@ function findFrequentMiss({ short, long }, swingCount) {
   return long > short ? 'long' : 'short';
 }
 
-/**
- * Returns whether the forearm points upwards at contact. Without contactElevationDegrees, as in
- * grading version 1, that is a serve or volley whose wristPath is mostly below the contact point.
- */
-function hasHighContact({ type, contactElevationDegrees, wristPath }) {
-  if (contactElevationDegrees !== null) return contactElevationDegrees > 0;
-  return ['serve', 'volley'].includes(type)
-    && mean(decodeWristPath(wristPath).map((point) => point.up)) < 0;
-}
-
-function isMajority(swings, predicate) {
-  return swings.filter(predicate).length > swings.length / 2;
-}
-
-/** Returns 'low', 'shoulder' or 'overhead'. A high serve of grading version 1 is an overhead. */
-function getContactHeight(swings) {
-  if (!isMajority(swings, hasHighContact)) return 'low';
-  const isUnmeasuredServe = (swing) => swing.type === 'serve' && swing.contactElevationDegrees === null;
-  return swings.every(isOverheadSwing) || swings.every(isUnmeasuredServe) ? 'overhead' : 'shoulder';
+/** Returns 'low', 'shoulder' or 'overhead'. */
+function getContactHeight(swing) {
+  if (swing.contactElevationDegrees === null) {
+    const isAbovePath = mean(decodeWristPath(swing.wristPath).map((point) => point.up)) < 0;
+    return (isAbovePath && VERSION_1_HEIGHT_BY_TYPE[swing.type]) || 'low';
+  }
+  if (isOverheadSwing(swing)) return 'overhead';
+  return swing.contactElevationDegrees > 0 ? 'shoulder' : 'low';
 }
 
 /**
@@ -69,7 +61,7 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
   const measuredSwings = strokeSwings
     .filter((swing) => PATTERN_MEASUREMENTS.every((field) => Number.isFinite(swing[field])));
   if (measuredSwings.length === 0) return null;
-  const isOverhead = isMajority(measuredSwings, isOverheadSwing);
+  const isOverhead = measuredSwings.filter(isOverheadSwing).length > measuredSwings.length / 2;
   const swings = measuredSwings.filter((swing) => isOverheadSwing(swing) === isOverhead);
   const getZone = (measurement) => getTargetZone({
     measurement, shotType, skillLevel, isOverhead,
@@ -84,13 +76,13 @@ export function createSwingPattern({ shotType, strokeSide, swings: strokeSwings 
   return {
     shotType,
     strokeSide,
-    contactHeight: getContactHeight(swings),
+    contactHeight: modeFast(swings.map(getContactHeight)),
     finishZone,
     minBackswingDegrees,
     hasShortBackswing: Math.round(usualSwing.backswingDegrees) < (minBackswingDegrees ?? 0),
     usualSwing,
     usualFinish: classifyFinish(usualSwing, finishZone),
-    bestSwing: getBestSwing(swings),
+    topSwing: getTopSwing(swings),
     finishCounts,
     frequentMiss: findFrequentMiss(finishCounts, swings.length),
     sampleSwings: sampleEvenly(swings, MAX_SAMPLE_SWING_COUNT)

@@ -6,7 +6,7 @@ import {
   Card, Chip, QueryContent, SectionHeading, SPACING,
 } from '../../../design-system/index.js';
 import { sessionPropType, swingsPropType } from '../propTypes.js';
-import BestSwingsCard from './BestSwingsCard.js';
+import TopSwingsCard from './TopSwingsCard.js';
 import LastMonthCard from './LastMonthCard.js';
 import SwingPanel from './SwingPanel.js';
 import { patternPropType } from './swingPropTypes.js';
@@ -21,10 +21,10 @@ export default function StrokeSection({ session, pattern, swings }) {
   const { t } = useTranslation();
   const [selectedOverlay, setSelectedOverlay] = useState(null);
   const monthQuery = useMonthChanges(session, { ...pattern, swings });
-  const overlays = pattern.bestSwing ? ['best', 'lastMonth'] : ['lastMonth'];
+  const overlays = pattern.topSwing ? ['top', 'lastMonth'] : ['lastMonth'];
   const overlay = overlays.find((name) => name === selectedOverlay);
   const swingByOverlay = {
-    best: pattern.bestSwing,
+    top: pattern.topSwing,
     lastMonth: monthQuery.data && getPeriodSwing(monthQuery.data, 'earlier'),
   };
   return (
@@ -47,7 +47,7 @@ export default function StrokeSection({ session, pattern, swings }) {
           ))}
         </View>
       </View>
-      {overlay === 'best' && <BestSwingsCard pattern={pattern} />}
+      {overlay === 'top' && <TopSwingsCard pattern={pattern} />}
       {overlay === 'lastMonth' && (
         <QueryContent query={monthQuery} skeletonHeights={[220]}>
           {(changes) => <LastMonthCard session={session} changes={changes} />}
