@@ -1,3 +1,4 @@
+import { listSessionKeys } from '@tinless/core';
 import { createProfileMergeStatements } from './profiles.js';
 import { createInheritedStyleStatements } from './styles.js';
 import { createStyleResendStatement, loadStyleIndex } from './styleSnapshots.js';
@@ -59,7 +60,7 @@ export async function importWatchReport(database, { transferVersion, profiles })
   await recordWatchVersion(database, { transferVersion, writtenAt: Date.now() });
   if (profiles.length === 0) return;
   const { sessionParts, deletedKeys } = await loadStyleIndex(database);
-  const knownKeys = new Set([...sessionParts.flatMap((part) => part.sessionKeys), ...deletedKeys]);
+  const knownKeys = new Set([...listSessionKeys(sessionParts), ...deletedKeys]);
   const hasUnknownSession = (part) => part.sessionKeys.some((key) => !knownKeys.has(key));
   await database.sqlBatch(profiles.flatMap((profile) => [
     ...createProfileMergeStatements(profile.id, profile),

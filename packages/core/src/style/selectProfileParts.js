@@ -1,6 +1,5 @@
-import { selectDisjointParts } from './styleParts.js';
+import { listSessionKeys, selectDisjointParts } from './styleParts.js';
 
-const listKeys = (parts) => parts.flatMap((part) => part.sessionKeys);
 const hasOneSession = (part) => part.sessionKeys.length === 1;
 
 /**
@@ -11,7 +10,7 @@ function addInheritedParts(sessionParts, inheritedParts, withdrawnKeys) {
   const validParts = inheritedParts
     .filter((part) => !part.sessionKeys.some((key) => withdrawnKeys.has(key)));
   const singleParts = [...sessionParts, ...validParts.filter(hasOneSession)];
-  const singleKeys = new Set(listKeys(singleParts));
+  const singleKeys = new Set(listSessionKeys(singleParts));
   const mergedParts = validParts
     .filter((part) => part.sessionKeys.some((key) => !singleKeys.has(key)));
   const parts = selectDisjointParts([...mergedParts, ...singleParts]);
@@ -31,8 +30,8 @@ export function selectProfileParts({ sessionParts, inheritedParts, deletedKeys }
   );
   let parts = sessionParts.filter(isCurrent);
   if (inheritedParts.some(isCurrent)) {
-    const otherKeys = listKeys(sessionParts.filter((part) => part.profileId !== profile.id));
-    const withdrawnKeys = new Set([...deletedKeys, ...otherKeys]);
+    const otherParts = sessionParts.filter((part) => part.profileId !== profile.id);
+    const withdrawnKeys = new Set([...deletedKeys, ...listSessionKeys(otherParts)]);
     parts = addInheritedParts(parts, inheritedParts.filter(isCurrent), withdrawnKeys);
   }
   const getSortKey = ({ learnedAt }) => (learnedAt > nowMs ? 0 : learnedAt);

@@ -38,10 +38,14 @@ export function createStylePart(sessionId, learnedAt, contribution) {
   };
 }
 
+export function listSessionKeys(parts) {
+  return parts.flatMap((part) => part.sessionKeys);
+}
+
 /** Returns one part for parts, which must be disjoint, not empty and ordered oldest first. */
 export function mergeStyleParts(parts) {
   return {
-    sessionKeys: parts.flatMap((part) => part.sessionKeys),
+    sessionKeys: listSessionKeys(parts),
     learnedAt: Math.min(...parts.map((part) => part.learnedAt)),
     includesVersion1Sessions: parts.some((part) => part.includesVersion1Sessions),
     contribution: derivePlayerStyle(parts.map((part) => part.contribution)),

@@ -11,7 +11,7 @@ export function createOutbox(files, { effects, clock }) {
   const journalIds = new Set(listJournalFiles(files).map((file) => file.sessionId));
   const outboxIds = new Set(listOutboxFiles(files).map((file) => file.sessionId));
   const transferQueue = createTransferQueue(files, [...outboxIds], { effects, clock });
-  /** Each is `{ id, onDeleted }`. They run one at a time, so that a checkpoint waits for one. */
+  /** Each is `{ id, onDeleted }`. One runs at a time, so that they cannot delay a checkpoint. */
   const deletions = [];
 
   function deleteJournal(id, onResult = null) {

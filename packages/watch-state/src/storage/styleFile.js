@@ -31,8 +31,8 @@ function restoreVersion1Drills(styleFile) {
 }
 
 /**
- * Replaces the parts whose sessions the phone knows with its snapshot. The snapshot is rejected,
- * and the result's is null, when it predates a reset or knows only some sessions of a part.
+ * Replaces the parts whose keys are all in the message with its snapshot. When the message predates
+ * a reset or lists only some keys of a part, every part is kept and snapshot becomes null.
  */
 export function applyStyleMessage(storedFile, { styleResetAt, snapshot, excludedSessionKeys }) {
   const styleFile = applyReset(storedFile, styleResetAt);

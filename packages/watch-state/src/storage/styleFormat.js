@@ -45,7 +45,7 @@ const syncedFileFormat = {
   schema: v.object({ snapshot: v.object({ checksum: v.number() }), parts: v.strictTuple([]) }),
 };
 
-/** Returns whether text is a style file with only a snapshot, and that has this checksum. */
+/** Returns whether text is a style file with no parts and a snapshot of this checksum. */
 export function hasOnlySnapshot(text, checksum) {
   return parseDocument(text, syncedFileFormat).value?.snapshot.checksum === checksum;
 }

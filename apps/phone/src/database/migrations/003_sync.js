@@ -23,7 +23,7 @@ export default [
     partCount INTEGER NOT NULL,
     playerStyle TEXT NOT NULL
   )`,
-  // One row. While the two are equal, every snapshot is known to be valid without its checksum.
+  // One row. While checkedRevision equals revision, every row of styleSnapshots is valid.
   'CREATE TABLE styleRevision (revision INTEGER NOT NULL, checkedRevision INTEGER NOT NULL)',
   'INSERT INTO styleRevision (revision, checkedRevision) VALUES (0, 0)',
   `CREATE TRIGGER sessionStyleInserted AFTER INSERT ON sessionStyles

@@ -1,16 +1,15 @@
-import { getLearnedAt, selectProfileParts } from '@tinless/core';
+import { getLearnedAt, listSessionKeys, selectProfileParts } from '@tinless/core';
 import { subtractStoredSessions } from '../../database/styles.js';
 import {
   deriveStyle, getStyleChecksum, listSnapshotStates, loadStyleIndex, markStylesChecked,
   markStyleSent, saveStyleSnapshot,
 } from '../../database/styleSnapshots.js';
 
-const listKeys = (parts) => parts.flatMap((part) => part.sessionKeys);
-
 function createStyleMessage(styleIndex, profile, { parts, playerStyle }) {
   const { sessionParts, inheritedParts, deletedKeys } = styleIndex;
-  const sessionKeys = listKeys(parts);
-  const excludedKeys = new Set([...listKeys([...sessionParts, ...inheritedParts]), ...deletedKeys]);
+  const sessionKeys = listSessionKeys(parts);
+  const storedKeys = listSessionKeys([...sessionParts, ...inheritedParts]);
+  const excludedKeys = new Set([...storedKeys, ...deletedKeys]);
   sessionKeys.forEach((key) => excludedKeys.delete(key));
   return {
     profileId: profile.id,
