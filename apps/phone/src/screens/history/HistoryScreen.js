@@ -23,6 +23,7 @@ import { formatSessionDay } from '../../utils/formatDates.js';
 import { groupSessionsByDay } from '../../utils/groupSessionsByDay.js';
 import BackupNotice from './BackupNotice.js';
 import EmptyHistory from './EmptyHistory.js';
+import { useCurrentWeek } from './useCurrentWeek.js';
 import WeekCard, { WEEK_CARD_HEIGHT } from './WeekCard.js';
 
 /** A day takes at least three cells (heading, row, footer), and five days fill a screen. */
@@ -67,6 +68,7 @@ function SessionList({ profileId = null }) {
   const { syncNow } = useSync();
   const currentDayIndex = useCurrentDayIndex();
   const query = useSessionPages(profileId);
+  const weekQuery = useCurrentWeek(profileId);
   const sections = useMemo(() => groupSessionsByDay(query.data ?? []), [query.data]);
   const hasSessions = sections.length > 0;
   const hasPendingWorkout = query.data?.some(isWorkoutPending);
@@ -113,7 +115,7 @@ function SessionList({ profileId = null }) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={(
         <View style={[styles.header, hasSessions && styles.headerAboveRows]}>
-          {hasSessions && <WeekCard profileId={profileId} />}
+          {hasSessions && <WeekCard weekQuery={weekQuery} />}
           <SyncFailureNotice />
           <SyncNotices />
           <BackupNotice />

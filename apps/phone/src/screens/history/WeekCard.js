@@ -1,13 +1,10 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { loadStreak, loadWeekSummary } from '../../database/weeks.js';
 import {
   AppText, Card, Figure, IconLabel, QueryContent, SPACING, SplitRow,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
-import { useCurrentWeekIndex } from '../../hooks/useCalendar.js';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { formatHoursAndMinutes } from '../../utils/formatNumbers.js';
 import WeekDays from './WeekDays.js';
 
@@ -17,18 +14,9 @@ const styles = StyleSheet.create({
   wideFigure: { width: '48%', marginBottom: SPACING.sm },
 });
 
-/** Returns the result of loadWeekSummary with streakWeekCount. Only one profile has a streak. */
-async function loadWeek(database, options) {
-  const streak = options.profileId && await loadStreak(database, options);
-  const summary = await loadWeekSummary(database, options);
-  return { ...summary, streakWeekCount: streak?.currentWeekCount ?? 0 };
-}
-
-/** The current week's streak, totals and days played. A null profileId selects every profile. */
-export default function WeekCard({ profileId = null }) {
+/** The current week's streak, totals and days played. weekQuery is that of useCurrentWeek. */
+export default function WeekCard({ weekQuery }) {
   const { t } = useTranslation();
-  const options = { profileId, weekIndex: useCurrentWeekIndex() };
-  const weekQuery = useDatabaseQuery(['week', options], (database) => loadWeek(database, options));
   const figureStyle = useIsLargeText() && styles.wideFigure;
 
   return (
@@ -68,4 +56,4 @@ export default function WeekCard({ profileId = null }) {
   );
 }
 
-WeekCard.propTypes = { profileId: PropTypes.string };
+WeekCard.propTypes = { weekQuery: PropTypes.shape({}).isRequired };
