@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardPair from '../../components/common/CardPair.js';
 import ComparedSessionCard from '../../components/compare/ComparedSessionCard.js';
@@ -20,6 +20,8 @@ export default function CompareScreen() {
   const { sessionId } = useRoute().params;
   const [selection, setSelection] = useState({ sessionId, otherSessionId: null });
   const query = useComparison(selection);
+  // False in the first render with data, which then holds only the first screenful.
+  const shouldRenderAll = useDeferredValue(query.data !== undefined);
 
   const renderSide = (side, session, keptSession) => (
     <ComparedSessionCard
@@ -48,19 +50,23 @@ export default function CompareScreen() {
           : <TipCard icon="information-circle" title={t('compare:noSwings.title')} body={t('compare:noSwings.body')} />}
         {hasSwings && referenceChanges.length > 0 && <ReferenceNotice comparison={comparison} />}
         <MetricsCard title={t('compare:form')} swingCounts={swingCounts} comparisons={comparison.form} />
-        {comparison.strokes.map((stroke) => (
-          <MetricsCard
-            key={stroke.shotType + stroke.strokeSide}
-            title={formatShotName(stroke, t)}
-            swingCounts={stroke.swingCounts}
-            comparisons={stroke.comparisons}
-          />
-        ))}
-        {hasSwings && (
-          <MetricsCard title={t('session:shot.components')} swingCounts={swingCounts} comparisons={comparison.technique} />
+        {shouldRenderAll && (
+          <>
+            {comparison.strokes.map((stroke) => (
+              <MetricsCard
+                key={stroke.shotType + stroke.strokeSide}
+                title={formatShotName(stroke, t)}
+                swingCounts={stroke.swingCounts}
+                comparisons={stroke.comparisons}
+              />
+            ))}
+            {hasSwings && (
+              <MetricsCard title={t('session:shot.components')} swingCounts={swingCounts} comparisons={comparison.technique} />
+            )}
+            {hasSwings && <ShotsCard shots={comparison.shots} />}
+            <MetricsCard title={t('compare:effort')} comparisons={comparison.effort} />
+          </>
         )}
-        {hasSwings && <ShotsCard shots={comparison.shots} />}
-        <MetricsCard title={t('compare:effort')} comparisons={comparison.effort} />
       </>
     );
   };
