@@ -9,7 +9,7 @@ const SCREEN_BY_PHASE = {
 
 /**
  * Returns the state machine of one session, until it is saved or discarded. It starts in the phase
- * 'interrupted', and calls onClosed({ report, isAutomatic }), with a null report after a discard.
+ * 'interrupted', and calls onClosed(outcome) with 'saved', 'autosaved' or 'discarded'.
  */
 export function createOpenSession(log, services, onClosed) {
   const {
@@ -86,17 +86,13 @@ export function createOpenSession(log, services, onClosed) {
     setPhase('ended');
   }
 
-  function closeAsSaved(isAutomatic) {
-    onClosed({ report: report ?? createSessionReport(data, getPlayerStyle()), isAutomatic });
-  }
-
   /** A failure ends the workout and the ticks. The phone writes the workout after a later Save. */
-  function saveSession({ isAutomatic = false, onSaved = null } = {}) {
+  function saveSession({ outcome = 'saved', onSaved = null } = {}) {
     showPrompt('saving');
     commitSaveEntry(log, device, ({ isSuccess }) => {
       effects.playHaptic(isSuccess ? 'saved' : 'attention');
       if (isSuccess) {
-        closeAsSaved(isAutomatic);
+        onClosed(outcome);
         onSaved?.();
       } else {
         workout.discardWorkout(sessionId);
@@ -108,7 +104,7 @@ export function createOpenSession(log, services, onClosed) {
 
   function discardSession() {
     workout.discardWorkout(sessionId);
-    onClosed({ report: null, isAutomatic: false });
+    onClosed('discarded');
   }
 
   /** Returns how long the session has waited for an answer from the player. */
@@ -132,10 +128,10 @@ export function createOpenSession(log, services, onClosed) {
     } else if (phase === 'interrupted') {
       // The journal already holds all of the play, so a failed append loses nothing.
       commitSaveEntry(log, device);
-      closeAsSaved(true);
+      onClosed('autosaved');
       onDone?.();
     } else {
-      saveSession({ isAutomatic: true, onSaved: onDone });
+      saveSession({ outcome: 'autosaved', onSaved: onDone });
     }
   }
 

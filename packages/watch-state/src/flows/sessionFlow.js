@@ -1,4 +1,3 @@
-import { storeTipDrill } from '../drills/index.js';
 import { recoverStoredSessions } from '../session/recovery.js';
 import { startSessionLog } from '../session/sessionLog.js';
 import { createOpenSession } from './openSession.js';
@@ -6,7 +5,7 @@ import { createOpenSession } from './openSession.js';
 /** Holds the sessions that are neither saved nor discarded. The first of them is on screen. */
 export function createSessionFlow(files, services) {
   const {
-    device, finalizer, journalDeleter, settings, storageCheck, workout,
+    device, finalizer, journalDeleter, storageCheck, workout,
   } = services;
   const { savedLogs, interruptedLogs, unreadableCount } = recoverStoredSessions(files, services);
   const sessions = [];
@@ -16,21 +15,20 @@ export function createSessionFlow(files, services) {
   const getSession = () => sessions[0] ?? null;
   const findSession = (sessionId) => sessions.find(({ log }) => log.sessionId === sessionId);
 
-  function closeSession(log, { report, isAutomatic }) {
-    sessions.splice(sessions.indexOf(findSession(log.sessionId)), 1);
+  function closeSession(log, outcome) {
+    const [session] = sessions.splice(sessions.indexOf(findSession(log.sessionId)), 1);
     if (log.journal.hasFailed() || storageCheck.isFull()) storageCheck.checkFreeSpace();
-    if (!report) {
+    if (outcome === 'discarded') {
       journalDeleter.discardJournal(log);
       return;
     }
-    finalizer.addSession(log, report);
-    storeTipDrill(settings, log.data.setup.profileId, report.tips);
+    finalizer.addSession(log, session.getReport());
     if (log.data.isScoreUncertain) notice = 'scoreUncertain';
-    else if (isAutomatic) notice ??= 'autosaved';
+    else if (outcome === 'autosaved') notice ??= 'autosaved';
   }
 
   function addSession(log) {
-    sessions.push(createOpenSession(log, services, (result) => closeSession(log, result)));
+    sessions.push(createOpenSession(log, services, (outcome) => closeSession(log, outcome)));
   }
 
   function startSession(setup) {

@@ -1,4 +1,5 @@
 import { createStyleContribution } from '@tinless/core';
+import { storeTipDrill } from '../drills/index.js';
 import { createPayload } from './payload.js';
 import { createSessionReport } from './report.js';
 
@@ -70,6 +71,7 @@ export function createFinalizer({
   function addSession(log, shownReport = null) {
     const playerStyle = styles.getPlayerStyle(log.data.setup.profileId);
     const report = shownReport ?? createSessionReport(log.data, playerStyle);
+    storeTipDrill(settings, log.data.setup.profileId, report.tips);
     const job = { log, report, isWorkoutClosed: false };
     jobs.push(job);
     closeWorkout(log, () => {
