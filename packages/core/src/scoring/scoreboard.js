@@ -9,7 +9,9 @@ function createNewService(server) {
 }
 
 function replaceGame(games, gameIndex, game) {
-  return games.map((oldGame, offset) => (offset + 1 === gameIndex ? game : oldGame));
+  const newGames = games.slice();
+  newGames[gameIndex - 1] = game;
+  return newGames;
 }
 
 function applyRally({ games, format }, { winner, server, box }) {
