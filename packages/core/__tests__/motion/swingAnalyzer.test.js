@@ -82,6 +82,10 @@ describe('a soft shot', () => {
     expect(analyzeShots([DRIVE, SOFT_DROP])).toMatchObject([{ type: 'drive' }, { type: 'drop' }]);
   });
 
+  it('counts alone when isSwingExpected returns true', () => {
+    expect(analyzeShots([SOFT_DROP], { isSwingExpected: () => true })).toHaveLength(1);
+  });
+
   it('does not count alone', () => {
     expect(analyzeShots([SOFT_DROP])).toEqual([]);
   });

@@ -26,11 +26,12 @@ function getRallyState({ isMyServe, rallyEndedAtMs }, previousSwingMs, timeMs) {
  * missing value is null or NaN, and flushSamples ends a stream; both return the swings that they
  * complete. A match calls setRallyContext at its start and after each change of score. Before a
  * game's first point rallyEndedAtMs is null, because the players may be knocking up. In a drill, a
- * swing for which isDrillSwing({ strokeSide, timeMs }) is false is named as in a practice.
+ * swing for which isDrillSwing({ strokeSide, timeMs }) is false is named as in a practice. While
+ * isSwingExpected(timeMs) is true, a soft shot counts without a rally.
  */
 export function createSwingAnalyzer({
   skillLevel = DEFAULT_SKILL_LEVEL, playerStyle = createPlayerStyle(), drillType = null,
-  isDrillSwing = () => true,
+  isDrillSwing = () => true, isSwingExpected,
 } = {}) {
   const classifierBySide = Object.fromEntries(STROKE_SIDES.map((strokeSide) => [
     strokeSide,
@@ -74,6 +75,7 @@ export function createSwingAnalyzer({
   let completedSwings = [];
   const detector = createSwingDetector({
     isDrill: drillType !== null,
+    isSwingExpected,
     wristVote: playerStyle.wristVote,
     onSwing: (swing) => completedSwings.push(createSwing(swing)),
   });

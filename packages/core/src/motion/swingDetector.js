@@ -13,10 +13,12 @@ import { createSwingHistory } from './swingHistory.js';
  * `{ timeMs, previousSwingMs, motionWindow, orientation, sweep, wristEvidence }`, in the axes of a
  * watch on top of a right wrist. wristVote is that of the player's style.
  */
-export function createSwingDetector({ isDrill, wristVote, onSwing }) {
+export function createSwingDetector({
+  isDrill, isSwingExpected, wristVote, onSwing,
+}) {
   const peakFinder = createPeakFinder();
   const buffer = createSampleBuffer(peakFinder.addSample);
-  const history = createSwingHistory(isDrill);
+  const history = createSwingHistory(isDrill, isSwingExpected);
   const mounting = createMountingTracker(wristVote);
 
   function examinePeak(peakTimeMs) {

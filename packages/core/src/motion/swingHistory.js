@@ -14,9 +14,9 @@ const DRILL_RALLY_WEIGHTS = { full: 1, soft: 1, block: 1 };
 
 /**
  * Returns a record of the recent peaks that passed the gate. A full one is always a swing, and a
- * weaker one only during a rally.
+ * weaker one only during a rally or when isSwingExpected(timeMs).
  */
-export function createSwingHistory(isDrill) {
+export function createSwingHistory(isDrill, isSwingExpected = () => false) {
   const rallyWeights = isDrill ? DRILL_RALLY_WEIGHTS : RALLY_WEIGHTS;
   /** Each is { timeMs, kind }, oldest first. */
   const candidates = [];
@@ -42,7 +42,7 @@ export function createSwingHistory(isDrill) {
       if (!isFull(candidate) && listCandidatesWithin(MIN_SWING_INTERVAL_MS, timeMs).length > 0) {
         return false;
       }
-      const isSwing = isFull(candidate) || isInRally(timeMs);
+      const isSwing = isFull(candidate) || isInRally(timeMs) || isSwingExpected(timeMs);
       candidates.push(candidate);
       if (candidates.length > RECENT_CANDIDATE_COUNT) candidates.shift();
       if (isSwing) previousSwingMs = timeMs;

@@ -5,7 +5,7 @@ import { COACHED_MEASUREMENTS } from '../../motion/measurements.js';
 import { groupByStroke } from './strokes.js';
 
 const MIN_TOP_SHOT_SWING_COUNT = 5;
-const SUMMARIZED_FIELDS = ['score', ...COACHED_MEASUREMENTS];
+const SUMMARIZED_FIELDS = ['score', 'downswingDegrees', ...COACHED_MEASUREMENTS];
 
 /** Returns 100 minus speedDeviation as a percentage of meanSpeed, or null when meanSpeed is 0. */
 export function getConsistency(meanSpeed, speedDeviation) {
@@ -80,8 +80,8 @@ function summarizeMeasurement({ shotType, strokeSide, swings }, measurement) {
 }
 
 /**
- * Returns `{ shotType, strokeSide, measurement, swingCount, mean, standardDeviation }` for score
- * and each coached measurement known in a confident swing. standardDeviation divides by
+ * Returns `{ shotType, strokeSide, measurement, swingCount, mean, standardDeviation }` for each of
+ * SUMMARIZED_FIELDS that is known in a confident swing. standardDeviation divides by
  * swingCount - 1, and is 0 for one swing.
  */
 export function summarizeMeasurements(swings) {
