@@ -4,7 +4,6 @@ export default {
   paywall: {
     title: 'See what every swing is\u00A0telling you',
     sessionTitle: { match: 'Unlock your last match', practice: 'Unlock your last session' },
-    gradeCount: '{{grade}} {{swingCount, number}}',
     lapsedTitle: 'Pick up where you left\u00A0off',
     lapsedOn: 'Your plan ended on {{date}}.\nNothing has been deleted.',
     lapsed: 'Your plan has ended. Nothing has been deleted.',

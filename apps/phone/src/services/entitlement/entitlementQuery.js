@@ -79,12 +79,8 @@ export function createEntitlementQuery(services, queryClient) {
     const cachedRecord = await cacheLoad;
     let record = getData()?.record ?? cachedRecord;
     const commitProgress = () => !signal.aborted && commitRecord(record);
-    async function verifyPurchase(purchase) {
-      const entitlement = await api.submitPurchase(purchase, signal);
-      record = applyVerification(record, purchase, entitlement, Date.now());
-    }
-
     if (isActive(record)) commitProgress();
+
     record = await applyStoreList(record);
     if (isActive(record) || !await canServerGrant(record)) commitProgress();
 
@@ -94,7 +90,12 @@ export function createEntitlementQuery(services, queryClient) {
       const refusedPurchases = shouldResubmit ? listRefusedPurchases(record) : [];
       const errors = [];
       for (const purchase of [...listUnverifiedPurchases(record), ...refusedPurchases]) {
-        await verifyPurchase(purchase).catch((error) => errors.push(error));
+        try {
+          const entitlement = await api.submitPurchase(purchase, signal);
+          record = applyVerification(record, purchase, entitlement, Date.now());
+        } catch (error) {
+          errors.push(error);
+        }
       }
       if (errors.length > 0) throw errors[0];
       if (shouldResubmit && !signal.aborted) resubmitAt = Date.now() + RESUBMIT_INTERVAL_MS;

@@ -1,7 +1,7 @@
-import { GRADES } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import GradeLegend from '../../../components/session/shots/GradeLegend.js';
 import {
   AppText, Card, createThemedStyles, GradeBar, GUTTER, IconLabel, QualityRing, SPACING,
 } from '../../../design-system/index.js';
@@ -13,18 +13,19 @@ import {
 
 /** The narrow layout fits above the plans at 320×640. */
 const LAYOUTS = {
-  regular: { ringSize: 68, additionCount: 3, textVariant: 'body' },
-  narrow: { ringSize: 54, additionCount: 2, textVariant: 'caption' },
+  regular: {
+    ringSize: 68, resultVariant: 'figure', additionCount: 3, textVariant: 'body',
+  },
+  narrow: {
+    ringSize: 44, resultVariant: 'figureSmall', additionCount: 2, textVariant: 'caption',
+  },
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  narrowCard: { gap: SPACING.sm, padding: GUTTER },
+  narrowCard: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   titles: { flex: 1 },
   grades: { gap: SPACING.xs },
-  legend: {
-    flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GUTTER,
-  },
   divider: { height: 1, backgroundColor: colors.surfaceRaised },
   additions: { gap: SPACING.xs },
 }));
@@ -45,7 +46,9 @@ export default function LatestSessionCard({ session, sessionCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
-  const { ringSize, additionCount, textVariant } = isNarrow ? LAYOUTS.narrow : LAYOUTS.regular;
+  const {
+    ringSize, resultVariant, additionCount, textVariant,
+  } = isNarrow ? LAYOUTS.narrow : LAYOUTS.regular;
   const details = [formatSessionDate(session, 'weekdayDayMonth'), formatSwingCount(session.swingCount, t)];
 
   return (
@@ -53,20 +56,16 @@ export default function LatestSessionCard({ session, sessionCount }) {
       <View style={styles.summary}>
         <QualityRing score={session.qualityScore} size={ringSize} />
         <View style={styles.titles}>
-          <AppText variant="figure">{formatMatchResult(session, t) ?? formatSessionKind(session, t)}</AppText>
+          <AppText variant={resultVariant}>
+            {formatMatchResult(session, t) ?? formatSessionKind(session, t)}
+          </AppText>
           <AppText variant="caption" color="textMuted">{joinWithDots(details)}</AppText>
         </View>
       </View>
       {session.swingCount > 0 && (
         <View style={styles.grades}>
           <GradeBar counts={session} height={8} />
-          <View aria-hidden style={styles.legend}>
-            {GRADES.map((grade) => (
-              <AppText key={grade} variant="caption" color="textMuted">
-                {t('pro:paywall.gradeCount', { grade: t(`terms:grade.${grade}`), swingCount: session[`${grade}Count`] })}
-              </AppText>
-            ))}
-          </View>
+          <GradeLegend counts={session} />
         </View>
       )}
       {!isNarrow && <View style={styles.divider} />}

@@ -2,13 +2,10 @@ import { PLANS } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, Skeleton, SPACING } from '../../../design-system/index.js';
+import { Skeleton, SPACING } from '../../../design-system/index.js';
 import { formatPlanSaving } from '../../../utils/formatPlans.js';
 import PlanOption, { usePlanOptionHeight } from './PlanOption.js';
 import { offerPropType } from '../../../components/pro/offerPropType.js';
-
-/** Skeleton's gaps are wider than the list's, so its blocks are this much shorter. */
-const SKELETON_HEIGHT_OFFSET = ((GUTTER - SPACING.sm) * (PLANS.length - 1)) / PLANS.length;
 
 const styles = StyleSheet.create({ list: { gap: SPACING.sm } });
 
@@ -18,7 +15,7 @@ export default function PlanPicker({
 }) {
   const { t } = useTranslation();
   const optionHeight = usePlanOptionHeight();
-  if (!offers) return <Skeleton heights={PLANS.map(() => optionHeight - SKELETON_HEIGHT_OFFSET)} />;
+  if (!offers) return <Skeleton heights={PLANS.map(() => optionHeight)} />;
 
   return (
     <View role="radiogroup" aria-label={t('pro:paywall.plans')} style={styles.list}>
