@@ -1,6 +1,8 @@
 import { getTargetZone } from '@tinless/core';
 import { describe, expect, it } from 'vitest';
-import { isSuccessfulSwing, SET_REST_MS, splitIntoSets } from '../../src/drills/drillSets.js';
+import {
+  isFirstSwingDue, isSuccessfulSwing, SET_REST_MS, splitIntoSets,
+} from '../../src/drills/drillSets.js';
 
 const DRILL = {
   strokeSide: 'backhand', measurement: null, setCount: 2, setSize: 2,
@@ -54,6 +56,20 @@ describe('splitIntoSets', () => {
     const swings = createSwings([1000, 2000, 3000]);
 
     expect(splitSwings(swings, { setCount: null, setSize: null }).currentSwings).toEqual(swings);
+  });
+});
+
+describe('isFirstSwingDue', () => {
+  it.each([
+    [true, 'at the start', [], 500],
+    [false, "after a set's first swing", [1000], 1500],
+    [false, 'during a rest', [1000, 2000], 3000],
+    [true, 'after a rest', [1000, 2000], 2000 + SET_REST_MS],
+  ])('is %s %s', (expected, _, swingTimesMs, timeMs) => {
+    const swings = createSwings(swingTimesMs);
+    const data = { setup: { drill: DRILL }, swings, nextSetTimesMs: [] };
+
+    expect(isFirstSwingDue(data, timeMs)).toBe(expected);
   });
 });
 

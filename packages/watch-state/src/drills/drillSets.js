@@ -1,4 +1,4 @@
-import { getTargetZone, isOverheadSwing } from '@tinless/core';
+import { getTargetZone, getZoneDistance, isOverheadSwing } from '@tinless/core';
 
 export const SET_REST_MS = 30000;
 
@@ -35,17 +35,24 @@ export function isCountedSwing(data, swing) {
   return !drill || isInSet(swing, drill, splitIntoSets(data).restEndsAt);
 }
 
+/** Returns whether, at timeMs, data's drill is in a set that has no swing yet. */
+export function isFirstSwingDue(data, timeMs) {
+  if (!data.setup.drill) return false;
+  const { currentSwings, restEndsAt } = splitIntoSets(data);
+  return currentSwings.length === 0 && timeMs >= restEndsAt;
+}
+
 /** Returns whether swing is in the target zone of drill.measurement or, if that is null, green. */
 export function isSuccessfulSwing(swing, { drill, drillType, skillLevel }, baselines) {
   const { measurement } = drill;
   if (measurement === null) return swing.grade === 'green';
   if (swing[measurement] === null) return false;
-  const { min, max } = getTargetZone({
+  const zone = getTargetZone({
     measurement,
     shotType: drillType,
     skillLevel,
     baseline: baselines.find(({ shotType }) => shotType === drillType),
     isOverhead: isOverheadSwing(swing),
   });
-  return swing[measurement] >= (min ?? -Infinity) && swing[measurement] <= (max ?? Infinity);
+  return getZoneDistance(swing[measurement], zone) === 0;
 }

@@ -2,7 +2,7 @@ import { createDrillSetupView, createDrillShotView } from './drillSetupViews.js'
 
 export { DRILL_ACTION_HANDLERS } from './drillActions.js';
 export { createDrillRunner } from './drillRunner.js';
-export { isCountedSwing } from './drillSets.js';
+export { isCountedSwing, isFirstSwingDue } from './drillSets.js';
 export { createSuggestedDrillBlock } from './drillSetupViews.js';
 export { storeTipDrill } from './suggestedDrill.js';
 
