@@ -2,7 +2,7 @@ import {
   createSwingAnalyzer, SESSION_LIMITS, speedSchema, VALUES_PER_SAMPLE,
 } from '@tinless/core';
 import * as v from 'valibot';
-import { isCountedSwing } from '../drills/index.js';
+import { isCountedSwing, isFirstSwingDue } from '../drills/index.js';
 import { isIdleAt } from './playTime.js';
 
 /** Above delivery jitter. A larger drift means that the sensor clock paused or restarted. */
@@ -19,8 +19,9 @@ export function createSwingRecorder(log, playerStyle) {
   const isDrillSwing = ({ strokeSide, timeMs }) => (
     isCountedSwing(data, { strokeSide, t: timeMs + sensorOffsetMs })
   );
+  const isSwingExpected = (timeMs) => isFirstSwingDue(data, timeMs + sensorOffsetMs);
   const analyzer = createSwingAnalyzer({
-    skillLevel, playerStyle, drillType, isDrillSwing,
+    skillLevel, playerStyle, drillType, isDrillSwing, isSwingExpected,
   });
   let reportedPoints = null;
   /** The last swing that was detected during idle time, and is not logged. */
