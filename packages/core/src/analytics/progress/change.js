@@ -1,5 +1,6 @@
 import { errorFunction, sum, weightedMean } from 'simple-statistics';
 import { GRADING_VERSION } from '../../grades.js';
+import { getZoneDistance } from '../../motion/targetZones.js';
 import {
   countSwings, filterBySubject, MIN_CHANGE_SWING_COUNT, selectSubjects,
 } from './subjects.js';
@@ -126,11 +127,6 @@ export function assessChanges({
 
 export function hasChanged(change) {
   return change.status === 'increased' || change.status === 'decreased';
-}
-
-/** Returns how far value lies outside zone, or 0 inside it. A null bound is open. */
-export function getZoneDistance(value, { min, max }) {
-  return Math.max(0, (min ?? -Infinity) - value, value - (max ?? Infinity));
 }
 
 /**

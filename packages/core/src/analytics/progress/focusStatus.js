@@ -1,4 +1,5 @@
-import { getZoneDistance, hasChanged } from './change.js';
+import { getZoneDistance } from '../../motion/targetZones.js';
+import { hasChanged } from './change.js';
 import { MIN_CHANGE_SWING_COUNT } from './subjects.js';
 
 /** Minimum later.sessionCount for a rating, and for the statuses steady, reached and onTarget. */
