@@ -1,7 +1,7 @@
 import { getTargetZone } from '@tinless/core';
 import { describe, expect, it } from 'vitest';
 import {
-  isFirstSwingDue, isSuccessfulSwing, SET_REST_MS, splitIntoSets,
+  FIRST_SWING_TIMEOUT_MS, isFirstSwingDue, isSuccessfulSwing, SET_REST_MS, splitIntoSets,
 } from '../../src/drills/drillSets.js';
 
 const DRILL = {
@@ -64,10 +64,13 @@ describe('isFirstSwingDue', () => {
     [true, 'at the start', [], 500],
     [false, "after a set's first swing", [1000], 1500],
     [false, 'during a rest', [1000, 2000], 3000],
-    [true, 'after a rest', [1000, 2000], 2000 + SET_REST_MS],
+    [true, 'until the timeout after a rest', [1000, 2000], 2000 + SET_REST_MS + FIRST_SWING_TIMEOUT_MS],
+    [false, 'past the timeout', [], FIRST_SWING_TIMEOUT_MS + 1],
   ])('is %s %s', (expected, _, swingTimesMs, timeMs) => {
     const swings = createSwings(swingTimesMs);
-    const data = { setup: { drill: DRILL }, swings, nextSetTimesMs: [] };
+    const data = {
+      setup: { drill: DRILL }, swings, nextSetTimesMs: [], lastActivityAt: 0,
+    };
 
     expect(isFirstSwingDue(data, timeMs)).toBe(expected);
   });

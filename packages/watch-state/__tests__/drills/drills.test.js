@@ -10,6 +10,7 @@ import { createTranslator } from '../../src/locales/translator.js';
 const BEST = { strokeSide: 'backhand', quality: 1 };
 const NEEDS_WORK = { strokeSide: 'backhand', quality: 0 };
 const SHORT_FINISH = { ...BEST, followThroughFactor: 0.2 };
+const SOFT_DROP = { type: 'boast', strokeSide: 'backhand', speedFactor: 0.34 };
 const FOCUS_DRILL = {
   shotType: 'drive', strokeSide: 'backhand', measurement: 'followThroughDegrees', setCount: 2, setSize: 3,
 };
@@ -69,6 +70,15 @@ describe('a drill', () => {
       headlineSuffix: { text: '/ 20' },
       ring: { color: 'green', progress: 0.1 },
     });
+  });
+
+  it('counts a soft drop as the first swing of a set', async () => {
+    const watch = await launchWatch();
+    await watch.tapControls('openScreen:drill', 'selectDrillShot:drop', 'startDrill:backhand');
+
+    await watch.playSwings(1, SOFT_DROP);
+
+    expect(watch.getViewModel().headline.text).toBe('1');
   });
 
   it('has no set size when open-ended', async () => {

@@ -2,6 +2,9 @@ import { getTargetZone, getZoneDistance, isOverheadSwing } from '@tinless/core';
 
 export const SET_REST_MS = 30000;
 
+/** Bounds the false swings of a drill that was started by accident. */
+export const FIRST_SWING_TIMEOUT_MS = 60000;
+
 function isInSet({ strokeSide, t }, drill, restEndsAt) {
   return strokeSide === drill.strokeSide && t >= restEndsAt;
 }
@@ -35,11 +38,12 @@ export function isCountedSwing(data, swing) {
   return !drill || isInSet(swing, drill, splitIntoSets(data).restEndsAt);
 }
 
-/** Returns whether, at timeMs, data's drill is in a set that has no swing yet. */
+/** Returns whether, at timeMs, data's drill is in a recently started set that has no swing. */
 export function isFirstSwingDue(data, timeMs) {
   if (!data.setup.drill) return false;
   const { currentSwings, restEndsAt } = splitIntoSets(data);
-  return currentSwings.length === 0 && timeMs >= restEndsAt;
+  const waitedMs = timeMs - Math.max(restEndsAt, data.lastActivityAt);
+  return currentSwings.length === 0 && timeMs >= restEndsAt && waitedMs <= FIRST_SWING_TIMEOUT_MS;
 }
 
 /** Returns whether swing is in the target zone of drill.measurement or, if that is null, green. */
