@@ -1,19 +1,14 @@
-import {
-  COACHED_MEASUREMENTS, formatFocus, getTipFocus, listTaughtShots,
-} from '@tinless/core';
+import { COACHED_MEASUREMENTS, formatFocus, listTaughtShots } from '@tinless/core';
 import { describe, expect, it } from 'vitest';
-import { createPhoneProfile, launchWatch } from '../../../../test/factories/watch.js';
+import { launchWatch } from '../../../../test/factories/watch.js';
 import { SET_REST_MS } from '../../src/drills/drillSets.js';
 import drillTexts from '../../src/locales/en/drill.js';
 import { createTranslator } from '../../src/locales/translator.js';
+import { FOCUS_DRILL, launchWithFocus, NEEDS_WORK } from './support.js';
 
 const BEST = { strokeSide: 'backhand', quality: 1 };
-const NEEDS_WORK = { strokeSide: 'backhand', quality: 0 };
 const SHORT_FINISH = { ...BEST, followThroughFactor: 0.2 };
 const SOFT_DROP = { type: 'boast', strokeSide: 'backhand', speedFactor: 0.34 };
-const FOCUS_DRILL = {
-  shotType: 'drive', strokeSide: 'backhand', measurement: 'followThroughDegrees', setCount: 2, setSize: 3,
-};
 
 /** Starts a backhand drive drill after tapping optionActions on its setup screen. */
 async function startDrill(...optionActions) {
@@ -28,12 +23,6 @@ async function saveDropDrillWithFeeds() {
   await watch.playSwings(10, { type: 'drive', strokeSide: 'forehand' });
   await watch.playSwings(10, { type: 'drop', strokeSide: 'backhand' });
   return watch.saveSession();
-}
-
-async function launchWithFocus() {
-  const watch = await launchWatch();
-  await watch.pushSettings({ profiles: [createPhoneProfile({ focusDrill: FOCUS_DRILL })] });
-  return watch;
 }
 
 /** Starts FOCUS_DRILL and plays one set of each of shots, skipping the rests between them. */
@@ -243,70 +232,5 @@ describe("a focus drill's cue", () => {
     await watch.playSwings(1, { ...NEEDS_WORK, followThroughFactor: 1 });
 
     expect(watch.getViewModel().cue.text).not.toBe(FOCUS_CUE);
-  });
-});
-
-describe('the drill on the home screen', () => {
-  async function saveFaultyPractice(watch) {
-    await watch.tapControls('startPractice');
-    await watch.playSwings(12, NEEDS_WORK);
-    return watch.saveSession();
-  }
-
-  it('is absent before any tip or focus', async () => {
-    expect((await launchWatch()).findControl('startSuggestedDrill')).toBeUndefined();
-  });
-
-  it("is the last session's top tip, also after a restart", async () => {
-    const watch = await launchWatch();
-    const { tips: [topTip] } = await saveFaultyPractice(watch);
-    await watch.host.launchApp();
-
-    await watch.tapControls('startSuggestedDrill');
-
-    const { session: { drillType, drill } } = await watch.saveSession();
-    expect({ shotType: drillType, ...drill })
-      .toEqual({ ...getTipFocus(topTip), setCount: 3, setSize: 20 });
-  });
-
-  it('stays after a session with no tip', async () => {
-    const watch = await launchWatch();
-    await saveFaultyPractice(watch);
-
-    await watch.tapControls('startPractice');
-    await watch.saveSession();
-
-    expect(watch.findControl('startSuggestedDrill').caption).toBe('Top tip · 3\u00A0×\u00A020');
-  });
-
-  it("is the phone's focus in preference to a tip", async () => {
-    const watch = await launchWithFocus();
-
-    await saveFaultyPractice(watch);
-
-    expect(watch.findControl('startSuggestedDrill'))
-      .toMatchObject({ label: 'Backhand drive', caption: 'Your focus · 2\u00A0×\u00A03' });
-  });
-
-  it("stays after another profile's session", async () => {
-    const watch = await launchWatch();
-    await saveFaultyPractice(watch);
-    await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amira', name: 'Amira' })] });
-    await watch.tapControls('openScreen:player', 'selectProfile:amira');
-    await saveFaultyPractice(watch);
-
-    await watch.tapControls('openScreen:player', 'selectProfile:owner');
-
-    expect(watch.findControl('startSuggestedDrill')).toBeDefined();
-  });
-
-  it("is not another profile's tip", async () => {
-    const watch = await launchWatch();
-    await saveFaultyPractice(watch);
-    await watch.pushSettings({ profiles: [createPhoneProfile({ id: 'amira', name: 'Amira' })] });
-
-    await watch.tapControls('openScreen:player', 'selectProfile:amira');
-
-    expect(watch.findControl('startSuggestedDrill')).toBeUndefined();
   });
 });
