@@ -6,7 +6,7 @@ const STOPPED_AFTER_GAME_1 = createSessionRecord({ gameScores: [[11, 7]] });
 const STOPPED_IN_GAME_2 = createSessionRecord({ gameScores: [[11, 7], [3, 4]] });
 
 /** Returns record as it is stored after completeMatch. */
-function complete(record, scores, options = {}) {
+function completeRecord(record, scores, options = {}) {
   const gameScores = scores.map(([myPoints, oppPoints]) => ({ myPoints, oppPoints }));
   const { games, points, ...fields } = completeMatch(record, { gameScores, ...options }).rows;
   return { session: { ...record.session, ...fields }, games, points };
@@ -32,7 +32,7 @@ describe('getCompletionOptions', () => {
   });
 
   it('is null when a score set on the watch, after a pause ended play, decided the match', () => {
-    const { session, ...rows } = complete(STOPPED_IN_GAME_2, [[11, 5], [11, 6]]);
+    const { session, ...rows } = completeRecord(STOPPED_IN_GAME_2, [[11, 5], [11, 6]]);
     const pausedSession = { ...session, endedAt: session.endedAt - 5000 };
 
     expect(getCompletionOptions({ ...rows, session: pausedSession })).toBeNull();
@@ -41,17 +41,17 @@ describe('getCompletionOptions', () => {
 
 describe('completeMatch', () => {
   it('decides the match from the entered games', () => {
-    expect(complete(STOPPED_IN_GAME_2, [[11, 5], [12, 10]]).session.matchResult).toBe('won');
+    expect(completeRecord(STOPPED_IN_GAME_2, [[11, 5], [12, 10]]).session.matchResult).toBe('won');
   });
 
   it('adds no rally', () => {
-    const record = complete(STOPPED_IN_GAME_2, [[11, 5], [12, 10]]);
+    const record = completeRecord(STOPPED_IN_GAME_2, [[11, 5], [12, 10]]);
 
     expect(countMatchRallies(record)).toEqual(countMatchRallies(STOPPED_IN_GAME_2));
   });
 
   it('adds no entry for an unchanged score', () => {
-    expect(complete(STOPPED_IN_GAME_2, [[3, 4]]).points).toEqual(STOPPED_IN_GAME_2.points);
+    expect(completeRecord(STOPPED_IN_GAME_2, [[3, 4]]).points).toEqual(STOPPED_IN_GAME_2.points);
   });
 
   it.each([
@@ -59,35 +59,35 @@ describe('completeMatch', () => {
     ['leaves its game unfinished', [[9, 5], [11, 6]], [[11, 7], [9, 5]]],
     ['is impossible', [[14, 5], [11, 6]], [[11, 7], [3, 4]]],
   ])('ignores the scores after one that %s', (_, scores, expectedScores) => {
-    expect(listScores(complete(STOPPED_IN_GAME_2, scores))).toEqual(expectedScores);
+    expect(listScores(completeRecord(STOPPED_IN_GAME_2, scores))).toEqual(expectedScores);
   });
 
   it('gives the match to the player who did not retire', () => {
-    expect(complete(STOPPED_IN_GAME_2, [], { retiredPlayer: 'me' }).session)
+    expect(completeRecord(STOPPED_IN_GAME_2, [], { retiredPlayer: 'me' }).session)
       .toMatchObject({ matchResult: 'lost', retiredPlayer: 'me' });
   });
 
   it('replaces the scores of an earlier completion', () => {
-    const record = complete(STOPPED_IN_GAME_2, [[11, 5], [11, 6]]);
+    const record = completeRecord(STOPPED_IN_GAME_2, [[11, 5], [11, 6]]);
 
-    expect(listScores(complete(record, [[5, 11]]))).toEqual([[11, 7], [5, 11]]);
+    expect(listScores(completeRecord(record, [[5, 11]]))).toEqual([[11, 7], [5, 11]]);
   });
 
   it('decides a match stopped after game 1 as a single game', () => {
-    const { session } = complete(STOPPED_AFTER_GAME_1, [[0, 0]], { isSingleGame: true });
+    const { session } = completeRecord(STOPPED_AFTER_GAME_1, [[0, 0]], { isSingleGame: true });
 
     expect(session).toMatchObject({ matchResult: 'won', matchFormat: { bestOf: 1 } });
   });
 
   it('withdraws an earlier change to a single game', () => {
-    const record = complete(STOPPED_AFTER_GAME_1, [], { isSingleGame: true });
+    const record = completeRecord(STOPPED_AFTER_GAME_1, [], { isSingleGame: true });
 
-    expect(complete(record, []).session.matchFormat.bestOf).toBe(5);
+    expect(completeRecord(record, []).session.matchFormat.bestOf).toBe(5);
   });
 
   it('withdraws an earlier retirement', () => {
-    const record = complete(STOPPED_IN_GAME_2, [], { retiredPlayer: 'opp' });
+    const record = completeRecord(STOPPED_IN_GAME_2, [], { retiredPlayer: 'opp' });
 
-    expect(complete(record, []).session.matchResult).toBe('unfinished');
+    expect(completeRecord(record, []).session.matchResult).toBe('unfinished');
   });
 });

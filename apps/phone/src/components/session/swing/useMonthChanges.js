@@ -10,7 +10,7 @@ export function useMonthChanges(session, { shotType, strokeSide, swings }) {
   const filter = {
     profileId, startedAt, shotType, isDrill: drillType !== null,
   };
-  const select = (earlierRows) => assessChanges({
+  const selectChanges = (earlierRows) => assessChanges({
     earlierRows,
     laterRows: summarizeMeasurements(swings).map((row) => ({ ...row, gradingVersion })),
     subjects: PATTERN_MEASUREMENTS.map((measurement) => ({ shotType, strokeSide, measurement })),
@@ -18,6 +18,6 @@ export function useMonthChanges(session, { shotType, strokeSide, swings }) {
   return useDatabaseQuery(
     ['previousMonthRows', filter],
     (database) => listPreviousMonthRows(database, filter),
-    { select },
+    { select: selectChanges },
   );
 }
