@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import PropTypes from 'prop-types';
 import { useEffect, useMemo, useState } from 'react';
-import { loadSettings, saveSettings } from '../services/settings/settingsStore.js';
+import { changeSettings, loadSettings } from '../services/settings/settingsStore.js';
 import { createRequiredContext } from './createRequiredContext.js';
 import { useServices } from './ServicesContext.js';
 
@@ -13,6 +14,7 @@ const [SettingsContext, useSettings] = createRequiredContext('SettingsProvider')
 function SettingsProvider({ children }) {
   const { keyValueStore, logError } = useServices();
   const [settings, setSettings] = useState(null);
+  const [enqueueUpdate] = useState(() => pLimit(1));
 
   useEffect(() => {
     loadSettings(keyValueStore, logError).then(setSettings);
@@ -20,12 +22,10 @@ function SettingsProvider({ children }) {
 
   const value = useMemo(() => ({
     ...settings,
-    async updateSettings(changes) {
-      const nextSettings = { ...settings, ...changes };
-      await saveSettings(keyValueStore, nextSettings);
-      setSettings(nextSettings);
-    },
-  }), [keyValueStore, settings]);
+    updateSettings: (changes) => enqueueUpdate(async () => {
+      setSettings(await changeSettings(keyValueStore, changes));
+    }),
+  }), [enqueueUpdate, keyValueStore, settings]);
 
   return settings && <SettingsContext value={value}>{children}</SettingsContext>;
 }

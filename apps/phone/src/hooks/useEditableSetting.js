@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../context/SettingsContext.js';
 import { useToast } from '../context/ToastContext.js';
@@ -8,8 +9,10 @@ export function useEditableSetting(name) {
   const settings = useSettings();
   const { showToast } = useToast();
 
-  const changeValue = (value) => settings.updateSettings({ [name]: value })
-    .catch(() => showToast(t('saveError'), 'error'));
+  const { mutate: changeValue } = useMutation({
+    mutationFn: (value) => settings.updateSettings({ [name]: value }),
+    onError: () => showToast(t('saveError'), 'error'),
+  });
 
   return [settings[name], changeValue];
 }

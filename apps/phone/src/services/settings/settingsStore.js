@@ -19,14 +19,26 @@ export const settingsSchema = v.object({
 
 const settingsFormat = defineFormat(settingsSchema);
 
+async function readSettings(keyValueStore) {
+  const text = await keyValueStore.getItem(STORAGE_KEY);
+  return parseDocument(text, settingsFormat).value ?? DEFAULT_SETTINGS;
+}
+
 /** Returns the stored settings. A missing or unreadable value gives its default. */
-export async function loadSettings(keyValueStore, logError) {
-  const text = await keyValueStore.getItem(STORAGE_KEY)
-    .catch((error) => logError('settings.load', error));
-  const result = parseDocument(text, settingsFormat);
-  return result.kind === 'valid' ? result.value : DEFAULT_SETTINGS;
+export function loadSettings(keyValueStore, logError) {
+  return readSettings(keyValueStore).catch((error) => {
+    logError('settings.load', error);
+    return DEFAULT_SETTINGS;
+  });
 }
 
 export function saveSettings(keyValueStore, settings) {
   return keyValueStore.setItem(STORAGE_KEY, encodeDocument(settings, settingsFormat));
+}
+
+/** Applies changes to the stored settings, and returns the result. Rejects if storage fails. */
+export async function changeSettings(keyValueStore, changes) {
+  const settings = { ...await readSettings(keyValueStore), ...changes };
+  await saveSettings(keyValueStore, settings);
+  return settings;
 }
