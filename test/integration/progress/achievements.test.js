@@ -40,6 +40,14 @@ describe('loadAchievements', () => {
     expect(await findUnlocked(database, 'threeWeekStreak')).toMatchObject({ unlockedAt: Date.parse(WEEK_3) });
   });
 
+  it('dates an achievement that a session after the first page of 100 earned', async () => {
+    const database = await createHistory([
+      ...Array(100).fill(WEEK_1), { localTime: WEEK_2, gameScores: [WON, WON, WON] },
+    ]);
+
+    expect(await findUnlocked(database, 'firstWin')).toMatchObject({ unlockedAt: Date.parse(WEEK_2) });
+  });
+
   it('moves the date back when an older session arrives', async () => {
     const database = await createHistory([WEEK_3, WEEK_1]);
 

@@ -9,7 +9,7 @@ import editTimes from './008_edit_times.js';
 import sessionDetails from './009_session_details.js';
 import swingMeasurements from './010_swing_measurements.js';
 import pointKinds from './011_point_kinds.js';
-import opponentTotalsIndex from './012_opponent_totals_index.js';
+import totalsIndexes from './012_totals_indexes.js';
 
 /** Item N holds the statements that take user_version from N to N + 1. Append only. */
 export const MIGRATIONS = [
@@ -24,5 +24,5 @@ export const MIGRATIONS = [
   sessionDetails,
   swingMeasurements,
   pointKinds,
-  opponentTotalsIndex,
+  totalsIndexes,
 ];

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { selectFeaturedAchievements, summarizeAchievements } from '@tinless/core';
+import { listLockedAchievements, listUnlockedAchievements, selectFeaturedAchievements } from '@tinless/core';
 
 function createSession(overrides) {
   return {
@@ -9,7 +9,8 @@ function createSession(overrides) {
     playedMs: 0,
     swingCount: 0,
     greenCount: 0,
-    qualityScore: null,
+    sessionCount: 1,
+    bestQualityScore: 0,
     drillType: null,
     matchResult: null,
     retiredPlayer: null,
@@ -20,18 +21,18 @@ function createSession(overrides) {
 }
 
 function listUnlockedCodes(sessionOverrides) {
-  const { unlocked } = summarizeAchievements(sessionOverrides.map(createSession));
+  const unlocked = listUnlockedAchievements(sessionOverrides.map(createSession));
   return unlocked.map(({ code }) => code);
 }
 
-describe('summarizeAchievements', () => {
+describe('deriving achievements', () => {
   it('lists unlocked achievements newest first', () => {
     expect(listUnlockedCodes([{ startedAt: 1 }, { startedAt: 2, greenCount: 100 }]))
       .toEqual(['hundredGreens', 'firstSession']);
   });
 
   it('lists the locked achievement nearest to its target first', () => {
-    const { locked } = summarizeAchievements(Array(4).fill(createSession({ drillType: 'drop' })));
+    const locked = listLockedAchievements([createSession({ drillType: 'drop', sessionCount: 4 })], 1);
 
     expect(locked[0]).toMatchObject({ code: 'fiveDrills', progress: 4, target: 5 });
   });
@@ -45,7 +46,7 @@ describe('summarizeAchievements', () => {
   });
 
   it('rounds minuteCount after adding playedMs', () => {
-    const { locked } = summarizeAchievements(Array(4).fill(createSession({ playedMs: 90000 })));
+    const locked = listLockedAchievements(Array(4).fill(createSession({ playedMs: 90000 })), 1);
 
     expect(locked.find(({ code }) => code === 'thousandMinutes').progress).toBe(6);
   });

@@ -25,64 +25,67 @@ export const ACHIEVEMENTS = [
   { code: 'thousandMinutes', metric: 'minuteCount', target: 1000 },
 ];
 
+const ZERO_METRICS = {
+  playedMs: 0, ...Object.fromEntries(ACHIEVEMENTS.map(({ metric }) => [metric, 0])),
+};
+
 /** Excludes a single game, and a match that ended in a retirement. */
 function isFullMatchWin({ matchResult, myGameCount, retiredPlayer }) {
   return matchResult === 'won' && myGameCount > 1 && !retiredPlayer;
 }
 
-/** Returns metrics after session. streakLength is the streak, in weeks, as of its week. */
-function addSession(metrics, session, streakLength) {
-  const { swingCount, myGameCount, oppGameCount } = session;
-  const playedMs = metrics.playedMs + session.playedMs;
-  const qualityScore = swingCount >= MIN_BEST_QUALITY_SWING_COUNT ? session.qualityScore : 0;
-  const isStraightGamesWin = isFullMatchWin(session) && oppGameCount === 0;
-  const isDecidingGameWin = isFullMatchWin(session) && oppGameCount === myGameCount - 1;
+/** Returns metrics plus group, a row of listLockedAchievements. weekCount is a streak's length. */
+function addGroup(metrics, group, weekCount) {
+  const { sessionCount, myGameCount, oppGameCount } = group;
+  const countIf = (condition) => (condition ? sessionCount : 0);
+  const playedMs = metrics.playedMs + group.playedMs;
+  const isStraightGamesWin = isFullMatchWin(group) && oppGameCount === 0;
+  const isDecidingGameWin = isFullMatchWin(group) && oppGameCount === myGameCount - 1;
   return {
     playedMs,
     minuteCount: getDurationMinutes(playedMs),
-    sessionCount: metrics.sessionCount + 1,
-    swingCount: metrics.swingCount + swingCount,
-    greenCount: metrics.greenCount + session.greenCount,
-    drillCount: metrics.drillCount + Number(session.drillType !== null),
-    winCount: metrics.winCount + Number(session.matchResult === 'won'),
-    straightGamesWinCount: metrics.straightGamesWinCount + Number(isStraightGamesWin),
-    decidingGameWinCount: metrics.decidingGameWinCount + Number(isDecidingGameWin),
-    bestQualityScore: Math.max(metrics.bestQualityScore, qualityScore),
-    bestWeekCount: Math.max(metrics.bestWeekCount, streakLength),
+    sessionCount: metrics.sessionCount + sessionCount,
+    swingCount: metrics.swingCount + group.swingCount,
+    greenCount: metrics.greenCount + group.greenCount,
+    drillCount: metrics.drillCount + countIf(group.drillType !== null),
+    winCount: metrics.winCount + countIf(group.matchResult === 'won'),
+    straightGamesWinCount: metrics.straightGamesWinCount + countIf(isStraightGamesWin),
+    decidingGameWinCount: metrics.decidingGameWinCount + countIf(isDecidingGameWin),
+    bestQualityScore: Math.max(metrics.bestQualityScore, group.bestQualityScore),
+    bestWeekCount: Math.max(metrics.bestWeekCount, weekCount),
   };
 }
 
 /**
- * Derives `{ unlocked, locked }` from all sessions of one profile, ordered by startedAt. unlocked
- * is newest first, with the unlockedAt and utcOffsetMinutes of the session that reached target.
- * locked is ordered by progress / target, descending.
+ * Returns the achievements below their target, ordered by progress / target, descending. Each of
+ * groups has the totals of sessions with the same drillType, result and game counts.
  */
-export function summarizeAchievements(sessions) {
+export function listLockedAchievements(groups, bestWeekCount) {
+  const metrics = groups.reduce((sum, group) => addGroup(sum, group, bestWeekCount), ZERO_METRICS);
+  return ACHIEVEMENTS
+    .map((item) => ({ ...item, unlockedAt: null, progress: metrics[item.metric] }))
+    .filter(({ progress, target }) => progress < target)
+    .sort((first, second) => second.progress / second.target - first.progress / first.target);
+}
+
+/**
+ * Returns the achievements that sessions reach, newest first, each with the unlockedAt and
+ * utcOffsetMinutes of the session that reached it. sessions are groups of one, in startedAt order.
+ */
+export function listUnlockedAchievements(sessions) {
   const streakLengths = getStreakLengths(sessions.map((session) => session.weekIndex));
-  let metrics = { playedMs: 0 };
-  for (const { metric } of ACHIEVEMENTS) metrics[metric] = 0;
-  const isReached = ({ metric, target }) => metrics[metric] >= target;
-
-  const unlocked = [];
-  let locked = ACHIEVEMENTS;
-  for (const session of sessions) {
-    metrics = addSession(metrics, session, streakLengths.get(session.weekIndex));
-    if (locked.some(isReached)) {
-      unlocked.unshift(...locked.filter(isReached).map((achievement) => ({
-        ...achievement, unlockedAt: session.startedAt, utcOffsetMinutes: session.utcOffsetMinutes,
-      })));
-      locked = locked.filter((achievement) => !isReached(achievement));
-    }
-  }
-
-  return {
-    unlocked,
-    locked: locked
-      .map((achievement) => ({
-        ...achievement, unlockedAt: null, progress: metrics[achievement.metric],
-      }))
-      .sort((first, second) => second.progress / second.target - first.progress / first.target),
-  };
+  let metrics = ZERO_METRICS;
+  const runningMetrics = sessions.map((session) => {
+    metrics = addGroup(metrics, session, streakLengths.get(session.weekIndex));
+    return metrics;
+  });
+  return ACHIEVEMENTS
+    .flatMap((item) => {
+      const session = sessions[runningMetrics.findIndex((sum) => sum[item.metric] >= item.target)];
+      if (!session) return [];
+      return { ...item, unlockedAt: session.startedAt, utcOffsetMinutes: session.utcOffsetMinutes };
+    })
+    .sort((first, second) => second.unlockedAt - first.unlockedAt);
 }
 
 /** Returns count achievements: the latest unlocked in date order, then at least one locked. */
