@@ -2,6 +2,7 @@ export * from './document.js';
 export * from './entitlement.js';
 export * from './fields.js';
 export * from './focus.js';
+export * from './lineChecksum.js';
 export * from './match.js';
 export * from './profile.js';
 export * from './session.js';
