@@ -1,22 +1,8 @@
-import { parseDocument } from '@tinless/core';
-import CRC32 from 'crc-32';
-
-const CHECKSUM_PREFIX = ',"checksum":';
-
-/** Returns the last field and closing brace of the line that starts with fieldsText. */
-function encodeChecksum(fieldsText) {
-  return `${CHECKSUM_PREFIX}${CRC32.str(fieldsText)}}`;
-}
-
-function hasValidChecksum(text) {
-  const checksumIndex = text.lastIndexOf(CHECKSUM_PREFIX);
-  return text.slice(checksumIndex) === encodeChecksum(text.slice(0, checksumIndex));
-}
+import { appendChecksum, hasValidChecksum, parseDocument } from '@tinless/core';
 
 /** Returns content as one line of JSON whose last field is its checksum. */
 export function encodeLine(content) {
-  const fieldsText = JSON.stringify(content).slice(0, -'}'.length);
-  return `${fieldsText}${encodeChecksum(fieldsText)}\n`;
+  return `${appendChecksum(JSON.stringify(content))}\n`;
 }
 
 /** Returns the result of parseDocument for one line, which is invalid if its checksum differs. */
