@@ -1,7 +1,8 @@
 import {
-  createIntegerSchema, createNumberSchema, defineFormat, encodeDocument, epochMsSchema,
-  gameIndexSchema, gameScoreSchema, getChecksum, idSchema, learningDataSchema, matchFormatSchema,
-  parseDocument, playerSchema, serviceBoxSchema, sessionSchema, swingSchema, upgradeSwingToVersion2,
+  appendChecksum, createIntegerSchema, createNumberSchema, defineFormat, encodeDocument,
+  epochMsSchema, gameIndexSchema, gameScoreSchema, hasChecksum, hasValidChecksum, idSchema,
+  learningDataSchema, matchFormatSchema, parseDocument, playerSchema, serviceBoxSchema,
+  sessionSchema, swingSchema, upgradeSwingToVersion2,
 } from '@tinless/core';
 import * as v from 'valibot';
 
@@ -85,18 +86,11 @@ export function parseSessionSetup(setup) {
   return output;
 }
 
-/** From version 2, the last field of a line is the checksum of the text before it. */
-const CHECKSUM_PATTERN = /,"checksum":(-?\d+)}$/;
+const encodeLine = (entry) => appendChecksum(encodeDocument(entry, entryFormat));
 
-function encodeLine(entry) {
-  const text = encodeDocument(entry, entryFormat).slice(0, -1);
-  return `${text},"checksum":${getChecksum(text)}}`;
-}
-
-/** Returns the result of parseDocument, which is invalid when the line's checksum is wrong. */
+/** Returns the result of parseDocument, or invalid for a wrong checksum. Version 1 has none. */
 function parseLine(line) {
-  const match = CHECKSUM_PATTERN.exec(line);
-  const isDamaged = match && getChecksum(line.slice(0, match.index)) !== Number(match[1]);
+  const isDamaged = hasChecksum(line) && !hasValidChecksum(line);
   return isDamaged ? { kind: 'invalid' } : parseDocument(line, entryFormat, 1);
 }
 
