@@ -1,35 +1,51 @@
 import { assessProgress, getTrendRange, selectSubjects } from '@tinless/core';
+import { createValuesClauses } from './statements.js';
 import { createSessionCondition } from './trends.js';
 
 /** Limits on the latest sessions of a period, which bound the cost of a long range. */
-const MAX_COUNTED_SESSION_COUNT = 20;
-const MAX_TESTED_SESSION_COUNT = 40;
+const COUNTED_SESSION_COUNT = 20;
+const TESTED_SESSION_COUNT = 40;
 
-const NEWEST_FIRST = 'ORDER BY weekIndex DESC, startedAt DESC';
+const SUBJECT_COLUMNS = ['subjectIndex', 'shotType', 'strokeSide', 'measurement'];
+
+/** Returns the `[sql, parameters]` subquery of the latest maxCount sessions that have swings. */
+function createLatestSessionsQuery(filter, period, maxCount) {
+  const [condition, parameters] = createSessionCondition(filter, period);
+  return [
+    `(SELECT id AS sessionId, startedAt, gradingVersion FROM sessions
+      WHERE ${condition} AND swingCount > 0
+      ORDER BY weekIndex DESC, startedAt DESC LIMIT ${maxCount})`,
+    parameters,
+  ];
+}
 
 function countSwingsByShot(database, filter, period) {
-  const [condition, parameters] = createSessionCondition(filter, period);
+  const [sessions, parameters] = createLatestSessionsQuery(filter, period, COUNTED_SESSION_COUNT);
   return database.executeSql(
     `SELECT shotType, strokeSide, measurement, SUM(swingCount) AS swingCount
-      FROM measurementSummaries WHERE measurement = 'peakSpeed' AND sessionId IN (
-        SELECT id FROM sessions WHERE ${condition} AND sessions.swingCount > 0
-        ${NEWEST_FIRST} LIMIT ${MAX_COUNTED_SESSION_COUNT}
-      ) GROUP BY shotType, strokeSide`,
+      FROM ${sessions} CROSS JOIN measurementSummaries USING (sessionId)
+      WHERE measurement = 'peakSpeed' GROUP BY shotType, strokeSide`,
     parameters,
   );
 }
 
-async function listSubjectRows(database, filter, period, subject) {
-  const [condition, parameters] = createSessionCondition(filter, period);
-  // CROSS JOIN fixes the join order, so that the index on weekIndex bounds the query.
-  const rows = await database.executeSql(
-    `SELECT gradingVersion, summary.swingCount AS swingCount, mean, standardDeviation
-      FROM sessions CROSS JOIN measurementSummaries AS summary ON sessionId = id
-      WHERE ${condition} AND shotType = ? AND strokeSide = ? AND measurement = ?
-      ${NEWEST_FIRST} LIMIT ${MAX_TESTED_SESSION_COUNT}`,
-    [...parameters, subject.shotType, subject.strokeSide, subject.measurement],
+/** Returns the rows of subjects in period, oldest first. */
+async function listSubjectRows(database, filter, period, subjects) {
+  if (subjects.length === 0) return [];
+  const [sessions, parameters] = createLatestSessionsQuery(filter, period, TESTED_SESSION_COUNT);
+  const [[values, valueParameters]] = createValuesClauses(
+    SUBJECT_COLUMNS,
+    subjects.map((subject, subjectIndex) => ({ subjectIndex, ...subject })),
   );
-  return rows.reverse().map((row) => Object.assign(row, subject));
+  // CROSS JOIN fixes the join order, so that each summary is found by its primary key.
+  const rows = await database.executeSql(
+    `SELECT subjectIndex, gradingVersion, swingCount, mean, standardDeviation FROM ${sessions}
+      CROSS JOIN (WITH subjects (${SUBJECT_COLUMNS.join(', ')}) AS (${values}) SELECT * FROM subjects)
+      CROSS JOIN measurementSummaries USING (sessionId, measurement, shotType, strokeSide)
+      ORDER BY startedAt`,
+    [...parameters, ...valueParameters],
+  );
+  return rows.map((row) => Object.assign(row, subjects[row.subjectIndex]));
 }
 
 async function assessSessions(database, filter) {
@@ -38,10 +54,9 @@ async function assessSessions(database, filter) {
   const subjects = selectSubjects(...await Promise.all(
     periods.map((period) => countSwingsByShot(database, filter, period)),
   ));
-  const [earlierRows, laterRows] = await Promise.all(periods.map(async (period) => {
-    const queries = subjects.map((subject) => listSubjectRows(database, filter, period, subject));
-    return (await Promise.all(queries)).flat();
-  }));
+  const [earlierRows, laterRows] = await Promise.all(
+    periods.map((period) => listSubjectRows(database, filter, period, subjects)),
+  );
   const { sessionFilter, skillLevel } = filter;
   return {
     sessionFilter,
