@@ -6,6 +6,7 @@ import {
   AppText, Card, GUTTER, SPACING, Touchable,
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
+import { useIsNarrowWindow } from '../../design-system/useIsNarrowWindow.js';
 import { formatSubject } from '../../utils/formatChanges.js';
 import Sparkline from '../charts/Sparkline.js';
 import { formatFocusStatus } from '../focus/formatFocusText.js';
@@ -26,7 +27,8 @@ const styles = StyleSheet.create({
 export default function StudentCard({ student, currentDayIndex }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isInline = !useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isInline = !useIsLargeText() && !isNarrowWindow;
   const { name, assessment, lastSession } = student;
   const params = { profileId: student.id };
   const { label, color } = assessment
