@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeFiles } from '../../../../../dev/files.fake.js';
 import { createCoachDatabase } from '../../../../../test/factories/coachDatabase.js';
@@ -20,9 +21,9 @@ function createPickingFiles(bytes) {
   return createFakeFiles({ chooseFile: () => ({ bytes }) });
 }
 
-async function restoreCoachBackup({ settings, ...options } = {}) {
+async function restoreCoachBackup({ settings, services, ...options } = {}) {
   const files = createPickingFiles(await createBackupBytes(await createCoachDatabase(), settings));
-  return pressOnScreen('Restore from a backup', { ...options, services: { files } });
+  return pressOnScreen('Restore from a backup', { ...options, services: { ...services, files } });
 }
 
 /** Starts a restore whose first write waits until resumeWrite() is called. */
@@ -123,6 +124,21 @@ describe('restoring', () => {
     const { navigation, services, resumeWrite } = await startBlockedRestore({ isPro: false });
     services.billing.grantPlan('yearly');
     await waitFor(() => expect(navigation.getCurrentRoute().name).not.toBe('YourData'));
+
+    resumeWrite();
+
+    expect(await screen.findByText('2 sessions were added.')).toBeOnTheScreen();
+  });
+
+  it('finishes when Pro lapses and the navigator is replaced', async () => {
+    const fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+    const { navigation, services, resumeWrite } = await startBlockedRestore({
+      services: { fetch },
+    });
+    await services.tokenStore.setCredentials({ anonymousUserId: crypto.randomUUID(), token: 'token' });
+    fetch.mockImplementation(async () => Response.json({ active: false, plan: 'yearly', expiresAt: null }));
+    focusManager.onFocus();
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Paywall'));
 
     resumeWrite();
 
