@@ -3,7 +3,7 @@ import { getDayIndex, listTaughtShots, OWNER_PROFILE_ID } from '@tinless/core';
 import { loadFocusOverview } from '../../apps/phone/src/database/focusAssessments.js';
 import { listProfileSummaries } from '../../apps/phone/src/database/profileSummaries.js';
 import { listSessionPage } from '../../apps/phone/src/database/sessions.js';
-import { getPlayerStyle } from '../../apps/phone/src/database/styles.js';
+import { getPlayerStyle } from '../../apps/phone/src/database/styleSnapshots.js';
 import { loadTrendsOverview } from '../../apps/phone/src/database/trendsOverview.js';
 import { createTestDatabase } from '../../test/factories/database.js';
 import { BACKHAND_FINISH } from '../../test/factories/measurements.js';

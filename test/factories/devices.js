@@ -1,6 +1,6 @@
 import { OWNER_PROFILE_ID } from '@tinless/core';
 import { createProfile } from '../../apps/phone/src/database/profiles.js';
-import { getPlayerStyle } from '../../apps/phone/src/database/styles.js';
+import { getPlayerStyle } from '../../apps/phone/src/database/styleSnapshots.js';
 import { combineWatchLinks } from '../watchLink.fake.js';
 import { createTestDatabase } from './database.js';
 import { createTestSyncService } from './syncService.js';

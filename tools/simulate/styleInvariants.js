@@ -2,8 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { getSessionKey, isConfidentSwing, selectProfileParts } from '@tinless/core';
 import { sum } from 'simple-statistics';
 import { listProfiles } from '../../apps/phone/src/database/profiles.js';
-import { getPlayerStyle } from '../../apps/phone/src/database/styles.js';
-import { loadStyleIndex } from '../../apps/phone/src/database/styleSnapshots.js';
+import { getPlayerStyle, loadStyleIndex } from '../../apps/phone/src/database/styleSnapshots.js';
 import { readWatchProfile, readWatchStyle } from '../../test/factories/watchStyle.js';
 
 const MAX_SPEED_SUM_ERROR = 0.001;

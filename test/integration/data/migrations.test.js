@@ -6,7 +6,7 @@ import { connectDatabase } from '../../../apps/phone/src/database/connection.js'
 import { MIGRATIONS } from '../../../apps/phone/src/database/migrations/index.js';
 import { listProfiles } from '../../../apps/phone/src/database/profiles.js';
 import { getSession } from '../../../apps/phone/src/database/sessions.js';
-import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
+import { getPlayerStyle } from '../../../apps/phone/src/database/styleSnapshots.js';
 import { dumpDatabase, openTestDatabase } from '../../factories/database.js';
 import { readFixture } from '../../fixtures/readFixture.js';
 

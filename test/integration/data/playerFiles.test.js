@@ -7,7 +7,7 @@ import {
 } from '../../../apps/phone/src/database/profiles.js';
 import { isOwnBackup } from '../../../apps/phone/src/database/restore.js';
 import { getSession, moveSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
-import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
+import { getPlayerStyle } from '../../../apps/phone/src/database/styleSnapshots.js';
 import { importSharedSession } from '../../../apps/phone/src/services/backup/importFiles.js';
 import { createCoachDatabase } from '../../factories/coachDatabase.js';
 import { createTestDatabase, importTestSession } from '../../factories/database.js';

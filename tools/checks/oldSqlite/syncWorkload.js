@@ -1,5 +1,5 @@
 import { OWNER_PROFILE_ID } from '@tinless/core';
-import { getPlayerStyle } from '../../../apps/phone/src/database/styles.js';
+import { getPlayerStyle } from '../../../apps/phone/src/database/styleSnapshots.js';
 import { createSessionPayload } from '../../../test/factories/session.js';
 import { createReportText, createTestSyncService } from '../../../test/factories/syncService.js';
 import { createFakeWatchLink } from '../../../test/watchLink.fake.js';

@@ -1,5 +1,5 @@
 import { isOverheadSwing } from '@tinless/core';
-import { getPlayerStyle } from './styles.js';
+import { getPlayerStyle } from './styleSnapshots.js';
 import { listSwings } from './swings.js';
 
 const COLUMNS = [

@@ -2,8 +2,6 @@ import {
   createStyleContribution, createStylePart, getChecksum, getLearnedAt, subtractStyleParts,
 } from '@tinless/core';
 
-export { getPlayerStyle } from './styleSnapshots.js';
-
 /**
  * Foreign keys delete the styles of sessions and students. These delete the owner's. An inherited
  * part keeps its keys, with a learnedAt of 0, so that the watch drops its copy.

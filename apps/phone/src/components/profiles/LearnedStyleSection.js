@@ -1,7 +1,7 @@
 import { listTaughtShots } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { getPlayerStyle } from '../../database/styles.js';
+import { getPlayerStyle } from '../../database/styleSnapshots.js';
 import {
   AppText, ListGroup, ListRow, QueryContent, SectionHeading,
 } from '../../design-system/index.js';

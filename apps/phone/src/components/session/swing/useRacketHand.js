@@ -1,5 +1,5 @@
 import { getRacketHand } from '@tinless/core';
-import { getPlayerStyle } from '../../../database/styles.js';
+import { getPlayerStyle } from '../../../database/styleSnapshots.js';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery.js';
 
 /** data is 'left' or 'right'. */
