@@ -3,25 +3,25 @@ import { dialogs } from '../../src/native/dialogs.js';
 
 function openAlert() {
   const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
-  const answer = dialogs.confirmAction({
+  const confirmation = dialogs.confirmAction({
     title: 'Delete?', message: 'For good.', confirmLabel: 'Delete', cancelLabel: 'Cancel', isDestructive: true,
   });
   const [, , buttons, options] = alert.mock.lastCall;
-  return { answer, buttons, options };
+  return { confirmation, buttons, options };
 }
 
-it.each([['Delete', true], ['Cancel', false]])('resolves a press of %s to %s', async (text, expectedAnswer) => {
-  const { answer, buttons } = openAlert();
+it.each([['Delete', true], ['Cancel', false]])('resolves a press of %s to %s', async (text, expectedResult) => {
+  const { confirmation, buttons } = openAlert();
 
   buttons.find((button) => button.text === text).onPress();
 
-  expect(await answer).toBe(expectedAnswer);
+  expect(await confirmation).toBe(expectedResult);
 });
 
 it('treats dismissing the alert on Android as cancelling', async () => {
-  const { answer, options } = openAlert();
+  const { confirmation, options } = openAlert();
 
   options.onDismiss();
 
-  expect(await answer).toBe(false);
+  expect(await confirmation).toBe(false);
 });

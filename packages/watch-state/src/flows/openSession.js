@@ -107,7 +107,7 @@ export function createOpenSession(log, services, onClosed) {
     onClosed('discarded');
   }
 
-  /** Returns how long the session has waited for an answer from the player. */
+  /** Returns how long the session has waited for a tap. */
   function getUnattendedMs() {
     if (phase === 'playing') return log.getTimeMs() - getUnattendedStartMs(data);
     const shownMs = clock.monotonicMs - screenShownAtMs;

@@ -3,7 +3,7 @@ import { MAX_PLAY_INTERVAL_COUNT } from '@tinless/core';
 /** A gap this long between two activities (swings, score changes, Start, Resume) is not play. */
 export const IDLE_TIMEOUT_MS = 15 * 60000;
 
-/** A session that waits this long for an answer is closed automatically. */
+/** A session that waits this long for a tap is closed automatically. */
 export const UNATTENDED_TIMEOUT_MS = 60 * 60000;
 
 /** The longest rest between games. */
@@ -29,7 +29,7 @@ export function isIdleAt(data, timeMs) {
   return timeMs - getLastPlayMs(data) >= timeoutMs;
 }
 
-/** Returns the time from which a session in play counts as waiting for an answer. */
+/** Returns the time from which a session in play counts as waiting for a tap. */
 export function getUnattendedStartMs(data) {
   return Math.max(data.lastActivityAt + IDLE_TIMEOUT_MS, getLastPlayMs(data));
 }

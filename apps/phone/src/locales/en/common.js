@@ -35,7 +35,7 @@ export default {
   },
   errorLog: {
     title: 'Share error log',
-    description: 'Helps us find a fault. It has no names or notes.',
+    description: 'It holds no names or notes',
     empty: 'No errors have been logged',
     failure: 'The log wasn’t shared. Please try again.',
   },
