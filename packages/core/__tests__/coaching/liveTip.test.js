@@ -33,6 +33,16 @@ describe('selectLiveTip', () => {
     expect(tip.code).toBe('smoothness');
   });
 
+  it('ranks faults by the last swing’s shot only', () => {
+    const tip = getLiveTip(
+      createFaultySwings(5, 'backswing', { type: 'drop' }),
+      createFaultySwings(1, 'smoothness'),
+      createFaultySwings(1, 'smoothness', { backswingDegrees: 0 }),
+    );
+
+    expect(tip.code).toBe('smoothness');
+  });
+
   it('names no type below 0.5 confidence', () => {
     expect(getLiveTip(createFaultySwings(1, 'backswing', { confidence: 0.3 })).shotType).toBeNull();
   });

@@ -94,6 +94,12 @@ describe('no correction is given', () => {
     expect(listCodes(swings)).toEqual(['highQuality']);
   });
 
+  it('for a fault on a side with fewer than 10 swings', () => {
+    const swings = [...createFaultySwings(3, 'backswing', { strokeSide: 'backhand' }), ...createFaultlessSwings(30)];
+
+    expect(listCodes(swings)).toEqual(['highQuality']);
+  });
+
   it('for a fault in one swing', () => {
     const swings = [...createFaultySwings(1, 'backswing'), ...createFaultlessSwings(2)];
 
@@ -108,6 +114,18 @@ describe('no correction is given', () => {
 
   it('for speed when half of the drives have their usual pace', () => {
     const swings = [...createFaultySwings(10, 'tooSlow'), ...createFaultlessSwings(10)];
+
+    expect(listCodes(swings)).toEqual(['noFault']);
+  });
+});
+
+describe('praise for high quality', () => {
+  it.each([
+    ['the mean score is below green', [[6, 80], [4, 60]]],
+    ['half of the swings are below green', [[5, 99], [5, 75]]],
+  ])('is not given when %s', (_, countsAndScores) => {
+    const swings = countsAndScores
+      .flatMap(([swingCount, score]) => createFaultlessSwings(swingCount, { score }));
 
     expect(listCodes(swings)).toEqual(['noFault']);
   });
