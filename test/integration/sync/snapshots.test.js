@@ -4,8 +4,9 @@ import {
 import { createProfile } from '../../../apps/phone/src/database/profiles.js';
 import { deleteSession, updateSessionNotes } from '../../../apps/phone/src/database/sessions.js';
 import {
-  createInheritedStyleStatements, getPlayerStyle, listInheritedStyles,
+  createInheritedStyleStatements, listInheritedStyles,
 } from '../../../apps/phone/src/database/styles.js';
+import { getPlayerStyle } from '../../../apps/phone/src/database/styleSnapshots.js';
 import { createReportText, createSyncingPhone } from '../../factories/syncService.js';
 import { countBaselineSwings } from '../../factories/watchStyle.js';
 
