@@ -7,6 +7,7 @@ export * from './coaching/index.js';
 export * from './constants.js';
 export * from './display/index.js';
 export * from './grades.js';
+export * from './groupBy.js';
 export * from './locales/index.js';
 export * from './motion/index.js';
 export * from './names.js';

@@ -1,5 +1,5 @@
 import {
-  assessFocus, getTipFocus, isCorrection, isSameSubject, listShownTips,
+  assessFocus, getTipFocus, groupBy, isCorrection, isSameSubject, listShownTips,
 } from '@tinless/core';
 import { decodeFocusRow, getLatestFocus } from './focus.js';
 
@@ -7,15 +7,6 @@ import { decodeFocusRow, getLatestFocus } from './focus.js';
 const REFERENCE_PERIOD_MS = 13 * 7 * 24 * 3600 * 1000;
 
 const SUGGESTION_SESSION_COUNT = 5;
-
-function groupBy(rows, column) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[column])) groups.set(row[column], []);
-    groups.get(row[column]).push(row);
-  }
-  return groups;
-}
 
 /**
  * Returns the result of assessFocus, with its focus, for each active focus of the profiles that
@@ -36,7 +27,7 @@ export async function listFocusAssessments(database, profileFilter) {
         AND sessions.startedAt >= focuses.startedAt - ${REFERENCE_PERIOD_MS}
       ORDER BY sessions.startedAt`,
     [value],
-  ), 'profileId');
+  ), (row) => row.profileId);
   return focusRows.map(decodeFocusRow).map(({ skillLevel, ...focus }) => {
     const { shotType, strokeSide, measurement } = focus;
     const rows = (rowsByProfileId.get(focus.profileId) ?? [])
@@ -59,7 +50,7 @@ export async function listFocusSuggestions(database, profileId) {
     [profileId],
   );
   const tips = rows.map((row) => ({ ...row, parameters: JSON.parse(row.parameters) }));
-  const suggestions = [...groupBy(tips, 'sessionId').values()]
+  const suggestions = [...groupBy(tips, (tip) => tip.sessionId).values()]
     .flatMap(listShownTips)
     .filter(isCorrection)
     .map(({

@@ -1,4 +1,5 @@
 import { max, sum } from 'simple-statistics';
+import { groupBy } from '../../groupBy.js';
 
 const COUNT_FIELDS = ['matchCount', 'winCount', 'lossCount', 'myGameCount', 'oppGameCount'];
 
@@ -20,12 +21,7 @@ function mergeSpellings(spellings) {
  * ordered by lastPlayedAt descending. opponentName is the most used spelling, the latest on a tie.
  */
 export function summarizeOpponents(spellings) {
-  const spellingsByKey = new Map();
-  for (const spelling of spellings) {
-    const { opponentKey } = spelling;
-    spellingsByKey.set(opponentKey, [...spellingsByKey.get(opponentKey) ?? [], spelling]);
-  }
-  return [...spellingsByKey.values()]
+  return [...groupBy(spellings, (spelling) => spelling.opponentKey).values()]
     .map(mergeSpellings)
     .sort((first, second) => second.lastPlayedAt - first.lastPlayedAt);
 }

@@ -1,4 +1,5 @@
 import { chunk, sum } from 'simple-statistics';
+import { groupBy } from '../../groupBy.js';
 import { DAYS_PER_WEEK, getDayIndex } from './calendar.js';
 import { countSwings, MIN_CHANGE_SWING_COUNT } from './subjects.js';
 
@@ -32,12 +33,7 @@ export function condenseRows(rows, maxCount) {
 }
 
 function groupByBucket(points, bucketDayCount) {
-  const pointsByDayIndex = new Map();
-  for (const point of points) {
-    const dayIndex = point.dayIndex - (point.dayIndex % bucketDayCount);
-    pointsByDayIndex.set(dayIndex, [...pointsByDayIndex.get(dayIndex) ?? [], point]);
-  }
-  return [...pointsByDayIndex]
+  return [...groupBy(points, ({ dayIndex }) => dayIndex - (dayIndex % bucketDayCount))]
     .sort(([first], [second]) => first - second)
     .map(([dayIndex, bucketPoints]) => (
       { dayIndex, ...summarizeRows(bucketPoints), points: bucketPoints }

@@ -1,0 +1,10 @@
+/** Returns a Map from each getKey(item) to its items, in order. Node 20 has no Map.groupBy. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
