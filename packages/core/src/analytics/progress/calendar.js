@@ -1,12 +1,10 @@
-import moment from 'moment';
-
 export const DAYS_PER_WEEK = 7;
 
 const MS_PER_MINUTE = 60000;
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** Day 0 of week 0: a Monday that precedes epoch 0 in every UTC offset. Stored rows rely on it. */
-const FIRST_MONDAY_MS = Date.UTC(1969, 11, 29);
+export const FIRST_MONDAY_MS = Date.UTC(1969, 11, 29);
 
 /** Returns the number of calendar days from FIRST_MONDAY_MS to epochMs in utcOffsetMinutes. */
 export function getDayIndex(epochMs, utcOffsetMinutes) {
@@ -16,9 +14,4 @@ export function getDayIndex(epochMs, utcOffsetMinutes) {
 /** Returns the Monday-based week of epochMs. Unlike an ISO week number, it never restarts. */
 export function getWeekIndex(epochMs, utcOffsetMinutes) {
   return Math.floor(getDayIndex(epochMs, utcOffsetMinutes) / DAYS_PER_WEEK);
-}
-
-/** Returns the calendar date of dayIndex as a moment in UTC mode. */
-export function getDayDate(dayIndex) {
-  return moment.utc(FIRST_MONDAY_MS).add(dayIndex, 'days');
 }

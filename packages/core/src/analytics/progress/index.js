@@ -1,6 +1,7 @@
 export * from './achievements.js';
 export * from './calendar.js';
 export * from './change.js';
+export * from './dayDate.js';
 export * from './duration.js';
 export * from './focus.js';
 export * from './opponents.js';
