@@ -2,7 +2,7 @@ import { modeFast } from 'simple-statistics';
 import { STROKE_SIDES } from '../constants.js';
 import { getRoundedMean } from '../statistics.js';
 import {
-  countPenalizedSwings, FAULT_BY_CODE, FAULT_CODES, getFaultLimit, hasFault, isSpeedFault,
+  countPenalizedSwings, FAULT_BY_CODE, FAULT_CODES, getFaultLimit, isSpeedFault, listFaultySwings,
 } from './faults.js';
 
 /** A fault is a habit from this priority: 2 penalized swings of 3, 4 of 10, or 10 of 100. */
@@ -24,9 +24,9 @@ function listSwingGroups(shotSwings) {
 
 /** The square root ranks a constant fault in a rare shot above a rare fault in a common shot. */
 function getPriority(swings, code, player) {
-  const faultCount = swings.filter((swing) => hasFault(swing, code, player)).length;
-  if (faultCount < MIN_FAULT_SHARE * swings.length) return 0;
-  const penalizedCount = countPenalizedSwings(swings, code, player);
+  const faultySwings = listFaultySwings(swings, code, player);
+  if (faultySwings.length < MIN_FAULT_SHARE * swings.length) return 0;
+  const penalizedCount = countPenalizedSwings(faultySwings);
   if (isSpeedFault(code) && penalizedCount < MIN_PENALIZED_SPEED_SHARE * swings.length) return 0;
   return penalizedCount / Math.sqrt(swings.length);
 }
@@ -34,7 +34,7 @@ function getPriority(swings, code, player) {
 function createParameters(swings, code, player) {
   const { measurement } = FAULT_BY_CODE[code];
   const measuredSwings = swings.filter((swing) => swing[measurement] !== null);
-  const faultySwings = swings.filter((swing) => hasFault(swing, code, player));
+  const faultySwings = listFaultySwings(swings, code, player);
   const focusStrokeSide = modeFast(faultySwings.map((swing) => swing.strokeSide));
   const isOneSide = swings.every((swing) => swing.strokeSide === focusStrokeSide);
   const limits = faultySwings.map((swing) => getFaultLimit(swing, code, player));

@@ -40,7 +40,11 @@ export function hasFault(swing, code, player) {
   return bound === 'min' ? swing[measurement] < limit : swing[measurement] > limit;
 }
 
-/** Returns the number of swings that have the fault of code and a grade below green. */
-export function countPenalizedSwings(swings, code, player) {
-  return swings.filter((swing) => swing.grade !== 'green' && hasFault(swing, code, player)).length;
+export function listFaultySwings(swings, code, player) {
+  return swings.filter((swing) => hasFault(swing, code, player));
+}
+
+/** Returns the number of faultySwings with a grade below green. */
+export function countPenalizedSwings(faultySwings) {
+  return faultySwings.filter((swing) => swing.grade !== 'green').length;
 }

@@ -1,5 +1,7 @@
 import { isConfidentSwing } from '../grades.js';
-import { countPenalizedSwings, FAULT_CODES, hasFault } from './faults.js';
+import {
+  countPenalizedSwings, FAULT_CODES, hasFault, listFaultySwings,
+} from './faults.js';
 
 /**
  * Returns `{ shotType, code }` for the last of swings: praise when it is green, else one of its
@@ -15,7 +17,9 @@ export function selectLiveTip({ swings, ...player }) {
   const shotSwings = swings.filter((swing) => swing.type === lastSwing.type);
   const [fault] = FAULT_CODES
     .filter((code) => hasFault(lastSwing, code, player))
-    .map((code) => ({ code, count: countPenalizedSwings(shotSwings, code, player) }))
+    .map((code) => ({
+      code, count: countPenalizedSwings(listFaultySwings(shotSwings, code, player)),
+    }))
     .sort((first, second) => second.count - first.count);
   return fault ? { shotType, code: fault.code } : null;
 }
