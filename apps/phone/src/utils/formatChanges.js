@@ -1,13 +1,8 @@
+import { formatShotName } from '@tinless/core';
+
 /** Returns the i18next options that select a key's `_student` form when playerName is set. */
 export function getPlayerOptions(playerName) {
   return playerName ? { context: 'student', name: playerName } : {};
-}
-
-/** Returns "Backhand drive". */
-export function formatShotName({ shotType, strokeSide }, t) {
-  return t('trends:shotName', {
-    side: t(`terms:strokeSide.${strokeSide}`), shot: t(`terms:shotNoun.${shotType}`, { count: 1 }),
-  });
 }
 
 /** Returns "Backhand drive · finish". */

@@ -7,7 +7,7 @@ const PRAISE_CODES = ['highQuality', 'noFault', 'improved'];
 /** A beginner is told what went right only when at least this share of swings did. */
 const MIN_CITED_SUCCESS_SHARE = 0.25;
 
-function formatShotName({ shotType, strokeSide }, t) {
+function formatShotNoun({ shotType, strokeSide }, t) {
   const shot = t(`terms:shotNoun.${shotType}_one`);
   return strokeSide ? t(`coaching:sideShot.${strokeSide}`, { shot }) : shot;
 }
@@ -58,7 +58,7 @@ function formatCorrection(tip, { t, speedUnit }) {
     level === 'advanced' && t(`coaching:advice.${shotType}.routine`),
   ];
   return {
-    title: t(`coaching:title.${code}`, { shot: formatShotName({ shotType, strokeSide }, t) }),
+    title: t(`coaching:title.${code}`, { shot: formatShotNoun({ shotType, strokeSide }, t) }),
     body: sentences.filter(Boolean).join(' '),
   };
 }
@@ -88,7 +88,7 @@ export function formatTip(tip, { t, speedUnit }) {
 export function formatFocus(focus, { t }) {
   const { shotType, measurement } = focus;
   const formatPart = (part) => t(`coaching:focus.${measurement}.${part}`, {
-    context: shotType, shot: formatShotName(focus, t),
+    context: shotType, shot: formatShotNoun(focus, t),
   });
   return {
     title: formatPart('title'),

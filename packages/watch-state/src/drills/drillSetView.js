@@ -1,10 +1,9 @@
-import { formatFocus } from '@tinless/core';
+import { formatFocus, formatShotName } from '@tinless/core';
 import {
   createFullRing, createProgressRing, createWarningItem, getLastSwing,
 } from '../views/liveParts.js';
 import { createText } from '../views/parts.js';
 import { createGradeText, createPracticeLayout, formatLastSwingCue } from '../views/practiceParts.js';
-import { formatDrillName } from './formatDrill.js';
 
 /** Returns `{ grade, cue }`. cue is the focus's, unless swing is in its zone with another fault. */
 function createDrillFeedback(model, swing, t) {
@@ -14,7 +13,7 @@ function createDrillFeedback(model, swing, t) {
   if (!swing) {
     const { vibrationGrade } = model.settings.getSettings().drillSettings;
     return {
-      grade: createText(formatDrillName(focus, t), 'accent'),
+      grade: createText(formatShotName(focus, t), 'accent'),
       cue: focusCue ?? t(vibrationGrade ? `drill:vibrationHint.${vibrationGrade}` : 'live.firstSwingHint'),
     };
   }

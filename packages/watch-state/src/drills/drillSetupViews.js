@@ -1,17 +1,17 @@
-import { SHOT_TYPES, STROKE_SIDES } from '@tinless/core';
+import { formatShotName, SHOT_TYPES, STROKE_SIDES } from '@tinless/core';
 import { joinPhrases } from '../views/format.js';
 import {
   createBackControl, createButtonBlock, createControl, createListView, createTextBlock,
   createTogglesBlock,
 } from '../views/parts.js';
-import { formatDrillName, formatSetPlan } from './formatDrill.js';
+import { formatSetPlan } from './formatDrill.js';
 import { getSuggestedDrill } from './suggestedDrill.js';
 
 /** Returns the home screen's button for the selected profile's suggested drill, or null. */
 export function createSuggestedDrillBlock({ settings }, t) {
   const drill = getSuggestedDrill(settings);
   if (!drill) return null;
-  const label = formatDrillName(drill, t);
+  const label = formatShotName(drill, t);
   const caption = joinPhrases(t(`drill:source.${drill.source}`), formatSetPlan(drill, t));
   return createButtonBlock('startSuggestedDrill', {
     label, caption, accessibilityLabel: `${label}, ${caption}`, icon: 'drill', size: 'large',

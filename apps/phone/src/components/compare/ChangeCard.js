@@ -1,7 +1,7 @@
+import { formatShotName } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { TipCard } from '../../design-system/index.js';
 import { useMeasurementFormat } from '../../hooks/useMeasurementFormat.js';
-import { formatShotName } from '../../utils/formatChanges.js';
 import { formatSessionChange } from '../../utils/formatSessionChange.js';
 import { changePropType } from '../session/propTypes.js';
 import { comparisonPropType } from './comparePropTypes.js';

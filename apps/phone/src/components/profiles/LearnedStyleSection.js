@@ -1,4 +1,4 @@
-import { listTaughtShots } from '@tinless/core';
+import { formatShotName, listTaughtShots } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { getPlayerStyle } from '../../database/styleSnapshots.js';
@@ -8,7 +8,6 @@ import {
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.js';
 import { useResetProfileStyle } from '../../hooks/useProfiles.js';
-import { formatShotName } from '../../utils/formatChanges.js';
 
 /** Lists the shots that the profile's drills have taught, and resets its learned style. */
 export default function LearnedStyleSection({ profileId }) {

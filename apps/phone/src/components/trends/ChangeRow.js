@@ -1,4 +1,4 @@
-import { hasChanged } from '@tinless/core';
+import { formatShotName, hasChanged } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import {
 } from '../../design-system/index.js';
 import { useIsLargeText } from '../../design-system/useIsLargeText.js';
 import { useMeasurementFormat } from '../../hooks/useMeasurementFormat.js';
-import { formatShotName } from '../../utils/formatChanges.js';
 import Sparkline from '../charts/Sparkline.js';
 import { changePropType } from './trendPropTypes.js';
 

@@ -20,7 +20,6 @@ export default {
     drills: 'Drills',
     play: 'All but drills',
   },
-  shotName: '{{side}} {{shot}}',
   subject: '{{shot}}\u00A0· {{measurement}}',
   playerShot: 'Your {{shot}}',
   playerShot_student: '{{name}}’s {{shot}}',

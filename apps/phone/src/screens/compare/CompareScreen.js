@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { formatShotName } from '@tinless/core';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardPair from '../../components/common/CardPair.js';
@@ -10,7 +11,6 @@ import VerdictCard from '../../components/compare/VerdictCard.js';
 import {
   EmptyState, QueryContent, Screen, TipCard,
 } from '../../design-system/index.js';
-import { formatShotName } from '../../utils/formatChanges.js';
 import { useComparison } from './useComparison.js';
 
 const SKELETON_HEIGHTS = [172, 92, 310];

@@ -1,4 +1,4 @@
-import { FOCUS_DRILL_SETS, formatFocus } from '@tinless/core';
+import { FOCUS_DRILL_SETS, formatFocus, formatShotName } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { subjectPropType } from '../../components/focus/focusPropTypes.js';
@@ -7,7 +7,6 @@ import { useSync } from '../../context/SyncContext.js';
 import {
   AppText, Card, IconLabel, SPACING,
 } from '../../design-system/index.js';
-import { formatShotName } from '../../utils/formatChanges.js';
 
 const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
 

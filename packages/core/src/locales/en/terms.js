@@ -28,6 +28,7 @@ export default {
     kill_other: 'kills',
   },
   strokeSide: { forehand: 'Forehand', backhand: 'Backhand' },
+  shotName: '{{side}} {{shot}}',
   grade: { green: 'Best', yellow: 'Good', red: 'Needs work' },
   component: {
     smoothnessScore: 'Smoothness',

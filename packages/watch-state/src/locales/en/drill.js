@@ -1,7 +1,6 @@
 export default {
   title: 'Drill a shot',
   hint: 'Hit only that shot, and Tinless learns your swing.',
-  name: '{{side}} {{shot}}',
   source: { focus: 'Your focus', tip: 'Top tip' },
   sets: { caption: 'Sets', plan: '{{setCount}}\u00A0×\u00A0{{setSize}}', open: 'Open' },
   vibration: { caption: 'Buzz on', none: 'Nothing' },

@@ -1,8 +1,8 @@
+import { formatShotName } from '@tinless/core';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { TipCard } from '../../../design-system/index.js';
 import { useMeasurementFormat } from '../../../hooks/useMeasurementFormat.js';
-import { formatShotName } from '../../../utils/formatChanges.js';
 import { changePropType } from '../propTypes.js';
 
 export default function SwingFindingCard({ finding: { code, change, ...gameIndexes } }) {

@@ -1,4 +1,4 @@
-import { GRADING_VERSION } from '@tinless/core';
+import { formatShotName, GRADING_VERSION } from '@tinless/core';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -6,7 +6,6 @@ import {
 } from '../../../design-system/index.js';
 import { useMeasurementFormat } from '../../../hooks/useMeasurementFormat.js';
 import { useSpeedFormat } from '../../../hooks/useSpeedFormat.js';
-import { formatShotName } from '../../../utils/formatChanges.js';
 import { sessionPropType } from '../propTypes.js';
 import { GRADE_BY_FINISH } from './finishGrades.js';
 import FinishLegend from './FinishLegend.js';

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { createSwingPattern, groupByStroke } from '@tinless/core';
+import { createSwingPattern, formatShotName, groupByStroke } from '@tinless/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SelectChip } from '../../../design-system/index.js';
-import { formatShotName } from '../../../utils/formatChanges.js';
 import { sessionPropType, swingsPropType } from '../propTypes.js';
 import SwingPanel from './SwingPanel.js';
 
